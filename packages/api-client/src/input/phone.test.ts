@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+
+import { parsePhone } from './phone';
+
+test.each([
+  ['9876543210', '+919876543210'],
+  ['+91 98765 43210', '+919876543210'],
+  ['098765-43210', '+919876543210'],
+  ['\u202a+91\u00a098765\u00a043210\u202c', '+919876543210'],
+  ['91 98765 43210', '+919876543210'],
+  ['+91 (0) 98765 43210', '+919876543210'],
+  ['९८७६५४३२१०', '+919876543210'],
+  ['9198765432', '+919198765432'],
+  ['020-26123456', '+912026123456'],
+  ['+971 50 123 4567', '+971501234567'],
+])('parses %j as %s', (input, value) => {
+  expect(parsePhone(input)).toEqual({ ok: true, value });
+});
+
+test.each([
+  ['987654321', 'invalid_format'],
+  ['+91 98765 4321', 'invalid_format'],
+  ['9876543210 / 9876543211', 'invalid_format'],
+  ['', 'required'],
+])('refuses %j with %s', (input, error) => {
+  expect(parsePhone(input)).toEqual({ ok: false, error });
+});
