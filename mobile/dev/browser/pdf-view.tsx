@@ -1,0 +1,11 @@
+import type { PdfViewProps } from '@/services/pdf-view';
+
+export function BrowserPdfView({ uri, accessibilityLabel }: PdfViewProps) {
+  return (
+    <iframe
+      src={`${uri}#toolbar=0&view=FitH`}
+      title={accessibilityLabel}
+      style={{ flex: 1, border: 0 }}
+    />
+  );
+}

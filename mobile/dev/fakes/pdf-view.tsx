@@ -1,0 +1,8 @@
+import { View } from 'react-native';
+
+import type { PdfViewProps } from '@/services/pdf-view';
+
+/** Renders no pages. Tests find it by label and simulate a failure with the `error` event. */
+export function FakePdfView({ accessibilityLabel }: PdfViewProps) {
+  return <View accessibilityLabel={accessibilityLabel} />;
+}
