@@ -1,0 +1,10 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("api/", include("sootline.core.urls")),
+    path("api/", include("sootline.centres.urls")),
+    path("api/", include("sootline.accounts.urls")),
+    path("api/", include("sootline.jobs.urls")),
+]
+
+handler404 = "sootline.core.views.render_not_found"

@@ -1,0 +1,62 @@
+from rest_framework import status
+from rest_framework.exceptions import APIException, AuthenticationFailed
+
+from sootline.core.errors import ConflictError, ForbiddenError
+
+
+class InvalidTokenError(AuthenticationFailed):
+    default_code = "token_not_valid"
+    default_detail = "The token is invalid, expired or revoked."
+
+
+class InvalidCredentialsError(APIException):
+    status_code = status.HTTP_401_UNAUTHORIZED
+    default_code = "invalid_credentials"
+    default_detail = "email and password do not match an account."
+
+
+class AccountDeactivatedError(APIException):
+    status_code = status.HTTP_401_UNAUTHORIZED
+    default_code = "account_deactivated"
+    default_detail = "The account is deactivated."
+
+
+class TemporaryPasswordExpiredError(APIException):
+    status_code = status.HTTP_401_UNAUTHORIZED
+    default_code = "temporary_password_expired"
+    default_detail = "The temporary password has expired."
+
+
+class PasswordChangeRequiredError(ForbiddenError):
+    default_code = "password_change_required"
+    default_detail = "The password is temporary; replace it through /auth/set-password."
+
+
+class OrganisationNotApprovedError(ForbiddenError):
+    default_code = "organisation_not_approved"
+    default_detail = "The user's organisation is not approved."
+
+
+class OwnerRequiredError(ForbiddenError):
+    default_code = "owner_required"
+    default_detail = "Only the organisation's owner can change it."
+
+
+class InvalidOrganisationStatusError(ConflictError):
+    default_code = "invalid_organisation_status"
+    default_detail = "The organisation's status does not allow this action."
+
+
+class GstinChangedError(ConflictError):
+    default_code = "gstin_changed"
+    default_detail = "gstin differs from the organisation's current GSTIN."
+
+
+class GstinAlreadyApprovedError(ConflictError):
+    default_code = "gstin_taken"
+    default_detail = "Another approved organisation has this GSTIN."
+
+
+class LastAdminError(ConflictError):
+    default_code = "last_admin"
+    default_detail = "The last active admin cannot be deactivated or demoted."

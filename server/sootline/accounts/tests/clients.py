@@ -1,0 +1,14 @@
+from rest_framework.test import APIClient
+
+from sootline.accounts.tokens import create_session
+
+
+def create_bearer_client(access_token):
+    client = APIClient()
+    client.credentials(HTTP_AUTHORIZATION=f"Bearer {access_token}")
+    return client
+
+
+def create_api_client(user):
+    """Return a client that sends a real access token of `user`."""
+    return create_bearer_client(create_session(user)["access"])
