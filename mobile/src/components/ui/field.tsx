@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
+
+import { colors, componentStyles, spacing, typography } from '@/theme';
+
+import { Icon } from './icon';
+import { Text } from './text';
+
+export function FieldError({ message }: { message?: string }) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <View style={styles.error}>
+      <Icon name="error" size={18} color="danger" />
+      <Text variant="caption" color="danger" role="alert" aria-live="polite">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+type FieldProps = {
+  label: string;
+  error?: string;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** A label above a control, and the control's error or hint under it. */
+export function Field({ label, error, hint, style, children }: FieldProps) {
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="label">{label}</Text>
+      {children}
+      <FieldError message={error} />
+      {!error && hint !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type InputState = { isFocused?: boolean; hasError?: boolean; isDisabled?: boolean };
+
+export function getInputFrameStyle({ isFocused, hasError, isDisabled }: InputState): ViewStyle {
+  const borderWidth = isFocused || hasError ? 2 : 1;
+  const validBorderColor = isFocused ? colors.primary : colors.inputBorder;
+  return {
+    ...componentStyles.control,
+    borderWidth,
+    borderColor: hasError ? colors.danger : validBorderColor,
+    backgroundColor: isDisabled ? colors.background : colors.surface,
+    paddingHorizontal: spacing.lg - borderWidth,
+  };
+}
+
+// No lineHeight: it shifts a single-line input's text off centre on iOS.
+export const inputTextStyle: TextStyle = {
+  flex: 1,
+  minWidth: 0,
+  alignSelf: 'stretch',
+  paddingHorizontal: 0,
+  paddingVertical: spacing.md,
+  fontFamily: typography.body.fontFamily,
+  fontSize: typography.body.fontSize,
+  color: colors.text,
+  // The frame's border shows the focus.
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  error: { flexDirection: 'row', gap: spacing.xs },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { radii, shadows, sizes, spacing } from '@/theme';
+
+import { Button, type ButtonProps } from './button';
+
+/** The bottom padding that lets a list scroll clear of the button. */
+export const FLOATING_BUTTON_CLEARANCE = sizes.control + 2 * spacing.lg;
+
+export function FloatingButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {
+  return <Button {...props} style={styles.button} />;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: sizes.gutter,
+    bottom: spacing.lg,
+    borderRadius: radii.lg,
+    boxShadow: shadows.floating,
+  },
+});

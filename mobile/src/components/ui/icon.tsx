@@ -1,0 +1,26 @@
+import { SymbolView } from 'expo-symbols';
+import { useWindowDimensions, View } from 'react-native';
+
+import { colors, type ColorName } from '@/theme';
+
+import { iconSymbols, type IconName } from './icon-symbols';
+
+type IconProps = { name: IconName; size?: number; color?: ColorName };
+
+/** A decorative symbol. The control around it carries the accessible label. */
+export function Icon({ name, size = 22, color = 'text' }: IconProps) {
+  const { fontScale } = useWindowDimensions();
+  const { ios, material } = iconSymbols[name];
+
+  return (
+    <View aria-hidden>
+      <SymbolView
+        name={{ ios, android: material, web: material }}
+        tintColor={colors[color]}
+        // Android draws the symbol as text, which the system font scale would enlarge past its box.
+        size={size / fontScale}
+        style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
+      />
+    </View>
+  );
+}

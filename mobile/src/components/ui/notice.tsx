@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing, tones, type Tone } from '@/theme';
+
+import { Button, type ButtonProps } from './button';
+import { Icon } from './icon';
+import type { IconName } from './icon-symbols';
+import { Text } from './text';
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: 'info',
+  info: 'info',
+  success: 'checkCircle',
+  warning: 'warning',
+  danger: 'error',
+};
+
+type NoticeProps = {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy'>;
+};
+
+export function Notice({ tone = 'info', icon, title, message, action }: NoticeProps) {
+  const { foreground, background } = tones[tone];
+
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={foreground} />
+      <View style={styles.content}>
+        {title !== undefined && (
+          <Text variant="label" color={foreground}>
+            {title}
+          </Text>
+        )}
+        <Text variant="detail" role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+          {message}
+        </Text>
+        {action && <Button {...action} variant="text" style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 10, padding: spacing.md, borderRadius: radii.md },
+  content: { flex: 1 },
+  action: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginBottom: -spacing.md },
+});

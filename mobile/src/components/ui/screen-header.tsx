@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { componentStyles, spacing } from '@/theme';
+
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import { Text } from './text';
+
+export type ScreenHeaderProps = {
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  headerAccessory?: ReactNode;
+  hasLargeTitle?: boolean;
+};
+
+// The header does not scroll, so its text grows less than the content's.
+const MAX_HEADER_FONT_SCALE = 1.4;
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  headerAccessory,
+  hasLargeTitle = false,
+}: ScreenHeaderProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Row gap="md" style={styles.header}>
+      {onBack && <IconButton icon="back" label={t('actions.back')} onPress={onBack} />}
+      <Row justify="space-between" wrap style={styles.content}>
+        <View style={styles.titles}>
+          <Text
+            variant={hasLargeTitle ? 'display' : 'heading'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {headerAccessory}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { ...componentStyles.content, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  content: { flex: 1 },
+  titles: { flexShrink: 1 },
+});

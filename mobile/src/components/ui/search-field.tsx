@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, componentStyles, MAX_FONT_SCALE, sizes, spacing } from '@/theme';
+
+import { inputTextStyle } from './field';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+
+const MAX_SEARCH_LENGTH = 100;
+
+type SearchFieldProps = {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Also the accessible label. */
+  placeholder: string;
+};
+
+export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={[styles.frame, isFocused && styles.focusedFrame]}>
+      <Icon name="search" size={20} color="textSecondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={placeholder}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={inputTextStyle}
+      />
+      {value !== '' && (
+        <IconButton
+          variant="plain"
+          icon="close"
+          color="textSecondary"
+          label={t('field.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    ...componentStyles.control,
+    ...componentStyles.outlined,
+    minHeight: sizes.touchTarget + 2,
+    paddingLeft: spacing.md + 2,
+  },
+  focusedFrame: { borderColor: colors.primary },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber } from '@/lib/format';
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+type SegmentedTabsProps<Value extends string> = {
+  /** A `count` of zero is not shown. */
+  options: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function SegmentedTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedTabsProps<Value>) {
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} align="center">
+              {option.count ? `${option.label} ${formatNumber(option.count)}` : option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.disabled,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: '26%',
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+  },
+  selectedTab: { backgroundColor: colors.accent },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View, type DimensionValue } from 'react-native';
+
+import { colors, radii } from '@/theme';
+
+import { Card } from './card';
+import { Column, Row } from './layout';
+
+type SkeletonProps = { height: number; width?: DimensionValue; radius?: number };
+
+export function Skeleton({ height, width = '100%', radius = radii.sm }: SkeletonProps) {
+  return <View style={{ height, width, borderRadius: radius, backgroundColor: colors.disabled }} />;
+}
+
+export function SkeletonCards({ count = 3 }: { count?: number }) {
+  const { t } = useTranslation();
+
+  return (
+    <Column accessible role="progressbar" aria-label={t('state.loading')} aria-busy>
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index}>
+          <Row gap="md">
+            <Skeleton height={52} width={52} radius={radii.md} />
+            <Column style={{ flex: 1 }}>
+              <Skeleton height={16} width="55%" />
+              <Skeleton height={12} width="80%" />
+            </Column>
+          </Row>
+          <Skeleton height={5} />
+          <Row justify="space-between">
+            <Skeleton height={12} width="38%" />
+            <Skeleton height={12} width="20%" />
+          </Row>
+        </Card>
+      ))}
+    </Column>
+  );
+}

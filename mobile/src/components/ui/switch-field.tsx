@@ -1,0 +1,32 @@
+import { Switch } from 'react-native';
+
+import { colors } from '@/theme';
+
+import { ListRow } from './list-row';
+
+type SwitchFieldProps = {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+};
+
+export function SwitchField({ label, description, value, onChange, isDisabled }: SwitchFieldProps) {
+  return (
+    <ListRow
+      title={label}
+      subtitle={description}
+      trailing={
+        <Switch
+          aria-label={label}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          thumbColor={colors.surface}
+        />
+      }
+    />
+  );
+}

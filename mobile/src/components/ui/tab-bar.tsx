@@ -1,0 +1,76 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { Icon } from './icon';
+import type { IconName } from './icon-symbols';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const MAX_LABEL_FONT_SCALE = 1.4;
+
+type TabBarProps = BottomTabBarProps & {
+  /** Icons by route name. A route without an icon has no tab. */
+  icons: Partial<Record<string, IconName>>;
+};
+
+export function TabBar({ state, descriptors, navigation, insets, icons }: TabBarProps) {
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const icon = icons[route.name];
+        if (!icon) {
+          return null;
+        }
+        const label = descriptors[route.key]?.options.title;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'text' : 'textSecondary';
+
+        function selectTab() {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!isSelected) {
+            navigation.navigate(route.name, route.params);
+          }
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={selectTab}
+            style={styles.tab}
+          >
+            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+              <Icon name={icon} color={color} />
+            </View>
+            <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  indicator: {
+    width: 60,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    overflow: 'hidden',
+  },
+  selectedIndicator: { backgroundColor: colors.accentSoft },
+});

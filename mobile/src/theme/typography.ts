@@ -1,0 +1,26 @@
+// The package root would bundle all 18 font files.
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import type { TextStyle } from 'react-native';
+
+export const fontAssets = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+
+// Each weight is its own family, because Android ignores fontWeight for fonts loaded at run time.
+export const typography = {
+  brand: { fontFamily: 'Inter_700Bold', fontSize: 36, lineHeight: 44, letterSpacing: -1 },
+  display: { fontFamily: 'Inter_700Bold', fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
+  title: { fontFamily: 'Inter_700Bold', fontSize: 20, lineHeight: 27, letterSpacing: -0.3 },
+  heading: { fontFamily: 'Inter_700Bold', fontSize: 16, lineHeight: 23 },
+  body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 22 },
+  button: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 20 },
+  detail: { fontFamily: 'Inter_400Regular', fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: 'Inter_500Medium', fontSize: 12, lineHeight: 18 },
+  badge: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 18 },
+} as const satisfies Record<string, TextStyle & { fontFamily: keyof typeof fontAssets }>;
+
+export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
