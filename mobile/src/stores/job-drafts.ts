@@ -1,0 +1,78 @@
+import type { ErrorItem, FilterType } from '@sootline/api-client';
+
+import type { LocalFileService } from '@/services/local-files';
+import type { LocalPhoto } from '@/services/local-photos';
+import type { KeyValueStorage } from '@/services/storage';
+
+import { createPersistedStore } from './persisted-store';
+import type { PersistedStore } from './persisted-store';
+
+// Change the version with the shape of JobDraft, and migrate the earlier key.
+const DRAFTS_KEY = 'job-drafts/v1';
+
+/** The New Job form's fields, exactly as typed. */
+export interface JobFormValues {
+  vehicleRegistration: string;
+  make: string;
+  model: string;
+  year: string;
+  hasNoOdometer: boolean;
+  odometerKm: string;
+  engineHours: string;
+  filters: { filterId: string; serial: string; type: FilterType }[];
+  photos: LocalPhoto[];
+  notes: string;
+}
+
+/**
+ * A draft owns its photo files and stays until the server confirms its job, so that a queued job
+ * returns to the form as it was typed. The user does not see a draft while its job is queued.
+ */
+export interface JobDraft {
+  /** Also the job's id, which is why submitting a draft twice cannot make two jobs. */
+  localId: string;
+  payload: JobFormValues;
+  updatedAt: string;
+  /** Present when the draft came back from the queue. It is empty unless the server refused it. */
+  refusal?: ErrorItem[];
+}
+
+export interface JobDrafts extends Pick<PersistedStore<JobDraft[]>, 'state' | 'load'> {
+  saveDraft(localId: string, payload: JobFormValues): Promise<void>;
+  markReturned(localId: string, refusal: ErrorItem[]): Promise<void>;
+  /** Delete the draft and its photo files. */
+  deleteDraft(localId: string): Promise<void>;
+}
+
+export function createJobDrafts(storage: KeyValueStorage, localFiles: LocalFileService): JobDrafts {
+  const store = createPersistedStore<JobDraft[]>(storage, DRAFTS_KEY, []);
+
+  return {
+    state: store.state,
+    load: store.load,
+
+    saveDraft: (localId, payload) =>
+      store.update((drafts) => [
+        {
+          ...drafts.find((draft) => draft.localId === localId),
+          localId,
+          payload,
+          updatedAt: new Date().toISOString(),
+        },
+        ...drafts.filter((draft) => draft.localId !== localId),
+      ]),
+
+    markReturned: (localId, refusal) =>
+      store.update((drafts) =>
+        drafts.map((draft) => (draft.localId === localId ? { ...draft, refusal } : draft)),
+      ),
+
+    async deleteDraft(localId) {
+      const deletedDraft = (await store.load()).find((draft) => draft.localId === localId);
+      if (!deletedDraft) return;
+      // Files first: after an interruption the draft still lists them, and a repeat deletes the rest.
+      await Promise.all(deletedDraft.payload.photos.map(({ path }) => localFiles.deleteFile(path)));
+      await store.update((drafts) => drafts.filter((draft) => draft.localId !== localId));
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
+import { createContext, useEffect, useState } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useRequiredContext } from '@/lib/use-required-context';
+import { useServices } from '@/services/services-context';
+
+import { useAccount } from './account-context';
+import { createJobDrafts } from './job-drafts';
+import type { JobDraft, JobDrafts } from './job-drafts';
+import { createPhotoImports } from './photo-imports';
+import type { PhotoImports } from './photo-imports';
+import { createJobHandler } from './submission-queue/job-handler';
+import type { QueueItem } from './submission-queue/queue-item';
+import { createSubmissionQueue } from './submission-queue/submission-queue';
+import type { SubmissionQueue } from './submission-queue/submission-queue';
+
+interface SubmissionStores {
+  queue: SubmissionQueue;
+  drafts: JobDrafts;
+  photoImports: PhotoImports;
+}
+
+const SubmissionQueueContext = createContext<SubmissionStores | null>(null);
+SubmissionQueueContext.displayName = 'SubmissionQueueContext';
+
+/** Provide one account's unsent work, and send it at launch, on reconnect and on foreground. */
+export function SubmissionQueueProvider({ children }: PropsWithChildren): ReactElement {
+  const services = useServices();
+  const { user, client, storage } = useAccount();
+  const queryClient = useQueryClient();
+  const [stores] = useState((): SubmissionStores => {
+    const { localFiles } = services;
+    const drafts = createJobDrafts(storage, localFiles);
+    const handlers = { job: createJobHandler(drafts, queryClient) };
+    return {
+      drafts,
+      queue: createSubmissionQueue({ storage, client, localFiles, handlers }),
+      photoImports: createPhotoImports({ ...services, storage, accountId: user.id }),
+    };
+  });
+
+  useEffect(() => {
+    const { queue, drafts, photoImports } = stores;
+    void queue.load();
+    void drafts.load();
+    void photoImports.recoverPhotos();
+
+    const followConnection = (): void =>
+      onlineManager.isOnline() ? queue.resume() : queue.pause();
+    const unsubscribeFromNetwork = onlineManager.subscribe(followConnection);
+    const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+      if (isFocused) followConnection();
+    });
+    followConnection();
+    return () => {
+      unsubscribeFromNetwork();
+      unsubscribeFromFocus();
+      queue.pause();
+    };
+  }, [stores]);
+
+  return <SubmissionQueueContext value={stores}>{children}</SubmissionQueueContext>;
+}
+
+export function useSubmissionStores(): SubmissionStores {
+  return useRequiredContext(SubmissionQueueContext);
+}
+
+export function useQueuedJobs(): QueueItem<'job'>[] {
+  const items = useStore(useSubmissionStores().queue.state, (state) => state.value);
+  return items.filter((item) => item.kind === 'job');
+}
+
+/** Return the drafts whose jobs are not queued, newest first, or null until they are loaded. */
+export function useEditableDrafts(): JobDraft[] | null {
+  const stores = useSubmissionStores();
+  const queue = useStore(stores.queue.state);
+  const drafts = useStore(stores.drafts.state);
+  if (!queue.isLoaded || !drafts.isLoaded) return null;
+  return drafts.value.filter((draft) => !queue.value.some((item) => item.id === draft.localId));
+}
+
+/** Count the jobs that exist only on this phone. A queued job keeps its draft, so it is counted. */
+export function useUnsentJobCount(): number {
+  return useStore(useSubmissionStores().drafts.state, (state) => state.value.length);
+}

@@ -1,0 +1,29 @@
+import type { ErrorItem, JobSubmissionRequest } from '@sootline/api-client';
+
+import type { LocalPhoto } from '@/services/local-photos';
+
+/** The payload of each kind of item. A new kind adds a row here, and a handler file. */
+export interface QueuePayloads {
+  job: Omit<JobSubmissionRequest, 'id' | 'image_ids'>;
+}
+
+export type QueueItemKind = keyof QueuePayloads;
+
+export interface QueuedPhoto extends LocalPhoto {
+  status: 'pending' | 'sent' | 'failed';
+}
+
+/** A write that is persisted first and sent later. Sending it twice must have the effect of once. */
+export type QueueItem<Kind extends QueueItemKind = QueueItemKind> = {
+  [EachKind in Kind]: {
+    id: string;
+    kind: EachKind;
+    jobId: string;
+    payload: QueuePayloads[EachKind];
+    photos: QueuedPhoto[];
+    /** Set before the final request: from then on, the server may have applied the write. */
+    mayHaveArrived?: boolean;
+    /** Why the server refused the item. The queue skips it until the user retries or edits it. */
+    refusal?: ErrorItem[];
+  };
+}[Kind];
