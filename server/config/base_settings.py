@@ -107,6 +107,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "OrganisationStatus": "sootline.accounts.models.OrganisationStatus",
         "Role": "sootline.core.roles.Role",
+        "EmployeeRole": "sootline.accounts.serializers.users.EMPLOYEE_ROLE_CHOICES",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",

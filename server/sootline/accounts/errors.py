@@ -1,7 +1,21 @@
 from rest_framework import status
 from rest_framework.exceptions import APIException, AuthenticationFailed
 
-from sootline.core.errors import ConflictError, ForbiddenError
+from sootline.core.errors import ConflictError, ForbiddenError, InvalidFieldError
+
+
+class EmailTakenError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__(field="email", code="email_taken", detail="An account has this email.")
+
+
+class GstinTakenError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__(
+            field="gstin",
+            code="gstin_taken",
+            detail="An approved organisation has this GSTIN; ask a colleague for an invitation.",
+        )
 
 
 class InvalidTokenError(AuthenticationFailed):

@@ -127,6 +127,10 @@ class User(BaseModel, AbstractBaseUser):
     def __str__(self) -> str:
         return self.email
 
+    @property
+    def has_temporary_password(self) -> bool:
+        return self.temporary_password_expires_at is not None
+
 
 class Session(BaseModel):
     """One sign-in. Its tokens carry its id, so deleting the row revokes them at once."""

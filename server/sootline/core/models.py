@@ -1,4 +1,5 @@
 import uuid
+from collections.abc import Mapping
 
 from django.db import models
 from django.utils import timezone
@@ -10,3 +11,10 @@ class BaseModel(models.Model):
 
     class Meta:
         abstract = True
+
+
+def apply_changes(instance: models.Model, changes: Mapping[str, object]) -> None:
+    """Set the fields that `changes` names and save only those."""
+    for field, value in changes.items():
+        setattr(instance, field, value)
+    instance.save(update_fields=changes)

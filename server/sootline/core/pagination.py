@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from typing import Any
 
 from django.core.exceptions import ValidationError
@@ -54,6 +54,11 @@ class OpaqueCursorPagination(CursorPagination):
 
 class SinglePagePagination(OpaqueCursorPagination):
     """The same envelope for a short list that is ranked in Python; `next` is always null."""
+
+    def paginate_queryset(
+        self, queryset: Iterable[Any], request: Request, view: APIView | None = None
+    ) -> list[Any]:
+        return list(queryset)
 
     def get_next_link(self) -> None:
         return None

@@ -1,0 +1,30 @@
+import type { ApiClient } from '../../client';
+import type {
+  FirstPasswordRequest,
+  LoginRequest,
+  RegistrationRequest,
+  TokenPair,
+} from '../../generated';
+
+export async function register(client: ApiClient, body: RegistrationRequest): Promise<TokenPair> {
+  const { data } = await client.post<TokenPair>('/auth/register', body);
+  return data;
+}
+
+/** A temporary password rejects with `password_change_required`; continue with setFirstPassword. */
+export async function login(client: ApiClient, body: LoginRequest): Promise<TokenPair> {
+  const { data } = await client.post<TokenPair>('/auth/login', body);
+  return data;
+}
+
+export async function setFirstPassword(
+  client: ApiClient,
+  body: FirstPasswordRequest,
+): Promise<TokenPair> {
+  const { data } = await client.post<TokenPair>('/auth/set-password', body);
+  return data;
+}
+
+export async function logout(client: ApiClient, refresh: string): Promise<void> {
+  await client.post('/auth/logout', { refresh });
+}

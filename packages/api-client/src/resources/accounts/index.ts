@@ -1,0 +1,4 @@
+export * from './auth';
+export * from './employees';
+export * from './me';
+export * from './organisations';

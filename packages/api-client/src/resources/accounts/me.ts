@@ -1,0 +1,12 @@
+import type { ApiClient } from '../../client';
+import type { Me, PatchedProfileRequest } from '../../generated';
+
+export async function getMe(client: ApiClient): Promise<Me> {
+  const { data } = await client.get<Me>('/me');
+  return data;
+}
+
+export async function updateMe(client: ApiClient, body: PatchedProfileRequest): Promise<Me> {
+  const { data } = await client.patch<Me>('/me', body);
+  return data;
+}

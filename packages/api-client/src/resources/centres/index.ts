@@ -1,0 +1,2 @@
+export * from './centres';
+export * from './cities';

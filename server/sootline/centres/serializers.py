@@ -1,0 +1,81 @@
+import math
+from typing import Any
+
+from rest_framework import serializers
+
+from sootline.centres.gazetteer import City
+from sootline.centres.models import CapacityStatus, Centre
+from sootline.centres.selectors import CentreListing
+from sootline.core.errors import InvalidFieldError
+from sootline.core.serializers import PhoneField, SearchQuerySerializer
+
+
+class CitySerializer(serializers.Serializer[City]):
+    id = serializers.IntegerField()
+    name = serializers.CharField()
+    state = serializers.CharField()
+    latitude = serializers.FloatField()
+    longitude = serializers.FloatField()
+
+
+class CentreSummarySerializer(serializers.ModelSerializer[Centre]):
+    class Meta:
+        model = Centre
+        fields = ["id", "name", "city", "address", "phone", "is_active", "is_accepting_jobs"]
+
+
+class CentreSerializer(serializers.Serializer[CentreListing]):
+    id = serializers.UUIDField(source="centre.id")
+    name = serializers.CharField(source="centre.name")
+    city = serializers.CharField(source="centre.city")
+    address = serializers.CharField(source="centre.address")
+    phone = serializers.CharField(source="centre.phone")
+    latitude = serializers.FloatField(source="centre.latitude", allow_null=True)
+    longitude = serializers.FloatField(source="centre.longitude", allow_null=True)
+    capacity = serializers.IntegerField(source="centre.capacity")
+    is_active = serializers.BooleanField(source="centre.is_active")
+    is_accepting_jobs = serializers.BooleanField(source="centre.is_accepting_jobs")
+    capacity_status = serializers.ChoiceField(CapacityStatus.choices)
+    open_job_count = serializers.IntegerField(allow_null=True, help_text="Null except for admins.")
+    distance_km = serializers.FloatField(allow_null=True, help_text="Straight line from city_id.")
+
+
+class CentreQuerySerializer(SearchQuerySerializer):
+    city_id = serializers.IntegerField(required=False)
+    is_active = serializers.BooleanField(required=False, allow_null=True)
+
+
+class CentreInputSerializer(serializers.ModelSerializer[Centre]):
+    """Omitted coordinates are looked up by city name."""
+
+    phone = PhoneField(required=False, allow_blank=True)
+
+    class Meta:
+        model = Centre
+        fields = [
+            "name",
+            "city",
+            "address",
+            "phone",
+            "latitude",
+            "longitude",
+            "capacity",
+            "is_active",
+            "is_accepting_jobs",
+        ]
+        extra_kwargs = {
+            "latitude": {"min_value": -90, "max_value": 90},
+            "longitude": {"min_value": -180, "max_value": 180},
+            "capacity": {"min_value": 1},
+        }
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        coordinates = [attrs[field] for field in ("latitude", "longitude") if field in attrs]
+        number_count = sum(value is not None and math.isfinite(value) for value in coordinates)
+        if number_count != 2 and coordinates not in ([], [None, None]):
+            raise InvalidFieldError(
+                field="latitude",
+                code="incomplete_coordinates",
+                detail="latitude and longitude must both be numbers or both be null.",
+            )
+        return attrs
