@@ -1,1 +1,26 @@
-export const chooseCentre = {} as const;
+export const chooseCentre = {
+  title: 'Choose a centre',
+  city: {
+    label: 'Sending from',
+    placeholder: 'Your town or city',
+    unknown: 'We do not know this town. Try a larger one nearby, or choose a centre below.',
+  },
+  distancePrompt: 'Enter your town or city to see distances.',
+  distanceNote: 'Distances are in a straight line from {{city}}.',
+  selectionRequired: 'Choose a centre to continue.',
+  offline: 'You need a connection to send this job.',
+  submit: 'Send job',
+  submitToCentre: 'Send to {{centre}}',
+  sent: 'Sent to {{centre}}',
+  loadFailed: 'Centres did not load',
+  empty: {
+    title: 'No centre is taking jobs',
+    message: 'Your job stays approved. Check again a little later.',
+    action: 'Check again',
+  },
+  unavailable: {
+    title: 'No centre to choose',
+    message: 'This job is not waiting for a centre. Its status is “{{status}}”.',
+    action: 'Back to the job',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { ExistingJobsScreen as default } from '@/features/job-list/existing-jobs-screen';

@@ -1,0 +1,1 @@
+export { ChooseCentreScreen as default } from '@/features/choose-centre/choose-centre-screen';

@@ -1,0 +1,81 @@
+import type { Centre } from '@sootline/api-client';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { formatNumber } from '@/lib/format';
+import { colors, componentStyles, radii } from '@/theme';
+
+type CentreListProps = {
+  centres: Centre[];
+  selectedCentreId: string | null | undefined;
+  onSelect: (centre: Centre) => void;
+};
+
+export function CentreList({ centres, selectedCentreId, onSelect }: CentreListProps) {
+  return (
+    <Column role="radiogroup">
+      {centres.map((centre) => (
+        <CentreOption
+          key={centre.id}
+          centre={centre}
+          isSelected={centre.id === selectedCentreId}
+          onPress={() => onSelect(centre)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+type CentreOptionProps = { centre: Centre; isSelected: boolean; onPress: () => void };
+
+function CentreOption({ centre, isSelected, onPress }: CentreOptionProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[componentStyles.card, styles.option, isSelected && componentStyles.selectedCard]}
+    >
+      <View style={[styles.radio, isSelected && styles.selectedRadio]}>
+        {isSelected && <Icon name="check" size={16} color="onPrimary" />}
+      </View>
+      <Column gap="sm" style={styles.details}>
+        <Row justify="space-between" wrap>
+          <Text variant="heading">{centre.name}</Text>
+          {centre.distance_km !== null && (
+            <Text variant="heading" isTabular>
+              {t('unit.kilometres', { value: formatNumber(centre.distance_km) })}
+            </Text>
+          )}
+        </Row>
+        <Row justify="space-between" wrap>
+          <Text variant="detail" color="textSecondary">
+            {centre.city}
+          </Text>
+          <Chip
+            label={t(`capacity.${centre.capacity_status}`)}
+            tone={centre.capacity_status === 'busy' ? 'warning' : 'success'}
+          />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexDirection: 'row' },
+  details: { flex: 1 },
+  radio: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.inputBorder,
+  },
+  selectedRadio: { borderColor: colors.primary, backgroundColor: colors.primary },
+});

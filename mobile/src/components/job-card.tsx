@@ -1,0 +1,73 @@
+import type { JobSummary } from '@sootline/api-client';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider, Icon, RemoteImage, Row, Text, Touchable } from '@/components/ui';
+import { joinDetails } from '@/lib/format';
+import { componentStyles, radii, spacing } from '@/theme';
+
+import { JobStatusChip } from './job-status-chip';
+import { StageProgress } from './stage-progress';
+
+/** The parts of a card that depend on who reads it. */
+export type JobCardText = {
+  description: string;
+  time: string;
+  /** Set when the job waits for the reader. */
+  nextAction?: string;
+};
+
+type JobCardProps = JobCardText & { job: JobSummary; onPress: () => void };
+
+export function JobCard({ job, description, time, nextAction, onPress }: JobCardProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Touchable onPress={onPress} style={componentStyles.card}>
+      <Row gap="md" style={styles.summary}>
+        {job.cover_image_id !== null && job.thumbnail_url !== null && (
+          <RemoteImage
+            imageId={job.cover_image_id}
+            url={job.thumbnail_url}
+            style={styles.thumbnail}
+          />
+        )}
+        <View style={styles.titles}>
+          <Row justify="space-between" wrap>
+            <Text variant="heading">{job.vehicle_registration}</Text>
+            <JobStatusChip status={job.status} />
+          </Row>
+          <Text variant="detail" color="textSecondary">
+            {joinDetails(description, t('filterCount', { count: job.filter_count }))}
+          </Text>
+        </View>
+      </Row>
+      <StageProgress status={job.status} />
+      <Row justify="space-between" wrap>
+        <Text variant="caption" color="textSecondary" isTabular>
+          {job.ticket_number}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {time}
+        </Text>
+      </Row>
+      {nextAction !== undefined && (
+        <>
+          <Divider />
+          <Row justify="space-between">
+            <Text variant="label" color="success">
+              {nextAction}
+            </Text>
+            <Icon name="chevronRight" size={20} color="success" />
+          </Row>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start' },
+  thumbnail: { width: 52, height: 52, borderRadius: radii.md },
+  titles: { flex: 1, gap: spacing.xs / 2 },
+});

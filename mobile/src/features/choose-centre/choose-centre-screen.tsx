@@ -1,0 +1,153 @@
+import { selectJobCentre, type Centre, type JobDetail } from '@sootline/api-client';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CentreList } from '@/components/centre-list';
+import { JobLoader } from '@/components/job-loader';
+import {
+  Button,
+  EmptyState,
+  FailedState,
+  Notice,
+  Screen,
+  showToast,
+  SkeletonCards,
+  Text,
+  useGoBack,
+} from '@/components/ui';
+import { useJobAction } from '@/hooks/job-queries';
+import { useCentres } from '@/hooks/use-centres';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { joinDetails } from '@/lib/format';
+import { getErrorMessage } from '@/localization';
+
+import { CityField } from './city-field';
+import { formatCityName, useOriginCity } from './use-origin-city';
+
+export function ChooseCentreScreen() {
+  const { t } = useTranslation('choose-centre');
+  return <JobLoader title={t('title')}>{(job) => <CentreForm job={job} />}</JobLoader>;
+}
+
+function CentreForm({ job }: { job: JobDetail }) {
+  const { t } = useTranslation(['choose-centre', 'common']);
+  const goBack = useGoBack();
+  const isOnline = useIsOnline();
+  const origin = useOriginCity();
+  const centres = useCentres(origin.city?.id);
+  const selection = useJobAction(job, selectJobCentre);
+  const [selectedCentreId, setSelectedCentreId] = useState<string>();
+  const selectedCentre = centres.data?.find((centre) => centre.id === selectedCentreId);
+  const isSending = selection.isPending || selection.isSuccess;
+  const headerProps = {
+    title: t('title'),
+    subtitle: joinDetails(job.ticket_number, t('common:filterCount', { count: job.filter_count })),
+    onBack: goBack,
+  };
+
+  function selectCentre(centre: Centre) {
+    if (!isSending) {
+      selection.reset();
+      setSelectedCentreId(centre.id);
+    }
+  }
+
+  function sendJob(centre: Centre) {
+    selection.mutate(
+      { centre_id: centre.id },
+      {
+        onSuccess: () => {
+          showToast(t('sent', { centre: centre.name }));
+          goBack();
+        },
+        // The centre may have stopped taking jobs since the list was loaded.
+        onError: () => void centres.refetch(),
+      },
+    );
+  }
+
+  function getDisabledReason() {
+    if (!isOnline) {
+      return t('offline');
+    }
+    return selectedCentre ? undefined : t('selectionRequired');
+  }
+
+  function renderCentres() {
+    if (centres.data === undefined) {
+      return centres.isError ? (
+        <FailedState title={t('loadFailed')} error={centres.error} onRetry={centres.refetch} />
+      ) : (
+        <SkeletonCards />
+      );
+    }
+    if (centres.data.length === 0) {
+      return (
+        <EmptyState
+          icon="centre"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{
+            label: t('empty.action'),
+            variant: 'secondary',
+            isBusy: centres.isFetching,
+            onPress: centres.refetch,
+          }}
+        />
+      );
+    }
+    return (
+      <>
+        <CentreList
+          centres={centres.data}
+          selectedCentreId={selectedCentreId}
+          onSelect={selectCentre}
+        />
+        <Text variant="caption" color="textSecondary" align="center">
+          {origin.city
+            ? t('distanceNote', { city: formatCityName(origin.city) })
+            : t('distancePrompt')}
+        </Text>
+      </>
+    );
+  }
+
+  // A colleague may have chosen a centre, or the job may have been opened by an old link.
+  if (!job.allowed_actions.includes('select_centre') && !isSending) {
+    return (
+      <Screen {...headerProps}>
+        <EmptyState
+          icon="centre"
+          title={t('unavailable.title')}
+          message={t('unavailable.message', { status: t(`common:status.${job.status}`) })}
+          action={{ label: t('unavailable.action'), variant: 'secondary', onPress: goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  const disabledReason = getDisabledReason();
+  return (
+    <Screen
+      {...headerProps}
+      onRefresh={centres.refetch}
+      footerHint={disabledReason}
+      footer={
+        <>
+          {selection.isError && <Notice tone="danger" message={getErrorMessage(selection.error)} />}
+          <Button
+            label={
+              selectedCentre ? t('submitToCentre', { centre: selectedCentre.name }) : t('submit')
+            }
+            isBusy={isSending}
+            isDisabled={disabledReason !== undefined}
+            onPress={() => selectedCentre && sendJob(selectedCentre)}
+          />
+        </>
+      }
+    >
+      <CityField origin={origin} />
+      {renderCentres()}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { listCities, type City } from '@sootline/api-client';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useDebouncedSearch } from '@/hooks/use-debounced-search';
+import { useApiClient } from '@/stores/account-context';
+
+const MIN_SEARCH_LENGTH = 2;
+const MAX_SUGGESTION_COUNT = 4;
+
+export type OriginCityState = {
+  text: string;
+  setText: (text: string) => void;
+  /** The selected suggestion or, until one is selected, the best match for `text`. */
+  city: City | undefined;
+  suggestions: City[];
+  selectCity: (city: City) => void;
+  isUnknown: boolean;
+  error: Error | null;
+};
+
+export function formatCityName(city: City): string {
+  return `${city.name}, ${city.state}`;
+}
+
+export function useOriginCity(): OriginCityState {
+  const client = useApiClient();
+  const [typedText, setTypedText] = useState('');
+  const [selectedCity, selectCity] = useState<City>();
+  const search = useDebouncedSearch(typedText);
+  const isSearching = selectedCity === undefined && search.length >= MIN_SEARCH_LENGTH;
+  const query = useQuery({
+    queryKey: ['cities', search],
+    queryFn: () => listCities(client, { search }),
+    select: (page) => page.results.slice(0, MAX_SUGGESTION_COUNT),
+    enabled: isSearching,
+    placeholderData: keepPreviousData,
+  });
+  const suggestions = isSearching ? query.data : undefined;
+
+  return {
+    text: selectedCity ? formatCityName(selectedCity) : typedText,
+    setText: (text) => {
+      setTypedText(text);
+      selectCity(undefined);
+    },
+    city: selectedCity ?? suggestions?.[0],
+    suggestions: suggestions ?? [],
+    selectCity,
+    isUnknown: suggestions?.length === 0,
+    error: isSearching ? query.error : null,
+  };
+}

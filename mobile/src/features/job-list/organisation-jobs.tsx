@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueuedJobCards } from '@/components/queued-job-cards';
+import { EmptyState, FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui';
+import { useJobCounts } from '@/hooks/job-queries';
+import { useUnsentJobCount } from '@/stores/submission-queue-context';
+
+import { getOemCardText } from './card-text';
+import { JobList } from './job-list';
+import { JobListControls } from './job-list-controls';
+import { useHasJobs } from './use-has-jobs';
+import { useJobListState } from './use-job-list-state';
+
+/** An OEM user's jobs. Without `onNewJob` the list offers no New Job button. */
+export function OrganisationJobs({ onNewJob }: { onNewJob?: () => void }) {
+  const { t } = useTranslation('job-list');
+  const state = useJobListState('active');
+  const counts = useJobCounts().data;
+  const unsentJobCount = useUnsentJobCount();
+
+  const isEmpty = state.search === '' && state.query.data?.length === 0;
+  const hasQueuedCards = unsentJobCount > 0 && state.search === '' && state.tab !== 'closed';
+  const hasJobs = useHasJobs({ isEnabled: isEmpty });
+  const isFirstUse = isEmpty && hasJobs.data === false && unsentJobCount === 0;
+  const emptyKey = isFirstUse ? 'all' : state.tab;
+  const newJobAction =
+    onNewJob && ({ label: t('jobs.newJob'), icon: 'add', onPress: onNewJob } as const);
+
+  return (
+    <>
+      <JobListControls
+        state={state}
+        searchPlaceholder={isFirstUse ? undefined : t('jobs.search')}
+        tabs={[
+          { value: 'active', count: (counts?.active ?? 0) + unsentJobCount },
+          { value: 'closed' },
+          { value: 'all' },
+        ]}
+      />
+      <JobList
+        state={state}
+        getCardText={(job) => getOemCardText(job, t)}
+        header={hasQueuedCards && <QueuedJobCards />}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        emptyState={
+          hasQueuedCards || hasJobs.isPending ? null : (
+            <EmptyState
+              icon="truck"
+              title={t(`empty.${emptyKey}.title`)}
+              message={t(`empty.${emptyKey}.message`)}
+              action={isFirstUse ? newJobAction : undefined}
+            />
+          )
+        }
+      />
+      {newJobAction && !isFirstUse && <FloatingButton {...newJobAction} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen } from '@/components/ui';
+import { useJobCounts } from '@/hooks/job-queries';
+import { useCurrentUser } from '@/hooks/use-current-user';
+
+import { getStaffCardText } from './card-text';
+import { JobList } from './job-list';
+import { JobListControls } from './job-list-controls';
+import { useJobListState } from './use-job-list-state';
+
+export function QueueScreen() {
+  const { t } = useTranslation('job-list');
+  const { centre } = useCurrentUser();
+  const state = useJobListState('incoming');
+  const counts = useJobCounts().data;
+
+  return (
+    <Screen
+      title={t('queue.title')}
+      subtitle={centre?.name}
+      hasLargeTitle
+      isTab
+      isScrollable={false}
+    >
+      <JobListControls
+        state={state}
+        searchPlaceholder={t('queue.search')}
+        tabs={[
+          { value: 'incoming', count: counts?.incoming },
+          { value: 'in_progress', count: counts?.in_progress },
+          { value: 'done' },
+        ]}
+      />
+      <JobList
+        state={state}
+        getCardText={(job) => getStaffCardText(job, t)}
+        emptyState={
+          <EmptyState
+            icon="inbox"
+            title={t(`empty.${state.tab}.title`)}
+            message={t(`empty.${state.tab}.message`)}
+          />
+        }
+      />
+    </Screen>
+  );
+}

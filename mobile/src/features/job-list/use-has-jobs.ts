@@ -1,0 +1,15 @@
+import { listJobs } from '@sootline/api-client';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { jobKeys } from '@/hooks/job-queries';
+import { useApiClient } from '@/stores/account-context';
+
+/** Tells first use from an empty tab. Enable it only when the selected tab is empty. */
+export function useHasJobs({ isEnabled }: { isEnabled: boolean }): UseQueryResult<boolean> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: [...jobKeys.lists, 'has-jobs'],
+    queryFn: async () => (await listJobs(client, { tab: 'all' })).results.length > 0,
+    enabled: isEnabled,
+  });
+}

@@ -1,0 +1,17 @@
+import { listCentres, type Centre, type City } from '@sootline/api-client';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useApiClient } from '@/stores/account-context';
+
+/** Lists the centres that take jobs. With `cityId`, they have distances and the nearest is first. */
+export function useCentres(cityId?: City['id']): UseQueryResult<Centre[]> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['centres', cityId],
+    queryFn: () => listCentres(client, { city_id: cityId }),
+    select: (page) => page.results,
+    placeholderData: keepPreviousData,
+    // A centre can stop taking jobs at any time.
+    staleTime: 0,
+  });
+}
