@@ -1,0 +1,12 @@
+import type { NetworkService } from '@/services/network';
+
+export const browserNetwork: NetworkService = {
+  subscribe(listener) {
+    const reportState = (): void => listener(navigator.onLine);
+    const controller = new AbortController();
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};

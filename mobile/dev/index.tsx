@@ -1,0 +1,36 @@
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+
+import { AppRoot } from '@/app-root';
+import { getApiUrl } from '@/config/api-url';
+import type { Services } from '@/services/services';
+
+import { browserDocuments } from './browser/documents';
+import { browserLocalFiles, restoreBrowserLocalFiles } from './browser/local-files';
+import { browserNetwork } from './browser/network';
+import { BrowserPdfView } from './browser/pdf-view';
+import { browserPhotos } from './browser/photos';
+import { browserSharing } from './browser/sharing';
+
+const services: Services = {
+  apiUrl: getApiUrl(),
+  httpAdapter: getAdapter('xhr'),
+  storage: AsyncStorage,
+  network: browserNetwork,
+  createId: randomUUID,
+  haptics: { notifySuccess() {}, notifyError() {}, notifySelection() {} },
+  linking: { openUrl: async (url) => void window.open(url), async openSettings() {} },
+  localFiles: browserLocalFiles,
+  photos: browserPhotos,
+  documents: browserDocuments,
+  sharing: browserSharing,
+  PdfView: BrowserPdfView,
+};
+
+void restoreBrowserLocalFiles().then(() =>
+  registerRootComponent(() => <AppRoot services={services} />),
+);

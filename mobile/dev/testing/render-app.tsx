@@ -1,0 +1,42 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import type { AxiosAdapter } from 'axios';
+
+import { AppRoot } from '@/app-root';
+import { createSessionStore } from '@/stores/session-store';
+
+import { createFakeServices } from './fake-services';
+
+interface RenderAppOptions {
+  /** The in-memory API. Omit it in an acceptance test, which talks to the real server. */
+  api?: { adapter: AxiosAdapter };
+  /** Start with this user signed in. Omit it for a fresh install. */
+  credentials?: { email: string; password: string };
+  url?: string;
+  /** From `createFakeServices`, for a test that prepares a fake before the app starts. */
+  services?: ReturnType<typeof createFakeServices>;
+}
+
+/** Render the real routes through AppRoot, and resolve when the first screen is shown. */
+export async function renderApp({
+  api,
+  credentials,
+  url = '/',
+  services = createFakeServices(api),
+}: RenderAppOptions = {}) {
+  if (credentials) await createSessionStore(services).getState().signIn(credentials);
+
+  async function startApp(initialUrl: string) {
+    render(<AppRoot services={services} initialUrl={initialUrl} />);
+    await waitFor(() => expect(screen.toJSON()).not.toBeNull());
+  }
+
+  await startApp(url);
+  return {
+    services,
+    /** End the app and start it again. Only what the fakes hold survives. */
+    async restartApp(restartUrl = '/') {
+      screen.unmount();
+      await startApp(restartUrl);
+    },
+  };
+}

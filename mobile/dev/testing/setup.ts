@@ -1,0 +1,17 @@
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+
+// With an empty transform cache, a file's first test also compiles React Native's lazy modules.
+jest.setTimeout(120_000);
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('@/navigation/route-context', () => {
+  const { getMockContext } = require('expo-router/testing-library');
+  return { routeContext: getMockContext(`${__dirname}/../../src/app`) };
+});

@@ -1,0 +1,130 @@
+import { listJobs } from '@sootline/api-client';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SignOutButton } from '@/components/account/sign-out-button';
+import {
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  ListRow,
+  Notice,
+  Screen,
+  showToast,
+} from '@/components/ui';
+import { useCurrentOrganisation, useCurrentUser } from '@/hooks/use-current-user';
+import { useUserQuery } from '@/hooks/use-user-query';
+import { joinDetails } from '@/lib/format';
+import { getErrorMessage } from '@/localization';
+import { useApiClient } from '@/stores/account-context';
+import { useUnsentJobCount } from '@/stores/submission-queue-context';
+
+import { ApprovalSteps } from './approval-steps';
+
+/** An organisation that has lost its approval keeps its jobs. */
+function useHasJobs(): boolean {
+  const client = useApiClient();
+  const unsentJobCount = useUnsentJobCount();
+  const { data: hasSentJobs = false } = useQuery({
+    queryKey: ['organisation-has-jobs'],
+    queryFn: async () => (await listJobs(client, { tab: 'all' })).results.length > 0,
+  });
+  return hasSentJobs || unsentJobCount > 0;
+}
+
+export function AwaitingApprovalScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const router = useRouter();
+  const user = useCurrentUser();
+  const organisation = useCurrentOrganisation();
+  const userQuery = useUserQuery();
+  const hasJobs = useHasJobs();
+  const statusCheck = useMutation({
+    mutationFn: () => userQuery.refetch(),
+    onSuccess({ data, isSuccess }) {
+      const status = data?.organisation?.status;
+      if (isSuccess && status) showToast(t(`approval.checked.${status}`));
+    },
+  });
+  const isRejected = organisation.status === 'Rejected';
+  const editCompany = (): void => router.push('/profile/company');
+
+  return (
+    <Screen
+      onRefresh={userQuery.refetch}
+      footer={
+        <>
+          {userQuery.isError && <Notice tone="danger" message={getErrorMessage(userQuery.error)} />}
+          {isRejected && user.is_owner ? (
+            <Button label={t('approval.resubmit')} onPress={editCompany} />
+          ) : (
+            <Button
+              label={t('approval.check')}
+              icon="refresh"
+              variant="secondary"
+              isBusy={statusCheck.isPending}
+              onPress={() => statusCheck.mutate()}
+            />
+          )}
+          <SignOutButton variant="text" />
+        </>
+      }
+    >
+      {isRejected ? (
+        <>
+          <EmptyState
+            icon="rejected"
+            tone="danger"
+            title={t('approval.rejectedTitle')}
+            message={t(user.is_owner ? 'approval.rejectedOwner' : 'approval.rejectedColleague', {
+              company: organisation.name,
+            })}
+          />
+          <Notice
+            tone="danger"
+            title={t('approval.reason')}
+            message={organisation.reject_reason ?? ''}
+          />
+        </>
+      ) : (
+        <>
+          <EmptyState
+            icon="hourglass"
+            title={t('approval.pendingTitle')}
+            message={t('approval.pendingMessage', { company: organisation.name })}
+          />
+          <ApprovalSteps registeredAt={organisation.created_at} />
+        </>
+      )}
+      <Card>
+        {hasJobs && (
+          <>
+            <ListRow
+              icon="jobs"
+              title={t('approval.existingJobs')}
+              subtitle={t('approval.existingJobsDetail')}
+              onPress={() => router.push('/existing-jobs')}
+            />
+            <Divider />
+          </>
+        )}
+        <ListRow
+          icon="company"
+          title={t('approval.company')}
+          subtitle={organisation.gstin}
+          onPress={user.is_owner ? editCompany : undefined}
+        />
+        <Divider />
+        <ListRow
+          icon="profile"
+          title={t('approval.contact')}
+          subtitle={joinDetails(user.name, user.phone)}
+          onPress={() => router.push('/profile/contact')}
+        />
+      </Card>
+    </Screen>
+  );
+}

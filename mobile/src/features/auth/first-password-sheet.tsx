@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { setFirstPassword } from '@sootline/api-client';
+import type { LoginRequest } from '@sootline/api-client';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '@/components/account/account-schemas';
+import { SubmitButton } from '@/components/submit-button';
+import { FormTextField, Sheet } from '@/components/ui';
+import { useFormSubmit } from '@/hooks/use-form-submit';
+
+import { useCredentialExchange } from './use-credential-exchange';
+
+const firstPasswordSchema = z.object({ password: newPasswordSchema });
+
+interface FirstPasswordSheetProps {
+  /** The e-mail address, and the temporary password that the admin issued. */
+  credentials: LoginRequest;
+  onClose: () => void;
+}
+
+export function FirstPasswordSheet({ credentials, onClose }: FirstPasswordSheetProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const exchangeCredentials = useCredentialExchange();
+  const form = useForm({
+    resolver: zodResolver(firstPasswordSchema),
+    defaultValues: { password: '' },
+  });
+  const submit = useFormSubmit(form, savePassword, { new_password: 'password' });
+
+  async function savePassword({ password }: { password: string }): Promise<void> {
+    const { email, password: temporary_password } = credentials;
+    await exchangeCredentials({ email, password }, (client) =>
+      setFirstPassword(client, { email, temporary_password, new_password: password }),
+    );
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('firstPassword.title')}
+      description={t('firstPassword.description')}
+      footer={<SubmitButton label={t('firstPassword.action')} submit={submit} />}
+    >
+      <FormTextField
+        form={form}
+        name="password"
+        label={t('fields.newPassword')}
+        hint={t('fields.passwordHint', { length: MIN_PASSWORD_LENGTH })}
+        isPassword
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={submit.submitForm}
+      />
+    </Sheet>
+  );
+}

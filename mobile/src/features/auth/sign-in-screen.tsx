@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { hasErrorCode } from '@sootline/api-client';
+import type { LoginRequest } from '@sootline/api-client';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { emailSchema } from '@/components/account/account-schemas';
+import { SubmitButton } from '@/components/submit-button';
+import { Button, Column, FormTextField, Logo, Notice, Screen, Text } from '@/components/ui';
+import { useFormSubmit } from '@/hooks/use-form-submit';
+import { i18n } from '@/localization';
+import { useSession } from '@/stores/session-context';
+import { spacing } from '@/theme';
+
+import { FirstPasswordSheet } from './first-password-sheet';
+import { emailInputProps } from './input-props';
+
+const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, { error: () => i18n.t('auth:errors.required.password') }),
+});
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const router = useRouter();
+  const signIn = useSession((state) => state.signIn);
+  const endReason = useSession((state) => state.endReason);
+  const [temporaryCredentials, setTemporaryCredentials] = useState<LoginRequest | null>(null);
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submit = useFormSubmit(form, (credentials) =>
+    signIn(credentials).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'password_change_required')) throw error;
+      setTemporaryCredentials(credentials);
+    }),
+  );
+
+  return (
+    <Screen background="surface">
+      <Column gap="sm" style={styles.brand}>
+        <Logo />
+        <Text variant="brand" role="heading">
+          {t('common:appName')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('signIn.tagline')}
+        </Text>
+      </Column>
+      {endReason && (
+        <Notice
+          title={t(`signIn.endReason.${endReason}.title`)}
+          message={t(`signIn.endReason.${endReason}.message`)}
+        />
+      )}
+      <FormTextField
+        form={form}
+        name="email"
+        nextField="password"
+        label={t('fields.email')}
+        {...emailInputProps}
+      />
+      <FormTextField
+        form={form}
+        name="password"
+        label={t('fields.password')}
+        isPassword
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={submit.submitForm}
+      />
+      <Column style={styles.submit}>
+        <SubmitButton label={t('signIn.action')} submit={submit} />
+      </Column>
+      <Button
+        label={t('register.title')}
+        variant="secondary"
+        onPress={() => router.push('/register')}
+      />
+      {temporaryCredentials && (
+        <FirstPasswordSheet
+          credentials={temporaryCredentials}
+          onClose={() => setTemporaryCredentials(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', paddingTop: spacing.xxxl * 2, paddingBottom: spacing.xxl },
+  submit: { flexGrow: 1, paddingVertical: spacing.md },
+});

@@ -1,0 +1,40 @@
+import { ApiError } from '@sootline/api-client';
+import type { ApiClient, LoginRequest, SessionTokens } from '@sootline/api-client';
+import { useRef } from 'react';
+
+import { useSession } from '@/stores/session-context';
+
+type RequestTokens = (client: ApiClient) => Promise<SessionTokens>;
+
+/**
+ * Return a function that starts a session through `requestTokens`, a call that stores
+ * `credentials` and works only once. After a lost response the server refuses the repeated call,
+ * so a retry first signs in with `credentials`.
+ */
+export function useCredentialExchange(): (
+  credentials: LoginRequest,
+  requestTokens: RequestTokens,
+) => Promise<void> {
+  const { anonymousClient, signIn, startSession } = useSession((state) => state);
+  const mayBeStoredRef = useRef(false);
+
+  async function trySignIn(credentials: LoginRequest): Promise<boolean> {
+    return signIn(credentials).then(
+      () => true,
+      (error: unknown) => {
+        if (error instanceof ApiError && !error.isTransient) return false;
+        throw error;
+      },
+    );
+  }
+
+  return async (credentials, requestTokens) => {
+    if (mayBeStoredRef.current && (await trySignIn(credentials))) return;
+    await requestTokens(anonymousClient)
+      .then(startSession)
+      .catch((error: unknown) => {
+        mayBeStoredRef.current = error instanceof ApiError && error.isTransient;
+        throw error;
+      });
+  };
+}

@@ -1,0 +1,62 @@
+import { getStateName } from '@sootline/api-client';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SignOutButton } from '@/components/account/sign-out-button';
+import { Card, Chip, Divider, ListRow, Screen, Text } from '@/components/ui';
+import { useCurrentUser } from '@/hooks/use-current-user';
+import { useUserQuery } from '@/hooks/use-user-query';
+
+import { ProfileDetail, ProfileIdentity } from './profile-details';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation(['profile', 'auth']);
+  const router = useRouter();
+  const user = useCurrentUser();
+  const { refetch } = useUserQuery();
+  const { organisation, centre } = user;
+
+  return (
+    <Screen title={t('title')} hasLargeTitle isTab onRefresh={refetch}>
+      <Card>
+        <ProfileIdentity user={user} />
+        <ProfileDetail label={t('auth:fields.email')} value={user.email} />
+        <ProfileDetail label={t('auth:fields.phone')} value={user.phone} />
+        <Divider />
+        <ListRow
+          icon="edit"
+          title={t('contact.edit')}
+          onPress={() => router.push('/profile/contact')}
+        />
+      </Card>
+      {organisation && (
+        <Card title={organisation.name} accessory={<Chip tone="success" label={t('approved')} />}>
+          <ProfileDetail label={t('auth:fields.gstin')} value={organisation.gstin} />
+          <ProfileDetail
+            label={t('auth:fields.address')}
+            value={`${organisation.address}\n${getStateName(organisation.state_code)}`}
+          />
+          <Divider />
+          {user.is_owner ? (
+            <ListRow
+              icon="edit"
+              title={t('company.edit')}
+              onPress={() => router.push('/profile/company')}
+            />
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              {t('company.ownerOnly')}
+            </Text>
+          )}
+        </Card>
+      )}
+      {centre && (
+        <Card title={t('centre')}>
+          <ListRow icon="centre" title={centre.name} subtitle={centre.city} />
+        </Card>
+      )}
+      <SignOutButton variant="secondary" />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export interface HapticsService {
+  notifySuccess(): void;
+  notifyError(): void;
+  notifySelection(): void;
+}

@@ -1,0 +1,30 @@
+import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
+
+import type { DocumentService } from './documents';
+import type { HapticsService } from './haptics';
+import type { LinkingService } from './linking';
+import type { LocalFileService } from './local-files';
+import type { NetworkService } from './network';
+import type { PdfViewProps } from './pdf-view';
+import type { PhotoService } from './photos';
+import type { SharingService } from './sharing';
+import type { KeyValueStorage } from './storage';
+
+/** Everything that the app takes from the device. An entry point passes one set to AppRoot. */
+export interface Services {
+  /** The server's origin, without `/api`. */
+  apiUrl: string;
+  httpAdapter: AxiosAdapter;
+  storage: KeyValueStorage;
+  network: NetworkService;
+  /** Return a random UUID. */
+  createId(): string;
+  haptics: HapticsService;
+  linking: LinkingService;
+  localFiles: LocalFileService;
+  photos: PhotoService;
+  documents: DocumentService;
+  sharing: SharingService;
+  PdfView: ComponentType<PdfViewProps>;
+}

@@ -1,0 +1,19 @@
+import { ApiError } from '@sootline/api-client';
+import { QueryClient } from '@tanstack/react-query';
+
+const MAX_RETRY_COUNT = 1;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // The default network mode pauses offline, which shows a skeleton or a busy button without end.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: (failureCount, error) =>
+          failureCount < MAX_RETRY_COUNT && error instanceof ApiError && error.isTransient,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}

@@ -1,0 +1,112 @@
+import { createApiClient, getMe, login, logout } from '@sootline/api-client';
+import type { ApiClient, LoginRequest, Me, SessionTokens } from '@sootline/api-client';
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+
+import type { Services } from '@/services/services';
+
+import { createSessionStorage } from './session-storage';
+import type { StoredSession } from './session-storage';
+
+export interface Session extends StoredSession {
+  /** Sends this session's tokens and no other's, even after the session has ended. */
+  client: ApiClient;
+}
+
+/** Why the app returned to Sign-in without being asked to. */
+export type SessionEndReason = 'expired' | 'admin';
+
+export interface SessionState {
+  isRestored: boolean;
+  session: Session | null;
+  endReason: SessionEndReason | null;
+  /** For the routes that need no session. */
+  anonymousClient: ApiClient;
+  restoreSession(): Promise<void>;
+  signIn(credentials: LoginRequest): Promise<void>;
+  /** Fetch the user that `tokens` belong to, and sign that user in. */
+  startSession(tokens: SessionTokens): Promise<void>;
+  /** Store the server's latest copy of the signed-in user. */
+  updateUser(user: Me): void;
+  signOut(reason?: SessionEndReason): Promise<void>;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore(
+  services: Pick<Services, 'apiUrl' | 'httpAdapter' | 'storage'>,
+): SessionStore {
+  const clientOptions = { baseUrl: services.apiUrl, adapter: services.httpAdapter };
+  const anonymousClient = createApiClient(clientOptions);
+  const sessionStorage = createSessionStorage(services.storage);
+
+  return createStore<SessionState>((set, get) => {
+    function createSessionClient(initialTokens: SessionTokens): ApiClient {
+      let tokens = initialTokens;
+      const client = createApiClient({
+        ...clientOptions,
+        session: {
+          getTokens: () => tokens,
+          // A renewed access token is not stored: it lasts 15 minutes, and a launch renews it.
+          setAccessToken: (access) => (tokens = { ...tokens, access }),
+          onExpired() {
+            // A late response to an earlier session must not end the current one.
+            if (get().session?.client === client) void get().signOut('expired');
+          },
+        },
+      });
+      return client;
+    }
+
+    function revokeTokens({ refresh }: SessionTokens): void {
+      // Sign-out works offline too. The token is then only deleted, and expires on the server.
+      logout(anonymousClient, refresh).catch(() => undefined);
+    }
+
+    return {
+      isRestored: false,
+      session: null,
+      endReason: null,
+      anonymousClient,
+
+      async restoreSession() {
+        // Unreadable storage leads to Sign-in, where the next save replaces it.
+        const stored = await sessionStorage.load().catch(() => null);
+        const session = stored && { ...stored, client: createSessionClient(stored.tokens) };
+        set({ isRestored: true, session });
+      },
+
+      async signIn(credentials) {
+        set({ endReason: null });
+        await get().startSession(await login(anonymousClient, credentials));
+      },
+
+      async startSession(tokens) {
+        const client = createSessionClient(tokens);
+        const user = await getMe(client);
+        if (user.role === 'admin') {
+          revokeTokens(tokens);
+          set({ endReason: 'admin' });
+          return;
+        }
+        await sessionStorage.save({ tokens, user });
+        set({ session: { tokens, user, client }, endReason: null });
+      },
+
+      updateUser(user) {
+        const { session, signOut } = get();
+        if (session?.user.id !== user.id) return;
+        if (user.role === 'admin') return void signOut('admin');
+        set({ session: { ...session, user } });
+        void sessionStorage.save({ tokens: session.tokens, user });
+      },
+
+      async signOut(reason) {
+        const { session } = get();
+        set({ session: null, endReason: reason ?? null });
+        if (session && reason !== 'expired') revokeTokens(session.tokens);
+        await sessionStorage.clear();
+      },
+    };
+  });
+}
