@@ -105,6 +105,12 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "FailureReason": "sootline.jobs.models.FailureReason",
+        "FilterType": "sootline.jobs.models.FilterType",
+        "ImageKind": "sootline.jobs.models.ImageKind",
+        "JobAction": "sootline.jobs.models.JobAction",
+        "JobStatus": "sootline.jobs.models.JobStatus",
+        "RequirementCode": "sootline.jobs.models.RequirementCode",
         "OrganisationStatus": "sootline.accounts.models.OrganisationStatus",
         "Role": "sootline.core.roles.Role",
         "EmployeeRole": "sootline.accounts.serializers.users.EMPLOYEE_ROLE_CHOICES",

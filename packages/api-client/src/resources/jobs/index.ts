@@ -1,0 +1,5 @@
+export * from './actions';
+export * from './images';
+export * from './jobs';
+export * from './quality-check';
+export * from './reports';

@@ -1,0 +1,130 @@
+"""The JobDetail response, built as plain data in a fixed number of queries."""
+
+from typing import Any
+from uuid import UUID
+
+from django.db.models import F, QuerySet
+from django.shortcuts import get_object_or_404
+
+from sootline.accounts.models import User
+from sootline.core.roles import Role
+from sootline.jobs.image_urls import ImageUrlBuilder
+from sootline.jobs.models import QC_STATUSES, Job, JobAction, JobImage, StageEvent, Transfer
+from sootline.jobs.requirements import find_missing_requirements
+from sootline.jobs.selectors.files import describe_image, describe_report, list_visible_reports
+from sootline.jobs.selectors.filters import can_edit_qc, describe_filters, list_rounds
+from sootline.jobs.selectors.lists import SUMMARY_COLUMNS, build_job_summary
+from sootline.jobs.selectors.scope import get_visible_jobs, is_job_visible, is_result_visible
+from sootline.jobs.transition_table import get_transitions
+
+
+def get_job_for_detail(*, job_id: UUID, actor: User) -> Job:
+    """Return a visible job with the relations that `describe_job` reads."""
+    jobs = get_visible_jobs(actor=actor).select_related("centre", "created_by")
+    return get_object_or_404(jobs, id=job_id)
+
+
+def describe_job(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict[str, Any]:
+    summary_row = {column: getattr(job, column) for column in SUMMARY_COLUMNS}
+    return {
+        **build_job_summary(row=summary_row, actor=actor, image_urls=image_urls),
+        "year": job.year,
+        "odometer_km": job.odometer_km,
+        "engine_hours": job.engine_hours,
+        "notes": job.notes,
+        "closed_at": job.closed_at,
+        **describe_parties(job),
+        **describe_work(job=job, actor=actor, image_urls=image_urls),
+        **describe_history(job),
+        **describe_actions(job=job, actor=actor),
+    }
+
+
+def describe_parties(job: Job) -> dict[str, Any]:
+    centre = job.centre
+    return {
+        "organisation": {
+            "id": job.organisation_id,
+            "name": job.organisation_name,
+            "gstin": job.organisation_gstin,
+            "address": job.organisation_address,
+        },
+        "contact": {"name": job.created_by.name, "phone": job.created_by.phone},
+        "centre": centre
+        and {"id": centre.id, "name": centre.name, "city": centre.city, "phone": centre.phone},
+    }
+
+
+def describe_work(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict[str, Any]:
+    rounds = list_rounds(job=job)
+    images = list(JobImage.objects.filter(job_id=job.id).order_by("position", "created_at"))
+    reports = list_visible_reports(job=job, actor=actor) if job.accepted_at else []
+    latest_report = reports[-1] if reports else None
+
+    missing_requirements = []
+    if actor.role != Role.OEM and job.status in QC_STATUSES:
+        missing_requirements = find_missing_requirements(
+            open_rounds=[qc_round for qc_round in rounds if not qc_round.finished_at],
+            round_ids_with_images={image.qc_round_id for image in images},
+            latest_report=latest_report,
+        )
+
+    # Intake images have no round, and come first.
+    visible_rounds = [None, *(row for row in rounds if is_result_visible(result=row, actor=actor))]
+    return {
+        "filters": describe_filters(job=job, rounds=rounds, actor=actor),
+        "images": [
+            describe_image(image=image, qc_round=qc_round, image_urls=image_urls)
+            for qc_round in visible_rounds
+            for image in images
+            if image.qc_round_id == (qc_round and qc_round.id)
+        ],
+        "report": latest_report and describe_report(latest_report),
+        "earlier_reports": [describe_report(report) for report in reports[:-1]],
+        "missing_requirements": missing_requirements,
+    }
+
+
+def describe_history(job: Job) -> dict[str, Any]:
+    events = list(list_event_rows(job))
+    has_transfers = any(event["action"] == JobAction.TRANSFER for event in events)
+    return {"events": events, "transfers": list(list_transfer_rows(job)) if has_transfers else []}
+
+
+def list_event_rows(job: Job) -> QuerySet[Any]:
+    events = StageEvent.objects.filter(job_id=job.id).order_by("sequence")
+    return events.values(
+        "id",
+        "action",
+        "from_status",
+        "to_status",
+        "note",
+        "filter_ids",
+        "occurred_at",
+        actor_name=F("actor__name"),
+        actor_role=F("actor__role"),
+    )
+
+
+def list_transfer_rows(job: Job) -> QuerySet[Any]:
+    transfers = Transfer.objects.filter(job_id=job.id).order_by("occurred_at")
+    return transfers.values(
+        "id",
+        "event_id",
+        "reason",
+        "occurred_at",
+        from_centre_name=F("from_centre__name"),
+        to_centre_name=F("to_centre__name"),
+    )
+
+
+def describe_actions(*, job: Job, actor: User) -> dict[str, Any]:
+    # The response to a transfer or a rejection describes a job that its actor no longer sees.
+    is_visible = is_job_visible(job=job, actor=actor)
+    transitions = get_transitions(status=job.status, role=actor.role) if is_visible else {}
+    advance = transitions.get(JobAction.ADVANCE)
+    return {
+        "allowed_actions": list(transitions),
+        "next_status": advance and advance.to_status,
+        "can_edit_qc": can_edit_qc(job=job, actor=actor),
+    }

@@ -1,0 +1,42 @@
+"""What each actor may see. Every lookup starts here, so anything else is a 404."""
+
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+
+from sootline.accounts.models import User
+from sootline.core.roles import Role
+from sootline.jobs.models import Job, QcRound, Report
+
+
+def get_visible_jobs(*, actor: User) -> QuerySet[Job]:
+    if actor.role == Role.ADMIN:
+        return Job.objects.all()
+    if actor.role == Role.OEM:
+        return Job.objects.filter(organisation_id=actor.organisation_id)
+    return Job.objects.filter(centre_id=actor.centre_id)
+
+
+def is_job_visible(*, job: Job, actor: User) -> bool:
+    """The rule of `get_visible_jobs`, for a job that is already loaded."""
+    if actor.role == Role.ADMIN:
+        return True
+    if actor.role == Role.OEM:
+        return job.organisation_id == actor.organisation_id
+    return job.centre_id == actor.centre_id
+
+
+def is_result_visible(*, result: QcRound | Report, actor: User) -> bool:
+    """An OEM sees a round, its images and a report only once they have reached Delivery."""
+    return actor.role != Role.OEM or result.released_at is not None
+
+
+def get_visible_job(*, job_id: UUID, actor: User) -> Job:
+    return get_object_or_404(get_visible_jobs(actor=actor), id=job_id)
+
+
+def lock_visible_job(*, job_id: UUID, actor: User) -> Job:
+    """Lock the job's row. Every write to a job or to its filters and files takes this lock."""
+    jobs = get_visible_jobs(actor=actor).select_for_update(no_key=True)
+    return get_object_or_404(jobs, id=job_id)

@@ -1,0 +1,44 @@
+"""Request bodies of job actions. Their validated data are arguments of `transition_job`."""
+
+from typing import Any
+
+from rest_framework import serializers
+
+from sootline.core.serializers import LongTextField
+from sootline.jobs.limits import MAX_FILTERS_PER_JOB
+from sootline.jobs.models import JobStatus
+
+
+class JobActionSerializer(serializers.Serializer[Any]):
+    from_status = serializers.ChoiceField(
+        JobStatus.choices,
+        required=False,
+        help_text="The status that the client last saw. The answer is 409 if it has changed.",
+    )
+
+
+class ReasonedActionSerializer(JobActionSerializer):
+    reason = LongTextField(source="note")
+
+
+class FilterActionSerializer(ReasonedActionSerializer):
+    filter_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        required=False,
+        min_length=1,
+        max_length=MAX_FILTERS_PER_JOB,
+        help_text="Defaults to all of the job's filters.",
+    )
+
+
+class CentreSelectionSerializer(JobActionSerializer):
+    centre_id = serializers.UUIDField()
+
+
+class TransferActionSerializer(ReasonedActionSerializer):
+    centre_id = serializers.UUIDField()
+
+
+class AdvanceSerializer(JobActionSerializer):
+    to_status = serializers.ChoiceField(JobStatus.choices)
+    note = LongTextField(required=False, allow_blank=True)

@@ -1,0 +1,86 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from sootline.core.roles import Role
+from sootline.jobs.models import JobAction, JobStatus, RequirementCode
+from sootline.jobs.serializers.files import JobImageSerializer, JobReportSerializer
+from sootline.jobs.serializers.lists import JobSummarySerializer
+from sootline.jobs.serializers.quality_check import JobFilterSerializer
+
+
+class JobOrganisationSerializer(serializers.Serializer[Any]):
+    """The organisation as it was at submission."""
+
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    gstin = serializers.CharField()
+    address = serializers.CharField()
+
+
+class JobContactSerializer(serializers.Serializer[Any]):
+    name = serializers.CharField()
+    phone = serializers.CharField(allow_blank=True)
+
+
+class JobCentreSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    city = serializers.CharField()
+    phone = serializers.CharField(allow_blank=True)
+
+
+class StageEventSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    action = serializers.ChoiceField(JobAction.choices)
+    from_status = serializers.ChoiceField(JobStatus.choices, allow_null=True)
+    to_status = serializers.ChoiceField(JobStatus.choices)
+    actor_name = serializers.CharField()
+    actor_role = serializers.ChoiceField(Role.choices)
+    note = serializers.CharField(allow_blank=True, help_text="The action's note or reason.")
+    filter_ids = serializers.ListField(
+        child=serializers.UUIDField(), help_text="The filters that a rework or a dispute names."
+    )
+    occurred_at = serializers.DateTimeField()
+
+
+class TransferSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    event_id = serializers.UUIDField()
+    from_centre_name = serializers.CharField()
+    to_centre_name = serializers.CharField()
+    reason = serializers.CharField()
+    occurred_at = serializers.DateTimeField()
+
+
+class MissingRequirementSerializer(serializers.Serializer[Any]):
+    code = serializers.ChoiceField(RequirementCode.choices)
+    filter_id = serializers.UUIDField(allow_null=True)
+    serial = serializers.CharField(allow_null=True)
+
+
+class JobDetailSerializer(JobSummarySerializer):
+    year = serializers.IntegerField()
+    odometer_km = serializers.IntegerField()
+    engine_hours = serializers.IntegerField(allow_null=True)
+    notes = serializers.CharField(allow_blank=True)
+    closed_at = serializers.DateTimeField(allow_null=True)
+    organisation = JobOrganisationSerializer()
+    contact = JobContactSerializer()
+    centre = JobCentreSerializer(allow_null=True)
+    filters = JobFilterSerializer(many=True)
+    images = JobImageSerializer(many=True)
+    events = StageEventSerializer(many=True)
+    transfers = TransferSerializer(many=True)
+    report = JobReportSerializer(allow_null=True)
+    earlier_reports = JobReportSerializer(many=True)
+    allowed_actions = serializers.ListField(child=serializers.ChoiceField(JobAction.choices))
+    next_status = serializers.ChoiceField(
+        JobStatus.choices, allow_null=True, help_text="The `to_status` of `advance`, if allowed."
+    )
+    can_edit_qc = serializers.BooleanField(
+        help_text="Whether the user may change QC values, after images and the report."
+    )
+    missing_requirements = MissingRequirementSerializer(
+        many=True, help_text="What Delivery still needs, during Processing and QualityCheck."
+    )

@@ -1,0 +1,51 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from sootline.core.errors import InvalidFieldError
+from sootline.jobs.models import ImageKind
+
+
+class ImageUploadSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    file = serializers.FileField()
+    kind = serializers.ChoiceField(ImageKind.choices)
+    filter_id = serializers.UUIDField(required=False, help_text="Required for an after image.")
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if (attrs["kind"] == ImageKind.AFTER) != ("filter_id" in attrs):
+            raise InvalidFieldError(
+                field="filter_id",
+                code="invalid",
+                detail="filter_id is required for an after image and refused for an intake image.",
+            )
+        return attrs
+
+
+class JobImageSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    kind = serializers.ChoiceField(ImageKind.choices)
+    filter_id = serializers.UUIDField(allow_null=True)
+    round_number = serializers.IntegerField(allow_null=True)
+    storage_key = serializers.CharField()
+    url = serializers.CharField(help_text="Signed, and valid for one hour.")
+    thumbnail_url = serializers.CharField(help_text="Signed, and valid for one hour.")
+    width = serializers.IntegerField()
+    height = serializers.IntegerField()
+
+
+class ReportUploadSerializer(serializers.Serializer[Any]):
+    file = serializers.FileField()
+
+
+class ReportQuerySerializer(serializers.Serializer[Any]):
+    revision = serializers.IntegerField(required=False, help_text="Defaults to the latest.")
+
+
+class JobReportSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    revision = serializers.IntegerField()
+    file_name = serializers.CharField()
+    size_bytes = serializers.IntegerField()
+    is_outdated = serializers.BooleanField(help_text="True after a QC change or a newer revision.")
+    created_at = serializers.DateTimeField()

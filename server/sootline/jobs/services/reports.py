@@ -1,0 +1,56 @@
+from io import BytesIO
+from uuid import UUID
+
+from django.core.files import File
+from django.core.files.base import ContentFile
+from django.db import transaction
+from pypdf import PdfReader
+from pypdf.errors import FileNotDecryptedError
+
+from sootline.accounts.models import User
+from sootline.core.errors import InvalidFieldError
+from sootline.jobs.limits import MAX_REPORT_BYTES
+from sootline.jobs.models import Job, Report
+from sootline.jobs.services.access import lock_job_for_staff, require_qc_status
+from sootline.jobs.services.uploads import read_upload
+from sootline.notifications.events import publish_job_change
+
+
+@transaction.atomic
+def upload_report(*, job_id: UUID, file: "File[bytes]", actor: User) -> Report:
+    job = lock_job_for_staff(job_id=job_id, actor=actor)
+    require_qc_status(job=job)
+    content = read_upload(file=file, max_bytes=MAX_REPORT_BYTES)
+    validate_pdf(content)
+    return store_report(job=job, content=content, actor=actor)
+
+
+def store_report(*, job: Job, content: bytes, actor: User) -> Report:
+    """Store the PDF `content` as the locked job's next revision."""
+    job.reports.filter(is_outdated=False).update(is_outdated=True)
+    report = Report(
+        job=job, revision=job.reports.count() + 1, size_bytes=len(content), created_by=actor
+    )
+    report.file = ContentFile(content, name=f"{report.id}.pdf")
+    report.save()
+    job.updated_at = report.created_at
+    job.save(update_fields=["updated_at"])
+    publish_job_change(job=job)
+    return report
+
+
+def validate_pdf(content: bytes) -> None:
+    """Require a PDF with a page. One with only an owner password opens, and is accepted."""
+    try:
+        is_readable = b"%PDF-" in content[:1024] and len(PdfReader(BytesIO(content)).pages) > 0
+    except FileNotDecryptedError as error:
+        raise InvalidFieldError(
+            field="file", code="encrypted_pdf", detail="The PDF needs a password to open."
+        ) from error
+    # On malformed input pypdf raises built-in exceptions of many types besides its own.
+    except Exception:
+        is_readable = False
+    if not is_readable:
+        raise InvalidFieldError(
+            field="file", code="invalid_pdf", detail="file is not a readable PDF."
+        )

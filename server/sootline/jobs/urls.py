@@ -1,0 +1,27 @@
+from django.urls import path
+from rest_framework.routers import SimpleRouter
+
+from sootline.jobs.views.actions import ACTION_SERIALIZERS, JobActionView
+from sootline.jobs.views.filters import JobFilterView
+from sootline.jobs.views.images import JobImageUploadView, JobImageView, SignedImageView
+from sootline.jobs.views.jobs import JobViewSet
+from sootline.jobs.views.reports import JobReportView
+
+router = SimpleRouter(trailing_slash=False, use_regex_path=False)
+router.register("jobs", JobViewSet, basename="job")
+
+urlpatterns = [
+    *router.urls,
+    path("images/<str:token>", SignedImageView.as_view()),
+    path("jobs/<uuid:job_id>/images", JobImageUploadView.as_view()),
+    path("jobs/<uuid:job_id>/images/<uuid:image_id>", JobImageView.as_view()),
+    path("jobs/<uuid:job_id>/filters/<uuid:filter_id>", JobFilterView.as_view()),
+    path("jobs/<uuid:job_id>/report", JobReportView.as_view()),
+    *(
+        path(
+            f"jobs/<uuid:job_id>/{action.replace('_', '-')}",
+            JobActionView.as_view(job_action=action, serializer_class=serializer_class),
+        )
+        for action, serializer_class in ACTION_SERIALIZERS.items()
+    ),
+]

@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from sootline.accounts.authentication import get_actor
+from sootline.core.serializers import validate_input
+from sootline.jobs.models import JobAction
+from sootline.jobs.serializers.actions import (
+    AdvanceSerializer,
+    CentreSelectionSerializer,
+    FilterActionSerializer,
+    JobActionSerializer,
+    ReasonedActionSerializer,
+    TransferActionSerializer,
+)
+from sootline.jobs.serializers.detail import JobDetailSerializer
+from sootline.jobs.services.transitions import transition_job
+from sootline.jobs.views.responses import build_job_response
+
+ACTION_SERIALIZERS: dict[JobAction, type[JobActionSerializer]] = {
+    JobAction.APPROVE: JobActionSerializer,
+    JobAction.REJECT: ReasonedActionSerializer,
+    JobAction.RESUBMIT: JobActionSerializer,
+    JobAction.SELECT_CENTRE: CentreSelectionSerializer,
+    JobAction.ACCEPT: JobActionSerializer,
+    JobAction.TRANSFER: TransferActionSerializer,
+    JobAction.ADVANCE: AdvanceSerializer,
+    JobAction.REWORK: FilterActionSerializer,
+    JobAction.CLOSE: JobActionSerializer,
+    JobAction.DISPUTE: FilterActionSerializer,
+    JobAction.DECLINE_DISPUTE: ReasonedActionSerializer,
+    JobAction.CANCEL: ReasonedActionSerializer,
+}
+
+
+class JobActionView(APIView):
+    """Apply one action of the transition table, which also decides the roles that may take it."""
+
+    # Set for each route through `as_view`.
+    job_action: JobAction = JobAction.ADVANCE
+    serializer_class: type[JobActionSerializer] = AdvanceSerializer
+
+    @extend_schema(responses=JobDetailSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        arguments = validate_input(self.serializer_class, request.data)
+        job = transition_job(
+            job_id=job_id, actor=get_actor(request), action=self.job_action, **arguments
+        )
+        return build_job_response(request, job)
