@@ -1,1 +1,6 @@
+export * from './accounts';
+export * from './fixtures';
+export * from './identifiers';
+export * from './jobs';
 export * from './processes';
+export * from './sessions';
