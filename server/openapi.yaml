@@ -339,6 +339,701 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/images/{token}:
+    get:
+      operationId: getImage
+      description: Return the file of a `url` or `thumbnail_url`. The token is its
+        only credential.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - images
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs:
+    get:
+      operationId: listJobs
+      description: |-
+        List the user's jobs. `search` matches a ticket, vehicle or serial, and for employees
+        a company.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: ordering
+        schema:
+          enum:
+          - -created_at
+          - created_at
+          type: string
+          minLength: 1
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - Submitted
+            - Approved
+            - Rejected
+            - CentreSelected
+            - Accepted
+            - Logistics
+            - Processing
+            - QualityCheck
+            - Delivery
+            - Delivered
+            - Disputed
+            - Closed
+            - Cancelled
+            type: string
+      - in: query
+        name: tab
+        schema:
+          enum:
+          - all
+          - active
+          - closed
+          - incoming
+          - in_progress
+          - done
+          type: string
+          minLength: 1
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedJobSummaryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: submitJob
+      description: Submit a job whose images are uploaded. A repeated request returns
+        the job with 200.
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobSubmissionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}:
+    get:
+      operationId: getJob
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/accept:
+    post:
+      operationId: jobs_accept_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobActionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/advance:
+    post:
+      operationId: jobs_advance_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdvanceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/approve:
+    post:
+      operationId: jobs_approve_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobActionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/cancel:
+    post:
+      operationId: jobs_cancel_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonedActionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/close:
+    post:
+      operationId: jobs_close_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobActionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/decline-dispute:
+    post:
+      operationId: jobs_decline_dispute_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonedActionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/dispute:
+    post:
+      operationId: jobs_dispute_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FilterActionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/filters/{filter_id}:
+    patch:
+      operationId: updateQcValues
+      description: Save some or all QC values of the filter's open round.
+      parameters:
+      - in: path
+        name: filter_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedQcValuesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobFilter'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/images:
+    post:
+      operationId: uploadJobImage
+      description: |-
+        Upload an intake image before the job is submitted, or an after image for a filter.
+
+        A repeated request returns the image with 200.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImageUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobImage'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobImage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/images/{image_id}:
+    delete:
+      operationId: deleteJobImage
+      description: Delete an after image of an open round.
+      parameters:
+      - in: path
+        name: image_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/reject:
+    post:
+      operationId: jobs_reject_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonedActionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/report:
+    get:
+      operationId: downloadReport
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: revision
+        schema:
+          type: integer
+        description: Defaults to the latest.
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: uploadReport
+      description: Upload the report's next revision.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ReportUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobReport'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/resubmit:
+    post:
+      operationId: jobs_resubmit_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobActionRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/rework:
+    post:
+      operationId: jobs_rework_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FilterActionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/select-centre:
+    post:
+      operationId: jobs_select_centre_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CentreSelectionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/transfer:
+    post:
+      operationId: jobs_transfer_create
+      description: Apply one action of the transition table, which also decides the
+        roles that may take it.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferActionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/counts:
+    get:
+      operationId: getJobCounts
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobCounts'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/me:
     get:
       operationId: getMe
@@ -565,6 +1260,21 @@ components:
           type: string
       required:
       - access
+    AdvanceRequest:
+      type: object
+      properties:
+        from_status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          description: The status that the client last saw. The answer is 409 if it
+            has changed.
+        to_status:
+          $ref: '#/components/schemas/JobStatus'
+        note:
+          type: string
+          maxLength: 2000
+      required:
+      - to_status
     CapacityStatus:
       enum:
       - has_space
@@ -664,6 +1374,19 @@ components:
       required:
       - city
       - name
+    CentreSelectionRequest:
+      type: object
+      properties:
+        from_status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          description: The status that the client last saw. The answer is 409 if it
+            has changed.
+        centre_id:
+          type: string
+          format: uuid
+      required:
+      - centre_id
     CentreSummary:
       type: object
       properties:
@@ -852,6 +1575,62 @@ components:
       - centre_manager
       - technician
       type: string
+    FailureReason:
+      enum:
+      - cracked
+      - melted
+      - soot_bypass
+      - oil_or_coolant
+      - loose_core
+      - housing_damage
+      - still_restricted
+      - other
+      type: string
+    FilterActionRequest:
+      type: object
+      properties:
+        from_status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          description: The status that the client last saw. The answer is 409 if it
+            has changed.
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        filter_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Defaults to all of the job's filters.
+          maxItems: 10
+          minItems: 1
+      required:
+      - reason
+    FilterSubmissionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        serial:
+          type: string
+          minLength: 1
+        type:
+          $ref: '#/components/schemas/FilterType'
+      required:
+      - id
+      - serial
+      - type
+    FilterType:
+      enum:
+      - DPF
+      - DOC
+      - DOC_DPF
+      - SCR
+      - OTHER
+      type: string
     FirstPasswordRequest:
       type: object
       properties:
@@ -879,6 +1658,528 @@ components:
           type: string
       required:
       - status
+    ImageKind:
+      enum:
+      - intake
+      - after
+      type: string
+    ImageUploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+        kind:
+          $ref: '#/components/schemas/ImageKind'
+        filter_id:
+          type: string
+          format: uuid
+          description: Required for an after image.
+      required:
+      - file
+      - id
+      - kind
+    JobAction:
+      enum:
+      - submit
+      - approve
+      - reject
+      - resubmit
+      - select_centre
+      - accept
+      - transfer
+      - deactivate_centre
+      - advance
+      - rework
+      - close
+      - dispute
+      - decline_dispute
+      - cancel
+      type: string
+    JobActionRequest:
+      type: object
+      properties:
+        from_status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          description: The status that the client last saw. The answer is 409 if it
+            has changed.
+    JobCentre:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        city:
+          type: string
+        phone:
+          type: string
+      required:
+      - id
+      - name
+      - city
+      - phone
+    JobContact:
+      type: object
+      properties:
+        name:
+          type: string
+        phone:
+          type: string
+      required:
+      - name
+      - phone
+    JobCounts:
+      type: object
+      properties:
+        active:
+          type: integer
+        incoming:
+          type: integer
+        in_progress:
+          type: integer
+        awaiting_approval:
+          type: integer
+      required:
+      - active
+      - incoming
+      - in_progress
+      - awaiting_approval
+    JobDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ticket_number:
+          type: string
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        vehicle_registration:
+          type: string
+        make:
+          type: string
+        model:
+          type: string
+        organisation_name:
+          type: string
+        filter_count:
+          type: integer
+        pending_qc_count:
+          type: integer
+          description: Filters that lack QC values or an after image. 0 for an OEM,
+            and outside Processing and QualityCheck.
+        cover_image_id:
+          type: string
+          format: uuid
+        thumbnail_url:
+          type: string
+        status_changed_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+        created_at:
+          type: string
+          format: date-time
+        year:
+          type: integer
+        odometer_km:
+          type: integer
+        engine_hours:
+          type: integer
+          nullable: true
+        notes:
+          type: string
+        closed_at:
+          type: string
+          format: date-time
+          nullable: true
+        organisation:
+          $ref: '#/components/schemas/JobOrganisation'
+        contact:
+          $ref: '#/components/schemas/JobContact'
+        centre:
+          allOf:
+          - $ref: '#/components/schemas/JobCentre'
+          nullable: true
+        filters:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobFilter'
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobImage'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/StageEvent'
+        transfers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transfer'
+        report:
+          allOf:
+          - $ref: '#/components/schemas/JobReport'
+          nullable: true
+        earlier_reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobReport'
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobAction'
+        next_status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          nullable: true
+          description: The `to_status` of `advance`, if allowed.
+        can_edit_qc:
+          type: boolean
+          description: Whether the user may change QC values, after images and the
+            report.
+        missing_requirements:
+          type: array
+          items:
+            $ref: '#/components/schemas/MissingRequirement'
+          description: What Delivery still needs, during Processing and QualityCheck.
+      required:
+      - id
+      - ticket_number
+      - status
+      - vehicle_registration
+      - make
+      - model
+      - organisation_name
+      - filter_count
+      - pending_qc_count
+      - cover_image_id
+      - thumbnail_url
+      - status_changed_at
+      - updated_at
+      - created_at
+      - year
+      - odometer_km
+      - engine_hours
+      - notes
+      - closed_at
+      - organisation
+      - contact
+      - centre
+      - filters
+      - images
+      - events
+      - transfers
+      - report
+      - earlier_reports
+      - allowed_actions
+      - next_status
+      - can_edit_qc
+      - missing_requirements
+    JobFilter:
+      type: object
+      description: A filter with the values of the latest round that the user may
+        see.
+      properties:
+        round_number:
+          type: integer
+        back_pressure_before_kpa:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        back_pressure_after_kpa:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        weight_before_kg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        weight_after_kg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        back_pressure_reduction_percent:
+          type: number
+          format: double
+          nullable: true
+        mass_removed_grams:
+          type: integer
+          nullable: true
+        qc_pass:
+          type: boolean
+          nullable: true
+        failure_reason:
+          allOf:
+          - $ref: '#/components/schemas/FailureReason'
+          nullable: true
+        failure_note:
+          type: string
+        is_not_cleaned:
+          type: boolean
+        checked_by_name:
+          type: string
+          nullable: true
+        checked_at:
+          type: string
+          format: date-time
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        serial:
+          type: string
+        type:
+          $ref: '#/components/schemas/FilterType'
+        version:
+          type: integer
+        is_editable:
+          type: boolean
+        earlier_rounds:
+          type: array
+          items:
+            $ref: '#/components/schemas/QcRound'
+        other_open_job:
+          allOf:
+          - $ref: '#/components/schemas/OtherOpenJob'
+          nullable: true
+          description: Another open job with this serial. Set until acceptance.
+      required:
+      - round_number
+      - back_pressure_before_kpa
+      - back_pressure_after_kpa
+      - weight_before_kg
+      - weight_after_kg
+      - back_pressure_reduction_percent
+      - mass_removed_grams
+      - qc_pass
+      - failure_reason
+      - failure_note
+      - is_not_cleaned
+      - checked_by_name
+      - checked_at
+      - id
+      - serial
+      - type
+      - version
+      - is_editable
+      - earlier_rounds
+      - other_open_job
+    JobImage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ImageKind'
+        filter_id:
+          type: string
+          format: uuid
+          nullable: true
+        round_number:
+          type: integer
+          nullable: true
+        storage_key:
+          type: string
+        url:
+          type: string
+          description: Signed, and valid for one hour.
+        thumbnail_url:
+          type: string
+          description: Signed, and valid for one hour.
+        width:
+          type: integer
+        height:
+          type: integer
+      required:
+      - id
+      - kind
+      - filter_id
+      - round_number
+      - storage_key
+      - url
+      - thumbnail_url
+      - width
+      - height
+    JobOrganisation:
+      type: object
+      description: The organisation as it was at submission.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        gstin:
+          type: string
+        address:
+          type: string
+      required:
+      - id
+      - name
+      - gstin
+      - address
+    JobReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        file_name:
+          type: string
+        size_bytes:
+          type: integer
+        is_outdated:
+          type: boolean
+          description: True after a QC change or a newer revision.
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - revision
+      - file_name
+      - size_bytes
+      - is_outdated
+      - created_at
+    JobStatus:
+      enum:
+      - Submitted
+      - Approved
+      - Rejected
+      - CentreSelected
+      - Accepted
+      - Logistics
+      - Processing
+      - QualityCheck
+      - Delivery
+      - Delivered
+      - Disputed
+      - Closed
+      - Cancelled
+      type: string
+    JobSubmissionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicle_registration:
+          type: string
+          minLength: 1
+          maxLength: 40
+        make:
+          type: string
+          minLength: 1
+          maxLength: 60
+        model:
+          type: string
+          minLength: 1
+          maxLength: 60
+        year:
+          type: integer
+          minimum: 1950
+        odometer_km:
+          type: integer
+          maximum: 9999999
+          minimum: 0
+        engine_hours:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          nullable: true
+        notes:
+          type: string
+          default: ''
+          maxLength: 2000
+        filters:
+          type: array
+          items:
+            $ref: '#/components/schemas/FilterSubmissionRequest'
+        image_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+          minItems: 1
+      required:
+      - filters
+      - id
+      - image_ids
+      - make
+      - model
+      - odometer_km
+      - vehicle_registration
+      - year
+    JobSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ticket_number:
+          type: string
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        vehicle_registration:
+          type: string
+        make:
+          type: string
+        model:
+          type: string
+        organisation_name:
+          type: string
+        filter_count:
+          type: integer
+        pending_qc_count:
+          type: integer
+          description: Filters that lack QC values or an after image. 0 for an OEM,
+            and outside Processing and QualityCheck.
+        cover_image_id:
+          type: string
+          format: uuid
+        thumbnail_url:
+          type: string
+        status_changed_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - ticket_number
+      - status
+      - vehicle_registration
+      - make
+      - model
+      - organisation_name
+      - filter_count
+      - pending_qc_count
+      - cover_image_id
+      - thumbnail_url
+      - status_changed_at
+      - updated_at
+      - created_at
     LoginRequest:
       type: object
       properties:
@@ -932,6 +2233,22 @@ components:
       - is_owner
       - organisation
       - centre
+    MissingRequirement:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/RequirementCode'
+        filter_id:
+          type: string
+          format: uuid
+          nullable: true
+        serial:
+          type: string
+          nullable: true
+      required:
+      - code
+      - filter_id
+      - serial
     Organisation:
       type: object
       properties:
@@ -1072,6 +2389,19 @@ components:
       - Approved
       - Rejected
       type: string
+    OtherOpenJob:
+      type: object
+      description: Both fields are null when the user may not see that job.
+      properties:
+        ticket_number:
+          type: string
+          nullable: true
+        centre_name:
+          type: string
+          nullable: true
+      required:
+      - ticket_number
+      - centre_name
     PaginatedCentreList:
       type: object
       properties:
@@ -1105,6 +2435,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Employee'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
+    PaginatedJobSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobSummary'
         next:
           type: string
           nullable: true
@@ -1214,9 +2557,130 @@ components:
         phone:
           type: string
           minLength: 1
+    PatchedQcValuesRequest:
+      type: object
+      properties:
+        back_pressure_before_kpa:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        back_pressure_after_kpa:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        weight_before_kg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        weight_after_kg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        qc_pass:
+          type: boolean
+          nullable: true
+        failure_reason:
+          allOf:
+          - $ref: '#/components/schemas/FailureReason'
+          nullable: true
+        failure_note:
+          type: string
+          maxLength: 2000
+        is_not_cleaned:
+          type: boolean
+          description: Fails the filter and copies its before values to its after
+            values.
+        is_increase_confirmed:
+          type: boolean
+          description: Confirms an after value that is above its before value.
+        version:
+          type: integer
+          description: The filter's version that the client last saw.
+    QcRound:
+      type: object
+      properties:
+        round_number:
+          type: integer
+        back_pressure_before_kpa:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        back_pressure_after_kpa:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        weight_before_kg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        weight_after_kg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+        back_pressure_reduction_percent:
+          type: number
+          format: double
+          nullable: true
+        mass_removed_grams:
+          type: integer
+          nullable: true
+        qc_pass:
+          type: boolean
+          nullable: true
+        failure_reason:
+          allOf:
+          - $ref: '#/components/schemas/FailureReason'
+          nullable: true
+        failure_note:
+          type: string
+        is_not_cleaned:
+          type: boolean
+        checked_by_name:
+          type: string
+          nullable: true
+        checked_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - round_number
+      - back_pressure_before_kpa
+      - back_pressure_after_kpa
+      - weight_before_kg
+      - weight_after_kg
+      - back_pressure_reduction_percent
+      - mass_removed_grams
+      - qc_pass
+      - failure_reason
+      - failure_note
+      - is_not_cleaned
+      - checked_by_name
+      - checked_at
     ReasonRequest:
       type: object
       properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - reason
+    ReasonedActionRequest:
+      type: object
+      properties:
+        from_status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          description: The status that the client last saw. The answer is 409 if it
+            has changed.
         reason:
           type: string
           minLength: 1
@@ -1274,6 +2738,21 @@ components:
       - password
       - phone
       - state_code
+    ReportUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    RequirementCode:
+      enum:
+      - missing_qc_values
+      - missing_after_image
+      - missing_report
+      - outdated_report
+      type: string
     Role:
       enum:
       - oem
@@ -1281,6 +2760,46 @@ components:
       - centre_manager
       - technician
       type: string
+    StageEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        action:
+          $ref: '#/components/schemas/JobAction'
+        from_status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          nullable: true
+        to_status:
+          $ref: '#/components/schemas/JobStatus'
+        actor_name:
+          type: string
+        actor_role:
+          $ref: '#/components/schemas/Role'
+        note:
+          type: string
+          description: The action's note or reason.
+        filter_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The filters that a rework or a dispute names.
+        occurred_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - action
+      - from_status
+      - to_status
+      - actor_name
+      - actor_role
+      - note
+      - filter_ids
+      - occurred_at
     TokenPair:
       type: object
       properties:
@@ -1291,6 +2810,49 @@ components:
       required:
       - access
       - refresh
+    Transfer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        event_id:
+          type: string
+          format: uuid
+        from_centre_name:
+          type: string
+        to_centre_name:
+          type: string
+        reason:
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - event_id
+      - from_centre_name
+      - to_centre_name
+      - reason
+      - occurred_at
+    TransferActionRequest:
+      type: object
+      properties:
+        from_status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          description: The status that the client last saw. The answer is 409 if it
+            has changed.
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        centre_id:
+          type: string
+          format: uuid
+      required:
+      - centre_id
+      - reason
     ErrorItem:
       type: object
       properties:
