@@ -1,0 +1,23 @@
+import type { Me } from '@sootline/api-client';
+import { Suspense } from 'react';
+import { Outlet, useLocation } from 'react-router';
+
+import { PageLoader } from '@/components/ui/page-loader';
+
+import classes from './portal-layout.module.css';
+import { Sidebar } from './sidebar';
+
+export function PortalLayout({ user }: { user: Me }) {
+  const { pathname } = useLocation();
+  return (
+    <div className={classes.layout}>
+      <Sidebar user={user} />
+      <main className={classes.main}>
+        {/* Without the key, the previous page would stay on screen while the next one loads. */}
+        <Suspense key={pathname} fallback={<PageLoader />}>
+          <Outlet />
+        </Suspense>
+      </main>
+    </div>
+  );
+}

@@ -1,0 +1,109 @@
+.sidebar {
+  position: sticky;
+  top: 0;
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  width: 232px;
+  height: 100dvh;
+  padding: 20px 12px 12px;
+  overflow-y: auto;
+  border-right: 1px solid var(--color-card-border);
+  background: var(--color-card);
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 0 10px 22px;
+  font-size: var(--mantine-font-size-xl);
+  font-weight: 700;
+  letter-spacing: -0.02em;
+}
+
+.links {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 2px;
+  padding-bottom: 12px;
+}
+
+.item {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  width: 100%;
+  min-height: 40px;
+  padding: 0 12px;
+  border: 0;
+  border-radius: var(--mantine-radius-sm);
+  background: none;
+  color: var(--mantine-color-dimmed);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+
+.item:hover {
+  background: var(--color-background);
+}
+
+.item[aria-current] {
+  background: var(--color-accent-tint);
+  color: var(--mantine-color-text);
+}
+
+.count {
+  min-width: 24px;
+  margin-left: auto;
+  padding: 1px 7px;
+  border-radius: var(--mantine-radius-xl);
+  background: var(--mantine-color-text);
+  color: var(--color-card);
+  font-size: var(--mantine-font-size-xs);
+  font-variant-numeric: tabular-nums;
+  line-height: var(--mantine-line-height-xs);
+  text-align: center;
+}
+
+.account {
+  padding-top: 12px;
+  border-top: 1px solid var(--color-card-border);
+}
+
+/* A navigation rail leaves a narrow window's width to the tables. */
+@media (width < 1100px) {
+  .sidebar {
+    width: 92px;
+    padding-inline: 8px;
+  }
+
+  .brand {
+    justify-content: center;
+  }
+
+  .wideOnly {
+    display: none;
+  }
+
+  .item {
+    flex-direction: column;
+    gap: 4px;
+    padding: 12px 2px 8px;
+    font-size: var(--mantine-font-size-xs);
+    line-height: 1.25;
+    text-align: center;
+  }
+
+  .count {
+    position: absolute;
+    top: 2px;
+    right: 4px;
+    min-width: 20px;
+    padding: 0 5px;
+  }
+}

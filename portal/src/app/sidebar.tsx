@@ -1,0 +1,78 @@
+import { Text, VisuallyHidden } from '@mantine/core';
+import type { Me } from '@sootline/api-client';
+import { NavLink } from 'react-router';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Logo } from '@/components/ui/logo';
+import { useJobCounts, useOrganisationCounts } from '@/hooks/use-counts';
+import { useSignOut } from '@/hooks/use-sign-out';
+import { formatNumber } from '@/lib/format';
+
+import classes from './sidebar.module.css';
+
+export function Sidebar({ user }: { user: Me }) {
+  const jobCounts = useJobCounts();
+  const organisationCounts = useOrganisationCounts();
+  const signOut = useSignOut();
+
+  return (
+    <header className={classes.sidebar}>
+      <div className={classes.brand}>
+        <Logo size={32} />
+        <span className={classes.wideOnly}>Sootline</span>
+      </div>
+      <nav className={classes.links}>
+        <SidebarLink
+          to="/job-approvals"
+          icon="factCheck"
+          label="Job approvals"
+          waitingCount={jobCounts?.awaiting_approval}
+        />
+        <SidebarLink
+          to="/accounts"
+          icon="domain"
+          label="Accounts"
+          waitingCount={organisationCounts?.pending}
+        />
+        <SidebarLink to="/centres" icon="warehouse" label="Centres" />
+        <SidebarLink to="/employees" icon="badge" label="Employees" />
+      </nav>
+      <div className={classes.account}>
+        <div className={classes.wideOnly}>
+          <Text size="sm" fw={600} px="sm" truncate>
+            {user.name}
+          </Text>
+          <Text size="xs" fw={500} px="sm" mb="xs" c="dimmed" truncate>
+            {user.email}
+          </Text>
+        </div>
+        <button type="button" className={`${classes.item} mantine-focus-auto`} onClick={signOut}>
+          <Icon name="logout" />
+          Sign out
+        </button>
+      </div>
+    </header>
+  );
+}
+
+interface SidebarLinkProps {
+  to: string;
+  icon: IconName;
+  label: string;
+  waitingCount?: number;
+}
+
+function SidebarLink({ to, icon, label, waitingCount = 0 }: SidebarLinkProps) {
+  return (
+    <NavLink to={to} className={`${classes.item} mantine-focus-auto`}>
+      <Icon name={icon} />
+      {label}
+      {waitingCount > 0 && (
+        <span className={classes.count}>
+          {formatNumber(waitingCount)}
+          <VisuallyHidden> waiting</VisuallyHidden>
+        </span>
+      )}
+    </NavLink>
+  );
+}

@@ -1,0 +1,22 @@
+import { RowActions } from '@/components/ui/row-actions';
+
+interface RecordActionsProps {
+  record: { name: string; is_active: boolean };
+  onEdit: () => void;
+  onToggleActive: () => void;
+}
+
+/** The row actions of a record that is deactivated, never deleted. */
+export function RecordActions({ record, onEdit, onToggleActive }: RecordActionsProps) {
+  return (
+    <RowActions
+      subject={record.name}
+      actions={[
+        { label: 'Edit', icon: 'edit', onClick: onEdit },
+        record.is_active
+          ? { label: 'Deactivate', icon: 'block', onClick: onToggleActive }
+          : { label: 'Reactivate', icon: 'undo', onClick: onToggleActive },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { Box, Group, Stack, Text, Title } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+import { colors } from '@/theme/tokens';
+
+interface ReviewPanelProps {
+  title: string;
+  caption: string;
+  status: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ReviewPanel({ title, caption, status, footer, children }: ReviewPanelProps) {
+  return (
+    <>
+      <Stack style={{ overflowWrap: 'anywhere' }}>
+        <Group justify="space-between" wrap="nowrap" gap="sm">
+          <Box miw={0}>
+            <Title order={2}>{title}</Title>
+            <Text size="xs" fw={500} c="dimmed">
+              {caption}
+            </Text>
+          </Box>
+          {status}
+        </Group>
+        {children}
+      </Stack>
+      <Box pos="sticky" bottom={0} pt={footer ? 'md' : 0} pb="lg" bg={colors.card}>
+        {footer}
+      </Box>
+    </>
+  );
+}

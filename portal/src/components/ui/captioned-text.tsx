@@ -1,0 +1,21 @@
+import { Box, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+interface CaptionedTextProps {
+  children: ReactNode;
+  caption?: ReactNode;
+}
+
+/** A value above its secondary line, for table cells and short lists. */
+export function CaptionedText({ children, caption }: CaptionedTextProps) {
+  return (
+    <Box miw={0} style={{ overflowWrap: 'anywhere' }}>
+      <Text size="sm" fw={600}>
+        {children}
+      </Text>
+      <Text size="xs" fw={500} c="dimmed">
+        {caption}
+      </Text>
+    </Box>
+  );
+}

@@ -1,0 +1,57 @@
+.scrollArea {
+  position: relative;
+  overflow-x: auto;
+}
+
+.table {
+  width: 100%;
+  border-collapse: collapse;
+  font-size: var(--mantine-font-size-sm);
+}
+
+.table th {
+  padding: 6px 12px 9px;
+  color: var(--mantine-color-dimmed);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+  text-align: left;
+  white-space: nowrap;
+}
+
+.table td {
+  height: 61px;
+  padding: 8px 12px;
+}
+
+.table td,
+.footer {
+  border-top: 1px solid var(--color-card-border);
+}
+
+.table tr[data-selectable] {
+  cursor: pointer;
+}
+
+.table tr[data-selectable]:hover {
+  background: var(--color-inset);
+}
+
+.table tr[data-selectable][aria-current] {
+  background: var(--color-selected-row);
+  box-shadow: inset 3px 0 var(--color-accent);
+}
+
+.rowButton {
+  padding: 0;
+  border: 0;
+  border-radius: 4px;
+  background: none;
+  color: inherit;
+  text-align: left;
+  cursor: inherit;
+}
+
+.rowButton:focus-visible {
+  outline: 2px solid var(--mantine-primary-color-filled);
+  outline-offset: 4px;
+}

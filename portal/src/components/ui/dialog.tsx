@@ -1,0 +1,17 @@
+import { Modal, type ModalProps } from '@mantine/core';
+import { useEffect, useState } from 'react';
+
+/** A modal that is open while it is mounted, so that its state starts fresh each time. */
+export function Dialog(props: Omit<ModalProps, 'opened'>) {
+  const [opener] = useState(() => document.activeElement);
+
+  // Mantine returns focus only when `opened` turns false, not on unmount.
+  useEffect(
+    () => () => {
+      if (opener instanceof HTMLElement) opener.focus();
+    },
+    [opener],
+  );
+
+  return <Modal opened size={480} {...props} />;
+}

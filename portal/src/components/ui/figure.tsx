@@ -1,0 +1,16 @@
+import { Box, Text } from '@mantine/core';
+
+import { colors } from '@/theme/tokens';
+
+export function Figure({ value, label }: { value: string; label: string }) {
+  return (
+    <Box px="sm" py={10} bdrs="md" bg={colors.inset}>
+      <Text size="xl" fw={700}>
+        {value}
+      </Text>
+      <Text size="xs" fw={500} c="dimmed">
+        {label}
+      </Text>
+    </Box>
+  );
+}

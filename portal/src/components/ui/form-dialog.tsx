@@ -1,0 +1,65 @@
+import { Button, Group } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
+
+import type { FormSubmission } from '@/hooks/use-api-form';
+
+import { Dialog } from './dialog';
+import { Form } from './form';
+import { Notice } from './notice';
+
+interface FormDialogProps {
+  title: string;
+  submitLabel: string;
+  submission: FormSubmission;
+  isDestructive?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form in a dialog. It stays open while saving, and asks before discarding typed text. */
+export function FormDialog(props: FormDialogProps) {
+  const { title, submitLabel, submission, isDestructive, onClose, children } = props;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose() {
+    if (submission.isPending) return;
+    if (submission.isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  const discardActions = (
+    <>
+      <Notice tone="warning" title="Discard what you have typed?" />
+      <Group grow gap="xs">
+        <Button variant="default" autoFocus onClick={() => setIsConfirmingDiscard(false)}>
+          Keep editing
+        </Button>
+        <Button color="danger" onClick={onClose}>
+          Discard
+        </Button>
+      </Group>
+    </>
+  );
+  const submitActions = (
+    <Group grow gap="xs">
+      <Button variant="default" onClick={requestClose}>
+        Cancel
+      </Button>
+      <Button
+        type="submit"
+        color={isDestructive ? 'danger' : undefined}
+        loading={submission.isPending}
+      >
+        {submitLabel}
+      </Button>
+    </Group>
+  );
+
+  return (
+    <Dialog title={title} onClose={requestClose}>
+      <Form submission={submission} actions={isConfirmingDiscard ? discardActions : submitActions}>
+        {children}
+      </Form>
+    </Dialog>
+  );
+}

@@ -1,0 +1,11 @@
+import { PasswordInput, type PasswordInputProps } from '@mantine/core';
+
+import { Icon } from './icon';
+
+function VisibilityIcon({ reveal }: { reveal: boolean }) {
+  return <Icon name={reveal ? 'visibilityOff' : 'visibility'} />;
+}
+
+export function PasswordField(props: PasswordInputProps) {
+  return <PasswordInput visibilityToggleIcon={VisibilityIcon} {...props} />;
+}

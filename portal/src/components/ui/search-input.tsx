@@ -1,0 +1,30 @@
+import { CloseButton, TextInput } from '@mantine/core';
+
+import type { Search } from '@/hooks/use-search';
+
+import { Icon } from './icon';
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface SearchInputProps {
+  placeholder: string;
+  search: Search;
+}
+
+export function SearchInput({ placeholder, search: { text, setText } }: SearchInputProps) {
+  return (
+    <TextInput
+      role="searchbox"
+      aria-label={`Search: ${placeholder}`}
+      placeholder={placeholder}
+      autoComplete="off"
+      spellCheck={false}
+      maxLength={MAX_SEARCH_LENGTH}
+      w={{ base: 250, lg: 300 }}
+      leftSection={<Icon name="search" />}
+      rightSection={text && <CloseButton aria-label="Clear" onClick={() => setText('')} />}
+      value={text}
+      onChange={(event) => setText(event.currentTarget.value)}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { EmployeeRole } from '@sootline/api-client';
+import { z } from 'zod';
+
+import { createTextSchema, emailSchema, optionalPhoneSchema } from '@/lib/field-schemas';
+
+export const EMPLOYEE_ROLES = ['technician', 'centre_manager', 'admin'] satisfies EmployeeRole[];
+
+export const employeeSchema = z
+  .object({
+    name: createTextSchema('Enter their name.', 120),
+    email: emailSchema,
+    phone: optionalPhoneSchema,
+    role: z.enum(EMPLOYEE_ROLES),
+    centre_id: z.string().nullable(),
+  })
+  .refine(({ role, centre_id }) => role === 'admin' || centre_id !== null, {
+    path: ['centre_id'],
+    message: 'Choose a centre.',
+    // By default, an error in another field would skip this check.
+    when: () => true,
+  })
+  .transform((values) => (values.role === 'admin' ? { ...values, centre_id: null } : values));

@@ -1,0 +1,85 @@
+import { listJobs, type JobSummary } from '@sootline/api-client';
+
+import { ReviewLayout } from '@/components/review-layout';
+import { CaptionedText } from '@/components/ui/captioned-text';
+import { DataTable, type Column } from '@/components/ui/data-table';
+import { Page } from '@/components/ui/page';
+import { SearchInput } from '@/components/ui/search-input';
+import { WaitingChip } from '@/components/waiting-chip';
+import { useJobCounts } from '@/hooks/use-counts';
+import { usePagedRows } from '@/hooks/use-paged-rows';
+import { useReviewSelection } from '@/hooks/use-review-selection';
+import { useSearch } from '@/hooks/use-search';
+import { formatNumber } from '@/lib/format';
+import { useApiClient } from '@/stores/api-context';
+
+import { JobReviewPanel } from './job-review-panel';
+
+const COLUMNS: Column<JobSummary>[] = [
+  {
+    header: 'Ticket',
+    renderCell: (job) => (
+      <CaptionedText caption={job.organisation_name}>{job.ticket_number}</CaptionedText>
+    ),
+  },
+  {
+    header: 'Vehicle',
+    renderCell: (job) => (
+      <CaptionedText caption={`${job.make} ${job.model}`}>{job.vehicle_registration}</CaptionedText>
+    ),
+  },
+  { header: 'Filters', width: 64, renderCell: (job) => job.filter_count },
+  {
+    header: 'Waiting',
+    width: 112,
+    renderCell: (job) => <WaitingChip since={job.status_changed_at} />,
+  },
+];
+
+export default function JobApprovalsPage() {
+  const client = useApiClient();
+  const search = useSearch();
+  const waitingCount = useJobCounts()?.awaiting_approval;
+  const pagedRows = usePagedRows(['jobs', 'approvals', search.term], (cursor) =>
+    listJobs(client, {
+      status: ['Submitted'],
+      ordering: 'created_at',
+      search: search.term,
+      cursor,
+    }),
+  );
+  const selection = useReviewSelection(pagedRows.rows);
+
+  return (
+    <Page
+      title="Job approvals"
+      subtitle={
+        waitingCount
+          ? `${formatNumber(waitingCount)} waiting, oldest first`
+          : 'Check each job before the customer chooses a centre'
+      }
+      actions={<SearchInput placeholder="Ticket, company or serial" search={search} />}
+    >
+      <ReviewLayout
+        panelLabel="Review job"
+        selection={selection}
+        renderPanel={(job) => <JobReviewPanel summary={job} />}
+      >
+        <DataTable
+          rowsLabel="jobs"
+          columns={COLUMNS}
+          pagedRows={pagedRows}
+          search={search}
+          selectedId={selection.selectedRow?.id}
+          onSelect={selection.selectRow}
+          emptyState={{
+            icon: 'factCheck',
+            title: 'No jobs are waiting',
+            description:
+              'When a customer submits a job in the app, it appears here for you to check.',
+          }}
+        />
+      </ReviewLayout>
+    </Page>
+  );
+}

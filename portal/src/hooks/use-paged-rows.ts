@@ -1,0 +1,41 @@
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+
+interface CursorPage<Row> {
+  results: Row[];
+  next: string | null;
+}
+
+export interface PagedRows<Row> {
+  /** Undefined until the first page arrives. Rows stay when a later request fails. */
+  rows: Row[] | undefined;
+  error: Error | null;
+  /** True while `rows` still belong to the previous `queryKey`. */
+  isStale: boolean;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => void;
+  retry: () => void;
+}
+
+/** Accumulate the pages of a cursor-paginated list. */
+export function usePagedRows<Row>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined) => Promise<CursorPage<Row>>,
+): PagedRows<Row> {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next,
+    placeholderData: keepPreviousData,
+  });
+  return {
+    rows: query.data?.pages.flatMap((page) => page.results),
+    error: query.error,
+    isStale: query.isPlaceholderData,
+    hasNextPage: query.hasNextPage,
+    isFetchingNextPage: query.isFetchingNextPage,
+    fetchNextPage: () => query.fetchNextPage(),
+    retry: () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+  };
+}

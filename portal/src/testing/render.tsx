@@ -1,0 +1,25 @@
+import { MantineProvider } from '@mantine/core';
+import { Notifications } from '@mantine/notifications';
+import { ApiError } from '@sootline/api-client';
+import { render } from '@testing-library/react';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { ApiProvider } from '@/stores/api-context';
+import { theme } from '@/theme/theme';
+
+export function Providers({ children }: PropsWithChildren) {
+  return (
+    <MantineProvider theme={theme} env="test">
+      <Notifications />
+      <ApiProvider>{children}</ApiProvider>
+    </MantineProvider>
+  );
+}
+
+export function renderWithProviders(element: ReactElement) {
+  return render(element, { wrapper: Providers });
+}
+
+export function createApiError(status: number | null, code: string, attr: string | null = null) {
+  return new ApiError(status, [{ code, attr, detail: 'Technical detail' }]);
+}
