@@ -46,7 +46,8 @@ export function createFakeLocalFiles(): FakeLocalFiles {
       contentsByUri.set(uri, content);
       return uri;
     },
-    clearCacheDirectory: () => listUris(CACHE_DIRECTORY).forEach((uri) => contentsByUri.delete(uri)),
+    clearCacheDirectory: () =>
+      listUris(CACHE_DIRECTORY).forEach((uri) => contentsByUri.delete(uri)),
     listSavedPaths: () =>
       listUris(DOCUMENT_DIRECTORY).map((uri) => uri.slice(DOCUMENT_DIRECTORY.length)),
   };

@@ -24,6 +24,12 @@ export interface JobFormValues {
   notes: string;
 }
 
+/** Why a job came back from the queue. Both lists are empty when the user took it back. */
+export interface DraftReturn {
+  errors: ErrorItem[];
+  failedPhotoIds: string[];
+}
+
 /**
  * A draft owns its photo files and stays until the server confirms its job, so that a queued job
  * returns to the form as it was typed. The user does not see a draft while its job is queued.
@@ -33,15 +39,21 @@ export interface JobDraft {
   localId: string;
   payload: JobFormValues;
   updatedAt: string;
-  /** Present when the draft came back from the queue. It is empty unless the server refused it. */
-  refusal?: ErrorItem[];
+  returned?: DraftReturn;
 }
 
 export interface JobDrafts extends Pick<PersistedStore<JobDraft[]>, 'state' | 'load'> {
+  /** Save the draft. One in which nothing is entered is removed instead. */
   saveDraft(localId: string, payload: JobFormValues): Promise<void>;
-  markReturned(localId: string, refusal: ErrorItem[]): Promise<void>;
+  markReturned(localId: string, returned: DraftReturn): Promise<void>;
   /** Delete the draft and its photo files. */
   deleteDraft(localId: string): Promise<void>;
+}
+
+function isBlank(values: JobFormValues): boolean {
+  const fields = [...Object.values(values), ...values.filters.map((filter) => filter.serial)];
+  const hasText = fields.some((field) => typeof field === 'string' && field.trim() !== '');
+  return !hasText && values.photos.length === 0;
 }
 
 export function createJobDrafts(storage: KeyValueStorage, localFiles: LocalFileService): JobDrafts {
@@ -52,19 +64,19 @@ export function createJobDrafts(storage: KeyValueStorage, localFiles: LocalFileS
     load: store.load,
 
     saveDraft: (localId, payload) =>
-      store.update((drafts) => [
-        {
-          ...drafts.find((draft) => draft.localId === localId),
-          localId,
-          payload,
-          updatedAt: new Date().toISOString(),
-        },
-        ...drafts.filter((draft) => draft.localId !== localId),
-      ]),
+      store.update((drafts) => {
+        const otherDrafts = drafts.filter((draft) => draft.localId !== localId);
+        if (isBlank(payload)) return otherDrafts;
+        const returned = drafts.find((draft) => draft.localId === localId)?.returned;
+        return [
+          { localId, payload, returned, updatedAt: new Date().toISOString() },
+          ...otherDrafts,
+        ];
+      }),
 
-    markReturned: (localId, refusal) =>
+    markReturned: (localId, returned) =>
       store.update((drafts) =>
-        drafts.map((draft) => (draft.localId === localId ? { ...draft, refusal } : draft)),
+        drafts.map((draft) => (draft.localId === localId ? { ...draft, returned } : draft)),
       ),
 
     async deleteDraft(localId) {

@@ -2,13 +2,14 @@ import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-que
 import { createContext, useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useRequiredContext } from '@/lib/use-required-context';
 import { useServices } from '@/services/services-context';
 
 import { useAccount } from './account-context';
 import { createJobDrafts } from './job-drafts';
-import type { JobDraft, JobDrafts } from './job-drafts';
+import type { JobDrafts } from './job-drafts';
 import { createPhotoImports } from './photo-imports';
 import type { PhotoImports } from './photo-imports';
 import { createJobHandler } from './submission-queue/job-handler';
@@ -73,13 +74,22 @@ export function useQueuedJobs(): QueueItem<'job'>[] {
   return items.filter((item) => item.kind === 'job');
 }
 
-/** Return the drafts whose jobs are not queued, newest first, or null until they are loaded. */
-export function useEditableDrafts(): JobDraft[] | null {
+/** Return the ids of the drafts whose jobs are not queued, newest first, or null until loaded. */
+export function useEditableDraftIds(): string[] | null {
   const stores = useSubmissionStores();
-  const queue = useStore(stores.queue.state);
-  const drafts = useStore(stores.drafts.state);
-  if (!queue.isLoaded || !drafts.isLoaded) return null;
-  return drafts.value.filter((draft) => !queue.value.some((item) => item.id === draft.localId));
+  const queuedIds = useStore(
+    stores.queue.state,
+    useShallow(({ isLoaded, value }) => (isLoaded ? value.map((item) => item.id) : null)),
+  );
+  const draftIds = useStore(
+    stores.drafts.state,
+    useShallow(({ isLoaded, value }) => (isLoaded ? value.map((draft) => draft.localId) : null)),
+  );
+  return queuedIds && draftIds && draftIds.filter((id) => !queuedIds.includes(id));
+}
+
+export function useIsImportingPhotos(): boolean {
+  return useStore(useSubmissionStores().photoImports.activity, (state) => state.pendingCount > 0);
 }
 
 /** Count the jobs that exist only on this phone. A queued job keeps its draft, so it is counted. */

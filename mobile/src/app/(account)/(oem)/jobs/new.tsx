@@ -1,0 +1,1 @@
+export { NewJobScreen as default } from '@/features/new-job/new-job-screen';

@@ -1,0 +1,74 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ViewStyle } from 'react-native';
+
+import { colors, radii, spacing } from '@/theme';
+
+import { Icon, Text, Touchable } from './ui';
+import type { IconName } from './ui';
+
+/** Four tiles fill a card's row on a 390 pt screen. */
+export const photoTileStyle: ViewStyle = { width: 72, height: 72, borderRadius: radii.md };
+
+export interface PhotoTileProps {
+  uri: string;
+  label: string;
+  badge?: string;
+  cornerIcon?: IconName;
+  hasError?: boolean;
+  onPress?: () => void;
+}
+
+export function PhotoTile(props: PhotoTileProps): ReactElement {
+  const { uri, label, badge, cornerIcon, hasError = false, onPress } = props;
+  const content = (
+    <>
+      <Image source={{ uri }} recyclingKey={uri} accessible={false} style={styles.image} />
+      {cornerIcon && (
+        <View style={styles.corner}>
+          <Icon name={cornerIcon} size={14} color="onInverse" />
+        </View>
+      )}
+      {badge !== undefined && (
+        <View style={[styles.badge, hasError && styles.errorBadge]}>
+          <Text variant="badge" color="onInverse" numberOfLines={1} maxFontSizeMultiplier={1}>
+            {badge}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+  const frameProps = { 'aria-label': label, 'aria-valuetext': badge, style: photoTileStyle };
+
+  return onPress ? (
+    <Touchable {...frameProps} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...frameProps} accessible role="img">
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { flex: 1, borderRadius: radii.md, backgroundColor: colors.disabled },
+  corner: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.overlay,
+  },
+  badge: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    left: spacing.xs,
+    paddingHorizontal: 6,
+    borderRadius: radii.full,
+    backgroundColor: colors.overlay,
+  },
+  errorBadge: { backgroundColor: colors.danger },
+});
