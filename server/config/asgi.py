@@ -1,9 +1,17 @@
 import os
 
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 
 from sootline.core.middleware import BodySizeLimitMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-application = BodySizeLimitMiddleware(get_asgi_application())
+http_application = BodySizeLimitMiddleware(get_asgi_application())
+
+# This module imports models, so it must follow Django's setup in get_asgi_application.
+from sootline.notifications.routing import websocket_urlpatterns  # noqa: E402
+
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
+)

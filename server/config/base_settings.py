@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from celery.schedules import crontab
 
 env = environ.Env()
 
@@ -27,6 +28,23 @@ def build_cache_settings(redis_url: str) -> dict[str, Any]:
             "BACKEND": "django.core.cache.backends.redis.RedisCache",
             "LOCATION": redis_url,
             "OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
+        }
+    }
+
+
+def build_channel_layer_settings(redis_url: str) -> dict[str, Any]:
+    host = {
+        "address": redis_url,
+        "socket_connect_timeout": 1,
+        # Longer than the layer's 5 s blocking read, or every idle WebSocket would be dropped.
+        "socket_timeout": 15,
+        "max_connections": 1000,
+    }
+    return {
+        "default": {
+            "BACKEND": "channels_redis.core.RedisChannelLayer",
+            # A socket closes when its access token expires, so older memberships are stale.
+            "CONFIG": {"hosts": [host], "group_expiry": 60 * 60},
         }
     }
 
@@ -111,6 +129,8 @@ SPECTACULAR_SETTINGS = {
         "JobAction": "sootline.jobs.models.JobAction",
         "JobStatus": "sootline.jobs.models.JobStatus",
         "RequirementCode": "sootline.jobs.models.RequirementCode",
+        "NotificationKind": "sootline.notifications.models.NotificationKind",
+        "PushPlatform": "sootline.notifications.models.PushPlatform",
         "OrganisationStatus": "sootline.accounts.models.OrganisationStatus",
         "Role": "sootline.core.roles.Role",
         "EmployeeRole": "sootline.accounts.serializers.users.EMPLOYEE_ROLE_CHOICES",
@@ -124,12 +144,56 @@ SPECTACULAR_SETTINGS = {
 
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_TASK_IGNORE_RESULT = True
+# With the broker down, enqueueing fails within a second instead of blocking the request.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "socket_connect_timeout": 1,
+    "socket_timeout": 1,
+    "max_retries": 0,
+}
+CELERY_BEAT_SCHEDULE = {
+    "send-due-pushes": {
+        "task": "sootline.notifications.tasks.send_due_pushes",
+        "schedule": 15,
+        "options": {"expires": 15},
+    },
+    "delete-expired-images": {
+        "task": "sootline.jobs.tasks.delete_expired_images",
+        "schedule": crontab(hour=3, minute=0),
+    },
+}
 
-LOGGING = {
+# Push to a platform is off until its credentials are set.
+PUSH_BACKENDS: dict[str, dict[str, Any]] = {}
+if env.str("FCM_SERVICE_ACCOUNT_FILE", default=""):
+    PUSH_BACKENDS["android"] = {
+        "BACKEND": "sootline.notifications.push.fcm.FcmBackend",
+        "OPTIONS": {
+            "service_account_file": env.str("FCM_SERVICE_ACCOUNT_FILE"),
+            "base_url": env.str("FCM_BASE_URL", default="https://fcm.googleapis.com"),
+        },
+    }
+if env.str("APNS_KEY_FILE", default=""):
+    PUSH_BACKENDS["ios"] = {
+        "BACKEND": "sootline.notifications.push.apns.ApnsBackend",
+        "OPTIONS": {
+            "key_file": env.str("APNS_KEY_FILE"),
+            "key_id": env.str("APNS_KEY_ID"),
+            "team_id": env.str("APNS_TEAM_ID"),
+            "bundle_id": env.str("APNS_BUNDLE_ID"),
+            "base_url": env.str("APNS_BASE_URL", default="https://api.push.apple.com"),
+        },
+    }
+
+LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "handlers": {"console": {"class": "logging.StreamHandler"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    # The server's access log already lists 4xx responses.
-    "loggers": {"django.request": {"level": "ERROR"}},
+    "loggers": {
+        # The server's access log already lists 4xx responses.
+        "django.request": {"level": "ERROR"},
+        # httpx logs each URL, and an APNs URL holds the device token.
+        "httpx": {"level": "WARNING"},
+    },
 }

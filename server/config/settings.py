@@ -9,6 +9,7 @@ MEDIA_ROOT = env.str("MEDIA_ROOT")
 
 REDIS_URL = env.str("REDIS_URL")
 CACHES = build_cache_settings(REDIS_URL)
+CHANNEL_LAYERS = build_channel_layer_settings(REDIS_URL)
 CELERY_BROKER_URL = REDIS_URL
 
 CORS_ALLOWED_ORIGINS = env.list("CORS_ALLOWED_ORIGINS", default=[])

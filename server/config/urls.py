@@ -4,6 +4,7 @@ urlpatterns = [
     path("api/", include("sootline.core.urls")),
     path("api/", include("sootline.centres.urls")),
     path("api/", include("sootline.accounts.urls")),
+    path("api/", include("sootline.notifications.urls")),
     path("api/", include("sootline.jobs.urls")),
 ]
 

@@ -1,4 +1,4 @@
-"""Development and test settings: no secrets, and stand-ins for Redis and e-mail."""
+"""Development and test settings: no secrets, and stand-ins for Redis, e-mail and push."""
 
 from config.base_settings import *
 
@@ -14,11 +14,17 @@ CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?
 
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 
+FAKE_PUSH_BACKEND = {"BACKEND": "dev.push.FakePushBackend", "OPTIONS": {}}
+PUSH_BACKENDS = {"android": FAKE_PUSH_BACKEND, "ios": FAKE_PUSH_BACKEND} | PUSH_BACKENDS
+LOGGING["loggers"]["dev"] = {"level": "INFO"}
+
 # The end-to-end suites register every organisation from one loopback address.
 REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"]["registration"] = "10000/hour"
 
 if REDIS_URL := env.str("REDIS_URL", default=""):
     CACHES = build_cache_settings(REDIS_URL)
+    CHANNEL_LAYERS = build_channel_layer_settings(REDIS_URL)
     CELERY_BROKER_URL = REDIS_URL
 else:
+    CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
     CELERY_TASK_ALWAYS_EAGER = True

@@ -15,6 +15,7 @@ from sootline.centres.models import Centre
 from sootline.core.errors import InvalidFieldError
 from sootline.core.models import apply_changes
 from sootline.core.roles import EMPLOYEE_ROLES, Role
+from sootline.notifications.events import publish_account_change
 
 TEMPORARY_PASSWORD_LIFETIME = timedelta(days=7)
 # Omits the characters that are misread as one another: 0, o, 1, i and l.
@@ -63,7 +64,9 @@ def update_employee(*, employee_id: UUID, changes: dict[str, Any]) -> User:
     )
     with require_unique_email():
         apply_changes(employee, {**changes, "centre": centre})
-    if not is_active:
+    if is_active:
+        publish_account_change(user_id=employee.id)
+    else:
         revoke_sessions(user=employee)
     return employee
 

@@ -19,6 +19,8 @@ from sootline.core.constraints import convert_unique_violation
 from sootline.core.errors import InvalidFieldError
 from sootline.core.models import apply_changes
 from sootline.core.roles import Role
+from sootline.notifications.events import publish_organisation_change
+from sootline.notifications.services import notify_organisation_decision
 
 PENDING_FIELDS = {"status": OrganisationStatus.PENDING, "reject_reason": ""}
 
@@ -41,6 +43,7 @@ def register_organisation(
     organisation = Organisation.objects.create(
         name=company_name, gstin=gstin, state_code=state_code, address=address
     )
+    publish_organisation_change(organisation_id=organisation.id)
     with require_unique_email():
         return User.objects.create_user(
             email=email,
@@ -63,6 +66,7 @@ def approve_organisation(*, organisation_id: UUID, actor: User, gstin: str) -> O
         "organisation_approved_gstin_unique", GstinAlreadyApprovedError()
     ):
         apply_changes(organisation, {"status": OrganisationStatus.APPROVED})
+    notify_organisation_decision(organisation=organisation)
     return organisation
 
 
@@ -70,6 +74,7 @@ def approve_organisation(*, organisation_id: UUID, actor: User, gstin: str) -> O
 def reject_organisation(*, organisation_id: UUID, actor: User, reason: str) -> Organisation:
     organisation = lock_pending_organisation(organisation_id, actor)
     apply_changes(organisation, {"status": OrganisationStatus.REJECTED, "reject_reason": reason})
+    notify_organisation_decision(organisation=organisation)
     return organisation
 
 
@@ -87,6 +92,7 @@ def update_organisation(
         if organisation.is_approved:
             changes |= PENDING_FIELDS
     apply_changes(organisation, changes)
+    publish_organisation_change(organisation_id=organisation.id)
     return organisation
 
 
@@ -98,6 +104,7 @@ def resubmit_organisation(*, organisation_id: UUID, actor: User) -> Organisation
         raise InvalidOrganisationStatusError
     validate_gstin_available(organisation.gstin)
     apply_changes(organisation, PENDING_FIELDS)
+    publish_organisation_change(organisation_id=organisation.id)
     return organisation
 
 

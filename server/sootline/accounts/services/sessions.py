@@ -18,6 +18,7 @@ from sootline.accounts.tokens import (
     get_session_user,
 )
 from sootline.core.errors import InvalidFieldError
+from sootline.notifications.events import publish_account_change
 
 
 def sign_in(*, email: str, password: str) -> TokenPair:
@@ -74,8 +75,13 @@ def refresh_access_token(*, refresh: str) -> str:
 
 
 def sign_out(*, refresh: str) -> None:
-    Session.objects.filter(id=decode_session_id(RefreshToken, refresh)).delete()
+    """Revoke one session. Repeating the call changes nothing."""
+    session = Session.objects.filter(id=decode_session_id(RefreshToken, refresh)).first()
+    if session:
+        session.delete()
+        publish_account_change(user_id=session.user_id)
 
 
 def revoke_sessions(*, user: User) -> None:
     user.sessions.all().delete()
+    publish_account_change(user_id=user.id)
