@@ -1,6 +1,7 @@
 """JWTs that are bound to a Session row."""
 
 from typing import TypedDict
+from uuid import UUID
 
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
@@ -16,22 +17,22 @@ class TokenPair(TypedDict):
     refresh: str
 
 
-def encode_token(token_class: type[Token], *, user: User, session_id: str) -> str:
+def encode_token(token_class: type[Token], *, user: User, session_id: UUID) -> str:
     token = token_class.for_user(user)
-    token[SESSION_ID_CLAIM] = session_id
+    token[SESSION_ID_CLAIM] = str(session_id)
     token["role"] = user.role
     return str(token)
 
 
-def decode_session_id(token_class: type[Token], encoded_token: str) -> str:
+def decode_session_id(token_class: type[Token], encoded_token: str) -> UUID:
     try:
         # simplejwt annotates the encoded string as Token.
-        return str(token_class(encoded_token)[SESSION_ID_CLAIM])  # type: ignore[arg-type]
+        return UUID(token_class(encoded_token)[SESSION_ID_CLAIM])  # type: ignore[arg-type]
     except (TokenError, KeyError) as error:
         raise InvalidTokenError from error
 
 
-def get_session_user(session_id: str) -> User:
+def get_session_user(session_id: UUID) -> User:
     """Return the session's active user, with organisation and centre, in one query."""
     try:
         return User.objects.select_related("organisation", "centre").get(
@@ -42,7 +43,7 @@ def get_session_user(session_id: str) -> User:
 
 
 def create_session(user: User) -> TokenPair:
-    session_id = str(Session.objects.create(user=user).id)
+    session_id = Session.objects.create(user=user).id
     return {
         "access": encode_token(AccessToken, user=user, session_id=session_id),
         "refresh": encode_token(RefreshToken, user=user, session_id=session_id),

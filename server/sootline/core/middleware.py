@@ -18,7 +18,7 @@ Send = Callable[[Message], Awaitable[None]]
 class BodySizeLimitMiddleware:
     """Answers 413 at the ASGI layer, because Django spools a whole body before any view runs."""
 
-    def __init__(self, application: Callable[[Scope, Receive, Send], Awaitable[None]]) -> None:
+    def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
         self.application = application
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:

@@ -29,7 +29,7 @@ class OpaqueCursorPagination(CursorPagination):
         return tuple(str(field) for field in queryset.query.order_by)
 
     def paginate_queryset(
-        self, queryset: QuerySet[Any], request: Request, view: APIView | None = None
+        self, queryset: QuerySet[Any] | Sequence[Any], request: Request, view: APIView | None = None
     ) -> list[Any] | None:
         try:
             return super().paginate_queryset(queryset, request, view)

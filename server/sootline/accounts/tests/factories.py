@@ -1,6 +1,8 @@
 import string
+from datetime import timedelta
 
 import factory
+from django.utils import timezone
 from stdnum import luhn
 
 from sootline.accounts.models import Organisation, OrganisationStatus, User
@@ -35,6 +37,13 @@ class UserFactory(factory.django.DjangoModelFactory):
         model = User
         abstract = True
 
+    class Params:
+        with_temporary_password = factory.Trait(
+            temporary_password_expires_at=factory.LazyFunction(
+                lambda: timezone.now() + timedelta(days=7)
+            )
+        )
+
     email = factory.Sequence(lambda index: f"user{index}@example.com")
     name = factory.Sequence(lambda index: f"User {index}")
     phone = "+919876543210"
@@ -60,3 +69,17 @@ class TechnicianFactory(UserFactory):
 
 class CentreManagerFactory(TechnicianFactory):
     role = Role.CENTRE_MANAGER
+
+
+def build_registration(**overrides):
+    return {
+        "company_name": "Deccan Earthmovers",
+        "gstin": "27AAACZ9999Z1ZC",
+        "state_code": "27",
+        "address": "Plot 7, MIDC Chakan, Pune 410501",
+        "name": "Asha Kulkarni",
+        "phone": "98765 43210",
+        "email": "asha@example.com",
+        "password": PASSWORD,
+        **overrides,
+    }

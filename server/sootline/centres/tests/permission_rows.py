@@ -1,0 +1,20 @@
+from sootline.core.tests.permission_table import PermissionRow, RouteRequest, build_statuses
+
+SIGNED_IN = build_statuses(default=200)
+
+ROWS = [
+    PermissionRow("GET", "/api/cities", lambda records: RouteRequest("/api/cities"), SIGNED_IN),
+    PermissionRow("GET", "/api/centres", lambda records: RouteRequest("/api/centres"), SIGNED_IN),
+    PermissionRow(
+        "POST",
+        "/api/centres",
+        lambda records: RouteRequest("/api/centres", {"name": "Hosur Works", "city": "Hosur"}),
+        build_statuses(default=403, admin=201),
+    ),
+    PermissionRow(
+        "PATCH",
+        "/api/centres/{id}",
+        lambda records: RouteRequest(f"/api/centres/{records.centre.id}", {"is_active": False}),
+        build_statuses(default=403, admin=200),
+    ),
+]

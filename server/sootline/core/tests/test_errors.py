@@ -1,0 +1,24 @@
+import pytest
+
+from sootline.core.tests.assertions import assert_error
+
+
+@pytest.mark.parametrize("path", ["/api/unknown", "/api/me/", "/api/employees/not-a-uuid"])
+def test_unknown_path_returns_404_in_the_error_shape(admin_client, path):
+    assert_error(admin_client.get(path), 404, "not_found")
+
+
+@pytest.mark.parametrize(
+    "body", [b"{", b"\xff\xfe", b"[" * 100_000], ids=["truncated", "not UTF-8", "deeply nested"]
+)
+def test_malformed_json_returns_400(anonymous_client, body):
+    response = anonymous_client.post("/api/auth/login", body, content_type="application/json")
+
+    assert_error(response, 400, "parse_error")
+
+
+@pytest.mark.parametrize("body", [b"[]", b"null", b'"text"', b'{"email": {}, "password": []}'])
+def test_json_of_the_wrong_type_returns_400(anonymous_client, body):
+    response = anonymous_client.post("/api/auth/login", body, content_type="application/json")
+
+    assert response.status_code == 400
