@@ -1,15 +1,15 @@
 import { MantineProvider } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
-import { createBrowserRouter } from 'react-router';
-import { RouterProvider } from 'react-router/dom';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { BrowserRouter } from 'react-router';
 
-import { routes } from '@/app/routes';
+import { CrashPage } from '@/app/error-pages';
+import { PortalRoutes } from '@/app/portal-routes';
 import { ApiProvider } from '@/stores/api-context';
 import { resolveCssVariables, theme } from '@/theme/theme';
 
-const router = createBrowserRouter(routes);
-
-export function AppRoot() {
+export function AppRoot(): ReactNode {
   return (
     <MantineProvider
       theme={theme}
@@ -17,9 +17,13 @@ export function AppRoot() {
       forceColorScheme="light"
     >
       <Notifications position="bottom-center" limit={3} containerWidth={380} />
-      <ApiProvider>
-        <RouterProvider router={router} />
-      </ApiProvider>
+      <ErrorBoundary FallbackComponent={CrashPage}>
+        <BrowserRouter>
+          <ApiProvider>
+            <PortalRoutes />
+          </ApiProvider>
+        </BrowserRouter>
+      </ErrorBoundary>
     </MantineProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
 import { Card } from '@/components/ui/card';
@@ -6,7 +7,7 @@ import { MessageState } from '@/components/ui/message-state';
 import { Page } from '@/components/ui/page';
 import { StandalonePage } from '@/components/ui/standalone-page';
 
-export function NotFoundPage() {
+export function NotFoundPage(): ReactNode {
   return (
     <Page title="Page not found" subtitle="The link may be old or mistyped">
       <Card>
@@ -26,7 +27,7 @@ export function NotFoundPage() {
 }
 
 /** Also shown when a page's chunk fails to load, as it does after a deployment. */
-export function CrashPage() {
+export function CrashPage(): ReactNode {
   return (
     <StandalonePage
       title="This page did not load"

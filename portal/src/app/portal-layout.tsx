@@ -1,5 +1,5 @@
 import type { Me } from '@sootline/api-client';
-import { Suspense } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { Outlet, useLocation } from 'react-router';
 
 import { PageLoader } from '@/components/ui/page-loader';
@@ -7,7 +7,7 @@ import { PageLoader } from '@/components/ui/page-loader';
 import classes from './portal-layout.module.css';
 import { Sidebar } from './sidebar';
 
-export function PortalLayout({ user }: { user: Me }) {
+export function PortalLayout({ user }: { user: Me }): ReactNode {
   const { pathname } = useLocation();
   return (
     <div className={classes.layout}>

@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { getMe } from '@sootline/api-client';
 import { useQuery } from '@tanstack/react-query';
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 
 import { PageLoader } from '@/components/ui/page-loader';
 import { StandalonePage } from '@/components/ui/standalone-page';
@@ -15,7 +15,7 @@ import { PortalLayout } from './portal-layout';
 const SignInPage = lazy(() => import('@/features/auth/sign-in-page'));
 
 /** Show sign-in in place of the requested page, so that the URL survives signing in. */
-export function SessionGate() {
+export function SessionGate(): ReactNode {
   const isSignedIn = useSessionStore((state) => state.tokens !== null);
   return (
     <Suspense fallback={<PageLoader />}>{isSignedIn ? <AdminGate /> : <SignInPage />}</Suspense>

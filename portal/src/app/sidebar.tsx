@@ -1,5 +1,6 @@
 import { Text, VisuallyHidden } from '@mantine/core';
 import type { Me } from '@sootline/api-client';
+import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
 
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -10,7 +11,7 @@ import { formatNumber } from '@/lib/format';
 
 import classes from './sidebar.module.css';
 
-export function Sidebar({ user }: { user: Me }) {
+export function Sidebar({ user }: { user: Me }): ReactNode {
   const jobCounts = useJobCounts();
   const organisationCounts = useOrganisationCounts();
   const signOut = useSignOut();

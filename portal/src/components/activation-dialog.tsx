@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 
 interface ActivationDialogProps {
@@ -9,7 +11,7 @@ interface ActivationDialogProps {
 }
 
 /** Confirms deactivating an active record, or reactivating an inactive one. */
-export function ActivationDialog(props: ActivationDialogProps) {
+export function ActivationDialog(props: ActivationDialogProps): ReactNode {
   const { record, deactivationEffect, reactivationEffect, setActive, onClose } = props;
   const verb = record.is_active ? 'Deactivate' : 'Reactivate';
 

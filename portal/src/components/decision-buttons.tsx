@@ -1,7 +1,7 @@
 import { Button, Group } from '@mantine/core';
 import { hasErrorStatus } from '@sootline/api-client';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState, type MouseEvent } from 'react';
+import { useState, type MouseEvent, type ReactNode } from 'react';
 
 import { ReasonDialog } from '@/components/ui/reason-dialog';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
@@ -17,7 +17,7 @@ interface DecisionButtonsProps {
   reject: (reason: string) => Promise<unknown>;
 }
 
-export function DecisionButtons(props: DecisionButtonsProps) {
+export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
   const { subject, rejectLabel, reasonHint, isApprovalBlocked, approve, reject } = props;
   const queryClient = useQueryClient();
   const [isRejecting, setIsRejecting] = useState(false);

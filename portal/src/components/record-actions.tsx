@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { RowActions } from '@/components/ui/row-actions';
 
 interface RecordActionsProps {
@@ -7,7 +9,7 @@ interface RecordActionsProps {
 }
 
 /** The row actions of a record that is deactivated, never deleted. */
-export function RecordActions({ record, onEdit, onToggleActive }: RecordActionsProps) {
+export function RecordActions({ record, onEdit, onToggleActive }: RecordActionsProps): ReactNode {
   return (
     <RowActions
       subject={record.name}

@@ -15,7 +15,7 @@ interface ReviewLayoutProps<Row> {
 }
 
 /** A list with its selected row in a panel beside it, or in a drawer on a narrow window. */
-export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProps<Row>) {
+export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProps<Row>): ReactNode {
   const { panelLabel, selection, renderPanel, children } = props;
   const { selectedRow, hasSidePanel, clearSelection } = selection;
   const panel = selectedRow && <Fragment key={selectedRow.id}>{renderPanel(selectedRow)}</Fragment>;

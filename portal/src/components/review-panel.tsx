@@ -12,7 +12,13 @@ interface ReviewPanelProps {
   children: ReactNode;
 }
 
-export function ReviewPanel({ title, caption, status, footer, children }: ReviewPanelProps) {
+export function ReviewPanel({
+  title,
+  caption,
+  status,
+  footer,
+  children,
+}: ReviewPanelProps): ReactNode {
   return (
     <>
       <Stack style={{ overflowWrap: 'anywhere' }}>

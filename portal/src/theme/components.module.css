@@ -29,24 +29,3 @@
   line-height: var(--mantine-line-height-xl);
   overflow-wrap: anywhere;
 }
-
-.segments {
-  border-radius: var(--mantine-radius-md);
-  background: var(--color-card-border);
-}
-
-.segmentIndicator {
-  border-radius: var(--mantine-radius-sm);
-  background: var(--color-accent);
-  box-shadow: none;
-}
-
-.segmentLabel {
-  padding: 6px 18px;
-  color: var(--mantine-color-dimmed);
-  font-weight: 600;
-}
-
-.segmentLabel[data-active] {
-  color: var(--mantine-color-text);
-}

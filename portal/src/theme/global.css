@@ -1,6 +1,4 @@
-/* Mantine's rules go in a cascade layer, so that ours win regardless of chunk order. */
-@import '@mantine/core/styles.layer.css';
-@import '@mantine/notifications/styles.layer.css';
+@import './mantine.css';
 @import '@fontsource-variable/inter';
 
 body {

@@ -48,14 +48,6 @@ export const theme = createTheme({
       },
       classNames: { title: classes.dialogTitle },
     },
-    SegmentedControl: {
-      defaultProps: { withItemsBorders: false },
-      classNames: {
-        root: classes.segments,
-        indicator: classes.segmentIndicator,
-        label: classes.segmentLabel,
-      },
-    },
   },
 });
 

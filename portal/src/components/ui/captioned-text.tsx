@@ -7,7 +7,7 @@ interface CaptionedTextProps {
 }
 
 /** A value above its secondary line, for table cells and short lists. */
-export function CaptionedText({ children, caption }: CaptionedTextProps) {
+export function CaptionedText({ children, caption }: CaptionedTextProps): ReactNode {
   return (
     <Box miw={0} style={{ overflowWrap: 'anywhere' }}>
       <Text size="sm" fw={600}>

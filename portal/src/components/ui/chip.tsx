@@ -9,7 +9,7 @@ interface ChipProps {
   children: ReactNode;
 }
 
-export function Chip({ tone, children }: ChipProps) {
+export function Chip({ tone, children }: ChipProps): ReactNode {
   return (
     <span
       className={classes.chip}

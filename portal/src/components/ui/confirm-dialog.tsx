@@ -18,7 +18,7 @@ interface ConfirmDialogProps {
   children: ReactNode;
 }
 
-export function ConfirmDialog(props: ConfirmDialogProps) {
+export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { confirmLabel, successMessage, send, children, ...dialogProps } = props;
   const { submission } = useApiForm({
     initialValues: {},

@@ -32,7 +32,7 @@ interface DataTableProps<Row> {
 }
 
 /** A server-paged table with its loading, empty, no-match and failed states. */
-export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>) {
+export function DataTable<Row extends { id: string }>(props: DataTableProps<Row>): ReactNode {
   const { rowsLabel, pagedRows } = props;
   const { rows, error, hasNextPage, isFetchingNextPage, fetchNextPage, retry } = pagedRows;
 

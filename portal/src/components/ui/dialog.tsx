@@ -1,8 +1,8 @@
 import { Modal, type ModalProps } from '@mantine/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 /** A modal that is open while it is mounted, so that its state starts fresh each time. */
-export function Dialog(props: Omit<ModalProps, 'opened'>) {
+export function Dialog(props: Omit<ModalProps, 'opened'>): ReactNode {
   const [opener] = useState(() => document.activeElement);
 
   // Mantine returns focus only when `opened` turns false, not on unmount.

@@ -1,4 +1,5 @@
 import { Button } from '@mantine/core';
+import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '@/lib/error-messages';
 
@@ -10,7 +11,7 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-export function ErrorState({ title, error, onRetry }: ErrorStateProps) {
+export function ErrorState({ title, error, onRetry }: ErrorStateProps): ReactNode {
   return (
     <div role="alert">
       <MessageState

@@ -17,7 +17,7 @@ interface FormDialogProps {
 }
 
 /** A form in a dialog. It stays open while saving, and asks before discarding typed text. */
-export function FormDialog(props: FormDialogProps) {
+export function FormDialog(props: FormDialogProps): ReactNode {
   const { title, submitLabel, submission, isDestructive, onClose, children } = props;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 

@@ -12,7 +12,7 @@ interface FormProps {
 }
 
 /** Fields, then any error that belongs to no field, then the buttons. */
-export function Form({ submission, actions, children }: FormProps) {
+export function Form({ submission, actions, children }: FormProps): ReactNode {
   return (
     <form noValidate onSubmit={submission.handleSubmit}>
       <Stack>

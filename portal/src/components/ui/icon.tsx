@@ -21,6 +21,7 @@ import visibility from '@material-symbols/svg-400/outlined/visibility.svg';
 import visibilityOff from '@material-symbols/svg-400/outlined/visibility_off.svg';
 import warehouse from '@material-symbols/svg-400/outlined/warehouse.svg';
 import warning from '@material-symbols/svg-400/outlined/warning.svg';
+import type { ReactNode } from 'react';
 
 import classes from './icon.module.css';
 
@@ -58,7 +59,7 @@ interface IconProps {
 }
 
 /** A decorative Material Symbol in the current text colour. */
-export function Icon({ name, size = 20 }: IconProps) {
+export function Icon({ name, size = 20 }: IconProps): ReactNode {
   return (
     <span
       aria-hidden

@@ -13,7 +13,7 @@ export interface MessageStateProps {
 }
 
 /** Replaces content that is empty or failed to load. */
-export function MessageState({ icon, title, description, action }: MessageStateProps) {
+export function MessageState({ icon, title, description, action }: MessageStateProps): ReactNode {
   return (
     <Stack align="center" gap="xs" px="lg" py={56} ta="center">
       <Center w={88} h={88} mb="xs" bdrs="xl" bg={colors.accentTint}>

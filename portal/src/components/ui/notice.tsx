@@ -20,7 +20,7 @@ interface NoticeProps {
   action?: ReactNode;
 }
 
-export function Notice({ tone, title, children, action }: NoticeProps) {
+export function Notice({ tone, title, children, action }: NoticeProps): ReactNode {
   return (
     <Group
       role={tone === 'danger' ? 'alert' : 'note'}

@@ -8,7 +8,7 @@ interface PageProps {
   children: ReactNode;
 }
 
-export function Page({ title, subtitle, actions, children }: PageProps) {
+export function Page({ title, subtitle, actions, children }: PageProps): ReactNode {
   return (
     <Stack gap={18}>
       <title>{`${title} · Sootline`}</title>

@@ -1,5 +1,5 @@
 import { ActionIcon, Group, Image, Modal, SimpleGrid, UnstyledButton } from '@mantine/core';
-import { useState, type KeyboardEvent } from 'react';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
 
 import { colors } from '@/theme/tokens';
 
@@ -12,7 +12,7 @@ interface Photo {
 }
 
 /** Thumbnails that open in a large viewer, which the arrow keys page through. */
-export function PhotoGallery({ photos }: { photos: Photo[] }) {
+export function PhotoGallery({ photos }: { photos: Photo[] }): ReactNode {
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const openPhoto = openIndex === null ? undefined : photos[openIndex];
   const formatPosition = (index: number) => `Photo ${index + 1} of ${photos.length}`;

@@ -1,4 +1,5 @@
 import { Textarea } from '@mantine/core';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useApiForm } from '@/hooks/use-api-form';
@@ -21,7 +22,12 @@ interface ReasonDialogProps {
 }
 
 /** Confirms a destructive action that needs a reason. */
-export function ReasonDialog({ hint, successMessage, send, ...dialogProps }: ReasonDialogProps) {
+export function ReasonDialog({
+  hint,
+  successMessage,
+  send,
+  ...dialogProps
+}: ReasonDialogProps): ReactNode {
   const { form, submission } = useApiForm({
     initialValues: { reason: '' },
     schema: reasonSchema,

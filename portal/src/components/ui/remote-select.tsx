@@ -1,6 +1,6 @@
 import { Loader, Select, type SelectProps } from '@mantine/core';
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useSearch } from '@/hooks/use-search';
 import { getErrorMessage } from '@/lib/error-messages';
@@ -22,7 +22,7 @@ interface RemoteSelectProps<Item> extends Pick<
 }
 
 /** A select whose options the server searches as the admin types. */
-export function RemoteSelect<Item>(props: RemoteSelectProps<Item>) {
+export function RemoteSelect<Item>(props: RemoteSelectProps<Item>): ReactNode {
   const {
     fieldName,
     queryKey,

@@ -1,4 +1,5 @@
 import { ActionIcon, Group, Tooltip } from '@mantine/core';
+import type { ReactNode } from 'react';
 
 import { Icon, type IconName } from './icon';
 
@@ -14,7 +15,7 @@ interface RowActionsProps {
   actions: RowAction[];
 }
 
-export function RowActions({ subject, actions }: RowActionsProps) {
+export function RowActions({ subject, actions }: RowActionsProps): ReactNode {
   return (
     <Group gap={4} wrap="nowrap" justify="flex-end">
       {/* Keyed by index, so that a button keeps focus when Deactivate becomes Reactivate. */}

@@ -1,4 +1,5 @@
 import { CloseButton, TextInput } from '@mantine/core';
+import type { ReactNode } from 'react';
 
 import type { Search } from '@/hooks/use-search';
 
@@ -11,7 +12,10 @@ interface SearchInputProps {
   search: Search;
 }
 
-export function SearchInput({ placeholder, search: { text, setText } }: SearchInputProps) {
+export function SearchInput({
+  placeholder,
+  search: { text, setText },
+}: SearchInputProps): ReactNode {
   return (
     <TextInput
       role="searchbox"

@@ -11,7 +11,7 @@ interface StandalonePageProps {
 }
 
 /** A centred card for pages that have no sidebar. */
-export function StandalonePage({ title, description, children }: StandalonePageProps) {
+export function StandalonePage({ title, description, children }: StandalonePageProps): ReactNode {
   return (
     <Center component="main" mih="100dvh" p="lg">
       <title>{`${title} · Sootline`}</title>

@@ -17,7 +17,11 @@ import { useApiClient } from '@/stores/api-context';
 
 import { getGstinFlags } from './gstin-flags';
 
-export function AccountReviewPanel({ organisation }: { organisation: OrganisationReview }) {
+export function AccountReviewPanel({
+  organisation,
+}: {
+  organisation: OrganisationReview;
+}): ReactNode {
   const client = useApiClient();
   const { id, name, gstin, state_code: stateCode, owner } = organisation;
 

@@ -1,5 +1,6 @@
 import { Group } from '@mantine/core';
 import { getStateName, listOrganisations, type OrganisationReview } from '@sootline/api-client';
+import type { ReactNode } from 'react';
 
 import { ReviewLayout } from '@/components/review-layout';
 import { CaptionedText } from '@/components/ui/captioned-text';
@@ -37,7 +38,7 @@ const COLUMNS: Column<OrganisationReview>[] = [
   },
 ];
 
-export default function AccountsPage() {
+export default function AccountsPage(): ReactNode {
   const client = useApiClient();
   const search = useSearch();
   const waitingCount = useOrganisationCounts()?.pending;

@@ -1,5 +1,6 @@
 import { Button } from '@mantine/core';
 import { setFirstPassword, type LoginRequest } from '@sootline/api-client';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { Form } from '@/components/ui/form';
@@ -21,7 +22,7 @@ interface FirstPasswordFormProps {
   onBack: () => void;
 }
 
-export function FirstPasswordForm({ temporaryLogin, onBack }: FirstPasswordFormProps) {
+export function FirstPasswordForm({ temporaryLogin, onBack }: FirstPasswordFormProps): ReactNode {
   const client = useApiClient();
   const { email, password } = temporaryLogin;
   const { form, submission } = useApiForm({

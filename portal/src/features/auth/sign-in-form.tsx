@@ -1,5 +1,6 @@
 import { Button, TextInput } from '@mantine/core';
 import { hasErrorCode, login, type LoginRequest } from '@sootline/api-client';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { Form } from '@/components/ui/form';
@@ -20,7 +21,7 @@ interface SignInFormProps {
   onPasswordChangeRequired: (temporaryLogin: LoginRequest) => void;
 }
 
-export function SignInForm({ onPasswordChangeRequired }: SignInFormProps) {
+export function SignInForm({ onPasswordChangeRequired }: SignInFormProps): ReactNode {
   const client = useApiClient();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const { form, submission } = useApiForm({

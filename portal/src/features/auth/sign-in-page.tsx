@@ -1,10 +1,10 @@
 import type { LoginRequest } from '@sootline/api-client';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { FirstPasswordForm } from './first-password-form';
 import { SignInForm } from './sign-in-form';
 
-export default function SignInPage() {
+export default function SignInPage(): ReactNode {
   const [temporaryLogin, setTemporaryLogin] = useState<LoginRequest>();
 
   return temporaryLogin ? (

@@ -1,5 +1,6 @@
 import { SimpleGrid, Switch, Textarea, TextInput } from '@mantine/core';
 import { createCentre, listCities, updateCentre, type Centre } from '@sootline/api-client';
+import type { ReactNode } from 'react';
 
 import { FormDialog } from '@/components/ui/form-dialog';
 import { RemoteSelect } from '@/components/ui/remote-select';
@@ -22,7 +23,7 @@ function toCityOption({ name, state, latitude, longitude }: CityChoice) {
   return { value: `${name} ${latitude} ${longitude}`, label: state ? `${name}, ${state}` : name };
 }
 
-export function CentreDialog({ centre, onClose }: CentreDialogProps) {
+export function CentreDialog({ centre, onClose }: CentreDialogProps): ReactNode {
   const client = useApiClient();
   const initialCity: CityChoice | null = centre
     ? { name: centre.city, latitude: centre.latitude, longitude: centre.longitude }

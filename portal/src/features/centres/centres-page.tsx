@@ -1,6 +1,6 @@
 import { Button } from '@mantine/core';
 import { listCentres, updateCentre, type Centre } from '@sootline/api-client';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ActivationDialog } from '@/components/activation-dialog';
 import { RecordActions } from '@/components/record-actions';
@@ -40,7 +40,7 @@ const COLUMNS: Column<Centre>[] = [
   { header: 'Status', width: '16%', renderCell: (centre) => <CentreStatusChip centre={centre} /> },
 ];
 
-export default function CentresPage() {
+export default function CentresPage(): ReactNode {
   const client = useApiClient();
   const search = useSearch();
   const [dialog, setDialog] = useState<OpenDialog>();

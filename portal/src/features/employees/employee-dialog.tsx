@@ -1,6 +1,7 @@
 import { Select, TextInput } from '@mantine/core';
 import { createEmployee, listCentres, updateEmployee } from '@sootline/api-client';
 import type { CentreSummary, CreatedEmployee, Employee, EmployeeRole } from '@sootline/api-client';
+import type { ReactNode } from 'react';
 
 import { FormDialog } from '@/components/ui/form-dialog';
 import { Icon } from '@/components/ui/icon';
@@ -28,7 +29,7 @@ interface EmployeeDialogProps {
   onClose: () => void;
 }
 
-export function EmployeeDialog({ employee, onCreated, onClose }: EmployeeDialogProps) {
+export function EmployeeDialog({ employee, onCreated, onClose }: EmployeeDialogProps): ReactNode {
   const client = useApiClient();
   const { form, submission } = useApiForm({
     initialValues: {

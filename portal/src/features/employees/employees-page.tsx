@@ -6,7 +6,7 @@ import {
   type Employee,
 } from '@sootline/api-client';
 import { isPast } from 'date-fns';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ActivationDialog } from '@/components/activation-dialog';
 import { RecordActions } from '@/components/record-actions';
@@ -48,7 +48,7 @@ const COLUMNS: Column<Employee>[] = [
   },
 ];
 
-export default function EmployeesPage() {
+export default function EmployeesPage(): ReactNode {
   const client = useApiClient();
   const search = useSearch();
   const [dialog, setDialog] = useState<OpenDialog>();

@@ -1,6 +1,7 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { useClipboard } from '@mantine/hooks';
 import type { CreatedEmployee } from '@sootline/api-client';
+import type { ReactNode } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
 import { Icon } from '@/components/ui/icon';
@@ -13,7 +14,10 @@ interface TemporaryPasswordDialogProps {
 }
 
 /** Only Done closes it, because the password cannot be shown again. */
-export function TemporaryPasswordDialog({ employee, onClose }: TemporaryPasswordDialogProps) {
+export function TemporaryPasswordDialog({
+  employee,
+  onClose,
+}: TemporaryPasswordDialogProps): ReactNode {
   const clipboard = useClipboard();
 
   return (

@@ -1,4 +1,5 @@
 import { listJobs, type JobSummary } from '@sootline/api-client';
+import type { ReactNode } from 'react';
 
 import { ReviewLayout } from '@/components/review-layout';
 import { CaptionedText } from '@/components/ui/captioned-text';
@@ -36,7 +37,7 @@ const COLUMNS: Column<JobSummary>[] = [
   },
 ];
 
-export default function JobApprovalsPage() {
+export default function JobApprovalsPage(): ReactNode {
   const client = useApiClient();
   const search = useSearch();
   const waitingCount = useJobCounts()?.awaiting_approval;

@@ -7,6 +7,7 @@ import {
   type JobSummary,
 } from '@sootline/api-client';
 import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 
 import { DecisionButtons } from '@/components/decision-buttons';
 import { ReviewPanel } from '@/components/review-panel';
@@ -19,7 +20,7 @@ import { JobSubmission } from './job-submission';
 // Each fetch signs new photo URLs, which the browser downloads again. They last an hour.
 const PHOTO_URL_REFRESH_MS = 30 * 60_000;
 
-export function JobReviewPanel({ summary }: { summary: JobSummary }) {
+export function JobReviewPanel({ summary }: { summary: JobSummary }): ReactNode {
   const client = useApiClient();
   const {
     data: job,

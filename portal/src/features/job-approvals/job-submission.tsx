@@ -1,5 +1,6 @@
 import { Group, Stack, Text, Title } from '@mantine/core';
 import type { JobDetail, JobFilter } from '@sootline/api-client';
+import type { ReactNode } from 'react';
 
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { Figure } from '@/components/ui/figure';
@@ -9,7 +10,7 @@ import { formatNumber, formatPhone, formatTimestamp } from '@/lib/format';
 import { FILTER_TYPE_LABELS } from '@/lib/labels';
 
 /** Everything that the customer sent, with the warnings that bear on approving it. */
-export function JobSubmission({ job }: { job: JobDetail }) {
+export function JobSubmission({ job }: { job: JobDetail }): ReactNode {
   const { odometer_km: odometerKm, engine_hours: engineHours } = job;
   // A machine without an odometer is submitted with 0 km and its engine hours.
   const hasOdometer = odometerKm > 0 || engineHours === null;
