@@ -58,19 +58,23 @@ export function FormTextField<Values extends FieldValues, Output>({
 }
 
 type FormSelectFieldProps<Values extends FieldValues, Output> = FormBinding<Values, Output> &
-  Omit<SelectFieldProps<string>, 'value' | 'onChange' | 'error'>;
+  Omit<SelectFieldProps<string>, 'value' | 'onChange' | 'error' | 'ref'>;
 
 export function FormSelectField<Values extends FieldValues, Output>({
   form,
   name,
   ...fieldProps
 }: FormSelectFieldProps<Values, Output>) {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
 
   return (
     <SelectField
-      value={field.value}
-      onChange={field.onChange}
+      ref={ref}
+      value={value}
+      onChange={onChange}
       error={fieldState.error?.message}
       {...fieldProps}
     />

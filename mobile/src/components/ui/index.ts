@@ -17,7 +17,7 @@ export { Logo } from './logo';
 export { Notice } from './notice';
 export { ReasonSheet } from './reason-sheet';
 export { RemoteImage } from './remote-image';
-export { Screen } from './screen';
+export { Screen, type ScreenScrollView } from './screen';
 export { SearchField } from './search-field';
 export { SegmentedTabs } from './segmented-tabs';
 export { SelectField, type SelectOption } from './select-field';

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '@/lib/format';
+import { MAX_NOTE_LENGTH } from '@/lib/note-schema';
 
 import { Button } from './button';
 import { Notice } from './notice';
 import { Sheet, type SheetProps } from './sheet';
 import { TextField } from './text-field';
-
-const MAX_REASON_LENGTH = 2000;
 
 type ReasonSheetProps = Omit<SheetProps, 'header' | 'footer'> & {
   fieldLabel: string;
@@ -42,8 +41,8 @@ export function ReasonSheet({
   const reason = text.trim();
 
   function getValidationError(): string | undefined {
-    if (reason.length > MAX_REASON_LENGTH) {
-      return t('field.tooLong', { maxLength: formatNumber(MAX_REASON_LENGTH) });
+    if (reason.length > MAX_NOTE_LENGTH) {
+      return t('field.tooLong', { maxLength: formatNumber(MAX_NOTE_LENGTH) });
     }
     return reason === '' && !isOptional ? t('field.reasonRequired') : undefined;
   }

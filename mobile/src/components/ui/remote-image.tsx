@@ -2,7 +2,10 @@ import { Image, type ImageProps } from 'expo-image';
 
 import { colors } from '@/theme';
 
-type RemoteImageProps = Pick<ImageProps, 'style' | 'contentFit' | 'onError' | 'onLoad'> & {
+type RemoteImageProps = Pick<
+  ImageProps,
+  'style' | 'contentFit' | 'allowDownscaling' | 'onError' | 'onLoad'
+> & {
   imageId: string;
   url: string;
   /** Omit it for a decorative image. */

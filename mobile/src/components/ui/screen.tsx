@@ -1,16 +1,23 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, componentStyles, spacing } from '@/theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { ScrollIntoViewContext } from './scroll-into-view';
 import { Text } from './text';
 import { useRefreshControl } from './use-refresh-control';
 
-/** The space kept under a focused input, for its error message. */
-const FOCUSED_INPUT_CLEARANCE = 48;
+/** The space kept beside an input that is scrolled into view, for its label or error. */
+const FIELD_CLEARANCE = 48;
+
+export type ScreenScrollView = KeyboardAwareScrollViewRef;
 
 type ScreenProps = ScreenHeaderProps & {
   /** The tab bar covers the bottom inset of a tab's screen. */
@@ -23,6 +30,7 @@ type ScreenProps = ScreenHeaderProps & {
   /** Stands above the footer's buttons, and says why the main one is disabled. */
   footerHint?: string;
   onRefresh?: () => Promise<unknown>;
+  scrollRef?: RefObject<ScreenScrollView | null>;
   children?: ReactNode;
 };
 
@@ -33,14 +41,26 @@ export function Screen({
   footer,
   footerHint,
   onRefresh,
+  scrollRef,
   children,
   ...headerProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const ownScrollRef = useRef<ScreenScrollView>(null);
+  const scrollViewRef = scrollRef ?? ownScrollRef;
+  const contentRef = useRef<View>(null);
   const bottomInset = isTab ? 0 : insets.bottom;
   const hasFooter = Boolean(footer);
+
+  function scrollIntoView(view: View) {
+    if (contentRef.current) {
+      view.measureLayout(contentRef.current, (_, top) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FIELD_CLEARANCE) }),
+      );
+    }
+  }
 
   return (
     <View
@@ -55,16 +75,19 @@ export function Screen({
       {(headerProps.title !== undefined || headerProps.onBack) && <ScreenHeader {...headerProps} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(hasFooter ? footerHeight : 0) + FOCUSED_INPUT_CLEARANCE}
+          ref={scrollViewRef}
+          bottomOffset={(hasFooter ? footerHeight : 0) + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.fill}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: spacing.xl + (hasFooter ? 0 : bottomInset) },
-          ]}
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingBottom: spacing.xl + (hasFooter ? 0 : bottomInset),
+          }}
         >
-          {children}
+          <View ref={contentRef} style={styles.content}>
+            <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+          </View>
         </KeyboardAwareScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { colors, componentStyles, spacing } from '@/theme';
 
 import { Field, getInputFrameStyle } from './field';
 import { Icon } from './icon';
+import { ScrollIntoViewContext } from './scroll-into-view';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -28,6 +29,8 @@ export type SelectFieldProps<Value extends string> = {
   error?: string;
   hint?: string;
   isDisabled?: boolean;
+  /** `focus` scrolls the field into view. */
+  ref?: Ref<{ focus: () => void }>;
 };
 
 export function SelectField<Value extends string>({
@@ -39,8 +42,11 @@ export function SelectField<Value extends string>({
   error,
   hint,
   isDisabled = false,
+  ref,
 }: SelectFieldProps<Value>) {
   const { t } = useTranslation();
+  const scrollIntoView = use(ScrollIntoViewContext);
+  const triggerRef = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [search, setSearch] = useState('');
   const selectedOption = options.find((option) => option.value === value);
@@ -49,6 +55,15 @@ export function SelectField<Value extends string>({
   const matchingOptions = options.filter((option) =>
     option.label.toLowerCase().includes(search.trim().toLowerCase()),
   );
+
+  useImperativeHandle(ref, () => ({
+    focus() {
+      Keyboard.dismiss();
+      if (triggerRef.current) {
+        scrollIntoView?.(triggerRef.current);
+      }
+    },
+  }));
 
   function openSheet() {
     Keyboard.dismiss();
@@ -64,6 +79,7 @@ export function SelectField<Value extends string>({
   return (
     <Field label={label} error={error} hint={hint}>
       <Touchable
+        ref={triggerRef}
         role="combobox"
         aria-label={label}
         aria-valuetext={displayText}

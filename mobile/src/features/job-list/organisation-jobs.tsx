@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueuedJobCards } from '@/components/queued-job-cards';
 import { EmptyState, FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui';
 import { useJobCounts } from '@/hooks/job-queries';
-import { useUnsentJobCount } from '@/stores/submission-queue-context';
+import { useQueuedJobs, useUnsentJobCount } from '@/stores/submission-queue-context';
 
 import { getOemCardText } from './card-text';
 import { JobList } from './job-list';
@@ -17,6 +17,7 @@ export function OrganisationJobs({ onNewJob }: { onNewJob?: () => void }) {
   const state = useJobListState('active');
   const counts = useJobCounts().data;
   const unsentJobCount = useUnsentJobCount();
+  const queuedJobCount = useQueuedJobs().length;
 
   const isEmpty = state.search === '' && state.query.data?.length === 0;
   const hasQueuedCards = unsentJobCount > 0 && state.search === '' && state.tab !== 'closed';
@@ -32,7 +33,7 @@ export function OrganisationJobs({ onNewJob }: { onNewJob?: () => void }) {
         state={state}
         searchPlaceholder={isFirstUse ? undefined : t('jobs.search')}
         tabs={[
-          { value: 'active', count: (counts?.active ?? 0) + unsentJobCount },
+          { value: 'active', count: (counts?.active ?? 0) + queuedJobCount },
           { value: 'closed' },
           { value: 'all' },
         ]}

@@ -38,6 +38,7 @@ export const errors = {
     id_conflict: 'This was already sent with other details.',
     duplicate_serial: 'The same serial is on two filters.',
     missing_image: 'A photo did not arrive. Send it again.',
+    local_file_missing: 'A photo is no longer on this phone. Remove it and add another.',
     invalid_image: 'This photo is damaged. Take or choose another.',
     unsupported_image_format: 'Use a JPEG, PNG or WebP photo.',
     too_many_images: 'The limit for photos has been reached.',

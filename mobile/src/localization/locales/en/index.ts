@@ -2,6 +2,7 @@ import { auth } from './auth';
 import { chooseCentre } from './choose-centre';
 import { common } from './common';
 import { errors } from './errors';
+import { job } from './job';
 import { jobDetail } from './job-detail';
 import { jobList } from './job-list';
 import { newJob } from './new-job';
@@ -16,6 +17,7 @@ export const en = {
   errors,
   auth,
   'choose-centre': chooseCentre,
+  job,
   'job-detail': jobDetail,
   'job-list': jobList,
   'new-job': newJob,

@@ -46,7 +46,7 @@ export const jobList = {
   noMatch: {
     title: 'No matching jobs',
     message: 'Nothing matches “{{search}}”. Check the spelling, or try a part of the number.',
-    action: 'Show all jobs',
+    action: 'Clear the search',
   },
   loadFailed: 'Jobs did not load',
   refreshFailed: 'This list may be out of date',

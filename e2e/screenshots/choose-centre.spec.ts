@@ -1,0 +1,66 @@
+import { listJobs, type JobStatus } from '@sootline/api-client';
+import { getDemoAccount } from '@sootline/test-support';
+
+import { expect, test, type OpenAppOptions } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
+import { saveScreenshot } from '../support/screenshots';
+
+const CENTRE_LIST_URL = /\/api\/centres/;
+
+async function getAppOptions(status: JobStatus = 'Approved'): Promise<OpenAppOptions> {
+  const account = await getDemoAccount('oem');
+  const { results } = await listJobs(account.client, { status: [status] });
+  return { account, path: `/jobs/${results[0]!.id}/choose-centre` };
+}
+
+test('Choose Centre', async ({ openApp }) => {
+  const page = await openApp(await getAppOptions());
+  const chakanCentre = page.getByRole('radio', { name: /Chakan Service Centre/ });
+  await expect(chakanCentre).toBeVisible();
+  await saveScreenshot(page, 'app/choose-centre');
+
+  await page.getByLabel('Sending from').fill('Atlantis');
+  await expect(page.getByText('We do not know this town')).toBeVisible();
+  await saveScreenshot(page, 'app/choose-centre-unknown-city');
+
+  await page.getByLabel('Sending from').fill('Pun');
+  await expect(chakanCentre).toContainText('km');
+  await saveScreenshot(page, 'app/choose-centre-suggestions');
+
+  await page.getByRole('button', { name: 'Pune, Maharashtra' }).click();
+  await chakanCentre.click();
+  await saveScreenshot(page, 'app/choose-centre-selected');
+
+  await failRequests(page, /select-centre$/);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.getByRole('button', { name: 'Send to Chakan Service Centre' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await saveScreenshot(page, 'app/choose-centre-send-failed-320');
+});
+
+test('Choose Centre without centres', async ({ openApp }) => {
+  const page = await openApp({
+    ...(await getAppOptions()),
+    prepare: (newPage) => failRequests(newPage, CENTRE_LIST_URL),
+  });
+  await expect(page.getByText('Centres did not load')).toBeVisible();
+  await saveScreenshot(page, 'app/choose-centre-failed');
+
+  await page.route(CENTRE_LIST_URL, (route) =>
+    route.fulfill({ json: { results: [], next: null } }),
+  );
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('No centre is taking jobs')).toBeVisible();
+  await saveScreenshot(page, 'app/choose-centre-empty');
+
+  await stallRequests(page, CENTRE_LIST_URL);
+  await page.reload();
+  await expect(page.getByLabel('Sending from')).toBeVisible();
+  await saveScreenshot(page, 'app/choose-centre-loading');
+});
+
+test('Choose Centre for a job that has a centre', async ({ openApp }) => {
+  const page = await openApp(await getAppOptions('Processing'));
+  await expect(page.getByText('No centre to choose')).toBeVisible();
+  await saveScreenshot(page, 'app/choose-centre-unavailable');
+});

@@ -1,0 +1,145 @@
+import type { City, JobDetail, PaginatedCentreList } from '@sootline/api-client';
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import {
+  buildCentre,
+  buildJobDetail,
+  createInMemoryApi,
+  type InMemoryApi,
+} from '@/dev/in-memory-api';
+import { renderApp } from '@/dev/testing/render-app';
+
+const location = { latitude: 19.88, longitude: 75.34 };
+const largerCity: City = { id: 1, name: 'Aurangabad', state: 'Maharashtra', ...location };
+const smallerCity: City = { id: 2, name: 'Aurangabad', state: 'Bihar', ...location };
+
+let api: InMemoryApi;
+
+beforeEach(() => {
+  api = createInMemoryApi();
+  api.centres.push(buildCentre());
+});
+
+function openChooseCentre(overrides: Partial<JobDetail> = {}) {
+  const job = buildJobDetail({
+    status: 'Approved',
+    allowed_actions: ['select_centre'],
+    ...overrides,
+  });
+  api.jobs.push(job);
+  return renderApp({ api, credentials: api.addUser(), url: `/jobs/${job.id}/choose-centre` });
+}
+
+async function searchCities(cities: City[]) {
+  const distancesByCityId: Record<string, number> = { 1: 198, 2: 1240 };
+  api.stubResponse('GET /cities', () => ({ results: cities, next: null }));
+  api.stubResponse<PaginatedCentreList>('GET /centres', ({ query }) => ({
+    results: [buildCentre({ distance_km: distancesByCityId[String(query.city_id)] ?? null })],
+    next: null,
+  }));
+  await openChooseCentre();
+  await userEvent.paste(await screen.findByLabelText('Sending from'), 'aurangabad');
+}
+
+async function selectCentre() {
+  await userEvent.press(await screen.findByRole('radio', { name: /Chakan Service Centre/ }));
+}
+
+function getSendButton() {
+  return screen.getByRole('button', { name: 'Send to Chakan Service Centre' });
+}
+
+test('the button is disabled, with the reason, until a centre is selected', async () => {
+  await openChooseCentre();
+
+  expect(await screen.findByRole('button', { name: 'Send job' })).toBeDisabled();
+  expect(screen.getByText('Choose a centre to continue.')).toBeOnTheScreen();
+});
+
+test('a centre shows its capacity status', async () => {
+  api.centres.splice(0, 1, buildCentre({ capacity_status: 'busy' }));
+  await openChooseCentre();
+
+  expect(await screen.findByRole('radio')).toHaveTextContent(/Busy/);
+});
+
+test('a typed city gives distances from its best match', async () => {
+  await searchCities([largerCity, smallerCity]);
+
+  expect(await screen.findByText('198 km')).toBeOnTheScreen();
+});
+
+test('selecting another suggestion gives distances from it', async () => {
+  await searchCities([largerCity, smallerCity]);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Aurangabad, Bihar' }));
+
+  expect(await screen.findByText('1,240 km')).toBeOnTheScreen();
+});
+
+test('an unknown city still lists the centres', async () => {
+  await searchCities([]);
+
+  expect(await screen.findByText(/We do not know this town/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /Chakan Service Centre/ })).toBeOnTheScreen();
+});
+
+test('sending gives the job to the selected centre', async () => {
+  await openChooseCentre();
+  await selectCentre();
+
+  await userEvent.press(getSendButton());
+
+  expect(await screen.findByText('Sent to Chakan Service Centre')).toBeOnTheScreen();
+  expect(api.jobs[0]).toMatchObject({ status: 'CentreSelected', centre: { id: buildCentre().id } });
+});
+
+test('a second press while sending makes no second request', async () => {
+  api.stubResponse('POST /jobs/:id/select-centre', () => new Promise(() => {}));
+  await openChooseCentre();
+  await selectCentre();
+
+  await userEvent.press(getSendButton());
+  await userEvent.press(getSendButton());
+
+  expect(api.listRequests('POST /jobs/:id/select-centre')).toHaveLength(1);
+});
+
+test('a centre that has stopped taking jobs is removed, with the reason', async () => {
+  await openChooseCentre();
+  await selectCentre();
+  api.centres.length = 0;
+  api.stubError('POST /jobs/:id/select-centre', 409, 'centre_unavailable');
+
+  await userEvent.press(getSendButton());
+
+  expect(await screen.findByText('No centre is taking jobs')).toBeOnTheScreen();
+  expect(screen.getByText(/has stopped taking jobs/)).toBeOnTheScreen();
+});
+
+test('the button is disabled offline', async () => {
+  const { services } = await openChooseCentre();
+  await selectCentre();
+
+  await act(async () => services.network.setOnline(false));
+
+  expect(getSendButton()).toBeDisabled();
+});
+
+test('Retry loads the centres after a failure', async () => {
+  const removeStub = api.stubError('GET /centres', 500, 'error');
+  await openChooseCentre();
+  await screen.findByText('Centres did not load');
+
+  removeStub();
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByRole('radio')).toBeOnTheScreen();
+});
+
+test('a job that already has a centre offers no centres', async () => {
+  await openChooseCentre({ status: 'CentreSelected', allowed_actions: [] });
+
+  expect(await screen.findByText(/Its status is “Centre selected”/)).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
