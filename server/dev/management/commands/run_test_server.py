@@ -13,17 +13,10 @@ from django.test import override_settings
 
 from dev.databases import use_temporary_database
 from dev.logins import create_demo_admin
+from dev.processes import HOST
+from dev.stand_ins import SELF_CONTAINED_SETTINGS
 
-HOST = "127.0.0.1"
 STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
-
-# Each test server is self-contained, whatever REDIS_URL says, and skips the slow password hash.
-TEST_SETTINGS = {
-    "CACHES": {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}},
-    "CHANNEL_LAYERS": {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}},
-    "CELERY_TASK_ALWAYS_EAGER": True,
-    "PASSWORD_HASHERS": ["django.contrib.auth.hashers.MD5PasswordHasher"],
-}
 
 
 class Command(BaseCommand):
@@ -40,7 +33,7 @@ class Command(BaseCommand):
         with (
             create_listener(port) as listener,
             TemporaryDirectory(prefix="sootline-media-") as media_directory,
-            override_settings(MEDIA_ROOT=media_directory, **TEST_SETTINGS),
+            override_settings(MEDIA_ROOT=media_directory, **SELF_CONTAINED_SETTINGS),
             use_temporary_database("sootline_test"),
         ):
             if demo:
