@@ -1,13 +1,13 @@
 from django.urls import path
-from rest_framework.routers import SimpleRouter
 
+from sootline.core.viewsets import create_router
 from sootline.jobs.views.actions import ACTION_SERIALIZERS, JobActionView
 from sootline.jobs.views.filters import JobFilterView
 from sootline.jobs.views.images import JobImageUploadView, JobImageView, SignedImageView
 from sootline.jobs.views.jobs import JobViewSet
 from sootline.jobs.views.reports import JobReportView
 
-router = SimpleRouter(trailing_slash=False, use_regex_path=False)
+router = create_router()
 router.register("jobs", JobViewSet, basename="job")
 
 urlpatterns = [

@@ -1,5 +1,4 @@
 from typing import Any
-from uuid import UUID
 
 from django.db.models.fields.files import FieldFile
 from django.shortcuts import get_object_or_404

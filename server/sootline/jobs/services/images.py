@@ -33,7 +33,7 @@ from sootline.jobs.services.uploads import read_upload
 def upload_intake_image(
     *, job_id: UUID, image_id: UUID, file: "File[bytes]", actor: User
 ) -> tuple[JobImage, bool]:
-    """Hold an image for the job that `actor` will submit as `job_id`. Return it and `is_created`."""
+    """Hold an image until `actor` submits the job `job_id`. Return it and `is_created`."""
     # No job row exists yet, so the uploader's row serialises retries and the limit check.
     User.objects.select_for_update(no_key=True).get(id=actor.id)
     content = read_upload(file=file, max_bytes=MAX_IMAGE_BYTES)

@@ -5,12 +5,11 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.viewsets import GenericViewSet
 
 from sootline.accounts.authentication import get_actor
 from sootline.core.permissions import IsOem
 from sootline.core.serializers import validate_input
-from sootline.jobs.models import Job
+from sootline.core.viewsets import ApiViewSet
 from sootline.jobs.selectors.detail import get_job_for_detail
 from sootline.jobs.selectors.lists import build_job_summary, get_job_counts, list_job_rows
 from sootline.jobs.serializers.detail import JobDetailSerializer
@@ -24,9 +23,8 @@ from sootline.jobs.services.submission import JobSubmission, submit_job
 from sootline.jobs.views.responses import build_job_response, create_image_url_builder
 
 
-class JobViewSet(GenericViewSet[Job]):
+class JobViewSet(ApiViewSet):
     lookup_url_kwarg = "job_id"
-    lookup_value_converter = "uuid"
 
     def get_permissions(self) -> Any:
         return [IsOem()] if self.action == "create" else super().get_permissions()

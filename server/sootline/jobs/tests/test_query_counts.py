@@ -1,0 +1,54 @@
+"""Each count includes the one query that authenticates the request."""
+
+import pytest
+
+from sootline.jobs.tests.api import get_detail, post_action
+
+MAX_PAGE_BYTES = 20_000
+
+
+def build_serials(count):
+    return [f"AB-{index:04}" for index in range(count)]
+
+
+@pytest.mark.parametrize("job_count", [1, 5])
+@pytest.mark.parametrize(
+    "url", ["/api/jobs", "/api/jobs?tab=active&search=MH14", "/api/jobs/counts"]
+)
+def test_list_takes_2_queries(url, job_count, create_job, oem_client, django_assert_num_queries):
+    for _ in range(job_count):
+        create_job()
+
+    with django_assert_num_queries(2):
+        oem_client.get(url)
+
+
+@pytest.mark.parametrize("row_count", [1, 10])
+@pytest.mark.parametrize("status", ["Submitted", "QualityCheck", "Closed"])
+def test_detail_takes_6_queries(
+    status, row_count, create_job, admin_client, django_assert_num_queries
+):
+    job = create_job(status, serials=build_serials(row_count), image_count=row_count)
+
+    with django_assert_num_queries(6):
+        get_detail(admin_client, job)
+
+
+@pytest.mark.parametrize("row_count", [1, 10])
+def test_advance_takes_a_fixed_number_of_queries(
+    row_count, create_job, technician_client, django_assert_num_queries
+):
+    job = create_job("Accepted", serials=build_serials(row_count), image_count=row_count)
+
+    with django_assert_num_queries(15):
+        post_action(technician_client, job, "advance", to_status="Logistics")
+
+
+def test_full_page_is_at_most_20_kb(create_job, oem_client):
+    for _ in range(26):
+        create_job()
+
+    response = oem_client.get("/api/jobs")
+
+    assert response.json()["next"]
+    assert len(response.content) <= MAX_PAGE_BYTES

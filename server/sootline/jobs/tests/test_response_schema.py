@@ -1,0 +1,54 @@
+"""Responses are built without their serializers, so these tests compare the two."""
+
+from datetime import UTC
+
+import pytest
+from django.utils import timezone
+
+from sootline.jobs.serializers.detail import JobDetailSerializer
+from sootline.jobs.serializers.lists import JobCountsSerializer, JobSummarySerializer
+from sootline.jobs.tests.api import advance_job, get_detail, post_action
+from sootline.jobs.tests.factories import complete_qc
+
+
+def assert_matches_serializer(body, serializer_class):
+    """A round trip drops undeclared fields, refuses missing ones and converts wrong types."""
+    serializer = serializer_class(data=body)
+    assert serializer.is_valid(), serializer.errors
+    with timezone.override(UTC):
+        assert serializer.data == body
+
+
+@pytest.mark.parametrize("status", ["Submitted", "QualityCheck", "Closed"])
+def test_detail_matches_its_serializer(status, create_job, admin_client):
+    create_job("Accepted")
+
+    assert_matches_serializer(get_detail(admin_client, create_job(status)), JobDetailSerializer)
+
+
+def test_detail_with_a_transfer_matches_its_serializer(create_job, technician_client, other_centre):
+    job = create_job("CentreSelected")
+
+    response = post_action(
+        technician_client, job, "transfer", centre_id=other_centre.id, reason="x"
+    )
+
+    assert_matches_serializer(response.json(), JobDetailSerializer)
+
+
+def test_detail_with_two_rounds_matches_its_serializer(create_job, technician, technician_client):
+    job = create_job("Disputed")
+    advance_job(technician_client, job, "Processing")
+    complete_qc(job, technician)
+
+    assert_matches_serializer(get_detail(technician_client, job), JobDetailSerializer)
+
+
+def test_summary_matches_its_serializer(qc_job, oem_client):
+    assert_matches_serializer(
+        oem_client.get("/api/jobs").json()["results"][0], JobSummarySerializer
+    )
+
+
+def test_counts_match_their_serializer(oem_client):
+    assert_matches_serializer(oem_client.get("/api/jobs/counts").json(), JobCountsSerializer)
