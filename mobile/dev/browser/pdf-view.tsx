@@ -1,6 +1,8 @@
+import type { ReactNode } from 'react';
+
 import type { PdfViewProps } from '@/services/pdf-view';
 
-export function BrowserPdfView({ uri, accessibilityLabel }: PdfViewProps) {
+export function BrowserPdfView({ uri, accessibilityLabel }: PdfViewProps): ReactNode {
   return (
     <iframe
       src={`${uri}#toolbar=0&view=FitH`}

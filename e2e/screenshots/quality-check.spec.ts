@@ -1,0 +1,126 @@
+import type { Page } from '@playwright/test';
+import { updateQcValues, uploadReport } from '@sootline/api-client';
+import {
+  completeFilterQc,
+  createJobScenario,
+  getFixturePath,
+  readFixture,
+} from '@sootline/test-support';
+
+import { expect, test } from '../support/fixtures';
+import { failRequests } from '../support/network';
+import { saveScreenshot } from '../support/screenshots';
+
+const serials = ['A0014907492-21B', '5295609-0417'];
+
+async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name }).click();
+}
+
+async function pickFile(page: Page, buttonName: string | RegExp, path: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(path);
+}
+
+test('from a blocked checklist to Delivery', async ({ openApp }) => {
+  const scenario = await createJobScenario('QualityCheck', { serials });
+  const { technician, job } = scenario;
+  await completeFilterQc(scenario, job.filters[0]!);
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}` });
+  await expect(page.getByText('1 of 3 done')).toBeVisible();
+  await saveScreenshot(page, 'app/checklist-blocked');
+
+  await pressButton(page, /5295609-0417/);
+  await saveScreenshot(page, 'app/qc-entry-empty');
+  await page.getByLabel('Back-pressure before').fill('16.2');
+  await page.getByLabel('Back-pressure after').fill('4,2');
+  await page.getByLabel('Weight before').fill('14.820');
+  await page.getByLabel('Weight after').fill('14.550');
+  await page.getByRole('radio', { name: 'Pass' }).click();
+  await pressButton(page, 'Add a photo');
+  await pickFile(page, 'Choose from gallery', getFixturePath('filter-after.jpg'));
+  await expect(page.getByRole('button', { name: 'View or remove photo 1' })).toBeVisible();
+  await saveScreenshot(page, 'app/qc-entry-filled');
+
+  await pressButton(page, 'Save QC');
+  await expect(page.getByText('2 of 3 done')).toBeVisible();
+  await pickFile(page, /^Report/, getFixturePath('filter-after.jpg'));
+  await expect(page.getByText(/not a readable PDF/)).toBeVisible();
+  await saveScreenshot(page, 'app/checklist-invalid-report');
+
+  await pickFile(page, /^Report/, getFixturePath('report.pdf'));
+  await expect(page.getByText('3 of 3 done')).toBeVisible();
+  await saveScreenshot(page, 'app/checklist-complete');
+  await pressButton(page, 'Advance to Delivery');
+  await saveScreenshot(page, 'app/staff-advance');
+});
+
+test('outdated report and rework', async ({ openApp }) => {
+  const scenario = await createJobScenario('QualityCheck', { serials });
+  const { technician, job } = scenario;
+  for (const filter of job.filters) await completeFilterQc(scenario, filter);
+  await uploadReport(technician.client, job.id, readFixture('report.pdf'));
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}` });
+
+  await pressButton(page, /5295609-0417/);
+  await page.getByLabel('Weight after').fill('14.9');
+  await saveScreenshot(page, 'app/qc-entry-report-warning');
+  await pressButton(page, 'Save QC');
+  await saveScreenshot(page, 'app/qc-entry-increase');
+  await pressButton(page, 'Save these values');
+  await expect(page.getByText('The report is out of date.')).toBeVisible();
+  await saveScreenshot(page, 'app/checklist-outdated-report');
+
+  await pressButton(page, 'Send back for rework');
+  await page.getByRole('checkbox').first().click();
+  await page.getByLabel('Reason').fill('The weight went up, so it needs another bake.');
+  await saveScreenshot(page, 'app/staff-rework');
+  await pressButton(page, 'Start Rework');
+  await expect(page.getByText(/Round 2/)).toBeVisible();
+  await saveScreenshot(page, 'app/checklist-second-round');
+});
+
+test('QC Entry errors and conflict, at 320 pt', async ({ openApp }) => {
+  const { technician, job } = await createJobScenario('Processing', { serials });
+  const filter = job.filters[0]!;
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}`, width: 320 });
+  await pressButton(page, /A0014907492-21B/);
+
+  await page.getByLabel('Back-pressure before').fill('18.4');
+  await page.getByLabel('Weight before').fill('14.6.2');
+  await page.getByRole('radio', { name: 'Fail' }).click();
+  await pressButton(page, 'Save QC');
+  await saveScreenshot(page, 'app/qc-entry-errors', { height: 1100 });
+
+  await page.getByLabel('Weight before').fill('14.62');
+  await page.getByLabel('Why did it fail?').click();
+  await page.getByText('Cracked').click();
+  await page.getByRole('switch', { name: 'Not cleaned' }).click();
+  await saveScreenshot(page, 'app/qc-entry-not-cleaned', { height: 1100 });
+
+  await updateQcValues(technician.client, job.id, filter.id, {
+    version: filter.version,
+    back_pressure_before_kpa: '18.4',
+    weight_before_kg: '14.9',
+  });
+  await pressButton(page, 'Save QC');
+  await expect(page.getByText('This filter has changed')).toBeVisible();
+  await saveScreenshot(page, 'app/qc-entry-conflict');
+  await pressButton(page, 'Close');
+
+  await failRequests(page, /\/api\/jobs\/.*\/filters\//);
+  await pressButton(page, 'Save QC');
+  await expect(page.getByText('Not everything was saved')).toBeVisible();
+  await saveScreenshot(page, 'app/qc-entry-failed');
+  await page.getByRole('button', { name: 'Back', exact: true }).last().click();
+  await saveScreenshot(page, 'app/qc-entry-discard');
+});
+
+test('locked QC Entry', async ({ openApp }) => {
+  const { technician, job } = await createJobScenario('Delivery', { serials });
+  const path = `/jobs/${job.id}/filters/${job.filters[0]!.id}`;
+  const page = await openApp({ account: technician, path });
+  await expect(page.getByText('Read only')).toBeVisible();
+  await saveScreenshot(page, 'app/qc-entry-locked');
+});

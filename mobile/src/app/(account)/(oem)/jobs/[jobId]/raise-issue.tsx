@@ -1,0 +1,1 @@
+export { RaiseIssueScreen as default } from '@/features/job-detail/raise-issue-screen';

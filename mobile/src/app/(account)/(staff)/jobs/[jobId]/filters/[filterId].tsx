@@ -1,0 +1,1 @@
+export { QcEntryScreen as default } from '@/features/qc-entry/qc-entry-screen';

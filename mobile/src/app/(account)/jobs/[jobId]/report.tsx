@@ -1,0 +1,1 @@
+export { ReportViewerScreen as default } from '@/features/report-viewer/report-viewer-screen';

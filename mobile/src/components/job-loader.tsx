@@ -1,0 +1,39 @@
+import type { JobDetail } from '@sootline/api-client';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, FailedState, Screen, SkeletonCards, useGoBack } from '@/components/ui';
+import { useJob } from '@/hooks/job-queries';
+
+interface JobLoaderProps {
+  /** The header's title until the job has loaded. */
+  title: string;
+  /** `refreshError` is the failure of the latest refetch; `job` is then the cached one. */
+  children: (job: JobDetail, refreshError: Error | null) => ReactNode;
+}
+
+/** Load the job of the route's `jobId`, and render its loading, failed and not-found screens. */
+export function JobLoader({ title, children }: JobLoaderProps): ReactNode {
+  const { t } = useTranslation('job');
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const { data: job, error, refetch } = useJob(jobId);
+  const goBack = useGoBack();
+
+  if (job) return children(job, error);
+  return (
+    <Screen title={title} onBack={goBack}>
+      {job === null ? (
+        <EmptyState
+          icon="search"
+          title={t('unavailable.title')}
+          message={t('unavailable.message')}
+        />
+      ) : error ? (
+        <FailedState title={t('loadFailed')} error={error} onRetry={refetch} />
+      ) : (
+        <SkeletonCards />
+      )}
+    </Screen>
+  );
+}

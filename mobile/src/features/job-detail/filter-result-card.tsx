@@ -1,0 +1,139 @@
+import type { JobDetail, JobFilter, JobImage } from '@sootline/api-client';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Card,
+  Chip,
+  ListRow,
+  Notice,
+  RemoteImage,
+  Row,
+  StatTile,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { formatNumber } from '@/lib/format';
+import { getAfterImages, getImagesOfKind, getPhotoViewerHref } from '@/lib/job-images';
+import { formatMeasurement, formatReduction, getVerdictLabel } from '@/lib/qc-result-text';
+import { colors, radii, spacing } from '@/theme';
+
+interface FilterResultCardProps {
+  job: JobDetail;
+  filter: JobFilter;
+  hasQcLink: boolean;
+}
+
+const PHOTO_COUNT = 2;
+
+/** An intake photo is known to show `filter` only when the job has no other filter. */
+function getResultImages(job: JobDetail, filter: JobFilter): JobImage[] {
+  const beforeImages = job.filters.length === 1 ? getImagesOfKind(job, 'intake').slice(0, 1) : [];
+  return [...beforeImages, ...getAfterImages(job, filter)].slice(0, PHOTO_COUNT);
+}
+
+export function FilterResultCard({ job, filter, hasQcLink }: FilterResultCardProps): ReactNode {
+  const { t } = useTranslation(['job-detail', 'job']);
+  const router = useRouter();
+  const images = getResultImages(job, filter);
+
+  return (
+    <Card
+      title={filter.serial}
+      accessory={
+        <Chip label={getVerdictLabel(filter)} tone={filter.qc_pass ? 'success' : 'danger'} />
+      }
+    >
+      <Row>
+        {images.map((image) => {
+          const label = t(image.kind === 'intake' ? 'results.before' : 'results.after');
+          return (
+            <Touchable
+              key={image.id}
+              aria-label={t('results.photo', { label, serial: filter.serial })}
+              onPress={() => router.push(getPhotoViewerHref(job.id, image))}
+              style={styles.photo}
+            >
+              <RemoteImage
+                imageId={image.id}
+                url={images.length === 1 ? image.url : image.thumbnail_url}
+                style={styles.image}
+              />
+              <View style={styles.photoLabel}>
+                <Text variant="caption" color="onInverse">
+                  {label}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </Row>
+      <ResultTiles filter={filter} />
+      {filter.failure_reason && (
+        <Notice
+          tone="warning"
+          title={t(`job:failureReason.${filter.failure_reason}`)}
+          message={filter.failure_note || t('results.failedAdvice')}
+        />
+      )}
+      {hasQcLink && (
+        <ListRow
+          title={t('results.viewQc')}
+          onPress={() => router.push(`/jobs/${job.id}/filters/${filter.id}`)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function ResultTiles({ filter }: { filter: JobFilter }) {
+  const { t } = useTranslation('job-detail');
+  const { back_pressure_reduction_percent: reduction, mass_removed_grams: massRemoved } = filter;
+  const pressureBefore = formatMeasurement(filter.back_pressure_before_kpa);
+
+  if (filter.is_not_cleaned || reduction === null || massRemoved === null) {
+    return (
+      <Row>
+        <StatTile
+          value={t('results.pressure', { value: pressureBefore })}
+          label={t('results.pressureOnArrival')}
+        />
+        <StatTile
+          value={t('results.weight', { value: formatMeasurement(filter.weight_before_kg) })}
+          label={t('results.weightOnArrival')}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Row>
+      <StatTile
+        value={formatReduction(reduction)}
+        color={reduction > 0 && filter.qc_pass ? 'success' : 'text'}
+        label={t('results.pressureRange', {
+          before: pressureBefore,
+          after: formatMeasurement(filter.back_pressure_after_kpa),
+        })}
+      />
+      <StatTile
+        value={t('results.grams', { value: formatNumber(Math.abs(massRemoved)) })}
+        label={t(massRemoved < 0 ? 'results.massGained' : 'results.massRemoved')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { flex: 1 },
+  image: { height: 132, borderRadius: radii.md },
+  photoLabel: {
+    position: 'absolute',
+    left: spacing.sm,
+    bottom: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.overlay,
+  },
+});

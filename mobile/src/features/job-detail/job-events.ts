@@ -1,0 +1,73 @@
+import type { JobDetail, JobStatus, StageEvent } from '@sootline/api-client';
+
+import { i18n } from '@/localization';
+
+const STAGE_ORDER: JobStatus[] = [
+  'Submitted',
+  'Approved',
+  'CentreSelected',
+  'Accepted',
+  'Logistics',
+  'Processing',
+  'QualityCheck',
+  'Delivery',
+  'Delivered',
+];
+
+const EXPLAINED_ACTIONS: StageEvent['action'][] = [
+  'reject',
+  'cancel',
+  'transfer',
+  'deactivate_centre',
+  'rework',
+  'dispute',
+  'decline_dispute',
+];
+
+/** Return the stages up to Delivered that a job in `status` has yet to enter. */
+export function getUpcomingStages(status: JobStatus): JobStatus[] {
+  if (status === 'Disputed') return STAGE_ORDER.slice(STAGE_ORDER.indexOf('Processing'));
+  const index = STAGE_ORDER.indexOf(status);
+  return index === -1 ? [] : STAGE_ORDER.slice(index + 1);
+}
+
+export function getEventTitle(job: JobDetail, event: StageEvent): string {
+  const transfer = job.transfers.find(({ event_id }) => event_id === event.id);
+  if (transfer) return i18n.t('job-detail:event.transfer', { centreName: transfer.to_centre_name });
+
+  switch (event.action) {
+    case 'reject':
+      return i18n.t(
+        event.to_status === 'Approved' ? 'job-detail:event.centreRejection' : 'status.Rejected',
+      );
+    case 'resubmit':
+    case 'deactivate_centre':
+    case 'rework':
+    case 'dispute':
+    case 'decline_dispute':
+      return i18n.t(`job-detail:event.${event.action}`);
+    default:
+      return i18n.t(`status.${event.to_status}`);
+  }
+}
+
+/** Return the event's note and, on a second line, the filters that it names. May be empty. */
+export function getEventDetails(job: JobDetail, event: StageEvent): string {
+  const serials = job.filters
+    .filter(({ id }) => event.filter_ids.includes(id))
+    .map(({ serial }) => serial);
+  const filterLine =
+    serials.length > 0 &&
+    i18n.t('job-detail:event.filters', { count: serials.length, serials: serials.join(', ') });
+  return [event.note, filterLine].filter(Boolean).join('\n');
+}
+
+/** Return the event whose reason explains the job's current state, if there is one. */
+export function findExplainingEvent(job: JobDetail): StageEvent | undefined {
+  // The reason for a new round matters until that round leaves the centre.
+  if (job.status === 'Processing' || job.status === 'QualityCheck') {
+    return job.events.findLast(({ action }) => action === 'rework' || action === 'dispute');
+  }
+  const latestEvent = job.events.at(-1);
+  return latestEvent && EXPLAINED_ACTIONS.includes(latestEvent.action) ? latestEvent : undefined;
+}

@@ -1,0 +1,114 @@
+import { transferJob, type Centre, type JobDetail } from '@sootline/api-client';
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CentreList } from '@/components/centre-list';
+import { JobLoader } from '@/components/job-loader';
+import {
+  Button,
+  EmptyState,
+  FailedState,
+  ReasonSheet,
+  Screen,
+  SkeletonCards,
+  useGoBack,
+} from '@/components/ui';
+import { useCentres } from '@/hooks/use-centres';
+import { joinDetails } from '@/lib/format';
+
+import { useStageAction } from './use-stage-action';
+
+export function TransferScreen(): ReactNode {
+  const { t } = useTranslation('job-detail');
+  return <JobLoader title={t('transfer.title')}>{(job) => <TransferForm job={job} />}</JobLoader>;
+}
+
+function TransferForm({ job }: { job: JobDetail }) {
+  const { t } = useTranslation('job-detail');
+  const router = useRouter();
+  const goBack = useGoBack();
+  const centresQuery = useCentres();
+  const [selectedCentre, setSelectedCentre] = useState<Centre | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { sendAction, isBusy, errorMessage } = useStageAction(job, transferJob);
+  const otherCentres = centresQuery.data?.filter(({ id }) => id !== job.centre?.id);
+
+  function getDisabledReason() {
+    if (!job.allowed_actions.includes('transfer')) return t('transfer.unavailable');
+    const isListed = otherCentres?.some(({ id }) => id === selectedCentre?.id);
+    return isListed ? undefined : t('transfer.centreRequired');
+  }
+
+  async function sendTransfer(centre: Centre, reason: string) {
+    const successMessage = t('transfer.done', { centreName: centre.name });
+    if (await sendAction({ centre_id: centre.id, reason }, successMessage)) {
+      // This centre has lost access to the job, so its detail screen is skipped.
+      router.dismissTo('/');
+    } else {
+      // The selected centre may have stopped taking jobs.
+      void centresQuery.refetch();
+    }
+  }
+
+  function renderCentres() {
+    if (!otherCentres) {
+      return centresQuery.error ? (
+        <FailedState error={centresQuery.error} onRetry={centresQuery.refetch} />
+      ) : (
+        <SkeletonCards />
+      );
+    }
+    if (otherCentres.length === 0) {
+      return (
+        <EmptyState
+          icon="centre"
+          title={t('transfer.emptyTitle')}
+          message={t('transfer.emptyMessage')}
+        />
+      );
+    }
+    return (
+      <CentreList
+        centres={otherCentres}
+        selectedCentreId={selectedCentre?.id}
+        onSelect={setSelectedCentre}
+      />
+    );
+  }
+
+  const disabledReason = getDisabledReason();
+  return (
+    <Screen
+      title={t('transfer.title')}
+      subtitle={joinDetails(job.vehicle_registration, job.ticket_number)}
+      onBack={goBack}
+      onRefresh={centresQuery.refetch}
+      footerHint={disabledReason}
+      footer={
+        Boolean(otherCentres?.length) && (
+          <Button
+            label={t('transfer.continue')}
+            isDisabled={disabledReason !== undefined}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )
+      }
+    >
+      {renderCentres()}
+      {selectedCentre && (
+        <ReasonSheet
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+          title={t('transfer.sheetTitle', { centreName: selectedCentre.name })}
+          description={t('transfer.description')}
+          fieldLabel={t('reason')}
+          submitLabel={t('transfer.submit')}
+          isBusy={isBusy}
+          error={errorMessage}
+          onSubmit={(reason) => sendTransfer(selectedCentre, reason)}
+        />
+      )}
+    </Screen>
+  );
+}

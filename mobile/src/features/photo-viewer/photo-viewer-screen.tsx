@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { JobLoader } from '@/components/job-loader';
+import { EmptyState, Screen, useGoBack } from '@/components/ui';
+
+import { PhotoViewer } from './photo-viewer';
+
+export function PhotoViewerScreen(): ReactNode {
+  const { t } = useTranslation('photo-viewer');
+  const { imageId } = useLocalSearchParams<{ imageId: string }>();
+  const goBack = useGoBack();
+
+  return (
+    <JobLoader title={t('title')}>
+      {(job) => {
+        const image = job.images.find(({ id }) => id === imageId);
+        return image ? (
+          <PhotoViewer job={job} initialImage={image} />
+        ) : (
+          <Screen title={t('title')} subtitle={job.ticket_number} onBack={goBack}>
+            <EmptyState icon="image" title={t('missingTitle')} message={t('missingMessage')} />
+          </Screen>
+        );
+      }}
+    </JobLoader>
+  );
+}

@@ -1,0 +1,109 @@
+import type { JobDetail, JobReport } from '@sootline/api-client';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import {
+  Button,
+  Column,
+  EmptyState,
+  FailedState,
+  Notice,
+  Screen,
+  Text,
+  useGoBack,
+} from '@/components/ui';
+import { useFileActions } from '@/hooks/use-file-actions';
+import { useReportDownload } from '@/hooks/use-report-download';
+import { formatFileSize, joinDetails } from '@/lib/format';
+import type { CachedFile } from '@/services/documents';
+import { useServices } from '@/services/services-context';
+import { colors, componentStyles } from '@/theme';
+
+interface ReportViewerProps {
+  job: JobDetail;
+  report: JobReport;
+}
+
+export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
+  const { t } = useTranslation('report-viewer');
+  const { PdfView } = useServices();
+  const goBack = useGoBack();
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  const download = useQuery({
+    queryKey: ['report-file', report.id],
+    queryFn: useReportDownload(job.id, report),
+    // A revision never changes, but the system may delete its file once this screen has closed.
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const file = download.data;
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={joinDetails(job.ticket_number, formatFileSize(report.size_bytes))}
+      onBack={goBack}
+      isScrollable={false}
+      footer={file && <FileButtons file={file} />}
+    >
+      <Column style={styles.content}>
+        {report.is_outdated && <Notice tone="warning" message={t('outdated')} />}
+        {download.isPending && (
+          <Column style={styles.progress}>
+            <ActivityIndicator size="large" color={colors.primary} />
+            <Text color="textSecondary">{t('downloading')}</Text>
+          </Column>
+        )}
+        {download.isError && (
+          <FailedState
+            title={t('downloadFailed')}
+            error={download.error}
+            onRetry={download.refetch}
+          />
+        )}
+        {isUnreadable && (
+          <EmptyState icon="pdf" title={t('unreadableTitle')} message={t('unreadableMessage')} />
+        )}
+        {file && !isUnreadable && (
+          <PdfView
+            uri={file.uri}
+            accessibilityLabel={t('document', { ticketNumber: job.ticket_number })}
+            onError={() => setIsUnreadable(true)}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+function FileButtons({ file }: { file: CachedFile }) {
+  const { t } = useTranslation('job');
+  const { runAction, pendingAction } = useFileActions(async () => file);
+
+  return (
+    <>
+      <Button
+        label={t('file.save')}
+        icon="download"
+        isBusy={pendingAction === 'save'}
+        isDisabled={pendingAction === 'share'}
+        onPress={() => runAction('save')}
+      />
+      <Button
+        label={t('file.share')}
+        icon="share"
+        variant="secondary"
+        isBusy={pendingAction === 'share'}
+        isDisabled={pendingAction === 'save'}
+        onPress={() => runAction('share')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...componentStyles.content, flex: 1 },
+  progress: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,112 @@
+import { getJob, getJobCounts, hasErrorStatus, listJobs } from '@sootline/api-client';
+import type {
+  ApiClient,
+  JobActionBody,
+  JobCounts,
+  JobDetail,
+  JobListQuery,
+  JobSummary,
+} from '@sootline/api-client';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type {
+  QueryClient,
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useApiClient } from '@/stores/account-context';
+
+export const jobKeys = {
+  all: ['jobs'],
+  lists: ['jobs', 'lists'],
+  counts: ['jobs', 'lists', 'counts'],
+  getList: (query: JobListQuery): readonly unknown[] => ['jobs', 'lists', 'rows', query],
+  getDetail: (jobId: string): readonly unknown[] => ['jobs', 'detail', jobId],
+} as const;
+
+/** `data` holds the rows of every loaded page. */
+export function useJobList(query: JobListQuery): UseInfiniteQueryResult<JobSummary[]> {
+  const client = useApiClient();
+  return useInfiniteQuery({
+    queryKey: jobKeys.getList(query),
+    queryFn: ({ pageParam }) => listJobs(client, { ...query, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next,
+    select: (data) => data.pages.flatMap((page) => page.results),
+    // Rows stay while a search changes, but never show under another tab.
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.meta?.tab === query.tab ? previousData : undefined,
+    meta: { tab: query.tab },
+  });
+}
+
+export function useJobCounts(): UseQueryResult<JobCounts> {
+  const client = useApiClient();
+  return useQuery({ queryKey: jobKeys.counts, queryFn: () => getJobCounts(client) });
+}
+
+/** `data` is null after a 404, which evicts the cached job: it has left the user's scope. */
+export function useJob(jobId: string): UseQueryResult<JobDetail | null> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: jobKeys.getDetail(jobId),
+    queryFn: async () => {
+      try {
+        return await getJob(client, jobId);
+      } catch (error) {
+        if (!hasErrorStatus(error, 404)) throw error;
+        void queryClient.invalidateQueries({ queryKey: jobKeys.lists });
+        return null;
+      }
+    },
+  });
+}
+
+/** Refetch the job and every list. Resolve when the job has been refetched. */
+export function refreshJob(queryClient: QueryClient, jobId: string): Promise<void> {
+  void queryClient.invalidateQueries({ queryKey: jobKeys.lists });
+  return queryClient.invalidateQueries({ queryKey: jobKeys.getDetail(jobId) });
+}
+
+async function storeJob(
+  queryClient: QueryClient,
+  jobId: string,
+  job: JobDetail | null,
+): Promise<void> {
+  const queryKey = jobKeys.getDetail(jobId);
+  // A fetch that started before the write would overwrite its result.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, job);
+  void queryClient.invalidateQueries({ queryKey: jobKeys.lists });
+}
+
+/** Correct the cache after a failed write: evict the job on 404, refetch it on 409 and 422. */
+export async function reconcileJob(
+  queryClient: QueryClient,
+  jobId: string,
+  error: unknown,
+): Promise<void> {
+  if (hasErrorStatus(error, 404)) await storeJob(queryClient, jobId, null);
+  else if (hasErrorStatus(error, 409) || hasErrorStatus(error, 422)) {
+    await refreshJob(queryClient, jobId);
+  }
+}
+
+/**
+ * Mutation for a transition such as `acceptJob`. Its variables are the request body without
+ * `from_status`, which is `job.status`, so that the server refuses an action on a stale job.
+ */
+export function useJobAction<Body extends object>(
+  job: Pick<JobDetail, 'id' | 'status'>,
+  sendAction: (client: ApiClient, jobId: string, body: JobActionBody<Body>) => Promise<JobDetail>,
+): UseMutationResult<JobDetail, Error, Body> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Body) => sendAction(client, job.id, { ...body, from_status: job.status }),
+    onSuccess: (updatedJob) => storeJob(queryClient, job.id, updatedJob),
+    onError: (error) => reconcileJob(queryClient, job.id, error),
+  });
+}

@@ -1,0 +1,30 @@
+/** Text that several job screens share. */
+export const job = {
+  loadFailed: 'Could not load this job',
+  unavailable: {
+    title: 'This job is not available',
+    message: 'It may have moved to another centre, or it belongs to another account.',
+  },
+  photo: {
+    intake: 'Customer photo {{position}} of {{count}}',
+    after: 'After photo {{position}} of {{count}}',
+  },
+  file: {
+    save: 'Save to device',
+    share: 'Share',
+    saved: 'Saved {{name}}',
+    failed: 'Could not save the file. Check your connection and free space, then try again.',
+  },
+  verdict: { passed: 'Passed', failed: 'Failed', notCleaned: 'Not cleaned' },
+  failureReason: {
+    cracked: 'Cracked',
+    melted: 'Melted',
+    soot_bypass: 'Soot bypass',
+    oil_or_coolant: 'Oil or coolant',
+    loose_core: 'Loose core',
+    housing_damage: 'Housing damage',
+    still_restricted: 'Still restricted',
+    other: 'Other',
+  },
+  round: 'Round {{number}}',
+} as const;

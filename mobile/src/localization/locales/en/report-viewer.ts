@@ -1,0 +1,11 @@
+export const reportViewer = {
+  title: 'Report',
+  document: 'Report for {{ticketNumber}}',
+  downloading: 'Downloading the report',
+  downloadFailed: 'Could not download the report',
+  outdated: 'The QC results changed after this report was made.',
+  missingTitle: 'No report yet',
+  missingMessage: 'The centre adds the report before it starts the delivery.',
+  unreadableTitle: 'Could not show this PDF',
+  unreadableMessage: 'Save or share it to open it in another app.',
+} as const;
