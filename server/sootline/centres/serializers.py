@@ -1,4 +1,3 @@
-import math
 from typing import Any
 
 from rest_framework import serializers
@@ -70,9 +69,9 @@ class CentreInputSerializer(serializers.ModelSerializer[Centre]):
         }
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        coordinates = [attrs[field] for field in ("latitude", "longitude") if field in attrs]
-        number_count = sum(value is not None and math.isfinite(value) for value in coordinates)
-        if number_count != 2 and coordinates not in ([], [None, None]):
+        is_one_omitted = ("latitude" in attrs) != ("longitude" in attrs)
+        is_one_null = (attrs.get("latitude") is None) != (attrs.get("longitude") is None)
+        if is_one_omitted or is_one_null:
             raise InvalidFieldError(
                 field="latitude",
                 code="incomplete_coordinates",

@@ -4,7 +4,7 @@ from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
-from sootline.core.roles import STAFF_ROLES, Role
+from sootline.core.roles import Role
 
 
 class RolePermission(BasePermission):
@@ -20,7 +20,3 @@ class IsAdmin(RolePermission):
 
 class IsOem(RolePermission):
     allowed_roles = (Role.OEM,)
-
-
-class IsCentreStaff(RolePermission):
-    allowed_roles = STAFF_ROLES

@@ -1,0 +1,82 @@
+import pytest
+
+from sootline.accounts.tests.factories import TechnicianFactory
+from sootline.centres.gazetteer import find_city_by_name
+from sootline.centres.tests.factories import CentreFactory
+from sootline.jobs.models import JobStatus
+from sootline.jobs.tests.factories import create_job
+
+
+def list_centres(client, **query):
+    return client.get("/api/centres", query).json()["results"]
+
+
+def list_names(client, **query):
+    return [row["name"] for row in list_centres(client, **query)]
+
+
+@pytest.mark.parametrize("field", ["is_active", "is_accepting_jobs"])
+def test_centre_that_takes_no_jobs_is_hidden_from_an_oem(oem_client, centre, field):
+    CentreFactory(**{field: False})
+
+    assert list_names(oem_client) == [centre.name]
+
+
+def test_admin_sees_a_deactivated_centre(admin_client):
+    deactivated = CentreFactory(is_active=False)
+
+    assert list_names(admin_client) == [deactivated.name]
+
+
+@pytest.mark.parametrize("query", [{"search": "works"}, {"search": "HOSUR"}, {"is_active": False}])
+def test_list_applies_the_filter(admin_client, centre, query):
+    CentreFactory(name="South Works", city="Hosur", is_active=False)
+
+    assert list_names(admin_client, **query) == ["South Works"]
+
+
+def test_nearest_centre_is_first_and_centres_without_coordinates_are_last(oem_client):
+    CentreFactory(name="A", latitude=None, longitude=None)
+    CentreFactory(name="B", latitude=None, longitude=None)
+    CentreFactory(name="Hosur", latitude=12.73647, longitude=77.83264)
+    CentreFactory(name="Pune")
+
+    names = list_names(oem_client, city_id=find_city_by_name("Pune").id)
+
+    assert names == ["Pune", "Hosur", "A", "B"]
+
+
+def test_unknown_city_lists_centres_without_a_distance(oem_client, centre):
+    assert [row["distance_km"] for row in list_centres(oem_client, city_id=999_999)] == [None]
+
+
+@pytest.mark.parametrize(
+    ("job_status", "capacity", "expected"),
+    [
+        (JobStatus.ACCEPTED, 1, "busy"),
+        (JobStatus.ACCEPTED, 2, "has_space"),
+        (JobStatus.CLOSED, 1, "has_space"),
+    ],
+)
+def test_capacity_status_compares_open_jobs_with_capacity(
+    oem_client, job_status, capacity, expected
+):
+    create_job(job_status, staff_user=TechnicianFactory(centre__capacity=capacity))
+
+    assert list_centres(oem_client)[0]["capacity_status"] == expected
+
+
+def test_open_job_count_is_shown_only_to_admins(admin_client, oem_client, technician):
+    for _ in range(2):
+        create_job(JobStatus.ACCEPTED, staff_user=technician)
+
+    assert list_centres(admin_client)[0]["open_job_count"] == 2
+    assert list_centres(oem_client)[0]["open_job_count"] is None
+
+
+@pytest.mark.parametrize("row_count", [1, 10])
+def test_list_query_count_is_constant(oem_client, row_count, django_assert_num_queries):
+    CentreFactory.create_batch(row_count)
+
+    with django_assert_num_queries(3):
+        list_centres(oem_client)
