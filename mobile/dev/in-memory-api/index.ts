@@ -52,7 +52,7 @@ export function createInMemoryApi(): InMemoryApi {
       requests.push(request);
       for (const [route, handler] of routeTables.flatMap((table) => Object.entries(table))) {
         const match = matchRoute(route, request);
-        if (match && handler) return handler(request as ApiRequest<never>, match[1]);
+        if (match && handler) return handler(request as ApiRequest<never>, match[1] ?? '');
       }
       throw new Error(
         `The in-memory API has no route or stub for ${request.method} ${request.path}`,

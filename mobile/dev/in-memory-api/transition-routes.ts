@@ -51,6 +51,7 @@ export function createTransitionRoutes(database: Database): RouteTable {
       const target = MAIN_PATH[targetIndex];
       const { from_status = job.status, to_status = target?.status, centre_id } = request.body;
       if (
+        !target ||
         MAIN_PATH[index]?.action !== (isTransfer ? 'accept' : action) ||
         from_status !== job.status ||
         to_status !== target.status
@@ -62,7 +63,7 @@ export function createTransitionRoutes(database: Database): RouteTable {
       job.centre = database.centres.find((centre) => centre.id === centre_id) ?? job.centre;
       job.status = to_status;
       job.allowed_actions = target.action && canActorPerform(target.action) ? [target.action] : [];
-      job.next_status = target.action === 'advance' ? MAIN_PATH[targetIndex + 1].status : null;
+      job.next_status = (target.action === 'advance' && MAIN_PATH[targetIndex + 1]?.status) || null;
       job.events.push(buildStageEvent({ action, from_status, to_status, actor_name: actor.name }));
       return { status: 200, body: job };
     };

@@ -7,7 +7,12 @@ import { useSubmissionStores } from '@/stores/submission-queue-context';
 
 import { Card, Chip, ListRow } from './ui';
 
-export function DraftJobCard({ draftId }: { draftId: string }): ReactElement {
+interface DraftJobCardProps {
+  draftId: string;
+  canEdit: boolean;
+}
+
+export function DraftJobCard({ draftId, canEdit }: DraftJobCardProps): ReactElement {
   const { t } = useTranslation('new-job');
   const router = useRouter();
   // Only this field: the card stays mounted under New Job, which saves on every keystroke.
@@ -16,14 +21,18 @@ export function DraftJobCard({ draftId }: { draftId: string }): ReactElement {
     ({ value }) => value.find((draft) => draft.localId === draftId)?.payload.vehicleRegistration,
   );
 
+  function openDraft(): void {
+    router.push({ pathname: '/jobs/new', params: { draftId } });
+  }
+
   return (
     <Card variant="dashed">
       <ListRow
         icon="edit"
         title={registration?.trim() || t('draft.untitled')}
-        subtitle={t('draft.continue')}
+        subtitle={t(canEdit ? 'draft.continue' : 'draft.needsApproval')}
         trailing={<Chip label={t('draft.status')} />}
-        onPress={() => router.push({ pathname: '/jobs/new', params: { draftId } })}
+        onPress={canEdit ? openDraft : undefined}
       />
     </Card>
   );

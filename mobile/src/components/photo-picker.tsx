@@ -42,6 +42,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
   const [importError, setImportError] = useState<PhotoImportError | null>(null);
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const openPhotoIndex = photos.findIndex((photo) => photo.id === openPhotoId);
+  const openPhoto = photos[openPhotoIndex];
 
   useImportedPhotos(targetKey, (photo) => {
     if (!photos.some(({ id }) => id === photo.id)) onAdd(photo);
@@ -125,7 +126,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
           />
         ))}
       </Sheet>
-      {openPhotoIndex >= 0 && (
+      {openPhoto && (
         <Sheet
           isOpen
           onClose={() => setOpenPhotoId(null)}
@@ -135,11 +136,11 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
               variant="danger"
               icon="delete"
               label={t('photos.remove')}
-              onPress={() => removePhoto(photos[openPhotoIndex].id)}
+              onPress={() => removePhoto(openPhoto.id)}
             />
           }
         >
-          <Image source={photos[openPhotoIndex].uri} contentFit="contain" style={styles.preview} />
+          <Image source={openPhoto.uri} contentFit="contain" style={styles.preview} />
         </Sheet>
       )}
     </Column>

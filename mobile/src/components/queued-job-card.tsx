@@ -16,26 +16,26 @@ import { Button, Card, Chip, Notice, Row, showToast, Text } from './ui';
 
 const STATUS_TONES = { queued: 'neutral', sending: 'info', refused: 'danger' } as const;
 
-export function QueuedJobCard({ item }: { item: QueueItem<'job'> }): ReactElement {
+interface QueuedJobCardProps {
+  item: QueueItem<'job'>;
+  canEdit: boolean;
+}
+
+export function QueuedJobCard({ item, canEdit }: QueuedJobCardProps): ReactElement {
   const { t } = useTranslation(['new-job', 'common']);
   const router = useRouter();
   const isOnline = useIsOnline();
-  const { queue, drafts } = useSubmissionStores();
+  const { queue, returnToDraft } = useSubmissionStores();
   const isSending = useStore(queue.activity, (state) => state.sendingItemId === item.id);
   const hasFailed = useStore(queue.activity, (state) => state.failedItemId === item.id);
   const registration = item.payload.vehicle_registration;
   const sentCount = item.photos.filter((photo) => photo.status === 'sent').length;
-  const status = item.refusal ? 'refused' : isSending ? 'sending' : 'queued';
+  const refusalCode = item.refusal?.[0]?.code;
+  const status = refusalCode ? 'refused' : isSending ? 'sending' : 'queued';
   const canRetry = isOnline && (hasFailed || status === 'refused');
 
   const editJob = useMutation({
-    mutationFn: () =>
-      queue.withdrawItem(item.id, ({ refusal, photos }) =>
-        drafts.markReturned(item.id, {
-          errors: refusal ?? [],
-          failedPhotoIds: photos.filter((p) => refusal && p.status === 'failed').map((p) => p.id),
-        }),
-      ),
+    mutationFn: () => returnToDraft(item.id),
     onSuccess: (isWithdrawn) => {
       if (isWithdrawn) router.push({ pathname: '/jobs/new', params: { draftId: item.id } });
       else showToast(t('queue.alreadyArrived'));
@@ -59,11 +59,11 @@ export function QueuedJobCard({ item }: { item: QueueItem<'job'> }): ReactElemen
       accessory={<Chip label={t(`queue.status.${status}`)} tone={STATUS_TONES[status]} />}
     >
       <QueuedPhotoTiles item={item} canRetry={canRetry} />
-      {item.refusal ? (
+      {refusalCode ? (
         <Notice
           tone="danger"
           title={t('queue.refusedTitle')}
-          message={getErrorCodeMessage(item.refusal[0].code)}
+          message={getErrorCodeMessage(refusalCode)}
         />
       ) : (
         <Text variant="caption" color="textSecondary" aria-live="polite">
@@ -71,14 +71,16 @@ export function QueuedJobCard({ item }: { item: QueueItem<'job'> }): ReactElemen
         </Text>
       )}
       <Row gap="xxl" wrap style={styles.actions}>
-        <Button
-          variant="text"
-          icon="edit"
-          label={t('common:actions.edit')}
-          accessibilityLabel={t('queue.editJob', { registration })}
-          isBusy={editJob.isPending}
-          onPress={editJob.mutate}
-        />
+        {canEdit && (
+          <Button
+            variant="text"
+            icon="edit"
+            label={t('common:actions.edit')}
+            accessibilityLabel={t('queue.editJob', { registration })}
+            isBusy={editJob.isPending}
+            onPress={editJob.mutate}
+          />
+        )}
         {canRetry && (
           <Button
             variant="text"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useCurrentUser } from '@/hooks/use-current-user';
 import { useEditableDraftIds, useQueuedJobs } from '@/stores/submission-queue-context';
 
 import { DraftJobCard } from './draft-job-card';
@@ -10,15 +11,17 @@ import { Column } from './ui';
 export function QueuedJobCards(): ReactElement | null {
   const queuedJobs = useQueuedJobs();
   const draftIds = useEditableDraftIds() ?? [];
+  // New Job is closed to an organisation that has lost its approval.
+  const canEdit = useCurrentUser().organisation?.status === 'Approved';
   if (queuedJobs.length + draftIds.length === 0) return null;
 
   return (
     <Column>
       {queuedJobs.map((item) => (
-        <QueuedJobCard key={item.id} item={item} />
+        <QueuedJobCard key={item.id} item={item} canEdit={canEdit} />
       ))}
       {draftIds.map((draftId) => (
-        <DraftJobCard key={draftId} draftId={draftId} />
+        <DraftJobCard key={draftId} draftId={draftId} canEdit={canEdit} />
       ))}
     </Column>
   );

@@ -8,20 +8,9 @@ import { useRequiredContext } from '@/lib/use-required-context';
 import { useServices } from '@/services/services-context';
 
 import { useAccount } from './account-context';
-import { createJobDrafts } from './job-drafts';
-import type { JobDrafts } from './job-drafts';
-import { createPhotoImports } from './photo-imports';
-import type { PhotoImports } from './photo-imports';
-import { createJobHandler } from './submission-queue/job-handler';
 import type { QueueItem } from './submission-queue/queue-item';
-import { createSubmissionQueue } from './submission-queue/submission-queue';
-import type { SubmissionQueue } from './submission-queue/submission-queue';
-
-interface SubmissionStores {
-  queue: SubmissionQueue;
-  drafts: JobDrafts;
-  photoImports: PhotoImports;
-}
+import { createSubmissionStores } from './submission-stores';
+import type { SubmissionStores } from './submission-stores';
 
 const SubmissionQueueContext = createContext<SubmissionStores | null>(null);
 SubmissionQueueContext.displayName = 'SubmissionQueueContext';
@@ -31,16 +20,9 @@ export function SubmissionQueueProvider({ children }: PropsWithChildren): ReactE
   const services = useServices();
   const { user, client, storage } = useAccount();
   const queryClient = useQueryClient();
-  const [stores] = useState((): SubmissionStores => {
-    const { localFiles } = services;
-    const drafts = createJobDrafts(storage, localFiles);
-    const handlers = { job: createJobHandler(drafts, queryClient) };
-    return {
-      drafts,
-      queue: createSubmissionQueue({ storage, client, localFiles, handlers }),
-      photoImports: createPhotoImports({ ...services, storage, accountId: user.id }),
-    };
-  });
+  const [stores] = useState(() =>
+    createSubmissionStores({ ...services, accountId: user.id, client, queryClient, storage }),
+  );
 
   useEffect(() => {
     const { queue, drafts, photoImports } = stores;

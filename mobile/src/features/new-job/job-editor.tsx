@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button, Card, FormTextField, Notice, Screen, showToast, useGoBack } from '@/components/ui';
+import type { ScreenScrollView } from '@/components/ui';
 import { getErrorCodeMessage } from '@/localization';
 import type { JobDraft, JobFormValues } from '@/stores/job-drafts';
 import { useIsImportingPhotos, useSubmissionStores } from '@/stores/submission-queue-context';
@@ -27,8 +27,8 @@ export function JobEditor({ draft }: { draft: InitialDraft }): ReactElement {
   const { localId, returned } = draft;
   const { t } = useTranslation('new-job');
   const goBack = useGoBack();
-  const { queue, drafts } = useSubmissionStores();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { submitDraft } = useSubmissionStores();
+  const scrollRef = useRef<ScreenScrollView>(null);
   const form = useForm<JobFormValues, unknown, JobPayload>({
     defaultValues: draft.payload,
     resolver: (values, context, options) =>
@@ -52,12 +52,7 @@ export function JobEditor({ draft }: { draft: InitialDraft }): ReactElement {
   }, [form, returned]);
 
   const enqueueJob = useMutation({
-    mutationFn: async (payload: JobPayload) => {
-      const values = form.getValues();
-      const photos = values.photos.map((photo) => ({ ...photo, status: 'pending' as const }));
-      await drafts.saveDraft(localId, values);
-      await queue.enqueueItem({ id: localId, kind: 'job', jobId: localId, payload, photos });
-    },
+    mutationFn: (payload: JobPayload) => submitDraft(localId, form.getValues(), payload),
     onSuccess: () => {
       showToast(t(onlineManager.isOnline() ? 'submitted.online' : 'submitted.offline'));
       goBack();

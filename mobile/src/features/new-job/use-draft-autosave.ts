@@ -15,18 +15,23 @@ export function useDraftAutosave(form: JobForm, localId: string): DraftStatus {
   );
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: ({ values }) =>
-          drafts.saveDraft(localId, values).then(
-            () => setHasSaveFailed(false),
-            () => setHasSaveFailed(true),
-          ),
-      }),
-    [form, drafts, localId],
-  );
+  useEffect(() => {
+    let lastJson = JSON.stringify(form.getValues());
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        // The callback also runs on blur, which would restore a draft that was just sent or discarded.
+        const json = JSON.stringify(values);
+        if (json === lastJson) return;
+        lastJson = json;
+        // Parsed to a copy, because the form mutates `values`.
+        drafts.saveDraft(localId, JSON.parse(json)).then(
+          () => setHasSaveFailed(false),
+          () => setHasSaveFailed(true),
+        );
+      },
+    });
+  }, [form, drafts, localId]);
 
   if (hasSaveFailed) return 'notSaved';
   return isSaved ? 'saved' : 'new';

@@ -17,6 +17,7 @@ export const newJob = {
     saved: 'Draft saved',
     notSaved: 'Draft not saved. Free some storage on this phone.',
     continue: 'Continue this draft',
+    needsApproval: 'Kept until your company is approved',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage: 'Its details and photos will be removed from this phone.',

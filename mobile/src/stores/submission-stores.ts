@@ -1,0 +1,61 @@
+import type { ApiClient } from '@sootline/api-client';
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Services } from '@/services/services';
+import type { KeyValueStorage } from '@/services/storage';
+
+import { createJobDrafts } from './job-drafts';
+import type { JobDrafts, JobFormValues } from './job-drafts';
+import { createPhotoImports } from './photo-imports';
+import type { PhotoImports } from './photo-imports';
+import { createJobHandler } from './submission-queue/job-handler';
+import type { QueuePayloads } from './submission-queue/queue-item';
+import { createSubmissionQueue } from './submission-queue/submission-queue';
+import type { SubmissionQueue } from './submission-queue/submission-queue';
+
+/** One account's work that is not yet on the server. */
+export interface SubmissionStores {
+  queue: SubmissionQueue;
+  drafts: JobDrafts;
+  photoImports: PhotoImports;
+  /** Queue the draft's job. `payload` is the parsed form of `values`. */
+  submitDraft(localId: string, values: JobFormValues, payload: QueuePayloads['job']): Promise<void>;
+  /** Make a queued job an editable draft again. Return false when the job has already arrived. */
+  returnToDraft(localId: string): Promise<boolean>;
+}
+
+interface Dependencies extends Pick<Services, 'createId' | 'localFiles' | 'photos'> {
+  accountId: string;
+  client: ApiClient;
+  queryClient: QueryClient;
+  /** Scoped to the account. */
+  storage: KeyValueStorage;
+}
+
+export function createSubmissionStores(dependencies: Dependencies): SubmissionStores {
+  const { client, localFiles, queryClient, storage } = dependencies;
+  const drafts = createJobDrafts(storage, localFiles);
+  const handlers = { job: createJobHandler(drafts, queryClient) };
+  const queue = createSubmissionQueue({ storage, client, localFiles, handlers });
+
+  return {
+    queue,
+    drafts,
+    photoImports: createPhotoImports(dependencies),
+
+    async submitDraft(localId, values, payload) {
+      const photos = values.photos.map((photo) => ({ ...photo, status: 'pending' as const }));
+      await drafts.saveDraft(localId, values);
+      await queue.enqueueItem({ id: localId, kind: 'job', jobId: localId, payload, photos });
+    },
+
+    returnToDraft: (localId) =>
+      queue.withdrawItem(localId, ({ refusal, photos }) => {
+        const failedPhotos = refusal ? photos.filter(({ status }) => status === 'failed') : [];
+        return drafts.markReturned(localId, {
+          errors: refusal ?? [],
+          failedPhotoIds: failedPhotos.map((photo) => photo.id),
+        });
+      }),
+  };
+}

@@ -1,0 +1,24 @@
+import { listJobs } from '@sootline/api-client';
+import { createApprovedOem } from '@sootline/test-support';
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderApp } from '@/dev/testing/render-app';
+import { fillJob, findAndPressButton } from '@/features/new-job/testing/form-actions';
+
+test('acceptance check 4: a duplicate serial is highlighted and blocks Submit', async () => {
+  const oem = await createApprovedOem();
+  await renderApp({ credentials: oem.credentials });
+  await findAndPressButton('New Job');
+
+  await fillJob({ serials: ['A0014907492-21B', ' a0014907492–21b'] });
+  await userEvent.press(screen.getByRole('button', { name: 'Submit' }));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Same serial as filter 1.');
+  expect(screen.getByLabelText('Filter 2 serial')).toHaveProp(
+    'accessibilityHint',
+    'Same serial as filter 1.',
+  );
+  expect(screen.getByText('Fix the repeated serial to submit.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  expect((await listJobs(oem.client)).results).toEqual([]);
+});

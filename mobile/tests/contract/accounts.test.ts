@@ -1,0 +1,57 @@
+import { getMe, login, logout, register } from '@sootline/api-client';
+
+import { BACKENDS } from './backends';
+import { buildRegistration, withToken } from './requests';
+
+describe.each(BACKENDS)('%s', (_, backend) => {
+  const { anonymousClient } = backend;
+
+  it('registers a Pending organisation with 201', async () => {
+    const { status, data } = await anonymousClient.post('/auth/register', buildRegistration());
+
+    const me = await anonymousClient.get('/me', withToken(data.access));
+    expect([status, me.data.organisation.status]).toEqual([201, 'Pending']);
+  });
+
+  it.each([
+    [{ gstin: '12ABC' }, 'gstin_invalid_format'],
+    [{ state_code: '29' }, 'gstin_state_mismatch'],
+  ])('refuses a registration with %j', async (overrides, code) => {
+    const request = register(anonymousClient, { ...buildRegistration(), ...overrides });
+
+    await expect(request).rejects.toMatchObject({ status: 400, code });
+  });
+
+  it('answers a wrong password with 401', async () => {
+    const registration = buildRegistration();
+    await register(anonymousClient, registration);
+
+    const request = login(anonymousClient, { email: registration.email, password: 'wrong' });
+
+    await expect(request).rejects.toMatchObject({ status: 401, code: 'invalid_credentials' });
+  });
+
+  it('issues a working access token for a refresh token', async () => {
+    const { refresh } = await register(anonymousClient, buildRegistration());
+
+    const { data } = await anonymousClient.post('/auth/refresh', { refresh });
+
+    expect((await anonymousClient.get('/me', withToken(data.access))).status).toBe(200);
+  });
+
+  it('refuses a refresh token after logout', async () => {
+    const { refresh } = await register(anonymousClient, buildRegistration());
+    await logout(anonymousClient, refresh);
+
+    await expect(anonymousClient.post('/auth/refresh', { refresh })).rejects.toMatchObject({
+      status: 401,
+    });
+  });
+
+  it('answers a request without a token with 401', async () => {
+    await expect(getMe(anonymousClient)).rejects.toMatchObject({
+      status: 401,
+      code: 'not_authenticated',
+    });
+  });
+});

@@ -1,0 +1,92 @@
+import { listJobs, logout } from '@sootline/api-client';
+import { createAnonymousClient, createApprovedOem } from '@sootline/test-support';
+import type { Account } from '@sootline/test-support';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '@/dev/testing/render-app';
+import {
+  enterText,
+  findAndPressButton,
+  submitNewJob,
+} from '@/features/new-job/testing/form-actions';
+import { createSessionStorage } from '@/stores/session-storage';
+
+async function signInAs({ credentials }: Account) {
+  await enterText('E-mail', credentials.email);
+  await enterText('Password', credentials.password);
+  await findAndPressButton('Sign in');
+}
+
+async function signOut() {
+  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await findAndPressButton('Sign out');
+  await screen.findByText('Sign out of Sootline?');
+  fireEvent.press(screen.getAllByRole('button', { name: /^Sign out/ }).at(-1)!);
+  await screen.findByLabelText('Password');
+}
+
+async function listRegistrations({ client }: Account) {
+  return (await listJobs(client)).results.map((job) => job.vehicle_registration);
+}
+
+async function queueJobOffline() {
+  const oem = await createApprovedOem();
+  const app = await renderApp({ credentials: oem.credentials });
+  await screen.findByText('No jobs yet');
+  act(() => app.services.network.setOnline(false));
+  await submitNewJob({ registration: 'MH 12 RT 2204' });
+  return { ...app, oem };
+}
+
+test('a job queued when the session expires is sent after the next sign-in', async () => {
+  const { oem, services, restartApp } = await queueJobOffline();
+  const sessionStorage = createSessionStorage(services.storage);
+  const { tokens, user } = (await sessionStorage.load())!;
+  await logout(createAnonymousClient(), tokens.refresh);
+  await sessionStorage.save({ user, tokens: { ...tokens, access: 'expired' } });
+  await restartApp();
+  act(() => services.network.setOnline(true));
+  await screen.findByText('You have been signed out');
+
+  await signInAs(oem);
+
+  await screen.findByText('Submitted');
+  expect(await listRegistrations(oem)).toEqual(['MH 12 RT 2204']);
+});
+
+describe('after an offline sign-out with a queued job and a draft', () => {
+  async function switchToOtherAccount() {
+    const otherOem = await createApprovedOem();
+    const { oem, services } = await queueJobOffline();
+    await findAndPressButton('New Job');
+    await enterText('Registration', 'KA 51 AF 7710');
+    await findAndPressButton('Back');
+    await signOut();
+    act(() => services.network.setOnline(true));
+    await signInAs(otherOem);
+    await screen.findByText('No jobs yet');
+    return { oem, otherOem };
+  }
+
+  test('another person sees and sends neither', async () => {
+    const { oem, otherOem } = await switchToOtherAccount();
+    expect(screen.queryByText(/MH 12 RT 2204|KA 51 AF 7710/)).toBeNull();
+
+    await findAndPressButton('New Job');
+
+    expect(await screen.findByLabelText('Registration')).toHaveDisplayValue('');
+    expect(await listRegistrations(otherOem)).toEqual([]);
+    expect(await listRegistrations(oem)).toEqual([]);
+  });
+
+  test('the first person gets both back', async () => {
+    const { oem } = await switchToOtherAccount();
+    await signOut();
+
+    await signInAs(oem);
+
+    await screen.findByText('Submitted');
+    expect(screen.getByText('KA 51 AF 7710')).toBeOnTheScreen();
+    expect(await listRegistrations(oem)).toEqual(['MH 12 RT 2204']);
+  });
+});

@@ -1,0 +1,186 @@
+import { createApiClient, getJob, listJobs } from '@sootline/api-client';
+import { createApprovedOem } from '@sootline/test-support';
+import type { OemAccount } from '@sootline/test-support';
+import { QueryClient } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+
+import { createFakeServices } from '@/dev/testing/fake-services';
+import {
+  createNetworkFaults,
+  isSubmission,
+  isUpload,
+} from '@/stores/submission-queue/testing/network-faults';
+import { createSampleDraft } from '@/stores/submission-queue/testing/sample-draft';
+import { createSubmissionStores } from '@/stores/submission-stores';
+import type { SubmissionStores } from '@/stores/submission-stores';
+
+type FakeServices = ReturnType<typeof createFakeServices>;
+
+const PHOTO_COUNT = 2;
+
+// Every effect of submitting two photos, in order. The first test keeps this list complete.
+const SUBMISSION_STEPS = [
+  'write job-drafts/v1',
+  'write submission-queue/v1',
+  'upload photo',
+  'write submission-queue/v1',
+  'upload photo',
+  'write submission-queue/v1',
+  'write submission-queue/v1',
+  'post job',
+  'delete file',
+  'delete file',
+  'write job-drafts/v1',
+  'write submission-queue/v1',
+];
+
+let oem: OemAccount;
+let startedStores: SubmissionStores[] = [];
+
+beforeAll(async () => {
+  oem = await createApprovedOem();
+});
+
+afterEach(() => {
+  startedStores.forEach(({ queue }) => queue.pause());
+  startedStores = [];
+});
+
+function startStores(services: FakeServices) {
+  const session = { getTokens: () => oem.tokens, setAccessToken() {}, onExpired() {} };
+  const client = createApiClient({
+    baseUrl: services.apiUrl,
+    adapter: services.httpAdapter,
+    session,
+  });
+  const stores = createSubmissionStores({
+    ...services,
+    accountId: oem.user.id,
+    client,
+    queryClient: new QueryClient(),
+  });
+  startedStores.push(stores);
+  stores.queue.resume();
+  return stores;
+}
+
+/** Record each effect. Step `lastStepIndex` takes effect but never returns, and no later one runs. */
+function endProcessAfterStep(services: FakeServices, lastStepIndex: number) {
+  const steps: string[] = [];
+  const process = { steps, hasEnded: false };
+  const hang = () => new Promise<never>(() => {});
+
+  async function runStep<Result>(name: string, effect: () => Promise<Result>) {
+    const stepIndex = steps.push(name) - 1;
+    if (stepIndex > lastStepIndex) return hang();
+    const result = await effect();
+    if (stepIndex < lastStepIndex) return result;
+    process.hasEnded = true;
+    return hang();
+  }
+
+  const { storage, localFiles, httpAdapter } = services;
+  const processServices: FakeServices = {
+    ...services,
+    storage: {
+      ...storage,
+      setItem: (key, value) => runStep(`write ${key}`, () => storage.setItem(key, value)),
+    },
+    localFiles: {
+      ...localFiles,
+      deleteFile: (path) => runStep('delete file', () => localFiles.deleteFile(path)),
+    },
+    httpAdapter: (config) =>
+      runStep(isUpload(config) ? 'upload photo' : 'post job', () => httpAdapter(config)),
+  };
+  return { process, processServices };
+}
+
+async function countJobs() {
+  return (await listJobs(oem.client)).results.length;
+}
+
+/** Wait until nothing is left on the phone, then check that the server has the whole job. */
+async function expectJobConfirmed(
+  { queue, drafts }: SubmissionStores,
+  services: FakeServices,
+  jobId: string,
+) {
+  await waitFor(async () => expect(await queue.load()).toEqual([]));
+  expect(await drafts.load()).toEqual([]);
+  expect(services.localFiles.listSavedPaths()).toEqual([]);
+  expect((await getJob(oem.client, jobId)).images).toHaveLength(PHOTO_COUNT);
+}
+
+test('SUBMISSION_STEPS lists every effect of a submission', async () => {
+  const services = createFakeServices();
+  const { process, processServices } = endProcessAfterStep(services, Infinity);
+  const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
+  const stores = startStores(processServices);
+
+  await stores.submitDraft(...draft);
+
+  await expectJobConfirmed(stores, services, draft[0]);
+  expect(process.steps).toEqual(SUBMISSION_STEPS);
+});
+
+test('a restart before the job is queued leaves the draft', async () => {
+  const services = createFakeServices();
+  const { process, processServices } = endProcessAfterStep(services, 0);
+  const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
+  void startStores(processServices).submitDraft(...draft);
+  await waitFor(() => expect(process.hasEnded).toBe(true));
+
+  const { drafts } = startStores(services);
+
+  expect(await drafts.load()).toMatchObject([{ localId: draft[0], payload: draft[1] }]);
+});
+
+test.each([...SUBMISSION_STEPS.entries()].slice(1))(
+  'a restart after step %d (%s) makes one job',
+  async (stepIndex) => {
+    const initialJobCount = await countJobs();
+    const services = createFakeServices();
+    const { process, processServices } = endProcessAfterStep(services, stepIndex);
+    const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
+    void startStores(processServices).submitDraft(...draft);
+    await waitFor(() => expect(process.hasEnded).toBe(true));
+
+    const stores = startStores(services);
+
+    await expectJobConfirmed(stores, services, draft[0]);
+    expect(await countJobs()).toBe(initialJobCount + 1);
+  },
+);
+
+test.each([
+  ['an upload', isUpload],
+  ['the submission', isSubmission],
+])('a lost response to %s makes one job', async (_, isAffected) => {
+  const initialJobCount = await countJobs();
+  const services = createFakeServices();
+  const faults = createNetworkFaults(services.httpAdapter);
+  faults.droppedResponses = isAffected;
+  const stores = startStores({ ...services, httpAdapter: faults.adapter });
+  const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
+  await stores.submitDraft(...draft);
+  await waitFor(() => expect(stores.queue.activity.getState().failedItemId).toBe(draft[0]));
+
+  faults.droppedResponses = null;
+  stores.queue.resume();
+
+  await expectJobConfirmed(stores, services, draft[0]);
+  expect(await countJobs()).toBe(initialJobCount + 1);
+});
+
+test('photos that are marked as sent but absent from the server are sent again', async () => {
+  const services = createFakeServices();
+  const stores = startStores(services);
+  const [id, values, payload] = await createSampleDraft(services.localFiles, PHOTO_COUNT);
+  const photos = values.photos.map((photo) => ({ ...photo, status: 'sent' as const }));
+  await stores.drafts.saveDraft(id, values);
+
+  await stores.queue.enqueueItem({ id, kind: 'job', jobId: id, payload, photos });
+
+  await expectJobConfirmed(stores, services, id);
+});
