@@ -20,7 +20,7 @@ from sootline.jobs.models import FilterType, JobAction, JobStatus
 from sootline.jobs.services.images import upload_after_image, upload_intake_image
 from sootline.jobs.services.quality_check import update_qc_values
 from sootline.jobs.services.reports import upload_report
-from sootline.jobs.services.submission import submit_job
+from sootline.jobs.services.submission import JobSubmission, submit_job
 from sootline.jobs.services.transitions import transition_job
 
 PHOTO_VARIANT_COUNT = 5
@@ -115,7 +115,7 @@ class JobRunner:
             upload_intake_image(job_id=self.job_id, image_id=image_id, file=photo, actor=owner)
         days_ago = self.plan.time_since_last_step.days
         odometer_km = max(0, vehicle.odometer_km - days_ago * KM_PER_DAY)
-        submission = {
+        submission: JobSubmission = {
             "id": self.job_id,
             "vehicle_registration": vehicle.registration,
             "make": vehicle.make,

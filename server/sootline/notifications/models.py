@@ -53,7 +53,7 @@ class Notification(BaseModel):
         indexes = (
             models.Index(fields=["recipient", "-created_at"], name="notification_by_recipient"),
             models.Index(
-                fields=["recipient"],
+                fields=["recipient", "-created_at"],
                 condition=models.Q(read_at__isnull=True),
                 name="notification_unread",
             ),

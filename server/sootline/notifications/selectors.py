@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import RefreshToken
 
@@ -9,17 +9,22 @@ from sootline.jobs.models import Job
 from sootline.jobs.selectors.scope import get_visible_jobs
 from sootline.notifications.models import Notification, NotificationPreferences, PushDevice
 
+# A badge shows "99+" from here on, so the cost of counting need not grow with the backlog.
+MAX_UNREAD_COUNT = 100
+
 
 def get_visible_notifications(*, actor: User) -> QuerySet[Notification]:
     """Return the actor's notifications, newest first, without those of jobs now out of scope."""
-    is_job_visible = Exists(get_visible_jobs(actor=actor).filter(id=OuterRef("job_id")))
+    # A scalar subquery is one index lookup per row. For EXISTS, PostgreSQL hashes the whole scope.
+    visible_job = Subquery(get_visible_jobs(actor=actor).filter(id=OuterRef("job_id")).values("id"))
     return Notification.objects.filter(
-        Q(job_id__isnull=True) | is_job_visible, recipient=actor
+        Q(job_id__isnull=True) | Q(job_id=visible_job), recipient=actor
     ).order_by("-created_at")
 
 
 def count_unread_notifications(*, actor: User) -> int:
-    return get_visible_notifications(actor=actor).filter(read_at__isnull=True).count()
+    unread = get_visible_notifications(actor=actor).filter(read_at__isnull=True)
+    return unread[:MAX_UNREAD_COUNT].count()
 
 
 def get_preferences(*, user: User) -> NotificationPreferences:

@@ -7,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from sootline.accounts.authentication import get_actor
+from sootline.accounts.authentication import get_actor, get_session_id
 from sootline.core.serializers import validate_input
 from sootline.core.viewsets import ApiViewSet
 from sootline.notifications import selectors, services
@@ -70,7 +70,7 @@ class PushRegistrationView(APIView):
         registration = validate_input(PushRegistrationSerializer, request.data)
         register_device(
             device_id=registration["id"],
-            session_id=str(request.auth),
+            session_id=get_session_id(request),
             platform=registration["platform"],
             token=registration["token"],
         )

@@ -12,7 +12,7 @@ class RegistrationConflictError(ConflictError):
     default_detail = "A simultaneous request changed this device or session. Repeat the request."
 
 
-def register_device(*, device_id: UUID, session_id: str, platform: str, token: str) -> None:
+def register_device(*, device_id: UUID, session_id: UUID, platform: str, token: str) -> None:
     """Bind `token` to the session. The token leaves whichever account registered it before."""
     try:
         with transaction.atomic():

@@ -24,7 +24,7 @@ ANDROID_CHANNEL_ID = "updates"
 
 class FcmBackend:
     def __init__(self, *, service_account_file: str, base_url: str) -> None:
-        self._credentials = Credentials.from_service_account_file(
+        self._credentials = Credentials.from_service_account_file(  # type: ignore[no-untyped-call]
             service_account_file, scopes=[OAUTH_SCOPE]
         )
         self._client = httpx.Client(base_url=base_url, timeout=REQUEST_TIMEOUT_SECONDS, http2=True)

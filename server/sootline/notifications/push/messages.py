@@ -1,7 +1,5 @@
 """The text of each push, and the preference that governs it."""
 
-from django.utils.text import Truncator
-
 from sootline.core.roles import Role
 from sootline.notifications.models import Notification, NotificationPreferences
 from sootline.notifications.models import NotificationKind as Kind
@@ -59,10 +57,12 @@ def build_push_message(notification: Notification, *, unread_count: int) -> Push
     job_id = str(notification.job_id) if notification.job_id else None
     title_template = "{vehicle_registration} · {ticket_number}" if job_id else "{organisation_name}"
     body = BODY_TEMPLATES[notification.kind].format_map(notification.parameters)
+    if len(body) > MAX_BODY_LENGTH:
+        body = f"{body[:MAX_BODY_LENGTH]}…"
     return PushMessage(
         collapse_id=str(notification.id),
         title=title_template.format_map(notification.parameters),
-        body=Truncator(body.strip()).chars(MAX_BODY_LENGTH),
+        body=body.strip(),
         data={
             "notification_id": str(notification.id),
             "recipient_id": str(notification.recipient_id),

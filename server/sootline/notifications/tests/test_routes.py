@@ -1,0 +1,116 @@
+import pytest
+
+from sootline.core.tests.assertions import assert_error
+from sootline.jobs.models import JobStatus
+from sootline.notifications.tests.factories import create_account_notification
+
+
+def list_kinds(client):
+    return [row["kind"] for row in client.get("/api/notifications").json()["results"]]
+
+
+def get_unread_count(client):
+    return client.get("/api/notifications/counts").json()["unread"]
+
+
+@pytest.fixture
+def transferred_job(create_job, technician_client, other_centre):
+    job = create_job(JobStatus.CENTRE_SELECTED)
+    body = {"centre_id": other_centre.id, "reason": "Kiln is full"}
+    assert technician_client.post(f"/api/jobs/{job.id}/transfer", body).status_code == 200
+    return job
+
+
+def test_list_has_own_notifications_newest_first(create_job, oem_client):
+    create_job(JobStatus.LOGISTICS)
+
+    assert list_kinds(oem_client) == ["job_logistics", "job_accepted", "job_approved"]
+
+
+def test_row_holds_the_parameters_of_its_text(transferred_job, oem_client, other_centre):
+    row = oem_client.get("/api/notifications").json()["results"][0]
+
+    assert row["job_id"] == str(transferred_job.id)
+    assert row["parameters"] == {
+        "ticket_number": transferred_job.ticket_number,
+        "vehicle_registration": "MH 14 HG 0937",
+        "organisation_name": transferred_job.organisation_name,
+        "centre_name": other_centre.name,
+        "reason": "Kiln is full",
+    }
+
+
+def test_parameters_that_do_not_apply_are_empty(oem_user, oem_client):
+    create_account_notification(oem_user)
+
+    row = oem_client.get("/api/notifications").json()["results"][0]
+
+    assert row["parameters"]["ticket_number"] == ""
+
+
+def test_former_centre_no_longer_lists_a_transferred_job(transferred_job, technician_client):
+    assert list_kinds(technician_client) == []
+
+
+def test_former_centre_no_longer_counts_a_transferred_job(transferred_job, technician_client):
+    assert get_unread_count(technician_client) == 0
+
+
+def test_list_takes_two_queries_for_any_number_of_rows(
+    create_job, oem_client, django_assert_num_queries
+):
+    create_job(JobStatus.CLOSED)
+
+    with django_assert_num_queries(2):
+        oem_client.get("/api/notifications")
+
+
+def test_unread_count_stops_at_100(oem_user, oem_client):
+    for _ in range(101):
+        create_account_notification(oem_user)
+
+    assert get_unread_count(oem_client) == 100
+
+
+def test_read_marks_only_the_named_notification(oem_user, oem_client):
+    first, second = create_account_notification(oem_user), create_account_notification(oem_user)
+
+    oem_client.post(f"/api/notifications/{first.id}/read")
+
+    assert list(oem_user.notifications.filter(read_at__isnull=True)) == [second]
+
+
+def test_repeated_read_succeeds(oem_user, oem_client):
+    path = f"/api/notifications/{create_account_notification(oem_user).id}/read"
+    oem_client.post(path)
+
+    assert oem_client.post(path).status_code == 204
+
+
+def test_read_all_clears_only_the_actors_count(create_job, oem_client, technician_client):
+    create_job(JobStatus.ACCEPTED)
+
+    oem_client.post("/api/notifications/read-all")
+
+    assert (get_unread_count(oem_client), get_unread_count(technician_client)) == (0, 1)
+
+
+def test_every_push_category_is_enabled_by_default(oem_client):
+    assert set(oem_client.get("/api/notification-preferences").json().values()) == {True}
+
+
+def test_preference_change_keeps_the_other_preferences(oem_client):
+    oem_client.patch("/api/notification-preferences", {"is_progress_push_enabled": False})
+    oem_client.patch("/api/notification-preferences", {"is_account_push_enabled": False})
+
+    assert oem_client.get("/api/notification-preferences").json() == {
+        "is_action_push_enabled": True,
+        "is_progress_push_enabled": False,
+        "is_account_push_enabled": False,
+    }
+
+
+def test_preference_must_be_boolean(oem_client):
+    response = oem_client.patch("/api/notification-preferences", {"is_action_push_enabled": "x"})
+
+    assert_error(response, 400, "invalid", "is_action_push_enabled")
