@@ -472,6 +472,8 @@ paths:
   /api/jobs/{job_id}:
     get:
       operationId: getJob
+      description: A viewset whose records have UUIDs. `serializer_class` is its response
+        serializer.
       parameters:
       - in: path
         name: job_id
@@ -1021,6 +1023,8 @@ paths:
   /api/jobs/counts:
     get:
       operationId: getJobCounts
+      description: A viewset whose records have UUIDs. `serializer_class` is its response
+        serializer.
       tags:
       - jobs
       security:
@@ -1068,6 +1072,126 @@ paths:
               schema:
                 $ref: '#/components/schemas/Me'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/notification-preferences:
+    get:
+      operationId: getNotificationPreferences
+      tags:
+      - notification-preferences
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateNotificationPreferences
+      tags:
+      - notification-preferences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationPreferencesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/notifications:
+    get:
+      operationId: listNotifications
+      description: A viewset whose records have UUIDs. `serializer_class` is its response
+        serializer.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/notifications/{id}/read:
+    post:
+      operationId: markNotificationRead
+      description: A viewset whose records have UUIDs. `serializer_class` is its response
+        serializer.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/notifications/counts:
+    get:
+      operationId: getNotificationCounts
+      description: A viewset whose records have UUIDs. `serializer_class` is its response
+        serializer.
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationCounts'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/notifications/read-all:
+    post:
+      operationId: markAllNotificationsRead
+      description: A viewset whose records have UUIDs. `serializer_class` is its response
+        serializer.
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /api/organisations:
@@ -1249,6 +1373,45 @@ paths:
               schema:
                 $ref: '#/components/schemas/OrganisationCounts'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/push-devices:
+    post:
+      operationId: registerPushDevice
+      description: Send this session's pushes to `token`, replacing any other registration
+        of either.
+      tags:
+      - push-devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRegistrationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/push-devices/{id}:
+    delete:
+      operationId: unregisterPushDevice
+      description: Unregister a device. Needs no session, so it can follow a sign-out
+        made offline.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - push-devices
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
 components:
@@ -2249,6 +2412,106 @@ components:
       - code
       - filter_id
       - serial
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        job_id:
+          type: string
+          format: uuid
+          nullable: true
+        parameters:
+          $ref: '#/components/schemas/NotificationParameters'
+        created_at:
+          type: string
+          format: date-time
+        read_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - id
+      - kind
+      - job_id
+      - parameters
+      - created_at
+      - read_at
+    NotificationCounts:
+      type: object
+      properties:
+        unread:
+          type: integer
+          description: At most 100.
+      required:
+      - unread
+    NotificationKind:
+      enum:
+      - job_approved
+      - job_rejected
+      - job_resubmitted
+      - job_centre_selected
+      - job_transferred
+      - job_returned
+      - job_accepted
+      - job_logistics
+      - job_processing
+      - job_quality_check
+      - job_rework
+      - job_delivery
+      - job_delivered
+      - job_disputed
+      - job_dispute_declined
+      - job_closed
+      - job_cancelled
+      - organisation_approved
+      - organisation_rejected
+      type: string
+    NotificationParameters:
+      type: object
+      description: Values for the text of a notification. One that does not apply
+        to its kind is empty.
+      properties:
+        ticket_number:
+          type: string
+          default: ''
+        vehicle_registration:
+          type: string
+          default: ''
+        organisation_name:
+          type: string
+          default: ''
+        centre_name:
+          type: string
+          default: ''
+        reason:
+          type: string
+          default: ''
+      required:
+      - ticket_number
+      - vehicle_registration
+      - organisation_name
+      - centre_name
+      - reason
+    NotificationPreferences:
+      type: object
+      properties:
+        is_action_push_enabled:
+          type: boolean
+          description: Jobs that wait for this user's side to act.
+        is_progress_push_enabled:
+          type: boolean
+          description: Every other change of a job's status.
+        is_account_push_enabled:
+          type: boolean
+          description: Approval or rejection of the user's organisation.
+      required:
+      - is_action_push_enabled
+      - is_progress_push_enabled
+      - is_account_push_enabled
     Organisation:
       type: object
       properties:
@@ -2454,6 +2717,19 @@ components:
       required:
       - results
       - next
+    PaginatedNotificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
     PaginatedOrganisationReviewList:
       type: object
       properties:
@@ -2528,6 +2804,18 @@ components:
           description: Required for centre staff, and ignored for an admin.
         is_active:
           type: boolean
+    PatchedNotificationPreferencesRequest:
+      type: object
+      properties:
+        is_action_push_enabled:
+          type: boolean
+          description: Jobs that wait for this user's side to act.
+        is_progress_push_enabled:
+          type: boolean
+          description: Every other change of a job's status.
+        is_account_push_enabled:
+          type: boolean
+          description: Approval or rejection of the user's organisation.
     PatchedOrganisationInputRequest:
       type: object
       description: An omitted state_code follows gstin.
@@ -2600,6 +2888,29 @@ components:
         version:
           type: integer
           description: The filter's version that the client last saw.
+    PushPlatform:
+      enum:
+      - android
+      - ios
+      type: string
+    PushRegistrationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the phone, once for each sign-in.
+        platform:
+          $ref: '#/components/schemas/PushPlatform'
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[A-Za-z0-9_:-]+$
+      required:
+      - id
+      - platform
+      - token
     QcRound:
       type: object
       properties:
