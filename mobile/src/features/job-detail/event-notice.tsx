@@ -1,5 +1,6 @@
 import type { JobDetail } from '@sootline/api-client';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { formatTimestamp } from '@/lib/format';
@@ -8,13 +9,18 @@ import { findExplainingEvent, getEventDetails, getEventTitle } from './job-event
 
 /** Repeats, above the fold, the reason why a job left the usual flow. */
 export function EventNotice({ job }: { job: JobDetail }): ReactNode {
+  const { t } = useTranslation('job-detail');
   const event = findExplainingEvent(job);
   if (!event) return null;
+  // The headline already names these two statuses.
+  const hasEnded = job.status === 'Rejected' || job.status === 'Cancelled';
 
   return (
     <Notice
       tone={event.action === 'transfer' ? 'info' : 'warning'}
-      title={getEventTitle(job, event)}
+      title={
+        hasEnded ? t('event.reasonFrom', { name: event.actor_name }) : getEventTitle(job, event)
+      }
       message={getEventDetails(job, event) || formatTimestamp(event.occurred_at)}
     />
   );

@@ -38,6 +38,8 @@ export function FilterResultCard({ job, filter, hasQcLink }: FilterResultCardPro
   const { t } = useTranslation(['job-detail', 'job']);
   const router = useRouter();
   const images = getResultImages(job, filter);
+  const afterLabel = t(filter.is_not_cleaned ? 'results.inspection' : 'results.after');
+  const isSinglePhoto = images.length === 1;
 
   return (
     <Card
@@ -48,7 +50,7 @@ export function FilterResultCard({ job, filter, hasQcLink }: FilterResultCardPro
     >
       <Row>
         {images.map((image) => {
-          const label = t(image.kind === 'intake' ? 'results.before' : 'results.after');
+          const label = image.kind === 'intake' ? t('results.before') : afterLabel;
           return (
             <Touchable
               key={image.id}
@@ -58,8 +60,8 @@ export function FilterResultCard({ job, filter, hasQcLink }: FilterResultCardPro
             >
               <RemoteImage
                 imageId={image.id}
-                url={images.length === 1 ? image.url : image.thumbnail_url}
-                style={styles.image}
+                url={isSinglePhoto ? image.url : image.thumbnail_url}
+                style={[styles.image, isSinglePhoto && styles.wideImage]}
               />
               <View style={styles.photoLabel}>
                 <Text variant="caption" color="onInverse">
@@ -127,7 +129,8 @@ function ResultTiles({ filter }: { filter: JobFilter }) {
 
 const styles = StyleSheet.create({
   photo: { flex: 1 },
-  image: { height: 132, borderRadius: radii.md },
+  image: { width: '100%', aspectRatio: 7 / 6, borderRadius: radii.md },
+  wideImage: { aspectRatio: 16 / 9 },
   photoLabel: {
     position: 'absolute',
     left: spacing.sm,

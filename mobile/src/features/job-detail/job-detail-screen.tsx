@@ -101,9 +101,13 @@ function ResultsHeadline({ job }: { job: JobDetail }) {
   const failedCount = job.filters.filter((filter) => filter.qc_pass === false).length;
 
   function getTitle() {
-    if (failedCount === 0) return t('results.allPassed', { count: filterCount });
-    if (failedCount === filterCount) return t('results.allFailed', { count: filterCount });
-    return t('results.someFailed', { failedCount, filterCount });
+    if (failedCount > 0 && failedCount < filterCount) {
+      return t('results.someFailed', { failedCount, filterCount });
+    }
+    const verdict = failedCount === 0 ? 'Passed' : 'Failed';
+    return filterCount === 2
+      ? t(`results.both${verdict}`)
+      : t(`results.all${verdict}`, { count: filterCount });
   }
 
   return <Headline title={getTitle()} message={t(`oemStatus.${job.status}.message`)} />;

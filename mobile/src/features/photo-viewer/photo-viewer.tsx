@@ -55,7 +55,11 @@ export function PhotoViewer({ job, initialImage }: PhotoViewerProps): ReactNode 
           </Text>
           <Text variant="caption" color="onInverse">
             {joinDetails(
-              t(image.kind),
+              t(
+                filter?.is_not_cleaned && filter.round_number === image.round_number
+                  ? 'inspection'
+                  : image.kind,
+              ),
               hasSeveralRounds && t('job:round', { number: image.round_number ?? 1 }),
             )}
           </Text>

@@ -47,7 +47,6 @@ export function ZoomableView({
   }
 
   const pinch = Gesture.Pinch()
-    .withTestId('photo-pinch')
     .onChange((event) => {
       const target = getZoomTarget(scale.get() * event.scaleChange, event.focalX, event.focalY);
       scale.set(target.scale);

@@ -77,6 +77,8 @@ export function createQcSchema(): z.ZodType<QcValues, QcInput> {
     })
     .refine(({ qc_pass, failure_reason }) => qc_pass !== false || failure_reason !== null, {
       path: ['failure_reason'],
+      // By default, an invalid measurement would hide this error until the next attempt.
+      when: () => true,
       message: i18n.t('qc-entry:result.reasonRequired'),
     });
   return z.custom<QcInput>().transform(applyResult).pipe(values);

@@ -3,6 +3,7 @@ export const photoViewer = {
   position: '{{position}} of {{count}}',
   intake: 'Before cleaning',
   after: 'After cleaning',
+  inspection: 'At inspection',
   previous: 'Previous photo',
   next: 'Next photo',
   loadFailed: 'Could not load this photo.',
