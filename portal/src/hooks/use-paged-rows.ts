@@ -29,8 +29,10 @@ export function usePagedRows<Row>(
     getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,
   });
+  const rows = query.data?.pages.flatMap((page) => page.results);
   return {
-    rows: query.data?.pages.flatMap((page) => page.results),
+    // The previous query's lack of rows must not show as this query's empty state.
+    rows: query.isPlaceholderData && rows?.length === 0 ? undefined : rows,
     error: query.error,
     isStale: query.isPlaceholderData,
     hasNextPage: query.hasNextPage,

@@ -28,6 +28,7 @@ it.each([
 
 it.each([
   ['+919876543210', '+91 98765 43210'],
+  ['+912026123456', '+912026123456'],
   ['+4915112345678', '+4915112345678'],
 ])('formats the phone number %s as %s', (phone, expected) => {
   expect(formatPhone(phone)).toBe(expected);

@@ -39,7 +39,7 @@ export function formatElapsedTime(timestamp: string, now: Date): string {
   return formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day');
 }
 
-/** Group an Indian E.164 number for reading. Other numbers are returned unchanged. */
+/** Group an Indian mobile number in E.164 for reading. Other numbers are returned unchanged. */
 export function formatPhone(phone: string): string {
-  return phone.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');
+  return phone.replace(/^\+91([6-9]\d{4})(\d{5})$/, '+91 $1 $2');
 }

@@ -6,6 +6,11 @@
   border-color: var(--color-input-border);
 }
 
+.input[data-error] {
+  --input-color: var(--mantine-color-text);
+  --input-placeholder-color: var(--mantine-color-placeholder);
+}
+
 .input:focus,
 .input:focus-within {
   box-shadow: 0 0 0 1px var(--input-bd);

@@ -5,7 +5,7 @@ import { colors, tones } from './tokens';
 
 const FONT_FAMILY = '"Inter Variable", system-ui, sans-serif';
 const FIELD_DEFAULTS = {
-  defaultProps: { size: 'md', inputWrapperOrder: ['label', 'input', 'description', 'error'] },
+  defaultProps: { size: 'md', inputWrapperOrder: ['label', 'input', 'error', 'description'] },
 };
 
 export const theme = createTheme({

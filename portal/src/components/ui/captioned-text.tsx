@@ -13,7 +13,7 @@ export function CaptionedText({ children, caption }: CaptionedTextProps): ReactN
       <Text size="sm" fw={600}>
         {children}
       </Text>
-      <Text size="xs" fw={500} c="dimmed">
+      <Text size="xs" fw={500} c="dimmed" style={{ fontVariantNumeric: 'normal' }}>
         {caption}
       </Text>
     </Box>

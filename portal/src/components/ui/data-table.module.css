@@ -6,6 +6,7 @@
 .table {
   width: 100%;
   border-collapse: collapse;
+  font-variant-numeric: tabular-nums;
   font-size: var(--mantine-font-size-sm);
 }
 
@@ -42,13 +43,21 @@
 }
 
 .rowButton {
+  display: block;
   padding: 0;
   border: 0;
   border-radius: 4px;
   background: none;
   color: inherit;
+  font: inherit;
   text-align: left;
   cursor: inherit;
+}
+
+@media (width < 1100px) {
+  .table :is(th, td) {
+    padding-inline: 8px;
+  }
 }
 
 .rowButton:focus-visible {

@@ -55,7 +55,7 @@ export default function AccountsPage(): ReactNode {
           ? `${formatNumber(waitingCount)} waiting, oldest first`
           : 'Check each company before its first job'
       }
-      actions={<SearchInput placeholder="Company, GSTIN or contact" search={search} />}
+      actions={<SearchInput placeholder="Company or GSTIN" search={search} />}
     >
       <ReviewLayout
         panelLabel="Review account"

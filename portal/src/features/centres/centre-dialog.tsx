@@ -9,7 +9,7 @@ import { useApiForm } from '@/hooks/use-api-form';
 import { formatPhone } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
 
-import { centreSchema, type CityChoice } from './centre-schema';
+import { centreSchema, formatCity, type CityChoice } from './centre-schema';
 
 const DEFAULT_CAPACITY = 20;
 
@@ -19,8 +19,8 @@ interface CentreDialogProps {
   onClose: () => void;
 }
 
-function toCityOption({ name, state, latitude, longitude }: CityChoice) {
-  return { value: `${name} ${latitude} ${longitude}`, label: state ? `${name}, ${state}` : name };
+function toCityOption(city: CityChoice) {
+  return { value: `${city.name} ${city.latitude} ${city.longitude}`, label: formatCity(city) };
 }
 
 export function CentreDialog({ centre, onClose }: CentreDialogProps): ReactNode {
@@ -83,7 +83,7 @@ export function CentreDialog({ centre, onClose }: CentreDialogProps): ReactNode 
         />
         <TextInput
           label="Capacity"
-          description="Open jobs at which it shows as busy."
+          description="Busy from this many open jobs."
           inputMode="numeric"
           autoComplete="off"
           {...form.getInputProps('capacity')}

@@ -14,7 +14,7 @@ const VALUES = {
 it('converts typed values to the request body', () => {
   expect(centreSchema.parse(VALUES)).toEqual({
     name: 'Chakan Service Centre',
-    city: 'Pune',
+    city: 'Pune, Maharashtra',
     latitude: 18.52,
     longitude: 73.86,
     address: '',

@@ -11,12 +11,21 @@ import { formatNumber } from '@/lib/format';
 const CAPACITY_RANGE = { min: 1, max: 10_000 };
 
 const citySchema = z.object(
-  { name: z.string(), latitude: z.number().nullable(), longitude: z.number().nullable() },
+  {
+    name: z.string(),
+    state: z.string().optional(),
+    latitude: z.number().nullable(),
+    longitude: z.number().nullable(),
+  },
   'Choose a city from the list.',
 );
 
-/** A gazetteer row, or the city that a centre already has, which has no state. */
-export type CityChoice = z.infer<typeof citySchema> & { state?: string };
+/** A gazetteer row, or a centre's stored city, whose name already includes the state. */
+export type CityChoice = z.infer<typeof citySchema>;
+
+export function formatCity({ name, state }: CityChoice): string {
+  return state ? `${name}, ${state}` : name;
+}
 
 export const centreSchema = z
   .object({
@@ -32,9 +41,9 @@ export const centreSchema = z
     ),
     is_accepting_jobs: z.boolean(),
   })
-  .transform(({ city: { name: city, latitude, longitude }, ...fields }) => ({
+  .transform(({ city, ...fields }) => ({
     ...fields,
-    city,
-    latitude,
-    longitude,
+    city: formatCity(city),
+    latitude: city.latitude,
+    longitude: city.longitude,
   }));

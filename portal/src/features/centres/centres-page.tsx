@@ -26,14 +26,14 @@ const COLUMNS: Column<Centre>[] = [
   },
   {
     header: 'City',
-    width: '22%',
+    width: '25%',
     renderCell: ({ city, phone }) => (
       <CaptionedText caption={formatPhone(phone)}>{city}</CaptionedText>
     ),
   },
   {
     header: 'Open jobs',
-    width: '13%',
+    width: '11%',
     renderCell: (centre) =>
       `${formatNumber(centre.open_job_count ?? 0)} of ${formatNumber(centre.capacity)}`,
   },
@@ -52,7 +52,7 @@ export default function CentresPage(): ReactNode {
   const actionsColumn: Column<Centre> = {
     header: 'Actions',
     isHeaderHidden: true,
-    width: 108,
+    width: 96,
     renderCell: (centre) => (
       <RecordActions
         record={centre}

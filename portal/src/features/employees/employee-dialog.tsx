@@ -83,7 +83,7 @@ export function EmployeeDialog({ employee, onCreated, onClose }: EmployeeDialogP
         error={form.errors.centre_id}
         queryKey={['centres', 'options']}
         searchItems={(search) => listCentres(client, { search, is_active: true })}
-        toOption={({ id, name, city }) => ({ value: id, label: `${name}, ${city}` })}
+        toOption={({ id, name }) => ({ value: id, label: name })}
         getEmptyMessage={(term) =>
           term ? 'No active centre matches.' : 'Add a centre first, under Centres.'
         }

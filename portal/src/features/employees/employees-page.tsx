@@ -36,14 +36,14 @@ const COLUMNS: Column<Employee>[] = [
   },
   {
     header: 'Role',
-    width: '29%',
+    width: '25%',
     renderCell: ({ role, centre }) => (
       <CaptionedText caption={centre?.name}>{ROLE_LABELS[role]}</CaptionedText>
     ),
   },
   {
     header: 'Status',
-    width: '20%',
+    width: '17%',
     renderCell: (employee) => <EmployeeStatusChip employee={employee} />,
   },
 ];
@@ -60,7 +60,7 @@ export default function EmployeesPage(): ReactNode {
   const actionsColumn: Column<Employee> = {
     header: 'Actions',
     isHeaderHidden: true,
-    width: 108,
+    width: 96,
     renderCell: (employee) => (
       <RecordActions
         record={employee}
@@ -73,7 +73,7 @@ export default function EmployeesPage(): ReactNode {
   return (
     <Page
       title="Employees"
-      subtitle="Centre staff and administrators"
+      subtitle="Staff and administrators"
       actions={
         <>
           <SearchInput placeholder="Name, e-mail or centre" search={search} />
@@ -125,5 +125,5 @@ function EmployeeStatusChip({ employee }: { employee: Employee }) {
   if (!employee.is_active) return <Chip tone="neutral">Deactivated</Chip>;
   if (!expiresAt) return <Chip tone="success">Active</Chip>;
   if (isPast(expiresAt)) return <Chip tone="danger">Password expired</Chip>;
-  return <Chip tone="warning">Not signed in yet</Chip>;
+  return <Chip tone="warning">Not signed in</Chip>;
 }

@@ -1,0 +1,72 @@
+import { listCentres } from '@sootline/api-client';
+import { createStaffedCentre, getDemoAccount } from '@sootline/test-support';
+import { randomUUID } from 'node:crypto';
+
+import { failRequests } from '../support/network';
+import { chooseOption, expect, FAILED_REQUEST, getButton, getRow, test } from './fixtures';
+
+async function findCentre(name: string) {
+  const { results } = await listCentres((await getDemoAccount('admin')).client, { search: name });
+  return results[0];
+}
+
+test('a new centre takes its coordinates from the gazetteer', async ({ page, openPortal }) => {
+  const name = `Whitefield ${randomUUID().slice(0, 8)}`;
+  await openPortal('/centres');
+
+  await getButton(page, 'Add centre').click();
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await chooseOption(page, 'City', 'Bengaluru, Karnataka', 'bangalore');
+  await getButton(page.getByRole('dialog'), 'Add centre').click();
+
+  await expect(getRow(page, name)).toContainText('Bengaluru');
+  expect((await findCentre(name)).latitude).toBeCloseTo(12.97, 1);
+});
+
+test('an edit changes only the edited field', async ({ page, openPortal }) => {
+  const { centre } = await createStaffedCentre();
+  await openPortal('/centres');
+
+  await getButton(page, `Edit ${centre.name}`).click();
+  await page.getByLabel('Capacity').fill('35');
+  await getButton(page, 'Save changes').click();
+
+  await expect(getRow(page, centre.name)).toContainText('0 of 35');
+  expect(await findCentre(centre.name)).toEqual({ ...centre, capacity: 35 });
+});
+
+test('a failed save keeps the typed values', FAILED_REQUEST, async ({ page, openPortal }) => {
+  const { centre } = await createStaffedCentre();
+  await openPortal('/centres');
+  await getButton(page, `Edit ${centre.name}`).click();
+  await page.getByLabel('Capacity').fill('35');
+  await failRequests(page, '**/api/centres/*');
+
+  await getButton(page, 'Save changes').click();
+
+  await expect(page.getByRole('alert')).toContainText('could not be reached');
+  await expect(page.getByLabel('Capacity')).toHaveValue('35');
+});
+
+test('Deactivate deactivates the centre after confirmation', async ({ page, openPortal }) => {
+  const { centre } = await createStaffedCentre();
+  await openPortal('/centres');
+
+  await getButton(page, `Deactivate ${centre.name}`).click();
+  await getButton(page, 'Deactivate').click();
+
+  await expect(getRow(page, centre.name)).toContainText('Deactivated');
+});
+
+test('closing a dialog returns focus to the button that opened it', async ({
+  page,
+  openPortal,
+}) => {
+  await openPortal('/centres');
+  await getButton(page, 'Add centre').click();
+  await expect(page.getByLabel('Name', { exact: true })).toBeFocused();
+
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, 'Add centre')).toBeFocused();
+});

@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test';
+import { getMe, login } from '@sootline/api-client';
+import {
+  createAnonymousClient,
+  createStaffedCentre,
+  createUniqueEmail,
+} from '@sootline/test-support';
+
+import { chooseOption, expect, FAILED_REQUEST, getButton, searchForRow, test } from './fixtures';
+
+test.beforeEach(({ openPortal }) => openPortal('/employees'));
+
+async function submitNewTechnician(page: Page, email: string, centreName: string) {
+  await getButton(page, 'Add employee').click();
+  await page.getByLabel('Name', { exact: true }).fill('Asha Jadhav');
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await chooseOption(page, 'Centre', centreName, centreName);
+  await getButton(page.getByRole('dialog'), 'Add employee').click();
+}
+
+test('the server recognises the temporary password that is shown', async ({ page }) => {
+  const { centre } = await createStaffedCentre();
+  const email = createUniqueEmail();
+
+  await submitNewTechnician(page, email, centre.name);
+
+  const password = await page.getByRole('code').innerText();
+  await expect(login(createAnonymousClient(), { email, password })).rejects.toMatchObject({
+    code: 'password_change_required',
+  });
+});
+
+test('a taken e-mail address is reported at its field', FAILED_REQUEST, async ({ page }) => {
+  const { centre, technician } = await createStaffedCentre();
+
+  await submitNewTechnician(page, technician.user.email.toUpperCase(), centre.name);
+
+  const emailInput = page.getByLabel('E-mail', { exact: true });
+  await expect(emailInput).toHaveAccessibleDescription(/already has an account/);
+  await expect(emailInput).toBeFocused();
+});
+
+test('an edit assigns another role and centre', async ({ page }) => {
+  const [{ technician }, { centre }] = await Promise.all([
+    createStaffedCentre(),
+    createStaffedCentre(),
+  ]);
+  const row = await searchForRow(page, technician.user.email);
+
+  await getButton(row, `Edit ${technician.user.name}`).click();
+  await chooseOption(page, 'Role', 'Centre manager');
+  await chooseOption(page, 'Centre', centre.name, centre.name);
+  await getButton(page, 'Save changes').click();
+
+  await expect(row).toContainText(centre.name);
+  expect(await getMe(technician.client)).toMatchObject({
+    role: 'centre_manager',
+    centre: { id: centre.id },
+  });
+});
+
+test("deactivation refuses the employee's next request", async ({ page }) => {
+  const { technician } = await createStaffedCentre();
+  const row = await searchForRow(page, technician.user.email);
+
+  await getButton(row, `Deactivate ${technician.user.name}`).click();
+  await getButton(page, 'Deactivate').click();
+
+  await expect(row).toContainText('Deactivated');
+  await expect(getMe(technician.client)).rejects.toMatchObject({ status: 401 });
+});
+
+test('Show more loads the next page from the server', async ({ page }) => {
+  await page.route('**/api/employees?*', (route) =>
+    route.continue({ url: `${route.request().url()}&page_size=2` }),
+  );
+  await page.reload();
+  await expect(getButton(page, 'Show more')).toBeVisible();
+
+  await getButton(page, 'Show more').click();
+
+  await expect(page.locator('tbody tr')).toHaveCount(4);
+});

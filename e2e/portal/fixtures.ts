@@ -1,0 +1,86 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Locator, Page } from '@playwright/test';
+import { getDemoAccount, type Account } from '@sootline/test-support';
+
+import { test as base, expect } from '../support/fixtures';
+
+export { expect };
+
+/** Chromium logs each failed request as a console error; tests that provoke one carry this tag. */
+export const FAILED_REQUEST = { tag: '@failed-request' };
+
+interface Fixtures {
+  /** Open `path` signed in as `account`, by default the demo admin. */
+  openPortal(path: string, account?: Account): Promise<void>;
+}
+
+export const test = base.extend<Fixtures>({
+  // Every test also fails on a console error, or on a serious axe finding in its final state.
+  page: async ({ page }, use, testInfo) => {
+    const allowsFailedRequests = testInfo.tags.includes(FAILED_REQUEST.tag);
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => {
+      const isAllowed =
+        allowsFailedRequests && message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isAllowed) errors.push(message.text());
+    });
+    // axe would measure the contrast of half-faded dialogs.
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+
+    await use(page);
+
+    expect(errors).toEqual([]);
+    expect(await findSeriousViolations(page)).toEqual([]);
+  },
+
+  openPortal: async ({ page }, use) => {
+    await use(async (path, account) => {
+      const { tokens } = account ?? (await getDemoAccount('admin'));
+      const session = JSON.stringify({ state: { tokens }, version: 0 });
+      // The script runs once, so that a reload after sign-out does not restore the session.
+      const script = await page.addInitScript(
+        (value) => localStorage.setItem('sootline.session', value),
+        session,
+      );
+      await page.goto(path);
+      await script.dispose();
+    });
+  },
+});
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
+
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getRow(page: Page, text: string): Locator {
+  return page.getByRole('row').filter({ hasText: text });
+}
+
+/** Search the page's table and wait until one row remains below its header. */
+export async function searchForRow(page: Page, term: string): Promise<Locator> {
+  await page.getByRole('searchbox').fill(term);
+  await expect(page.getByRole('row')).toHaveCount(2);
+  await expect(getRow(page, term)).toBeVisible();
+  return getRow(page, term);
+}
+
+export async function chooseOption(page: Page, label: string, option: string, searchText?: string) {
+  const input = page.getByRole('combobox', { name: label });
+  await input.click();
+  if (searchText) await input.fill(searchText);
+  await page.getByRole('option', { name: option }).first().click();
+}
+
+export async function submitSignIn(page: Page, { email, password }: Account['credentials']) {
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await getButton(page, 'Sign in').click();
+}

@@ -1,0 +1,91 @@
+import { createPendingOem, createUniqueEmail } from '@sootline/test-support';
+
+import { chooseOption, expect, FAILED_REQUEST, getButton, getRow, test } from '../portal/fixtures';
+import { failRequests } from '../support/network';
+import { saveScreenshot } from '../support/screenshots';
+
+test('portal job review', async ({ page, openPortal }) => {
+  await openPortal('/job-approvals');
+  await getRow(page, 'MH 12 RT 2204').click();
+  await expect(page.getByText('is on another open job')).toBeVisible();
+  await saveScreenshot(page, 'portal/job-review');
+
+  await page.getByAltText(/^Photo 1/).click();
+  await saveScreenshot(page, 'portal/job-photo');
+  await getButton(page, 'Close').click();
+
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await saveScreenshot(page, 'portal/job-review-768');
+
+  await getButton(page, 'Reject').click();
+  await page.getByLabel('Reason').fill('The photos do not show the second serial.');
+  await saveScreenshot(page, 'portal/job-reject-768');
+
+  await getButton(page, 'Cancel').click();
+  await saveScreenshot(page, 'portal/job-reject-discard-768');
+});
+
+test('portal job review that fails to load', FAILED_REQUEST, async ({ page, openPortal }) => {
+  await failRequests(page, /\/api\/jobs\/[\da-f-]{36}$/);
+  await openPortal('/job-approvals');
+  await expect(page.getByRole('region').locator('[aria-busy]')).toBeVisible();
+  await saveScreenshot(page, 'portal/job-review-loading');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await saveScreenshot(page, 'portal/job-review-failed');
+});
+
+test('portal account review', async ({ page, openPortal }) => {
+  const companyName =
+    'Shree Siddhivinayak Heavy Haulage and Earthmoving Contractors Private Limited';
+  const { organisation } = await createPendingOem({ company_name: companyName });
+  await createPendingOem({ gstin: organisation.gstin });
+  await openPortal('/accounts');
+  await getRow(page, 'Aravalli').click();
+  await saveScreenshot(page, 'portal/account-review-typo');
+
+  await page.getByRole('searchbox').fill(organisation.gstin);
+  await expect(page.getByRole('heading', { name: companyName })).toBeVisible();
+  await saveScreenshot(page, 'portal/account-review-duplicate');
+
+  await getButton(page, 'Approve').click();
+  await expect(page.getByText(`${companyName} approved`)).toBeVisible();
+  await saveScreenshot(page, 'portal/account-review-gstin-taken');
+});
+
+test('portal centre dialogs', async ({ page, openPortal }) => {
+  await openPortal('/centres');
+  await page.getByRole('button', { name: /^Deactivate Chakan/ }).click();
+  await saveScreenshot(page, 'portal/centre-deactivate');
+  await getButton(page, 'Cancel').click();
+
+  await page.getByRole('button', { name: /^Edit Chakan/ }).click();
+  await saveScreenshot(page, 'portal/centre-edit');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Add centre').click();
+  await page.getByLabel('Phone').fill('12345');
+  await getButton(page.getByRole('dialog'), 'Add centre').click();
+  await saveScreenshot(page, 'portal/centre-add-errors');
+
+  await page.getByRole('combobox', { name: 'City' }).fill('Aurang');
+  await expect(page.getByRole('option', { name: /Aurang/ }).first()).toBeVisible();
+  await saveScreenshot(page, 'portal/centre-add-city');
+  await page.getByRole('option').first().click();
+});
+
+test('portal employee dialogs', async ({ page, openPortal }) => {
+  await openPortal('/employees');
+  await getButton(page, 'Add employee').click();
+  await page.getByLabel('Name', { exact: true }).fill('Asha Jadhav');
+  await page.getByLabel('E-mail', { exact: true }).fill(createUniqueEmail());
+  await chooseOption(page, 'Centre', 'Hosur', 'Hosur');
+  await saveScreenshot(page, 'portal/employee-add');
+
+  await getButton(page.getByRole('dialog'), 'Add employee').click();
+  await expect(page.getByRole('code')).toBeVisible();
+  await saveScreenshot(page, 'portal/employee-temporary-password');
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Deactivate Asha Jadhav').first().click();
+  await saveScreenshot(page, 'portal/employee-deactivate');
+});

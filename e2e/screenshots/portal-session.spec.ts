@@ -1,0 +1,54 @@
+import { createEmployee } from '@sootline/api-client';
+import { createUniqueEmail, getDemoAccount } from '@sootline/test-support';
+
+import { expect, FAILED_REQUEST, getButton, submitSignIn, test } from '../portal/fixtures';
+import { failRequests } from '../support/network';
+import { saveScreenshot } from '../support/screenshots';
+
+test('portal sign-in and first password', FAILED_REQUEST, async ({ page }) => {
+  const admin = await getDemoAccount('admin');
+  const body = { name: 'Nisha Rao', email: createUniqueEmail(), role: 'admin' } as const;
+  const { email, temporary_password } = await createEmployee(admin.client, body);
+  await page.goto('/');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await saveScreenshot(page, 'portal/sign-in');
+
+  await submitSignIn(page, { email, password: 'incorrect' });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await saveScreenshot(page, 'portal/sign-in-refused');
+
+  await submitSignIn(page, { email, password: temporary_password });
+  await page.getByLabel('New password').fill('password');
+  await page.getByLabel('Type it again').fill('password');
+  await getButton(page, 'Save and sign in').click();
+  await expect(page.getByText('too easy to guess')).toBeVisible();
+  await saveScreenshot(page, 'portal/first-password');
+});
+
+test('portal expired session', FAILED_REQUEST, async ({ page, openPortal }) => {
+  const admin = await getDemoAccount('admin');
+  await openPortal('/', { ...admin, tokens: { access: 'expired', refresh: 'expired' } });
+  await expect(page.getByText('You have been signed out.')).toBeVisible();
+  await saveScreenshot(page, 'portal/sign-in-expired');
+});
+
+test('portal for a technician', async ({ page, openPortal }) => {
+  await openPortal('/', await getDemoAccount('technician'));
+  await expect(getButton(page, 'Use another account')).toBeVisible();
+  await saveScreenshot(page, 'portal/not-admin');
+});
+
+test(
+  'portal unknown address and unreachable server',
+  FAILED_REQUEST,
+  async ({ page, openPortal }) => {
+    await openPortal('/unknown');
+    await expect(page.getByText('There is nothing at this address')).toBeVisible();
+    await saveScreenshot(page, 'portal/not-found');
+
+    await failRequests(page, '**/api/me');
+    await page.reload();
+    await expect(getButton(page, 'Retry')).toBeVisible();
+    await saveScreenshot(page, 'portal/unreachable');
+  },
+);

@@ -1,0 +1,67 @@
+import { expect, FAILED_REQUEST, test } from '../portal/fixtures';
+import { failRequests, stallRequests } from '../support/network';
+import { saveScreenshot } from '../support/screenshots';
+
+const TABLE_PAGES = [
+  { name: 'job-approvals', listUrl: '**/api/jobs?*' },
+  { name: 'accounts', listUrl: '**/api/organisations?*' },
+  { name: 'centres', listUrl: '**/api/centres?*' },
+  { name: 'employees', listUrl: '**/api/employees?*' },
+];
+
+for (const { name, listUrl } of TABLE_PAGES) {
+  test(`portal ${name}: rows and no match`, async ({ page, openPortal }) => {
+    await openPortal(`/${name}`);
+    await expect(page.getByRole('table')).toHaveAttribute('aria-busy', 'false');
+    await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
+    await saveScreenshot(page, `portal/${name}`);
+
+    await page.getByRole('searchbox').fill('zebra');
+    await expect(page.getByText('Clear search')).toBeVisible();
+    await saveScreenshot(page, `portal/${name}-no-match`);
+
+    await page.setViewportSize({ width: 768, height: 1024 });
+    await page.reload();
+    await expect(page.getByRole('table')).toHaveAttribute('aria-busy', 'false');
+    await saveScreenshot(page, `portal/${name}-768`);
+  });
+
+  test(
+    `portal ${name}: loading, empty and failed`,
+    FAILED_REQUEST,
+    async ({ page, openPortal }) => {
+      await stallRequests(page, listUrl);
+      await openPortal(`/${name}`);
+      await expect(page.getByRole('table')).toBeVisible();
+      await saveScreenshot(page, `portal/${name}-loading`);
+
+      await failRequests(page, listUrl);
+      await page.reload();
+      await expect(page.getByText('Retry')).toBeVisible();
+      await saveScreenshot(page, `portal/${name}-failed`);
+
+      await page.route(listUrl, (route) => route.fulfill({ json: { results: [], next: null } }));
+      await page.route('**/api/*/counts', (route) =>
+        route.fulfill({ json: { awaiting_approval: 0, pending: 0 } }),
+      );
+      await page.reload();
+      await expect(page.getByRole('heading', { name: /^No / })).toBeVisible();
+      await saveScreenshot(page, `portal/${name}-empty`);
+    },
+  );
+}
+
+test(
+  'portal: a failed refresh keeps the rows',
+  FAILED_REQUEST,
+  async ({ page, context, openPortal }) => {
+    await openPortal('/centres');
+    await expect(page.getByRole('table')).toHaveAttribute('aria-busy', 'false');
+    await failRequests(page, '**/api/centres?*');
+    // Reconnecting triggers a refresh.
+    await context.setOffline(true);
+    await context.setOffline(false);
+    await expect(page.getByText('may be out of date')).toBeVisible();
+    await saveScreenshot(page, 'portal/centres-out-of-date');
+  },
+);
