@@ -6,7 +6,13 @@ import type { FormSubmit } from '@/hooks/use-form-submit';
 import { Button, Notice } from './ui';
 
 /** A form's main button, below the failure of its last attempt. */
-export function SubmitButton({ label, submit }: { label: string; submit: FormSubmit }): ReactElement {
+export function SubmitButton({
+  label,
+  submit,
+}: {
+  label: string;
+  submit: FormSubmit;
+}): ReactElement {
   const { t } = useTranslation();
 
   return (

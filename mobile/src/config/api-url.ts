@@ -2,7 +2,9 @@
 export function getApiUrl(): string {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) {
-    throw new Error('EXPO_PUBLIC_API_URL is not set. Expected an origin such as https://example.com.');
+    throw new Error(
+      'EXPO_PUBLIC_API_URL is not set. Expected an origin such as https://example.com.',
+    );
   }
   return apiUrl.replace(/\/+$/, '');
 }

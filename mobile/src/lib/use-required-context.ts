@@ -3,6 +3,7 @@ import type { Context } from 'react';
 
 export function useRequiredContext<Value>(context: Context<Value | null>): Value {
   const value = use(context);
-  if (value === null) throw new Error(`${context.displayName} has no provider above this component.`);
+  if (value === null)
+    throw new Error(`${context.displayName} has no provider above this component.`);
   return value;
 }

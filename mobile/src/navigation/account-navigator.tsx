@@ -30,6 +30,7 @@ export function AccountNavigator(): ReactElement {
         <Stack.Screen name="(oem)/profile/company" />
       </Stack.Protected>
       <Stack.Protected guard={!isOem}>
+        <Stack.Screen name="(staff)/jobs/[jobId]/transfer" />
         <Stack.Screen name="(staff)/jobs/[jobId]/filters/[filterId]" />
       </Stack.Protected>
       <Stack.Screen name="jobs/[jobId]/photos" options={{ animation: 'fade' }} />

@@ -11,16 +11,16 @@ export function RootNavigator(): ReactElement {
 
   return (
     <>
-<Stack screenOptions={stackOptions}>
-      <Stack.Protected guard={isSignedIn}>
-        <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-      <Stack.Protected guard={!isSignedIn}>
-        <Stack.Screen name="(auth)/sign-in" options={{ animation: 'fade' }} />
-        <Stack.Screen name="(auth)/register" />
-      </Stack.Protected>
-    </Stack>
-<ToastHost />
-</>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)/sign-in" options={{ animation: 'fade' }} />
+          <Stack.Screen name="(auth)/register" />
+        </Stack.Protected>
+      </Stack>
+      <ToastHost />
+    </>
   );
 }

@@ -14,12 +14,14 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => hasTabs && <TabBar {...props} icons={{ index: 'jobs', profile: 'profile' }} />}
+      tabBar={(props) =>
+        hasTabs && <TabBar {...props} icons={{ index: 'jobs', profile: 'profile' }} />
+      }
     >
       <Tabs.Screen name="index" options={{ title: t(`tabs.${homeTab}`) }} />
-<Tabs.Protected guard={hasTabs}>
-      <Tabs.Screen name="profile" options={{ title: t('title') }} />
-</Tabs.Protected>
+      <Tabs.Protected guard={hasTabs}>
+        <Tabs.Screen name="profile" options={{ title: t('title') }} />
+      </Tabs.Protected>
     </Tabs>
   );
 }

@@ -63,7 +63,12 @@ const styles = StyleSheet.create({
   },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   done: { backgroundColor: colors.primary },
-  current: { backgroundColor: colors.accent, outlineWidth: 3, outlineStyle: 'solid', outlineColor: colors.accentSoft },
+  current: {
+    backgroundColor: colors.accent,
+    outlineWidth: 3,
+    outlineStyle: 'solid',
+    outlineColor: colors.accentSoft,
+  },
   upcoming: { borderWidth: 2, borderColor: colors.controlBorder },
   text: { flex: 1, paddingTop: 2 },
   spacedText: { paddingBottom: spacing.md },

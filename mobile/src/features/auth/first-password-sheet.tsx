@@ -21,7 +21,10 @@ interface FirstPasswordSheetProps {
   onClose: () => void;
 }
 
-export function FirstPasswordSheet({ credentials, onClose }: FirstPasswordSheetProps): ReactElement {
+export function FirstPasswordSheet({
+  credentials,
+  onClose,
+}: FirstPasswordSheetProps): ReactElement {
   const { t } = useTranslation('auth');
   const exchangeCredentials = useCredentialExchange();
   const form = useForm({

@@ -99,7 +99,8 @@ export const auth = {
     confirm: 'Yes, sign out',
     unsentTitle_one: '{{count}} job has not been sent',
     unsentTitle_other: '{{count}} jobs have not been sent',
-    unsentMessage: 'Unsent jobs stay on this phone, and are sent only after you sign in here again.',
+    unsentMessage:
+      'Unsent jobs stay on this phone, and are sent only after you sign in here again.',
     confirmUnsent: 'Sign out anyway',
   },
 } as const;
