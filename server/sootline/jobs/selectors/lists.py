@@ -1,14 +1,18 @@
 from collections.abc import Collection
 from typing import Any
 
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, Q, QuerySet, Value
+from django.db.models.functions import StrIndex
+from django.db.models.lookups import GreaterThan
 
 from sootline.accounts.models import User
 from sootline.core.roles import Role
 from sootline.jobs.image_urls import ImageUrlBuilder, ImageVariant
-from sootline.jobs.models import CLOSED_STATUSES, OPEN_STATUSES, QC_STATUSES, JobStatus, JobTab
+from sootline.jobs.models import CLOSED_STATUSES, OPEN_STATUSES, QC_STATUSES, Job, JobStatus, JobTab
 from sootline.jobs.search import build_search_key
 from sootline.jobs.selectors.scope import get_visible_jobs
+
+INDEXED_SUFFIX_LENGTH = 7
 
 TAB_STATUSES: dict[str, tuple[JobStatus, ...]] = {
     JobTab.ACTIVE: OPEN_STATUSES,
@@ -56,7 +60,7 @@ def list_job_rows(
     statuses: Collection[str] = (),
     search: str = "",
     ordering: str = "-created_at",
-) -> QuerySet[Any]:
+) -> QuerySet[Job, Any]:
     """Return the SUMMARY_COLUMNS of the jobs that match every given criterion."""
     jobs = get_visible_jobs(actor=actor)
     if tab != JobTab.ALL:
@@ -64,13 +68,23 @@ def list_job_rows(
     if statuses:
         jobs = jobs.filter(status__in=statuses)
     if search:
-        key = build_search_key(search)
-        # `contains` uses the trigram index, which `icontains` would ignore.
-        condition = Q(search_key__contains=key)
-        if actor.role != Role.OEM:
-            condition |= Q(company_search_key__contains=key)
-        jobs = jobs.filter(condition) if key else jobs.none()
-    return jobs.order_by(ordering).values(*SUMMARY_COLUMNS)
+        jobs = search_jobs(jobs=jobs, key=build_search_key(search), actor=actor)
+    rows: QuerySet[Job, Any] = jobs.values(*SUMMARY_COLUMNS)
+    return rows.order_by(ordering)
+
+
+def search_jobs(*, jobs: QuerySet[Job], key: str, actor: User) -> QuerySet[Job]:
+    if not key:
+        return jobs.none()
+    # `contains` uses the trigram index, which `icontains` would ignore. Tickets and serials share
+    # long prefixes whose trigrams match most rows, so only the key's suffix goes to the index.
+    condition = Q(
+        GreaterThan(StrIndex("search_key", Value(key)), 0),
+        search_key__contains=key[-INDEXED_SUFFIX_LENGTH:],
+    )
+    if actor.role != Role.OEM:
+        condition |= Q(company_search_key__contains=key)
+    return jobs.filter(condition)
 
 
 def build_job_summary(

@@ -14,8 +14,8 @@ def get_visible_jobs(*, actor: User) -> QuerySet[Job]:
     if actor.role == Role.ADMIN:
         return Job.objects.all()
     if actor.role == Role.OEM:
-        return Job.objects.filter(organisation_id=actor.organisation_id)
-    return Job.objects.filter(centre_id=actor.centre_id)
+        return Job.objects.filter(organisation=actor.organisation)
+    return Job.objects.filter(centre=actor.centre)
 
 
 def is_job_visible(*, job: Job, actor: User) -> bool:

@@ -114,6 +114,11 @@ class TestSearch:
 
         assert list_job_ids(oem_client, search="609\u20130417") == [str(job.id)]
 
+    def test_does_not_match_a_serial_with_only_the_same_ending(self, create_job, oem_client):
+        create_job(serials=["AA-1234567890"])
+
+        assert list_job_ids(oem_client, search="BB-1234567890") == []
+
     def test_does_not_match_across_two_serials(self, create_job, oem_client):
         create_job(serials=["XXXX", "YYYY"])
 
