@@ -5,4 +5,5 @@ export * from './input';
 export * from './resources/accounts';
 export * from './resources/centres';
 export * from './resources/jobs';
+export * from './resources/notifications';
 export type { UploadFile, UploadOptions } from './upload';
