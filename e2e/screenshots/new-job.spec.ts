@@ -71,7 +71,7 @@ test('New Job, filled in', async ({ openApp }) => {
 
   await clickButton(page, 'Add a filter');
   await fillField(page, 'Filter 2 serial', 'A0014907492-21B');
-  await page.getByText('MH 12 RT 2204').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Edit vehicle' }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'app/new-job-duplicate-serial');
 
   await clickButton(page, 'Discard draft');

@@ -2,8 +2,8 @@ import { getJob, listJobs } from '@sootline/api-client';
 import { createApprovedOem } from '@sootline/test-support';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { submitNewJob } from '@/dev/testing/new-job-actions';
 import { renderApp } from '@/dev/testing/render-app';
-import { submitNewJob } from '@/features/new-job/testing/form-actions';
 
 test('acceptance check 3: a job submitted offline is queued, then Submitted on reconnect', async () => {
   const oem = await createApprovedOem();

@@ -2,8 +2,8 @@ import { listJobs } from '@sootline/api-client';
 import { createApprovedOem } from '@sootline/test-support';
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { fillJob, findAndPressButton } from '@/dev/testing/new-job-actions';
 import { renderApp } from '@/dev/testing/render-app';
-import { fillJob, findAndPressButton } from '@/features/new-job/testing/form-actions';
 
 test('acceptance check 4: a duplicate serial is highlighted and blocks Submit', async () => {
   const oem = await createApprovedOem();

@@ -3,12 +3,8 @@ import { createAnonymousClient, createApprovedOem } from '@sootline/test-support
 import type { Account } from '@sootline/test-support';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { enterText, findAndPressButton, submitNewJob } from '@/dev/testing/new-job-actions';
 import { renderApp } from '@/dev/testing/render-app';
-import {
-  enterText,
-  findAndPressButton,
-  submitNewJob,
-} from '@/features/new-job/testing/form-actions';
 import { createSessionStorage } from '@/stores/session-storage';
 
 async function signInAs({ credentials }: Account) {
@@ -17,11 +13,10 @@ async function signInAs({ credentials }: Account) {
   await findAndPressButton('Sign in');
 }
 
-async function signOut() {
+async function signOut(confirmLabel: string) {
   fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
   await findAndPressButton('Sign out');
-  await screen.findByText('Sign out of Sootline?');
-  fireEvent.press(screen.getAllByRole('button', { name: /^Sign out/ }).at(-1)!);
+  await findAndPressButton(confirmLabel);
   await screen.findByLabelText('Password');
 }
 
@@ -61,7 +56,7 @@ describe('after an offline sign-out with a queued job and a draft', () => {
     await findAndPressButton('New Job');
     await enterText('Registration', 'KA 51 AF 7710');
     await findAndPressButton('Back');
-    await signOut();
+    await signOut('Sign out anyway');
     act(() => services.network.setOnline(true));
     await signInAs(otherOem);
     await screen.findByText('No jobs yet');
@@ -81,7 +76,7 @@ describe('after an offline sign-out with a queued job and a draft', () => {
 
   test('the first person gets both back', async () => {
     const { oem } = await switchToOtherAccount();
-    await signOut();
+    await signOut('Yes, sign out');
 
     await signInAs(oem);
 

@@ -5,12 +5,8 @@ import { QueryClient } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/testing/fake-services';
-import {
-  createNetworkFaults,
-  isSubmission,
-  isUpload,
-} from '@/stores/submission-queue/testing/network-faults';
-import { createSampleDraft } from '@/stores/submission-queue/testing/sample-draft';
+import { createNetworkFaults, isSubmission, isUpload } from '@/dev/testing/network-faults';
+import { createSampleDraft } from '@/dev/testing/sample-draft';
 import { createSubmissionStores } from '@/stores/submission-stores';
 import type { SubmissionStores } from '@/stores/submission-stores';
 
@@ -67,16 +63,16 @@ function startStores(services: FakeServices) {
 /** Record each effect. Step `lastStepIndex` takes effect but never returns, and no later one runs. */
 function endProcessAfterStep(services: FakeServices, lastStepIndex: number) {
   const steps: string[] = [];
-  const process = { steps, hasEnded: false };
-  const hang = () => new Promise<never>(() => {});
+  const appProcess = { steps, hasEnded: false };
+  const createPendingPromise = () => new Promise<never>(() => {});
 
   async function runStep<Result>(name: string, effect: () => Promise<Result>) {
     const stepIndex = steps.push(name) - 1;
-    if (stepIndex > lastStepIndex) return hang();
+    if (stepIndex > lastStepIndex) return createPendingPromise();
     const result = await effect();
     if (stepIndex < lastStepIndex) return result;
-    process.hasEnded = true;
-    return hang();
+    appProcess.hasEnded = true;
+    return createPendingPromise();
   }
 
   const { storage, localFiles, httpAdapter } = services;
@@ -93,7 +89,7 @@ function endProcessAfterStep(services: FakeServices, lastStepIndex: number) {
     httpAdapter: (config) =>
       runStep(isUpload(config) ? 'upload photo' : 'post job', () => httpAdapter(config)),
   };
-  return { process, processServices };
+  return { appProcess, processServices };
 }
 
 async function countJobs() {
@@ -114,22 +110,22 @@ async function expectJobConfirmed(
 
 test('SUBMISSION_STEPS lists every effect of a submission', async () => {
   const services = createFakeServices();
-  const { process, processServices } = endProcessAfterStep(services, Infinity);
+  const { appProcess, processServices } = endProcessAfterStep(services, Infinity);
   const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
   const stores = startStores(processServices);
 
   await stores.submitDraft(...draft);
 
   await expectJobConfirmed(stores, services, draft[0]);
-  expect(process.steps).toEqual(SUBMISSION_STEPS);
+  expect(appProcess.steps).toEqual(SUBMISSION_STEPS);
 });
 
 test('a restart before the job is queued leaves the draft', async () => {
   const services = createFakeServices();
-  const { process, processServices } = endProcessAfterStep(services, 0);
+  const { appProcess, processServices } = endProcessAfterStep(services, 0);
   const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
   void startStores(processServices).submitDraft(...draft);
-  await waitFor(() => expect(process.hasEnded).toBe(true));
+  await waitFor(() => expect(appProcess.hasEnded).toBe(true));
 
   const { drafts } = startStores(services);
 
@@ -141,10 +137,10 @@ test.each([...SUBMISSION_STEPS.entries()].slice(1))(
   async (stepIndex) => {
     const initialJobCount = await countJobs();
     const services = createFakeServices();
-    const { process, processServices } = endProcessAfterStep(services, stepIndex);
+    const { appProcess, processServices } = endProcessAfterStep(services, stepIndex);
     const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
     void startStores(processServices).submitDraft(...draft);
-    await waitFor(() => expect(process.hasEnded).toBe(true));
+    await waitFor(() => expect(appProcess.hasEnded).toBe(true));
 
     const stores = startStores(services);
 

@@ -3,19 +3,19 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createInMemoryApi } from '@/dev/in-memory-api';
 import { createFakeServices } from '@/dev/testing/fake-services';
-import { renderApp } from '@/dev/testing/render-app';
-import {
-  enterText,
-  findAndPressButton,
-  submitNewJob,
-  takePhotos,
-} from '@/features/new-job/testing/form-actions';
 import {
   createNetworkFaults,
   isSubmission,
   isUpload,
   matchUploadOfPhoto,
-} from '@/stores/submission-queue/testing/network-faults';
+} from '@/dev/testing/network-faults';
+import {
+  enterText,
+  findAndPressButton,
+  submitNewJob,
+  takePhotos,
+} from '@/dev/testing/new-job-actions';
+import { renderApp } from '@/dev/testing/render-app';
 
 async function openJobs() {
   const api = createInMemoryApi();

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useEditableDraftIds, useQueuedJobs } from '@/stores/submission-queue-context';
+import { spacing } from '@/theme';
 
 import { DraftJobCard } from './draft-job-card';
 import { QueuedJobCard } from './queued-job-card';
@@ -16,7 +17,7 @@ export function QueuedJobCards(): ReactElement | null {
   if (queuedJobs.length + draftIds.length === 0) return null;
 
   return (
-    <Column>
+    <Column style={{ paddingBottom: spacing.md }}>
       {queuedJobs.map((item) => (
         <QueuedJobCard key={item.id} item={item} canEdit={canEdit} />
       ))}

@@ -23,22 +23,25 @@ export function createPersistedStore<Value>(
   const state = createStore(() => ({ value: initialValue, isLoaded: false }));
   const runSerially = createSerialExecutor();
 
+  // Read each time: a request of the previous session can still write after the next one starts.
   async function readValue(): Promise<Value> {
-    if (!state.getState().isLoaded) {
-      const json = await storage.getItem(key);
-      state.setState({ value: json === null ? initialValue : JSON.parse(json), isLoaded: true });
-    }
-    return state.getState().value;
+    const json = await storage.getItem(key);
+    return json === null ? initialValue : JSON.parse(json);
   }
 
   return {
     state,
-    load: () => runSerially(readValue),
+    load: () =>
+      runSerially(async () => {
+        const value = await readValue();
+        state.setState({ value, isLoaded: true });
+        return value;
+      }),
     update: (change) =>
       runSerially(async () => {
         const value = change(await readValue());
         await storage.setItem(key, JSON.stringify(value));
-        state.setState({ value });
+        state.setState({ value, isLoaded: true });
       }),
   };
 }

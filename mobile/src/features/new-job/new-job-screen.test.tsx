@@ -2,8 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as textFieldModule from '@/components/ui/text-field';
 import { createInMemoryApi } from '@/dev/in-memory-api';
-import { renderApp } from '@/dev/testing/render-app';
-
 import {
   enterText,
   fillJob,
@@ -11,7 +9,8 @@ import {
   fillVehicle,
   findAndPressButton,
   takePhotos,
-} from './testing/form-actions';
+} from '@/dev/testing/new-job-actions';
+import { renderApp } from '@/dev/testing/render-app';
 
 async function openNewJob() {
   const api = createInMemoryApi();

@@ -1,15 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createInMemoryApi } from '@/dev/in-memory-api';
-import { renderApp } from '@/dev/testing/render-app';
-import { MAX_PHOTO_BYTES } from '@/services/photos';
-
 import {
   fillVehicle,
   findAndPressButton,
   selectPhotoSource,
   takePhotos,
-} from './testing/form-actions';
+} from '@/dev/testing/new-job-actions';
+import { renderApp } from '@/dev/testing/render-app';
+import { MAX_PHOTO_BYTES } from '@/services/photos';
 
 function openNewJob() {
   const api = createInMemoryApi();
@@ -108,6 +107,17 @@ describe('when Android ends the app while the camera is open', () => {
 
     await waitFor(() => expect(countPhotos()).toBe(2));
     expect(screen.getByText('Tata Signa 4825 · 2023 · 1,84,200 km')).toBeOnTheScreen();
+  });
+
+  it('saves the recovered photo in the draft without a further edit', async () => {
+    const { restartApp } = await interruptCamera();
+    await findAndPressButton(/Continue this draft/);
+    await waitFor(() => expect(countPhotos()).toBe(2));
+
+    await restartApp('/jobs/new');
+
+    await screen.findByRole('button', { name: 'Submit' });
+    expect(countPhotos()).toBe(2);
   });
 
   it('keeps the photo through another restart before the form is opened', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useSubmissionStores } from '@/stores/submission-queue-context';
@@ -15,7 +15,8 @@ export function useDraftAutosave(form: JobForm, localId: string): DraftStatus {
   );
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
-  useEffect(() => {
+  // A layout effect subscribes before the photo picker's effect adds a recovered photo.
+  useLayoutEffect(() => {
     let lastJson = JSON.stringify(form.getValues());
     return form.subscribe({
       formState: { values: true },

@@ -3,15 +3,15 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { createInMemoryApi } from '@/dev/in-memory-api';
 import { createFakeServices } from '@/dev/testing/fake-services';
-
-import { createSubmissionStores } from '../submission-stores';
 import {
   createNetworkFaults,
   isSubmission,
   isUpload,
   matchUploadOfPhoto,
-} from './testing/network-faults';
-import { createSampleDraft } from './testing/sample-draft';
+} from '@/dev/testing/network-faults';
+import { createSampleDraft } from '@/dev/testing/sample-draft';
+
+import { createSubmissionStores } from '../submission-stores';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
