@@ -68,6 +68,7 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
     '--mantine-color-error': tones.danger.text,
     '--mantine-color-default-border': colors.buttonBorder,
     '--mantine-color-gray-3': colors.cardBorder,
+    '--mantine-color-gray-6': colors.secondaryText,
     '--mantine-color-primary-filled-hover': colors.primaryHover,
     '--mantine-color-danger-filled-hover': colors.dangerHover,
   },
