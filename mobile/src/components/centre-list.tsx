@@ -1,4 +1,5 @@
 import type { Centre } from '@sootline/api-client';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +13,7 @@ type CentreListProps = {
   onSelect: (centre: Centre) => void;
 };
 
-export function CentreList({ centres, selectedCentreId, onSelect }: CentreListProps) {
+export function CentreList({ centres, selectedCentreId, onSelect }: CentreListProps): ReactElement {
   return (
     <Column role="radiogroup">
       {centres.map((centre) => (
@@ -29,7 +30,7 @@ export function CentreList({ centres, selectedCentreId, onSelect }: CentreListPr
 
 type CentreOptionProps = { centre: Centre; isSelected: boolean; onPress: () => void };
 
-function CentreOption({ centre, isSelected, onPress }: CentreOptionProps) {
+function CentreOption({ centre, isSelected, onPress }: CentreOptionProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -43,10 +44,10 @@ function CentreOption({ centre, isSelected, onPress }: CentreOptionProps) {
         {isSelected && <Icon name="check" size={16} color="onPrimary" />}
       </View>
       <Column gap="sm" style={styles.details}>
-        <Row justify="space-between" wrap>
+        <Row justify="space-between" style={styles.titleRow}>
           <Text variant="heading">{centre.name}</Text>
           {centre.distance_km !== null && (
-            <Text variant="heading" isTabular>
+            <Text variant="heading" style={styles.distance}>
               {t('unit.kilometres', { value: formatNumber(centre.distance_km) })}
             </Text>
           )}
@@ -68,6 +69,8 @@ function CentreOption({ centre, isSelected, onPress }: CentreOptionProps) {
 const styles = StyleSheet.create({
   option: { flexDirection: 'row' },
   details: { flex: 1 },
+  titleRow: { alignItems: 'flex-start' },
+  distance: { flexShrink: 0 },
   radio: {
     width: 22,
     height: 22,

@@ -1,4 +1,5 @@
 import type { JobSummary } from '@sootline/api-client';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +20,13 @@ export type JobCardText = {
 
 type JobCardProps = JobCardText & { job: JobSummary; onPress: () => void };
 
-export function JobCard({ job, description, time, nextAction, onPress }: JobCardProps) {
+export function JobCard({
+  job,
+  description,
+  time,
+  nextAction,
+  onPress,
+}: JobCardProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -33,7 +40,7 @@ export function JobCard({ job, description, time, nextAction, onPress }: JobCard
           />
         )}
         <View style={styles.titles}>
-          <Row justify="space-between" wrap>
+          <Row gap="xs" justify="space-between" wrap>
             <Text variant="heading">{job.vehicle_registration}</Text>
             <JobStatusChip status={job.status} />
           </Row>
@@ -44,7 +51,7 @@ export function JobCard({ job, description, time, nextAction, onPress }: JobCard
       </Row>
       <StageProgress status={job.status} />
       <Row justify="space-between" wrap>
-        <Text variant="caption" color="textSecondary" isTabular>
+        <Text variant="caption" color="textSecondary">
           {job.ticket_number}
         </Text>
         <Text variant="caption" color="textSecondary">
@@ -68,6 +75,6 @@ export function JobCard({ job, description, time, nextAction, onPress }: JobCard
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'flex-start' },
-  thumbnail: { width: 52, height: 52, borderRadius: radii.md },
+  thumbnail: { width: 50, height: 50, borderRadius: radii.md },
   titles: { flex: 1, gap: spacing.xs / 2 },
 });

@@ -1,4 +1,5 @@
 import type { JobStatus } from '@sootline/api-client';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui';
@@ -20,7 +21,7 @@ const STATUS_TONES: Record<JobStatus, Tone> = {
   Cancelled: 'neutral',
 };
 
-export function JobStatusChip({ status }: { status: JobStatus }) {
+export function JobStatusChip({ status }: { status: JobStatus }): ReactElement {
   const { t } = useTranslation();
   return <Chip label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
 }

@@ -1,4 +1,5 @@
 import type { JobStatus } from '@sootline/api-client';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +24,7 @@ const STAGE_INDEXES: Record<JobStatus, number | null> = {
   Cancelled: null,
 };
 
-export function StageProgress({ status }: { status: JobStatus }) {
+export function StageProgress({ status }: { status: JobStatus }): ReactElement | null {
   const { t } = useTranslation();
   const currentIndex = STAGE_INDEXES[status];
   if (currentIndex === null) {

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, componentStyles, sizes, spacing, type ColorName } from '@/theme';
@@ -39,7 +40,7 @@ export function Button({
   isDisabled = false,
   accessibilityLabel = label,
   style,
-}: ButtonProps) {
+}: ButtonProps): ReactElement {
   const color = isDisabled ? 'textSecondary' : VARIANTS[variant].color;
   const isFilled = variant === 'primary' || variant === 'danger';
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { colors, componentStyles } from '@/theme';
@@ -26,7 +26,7 @@ export function Card({
   style,
   children,
   ...viewProps
-}: CardProps) {
+}: CardProps): ReactElement {
   return (
     <View style={[componentStyles.card, VARIANT_STYLES[variant], style]} {...viewProps}>
       {title !== undefined && (

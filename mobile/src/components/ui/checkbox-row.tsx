@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { spacing } from '@/theme';
 
 import { ListRow } from './list-row';
@@ -10,7 +12,12 @@ type CheckboxRowProps = {
   onChange: (isChecked: boolean) => void;
 };
 
-export function CheckboxRow({ label, description, isChecked, onChange }: CheckboxRowProps) {
+export function CheckboxRow({
+  label,
+  description,
+  isChecked,
+  onChange,
+}: CheckboxRowProps): ReactElement {
   return (
     <Touchable
       role="checkbox"

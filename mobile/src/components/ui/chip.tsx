@@ -1,10 +1,11 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, tones, type Tone } from '@/theme';
 
 import { Text } from './text';
 
-export function Chip({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
+export function Chip({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactElement {
   const { foreground, background } = tones[tone];
 
   return (

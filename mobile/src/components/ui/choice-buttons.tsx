@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, componentStyles, spacing, tones, type Tone } from '@/theme';
@@ -26,7 +27,7 @@ export function ChoiceButtons<Value extends string>({
   onChange,
   error,
   isDisabled = false,
-}: ChoiceButtonsProps<Value>) {
+}: ChoiceButtonsProps<Value>): ReactElement {
   return (
     <Column gap="sm">
       <Row role="radiogroup" aria-label={label} wrap style={styles.group}>

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -33,7 +34,7 @@ export function ConfirmDialog({
   error,
   onConfirm,
   onCancel,
-}: ConfirmDialogProps) {
+}: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
 
   function cancelUnlessBusy() {

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +18,13 @@ type EmptyStateProps = {
   action?: Omit<ButtonProps, 'style'>;
 };
 
-export function EmptyState({ icon, title, message, tone = 'accent', action }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'accent',
+  action,
+}: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
       <View style={[styles.illustration, { backgroundColor: colors[`${tone}Soft`] }]}>
@@ -36,7 +43,7 @@ export function EmptyState({ icon, title, message, tone = 'accent', action }: Em
 
 type FailedStateProps = { error: unknown; onRetry: () => void; title?: string };
 
-export function FailedState({ error, onRetry, title }: FailedStateProps) {
+export function FailedState({ error, onRetry, title }: FailedStateProps): ReactElement {
   const { t } = useTranslation();
 
   return (

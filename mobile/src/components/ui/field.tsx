@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 
 import { colors, componentStyles, spacing, typography } from '@/theme';
@@ -6,14 +6,14 @@ import { colors, componentStyles, spacing, typography } from '@/theme';
 import { Icon } from './icon';
 import { Text } from './text';
 
-export function FieldError({ message }: { message?: string }) {
+export function FieldError({ message }: { message?: string }): ReactElement | null {
   if (!message) {
     return null;
   }
   return (
-    <View style={styles.error}>
+    <View aria-live="polite" style={styles.error}>
       <Icon name="error" size={18} color="danger" />
-      <Text variant="caption" color="danger" role="alert" aria-live="polite">
+      <Text variant="caption" color="danger" role="alert">
         {message}
       </Text>
     </View>
@@ -29,7 +29,7 @@ type FieldProps = {
 };
 
 /** A label above a control, and the control's error or hint under it. */
-export function Field({ label, error, hint, style, children }: FieldProps) {
+export function Field({ label, error, hint, style, children }: FieldProps): ReactElement {
   return (
     <View style={[styles.field, style]}>
       <Text variant="label">{label}</Text>

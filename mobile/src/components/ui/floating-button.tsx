@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radii, shadows, sizes, spacing } from '@/theme';
@@ -7,7 +8,9 @@ import { Button, type ButtonProps } from './button';
 /** The bottom padding that lets a list scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = sizes.control + 2 * spacing.lg;
 
-export function FloatingButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {
+export function FloatingButton(
+  props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>,
+): ReactElement {
   return <Button {...props} style={styles.button} />;
 }
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import {
   useController,
   type FieldPath,
@@ -28,7 +29,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   onChangeText,
   onBlur,
   ...fieldProps
-}: FormTextFieldProps<Values, Output>) {
+}: FormTextFieldProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange, onBlur: markTouched },
     fieldState,
@@ -64,7 +65,7 @@ export function FormSelectField<Values extends FieldValues, Output>({
   form,
   name,
   ...fieldProps
-}: FormSelectFieldProps<Values, Output>) {
+}: FormSelectFieldProps<Values, Output>): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState,

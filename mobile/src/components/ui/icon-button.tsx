@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { componentStyles, radii, sizes, type ColorName } from '@/theme';
@@ -24,7 +25,7 @@ export function IconButton({
   variant = 'outlined',
   size = sizes.touchTarget,
   isDisabled = false,
-}: IconButtonProps) {
+}: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}

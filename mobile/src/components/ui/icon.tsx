@@ -1,4 +1,5 @@
 import { SymbolView } from 'expo-symbols';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { colors, type ColorName } from '@/theme';
@@ -8,7 +9,7 @@ import { iconSymbols, type IconName } from './icon-symbols';
 type IconProps = { name: IconName; size?: number; color?: ColorName };
 
 /** A decorative symbol. The control around it carries the accessible label. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps) {
+export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { ios, material } = iconSymbols[name];
 

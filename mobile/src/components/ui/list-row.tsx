@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing, type ColorName } from '@/theme';
@@ -31,7 +31,7 @@ export function ListRow({
   trailingIcon = 'chevronRight',
   onPress,
   isBusy = false,
-}: ListRowProps) {
+}: ListRowProps): ReactElement {
   const content = (
     <>
       {icon && <Icon name={icon} size={24} color={iconColor} />}

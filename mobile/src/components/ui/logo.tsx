@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -7,7 +8,7 @@ import { colors } from '@/theme';
 const CELL_OFFSETS = [19.5, 31.5, 43.5];
 
 /** A filter's cells, going from sooted to clean along the diagonal. */
-export function Logo({ size = 72 }: { size?: number }) {
+export function Logo({ size = 72 }: { size?: number }): ReactElement {
   const { t } = useTranslation();
 
   return (

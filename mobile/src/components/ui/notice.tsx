@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, tones, type Tone } from '@/theme';
@@ -23,19 +24,19 @@ type NoticeProps = {
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy'>;
 };
 
-export function Notice({ tone = 'info', icon, title, message, action }: NoticeProps) {
+export function Notice({ tone = 'info', icon, title, message, action }: NoticeProps): ReactElement {
   const { foreground, background } = tones[tone];
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={foreground} />
-      <View style={styles.content}>
+      <View aria-live="polite" style={styles.content}>
         {title !== undefined && (
           <Text variant="label" color={foreground}>
             {title}
           </Text>
         )}
-        <Text variant="detail" role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+        <Text variant="detail" role={tone === 'danger' ? 'alert' : undefined}>
           {message}
         </Text>
         {action && <Button {...action} variant="text" style={styles.action} />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ type OverlayProps = {
 };
 
 /** The modal layer of sheets and dialogs. It keeps its content between status bar and keyboard. */
-export function Overlay({ isOpen, onClose, position, children }: OverlayProps) {
+export function Overlay({ isOpen, onClose, position, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '@/lib/format';
@@ -34,7 +34,7 @@ export function ReasonSheet({
   onClose,
   children,
   ...sheetProps
-}: ReasonSheetProps) {
+}: ReasonSheetProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [isValidated, setIsValidated] = useState(false);

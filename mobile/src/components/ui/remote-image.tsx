@@ -1,4 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
 
 import { colors } from '@/theme';
 
@@ -12,7 +13,13 @@ type RemoteImageProps = Pick<
   label?: string;
 };
 
-export function RemoteImage({ imageId, url, label, style, ...imageProps }: RemoteImageProps) {
+export function RemoteImage({
+  imageId,
+  url,
+  label,
+  style,
+  ...imageProps
+}: RemoteImageProps): ReactElement {
   // The query holds a signature that changes hourly. The path tells a thumbnail from its original.
   const [path] = url.split('?');
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,7 @@ export function ScreenHeader({
   onBack,
   headerAccessory,
   hasLargeTitle = false,
-}: ScreenHeaderProps) {
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
 
   return (

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -44,7 +44,7 @@ export function Screen({
   scrollRef,
   children,
   ...headerProps
-}: ScreenProps) {
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -107,7 +107,7 @@ export function Screen({
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
               {footerHint !== undefined && (
-                <Text variant="caption" color="textSecondary" align="center" aria-live="polite">
+                <Text variant="caption" color="textSecondary" align="center">
                   {footerHint}
                 </Text>
               )}

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@/lib/format';
@@ -17,7 +18,7 @@ export function SegmentedTabs<Value extends string>({
   options,
   value,
   onChange,
-}: SegmentedTabsProps<Value>) {
+}: SegmentedTabsProps<Value>): ReactElement {
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {

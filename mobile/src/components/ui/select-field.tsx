@@ -1,4 +1,4 @@
-import { use, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { use, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -43,7 +43,7 @@ export function SelectField<Value extends string>({
   hint,
   isDisabled = false,
   ref,
-}: SelectFieldProps<Value>) {
+}: SelectFieldProps<Value>): ReactElement {
   const { t } = useTranslation();
   const scrollIntoView = use(ScrollIntoViewContext);
   const triggerRef = useRef<View>(null);

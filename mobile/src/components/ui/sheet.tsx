@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,7 +32,7 @@ export function Sheet({
   footer,
   isFullHeight = false,
   children,
-}: SheetProps) {
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 

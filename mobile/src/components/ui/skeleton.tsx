@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 
@@ -8,11 +9,15 @@ import { Column, Row } from './layout';
 
 type SkeletonProps = { height: number; width?: DimensionValue; radius?: number };
 
-export function Skeleton({ height, width = '100%', radius = radii.sm }: SkeletonProps) {
+export function Skeleton({
+  height,
+  width = '100%',
+  radius = radii.sm,
+}: SkeletonProps): ReactElement {
   return <View style={{ height, width, borderRadius: radius, backgroundColor: colors.disabled }} />;
 }
 
-export function SkeletonCards({ count = 3 }: { count?: number }) {
+export function SkeletonCards({ count = 3 }: { count?: number }): ReactElement {
   const { t } = useTranslation();
 
   return (

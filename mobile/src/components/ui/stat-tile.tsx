@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, type ColorName } from '@/theme';
@@ -7,7 +8,7 @@ import { Text } from './text';
 type StatTileProps = { value: string; label: string; color?: ColorName };
 
 /** Tiles in one Row share its width equally. */
-export function StatTile({ value, label, color }: StatTileProps) {
+export function StatTile({ value, label, color }: StatTileProps): ReactElement {
   return (
     <View accessible style={styles.tile}>
       <Text variant="title" color={color} isTabular>

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 
 import { colors } from '@/theme';
@@ -12,14 +13,21 @@ type SwitchFieldProps = {
   isDisabled?: boolean;
 };
 
-export function SwitchField({ label, description, value, onChange, isDisabled }: SwitchFieldProps) {
+export function SwitchField({
+  label,
+  description,
+  value,
+  onChange,
+  isDisabled,
+}: SwitchFieldProps): ReactElement {
   return (
     <ListRow
       title={label}
       subtitle={description}
       trailing={
         <Switch
-          aria-label={label}
+          // Unlike View, the native Switch does not read aria-label.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

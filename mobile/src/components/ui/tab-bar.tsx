@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
@@ -15,7 +16,13 @@ type TabBarProps = BottomTabBarProps & {
   icons: Partial<Record<string, IconName>>;
 };
 
-export function TabBar({ state, descriptors, navigation, insets, icons }: TabBarProps) {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+  icons,
+}: TabBarProps): ReactElement {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/theme';
@@ -17,7 +18,7 @@ export function Text({
   isTabular = false,
   style,
   ...textProps
-}: TextProps) {
+}: TextProps): ReactElement {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}

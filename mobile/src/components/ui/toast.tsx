@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -38,7 +38,7 @@ export function showToast(message: string, type: Toast['type'] = 'success'): voi
 }
 
 /** Shows the current toast at the top of the screen, clear of footers and the keyboard. */
-export function ToastHost() {
+export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();

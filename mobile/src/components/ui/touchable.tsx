@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -15,7 +15,7 @@ type TouchableProps = Omit<PressableProps, 'style'> & {
 };
 
 /** A Pressable that shows its pressed state. Its role defaults to button. */
-export function Touchable({ style, ...pressableProps }: TouchableProps) {
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"

@@ -1,5 +1,5 @@
 import { selectJobCentre, type Centre, type JobDetail } from '@sootline/api-client';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CentreList } from '@/components/centre-list';
@@ -24,12 +24,12 @@ import { getErrorMessage } from '@/localization';
 import { CityField } from './city-field';
 import { formatCityName, useOriginCity } from './use-origin-city';
 
-export function ChooseCentreScreen() {
+export function ChooseCentreScreen(): ReactElement {
   const { t } = useTranslation('choose-centre');
   return <JobLoader title={t('title')}>{(job) => <CentreForm job={job} />}</JobLoader>;
 }
 
-function CentreForm({ job }: { job: JobDetail }) {
+function CentreForm({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation(['choose-centre', 'common']);
   const goBack = useGoBack();
   const isOnline = useIsOnline();

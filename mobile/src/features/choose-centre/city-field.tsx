@@ -1,5 +1,5 @@
 import type { City } from '@sootline/api-client';
-import { Fragment } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -11,7 +11,7 @@ import { formatCityName, type OriginCityState } from './use-origin-city';
 
 const MAX_CITY_LENGTH = 100;
 
-export function CityField({ origin }: { origin: OriginCityState }) {
+export function CityField({ origin }: { origin: OriginCityState }): ReactElement {
   const { t } = useTranslation('choose-centre');
 
   function selectSuggestion(city: City) {

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, useGoBack } from '@/components/ui';
@@ -6,7 +7,7 @@ import { useCurrentUser } from '@/hooks/use-current-user';
 import { OrganisationJobs } from './organisation-jobs';
 
 /** The jobs of an organisation that awaits approval: they carry on, but it cannot add one. */
-export function ExistingJobsScreen() {
+export function ExistingJobsScreen(): ReactElement {
   const { t } = useTranslation('job-list');
   const goBack = useGoBack();
   const { organisation } = useCurrentUser();

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +14,11 @@ type JobListControlsProps = {
   searchPlaceholder?: string;
 };
 
-export function JobListControls({ state, tabs, searchPlaceholder }: JobListControlsProps) {
+export function JobListControls({
+  state,
+  tabs,
+  searchPlaceholder,
+}: JobListControlsProps): ReactElement {
   const { t } = useTranslation('job-list');
 
   return (

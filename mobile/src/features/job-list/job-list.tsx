@@ -22,7 +22,13 @@ type JobListProps = {
   bottomPadding?: number;
 };
 
-export function JobList({ state, getCardText, emptyState, header, bottomPadding }: JobListProps) {
+export function JobList({
+  state,
+  getCardText,
+  emptyState,
+  header,
+  bottomPadding,
+}: JobListProps): ReactElement {
   const { t } = useTranslation(['job-list', 'common']);
   const router = useRouter();
   const refreshControl = useRefreshControl(state.refreshLists);

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui';
@@ -6,7 +7,7 @@ import { useCurrentUser } from '@/hooks/use-current-user';
 
 import { OrganisationJobs } from './organisation-jobs';
 
-export function JobsScreen() {
+export function JobsScreen(): ReactElement {
   const { t } = useTranslation('job-list');
   const router = useRouter();
   const { organisation } = useCurrentUser();

@@ -1,18 +1,19 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueuedJobCards } from '@/components/queued-job-cards';
 import { EmptyState, FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui';
 import { useJobCounts } from '@/hooks/job-queries';
+import { useHasJobs } from '@/hooks/use-has-jobs';
 import { useQueuedJobs, useUnsentJobCount } from '@/stores/submission-queue-context';
 
 import { getOemCardText } from './card-text';
 import { JobList } from './job-list';
 import { JobListControls } from './job-list-controls';
-import { useHasJobs } from './use-has-jobs';
 import { useJobListState } from './use-job-list-state';
 
 /** An OEM user's jobs. Without `onNewJob` the list offers no New Job button. */
-export function OrganisationJobs({ onNewJob }: { onNewJob?: () => void }) {
+export function OrganisationJobs({ onNewJob }: { onNewJob?: () => void }): ReactElement {
   const { t } = useTranslation('job-list');
   const state = useJobListState('active');
   const counts = useJobCounts().data;

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '@/components/ui';
@@ -9,7 +10,7 @@ import { JobList } from './job-list';
 import { JobListControls } from './job-list-controls';
 import { useJobListState } from './use-job-list-state';
 
-export function QueueScreen() {
+export function QueueScreen(): ReactElement {
   const { t } = useTranslation('job-list');
   const { centre } = useCurrentUser();
   const state = useJobListState('incoming');

@@ -15,7 +15,7 @@ export const chooseCentre = {
   loadFailed: 'Centres did not load',
   empty: {
     title: 'No centre is taking jobs',
-    message: 'Your job stays approved. Check again a little later.',
+    message: 'Your job stays approved. Check again later.',
     action: 'Check again',
   },
   unavailable: {

@@ -4,7 +4,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { jobKeys } from '@/hooks/job-queries';
 import { useApiClient } from '@/stores/account-context';
 
-/** Tells first use from an empty tab. Enable it only when the selected tab is empty. */
+/** Whether the user can see any job, in any status. */
 export function useHasJobs({ isEnabled }: { isEnabled: boolean }): UseQueryResult<boolean> {
   const client = useApiClient();
   return useQuery({
