@@ -1,6 +1,6 @@
 import { getJob } from '@sootline/api-client';
 import { createJobScenario, createStaffedCentre } from '@sootline/test-support';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
@@ -29,6 +29,7 @@ describe('acceptance check 6: a job in CentreSelected', () => {
 
     await screen.findByText(`Transferred to ${target.centre.name}`);
     await screen.findByRole('heading', { name: 'Queue' });
+    await waitFor(() => expect(screen.queryByText(job.ticket_number)).toBeNull());
     screen.unmount();
     await renderApp({ credentials: target.technician.credentials });
     expect(await screen.findByText(job.ticket_number)).toBeVisible();

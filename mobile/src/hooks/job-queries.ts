@@ -17,8 +17,8 @@ import type {
 
 import { useApiClient } from '@/stores/account-context';
 
+// The submission queue invalidates the common prefix, 'jobs'.
 export const jobKeys = {
-  all: ['jobs'],
   lists: ['jobs', 'lists'],
   counts: ['jobs', 'lists', 'counts'],
   getList: (query: JobListQuery): readonly unknown[] => ['jobs', 'lists', 'rows', query],

@@ -74,7 +74,6 @@ export const jobDetail = {
   },
   timeline: {
     title: 'Timeline',
-    state: { done: 'Done', current: 'Current stage', stopped: 'Stopped', upcoming: 'To come' },
   },
   vehicle: {
     title: 'Vehicle',

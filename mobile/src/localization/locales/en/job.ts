@@ -26,5 +26,6 @@ export const job = {
     still_restricted: 'Still restricted',
     other: 'Other',
   },
+  stepState: { done: 'Done', current: 'Current stage', stopped: 'Stopped', upcoming: 'To come' },
   round: 'Round {{number}}',
 } as const;

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text } from '@/components/ui';
+import { colors, radii, spacing } from '@/theme';
+
+export type StepState = 'done' | 'current' | 'stopped' | 'upcoming';
+
+interface TimelineStepProps {
+  state: StepState;
+  title: string;
+  caption?: string;
+  details?: string;
+  isLast?: boolean;
+}
+
+const MARKER_SIZE = 24;
+
+export function TimelineStep({
+  state,
+  title,
+  caption,
+  details,
+  isLast = false,
+}: TimelineStepProps): ReactNode {
+  const { t } = useTranslation('job');
+  const label = [title, t(`stepState.${state}`), caption, details].filter(Boolean).join(', ');
+
+  return (
+    <View accessible aria-label={label} style={styles.step}>
+      <View style={styles.rail}>
+        <View style={[styles.marker, markerStyles[state]]}>
+          {state === 'done' && <Icon name="check" size={14} color="onPrimary" />}
+          {state === 'stopped' && <Icon name="close" size={14} color="onPrimary" />}
+        </View>
+        {!isLast && <View style={[styles.connector, state === 'done' && styles.doneConnector]} />}
+      </View>
+      <View style={[styles.content, !isLast && styles.contentGap]}>
+        <Text variant="label" color={state === 'upcoming' ? 'textSecondary' : 'text'}>
+          {title}
+        </Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+        )}
+        {Boolean(details) && (
+          <View style={styles.details}>
+            <Text variant="detail">{details}</Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const markerStyles = StyleSheet.create({
+  done: { backgroundColor: colors.primary },
+  current: {
+    backgroundColor: colors.accent,
+    outlineWidth: 3,
+    outlineStyle: 'solid',
+    outlineColor: colors.accentSoft,
+  },
+  stopped: { backgroundColor: colors.danger },
+  upcoming: { borderWidth: 2, borderColor: colors.controlBorder },
+});
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: spacing.md },
+  rail: { alignItems: 'center' },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderRadius: radii.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  connector: { flex: 1, width: 2, backgroundColor: colors.border },
+  doneConnector: { backgroundColor: colors.primary },
+  content: { flex: 1, paddingTop: 2 },
+  contentGap: { paddingBottom: spacing.md },
+  details: {
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceSubtle,
+  },
+});
