@@ -24,3 +24,6 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+
+/** For headers, tabs and search fields, which do not scroll and would crowd out the content. */
+export const MAX_FIXED_FONT_SCALE = 1.4;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { componentStyles, spacing } from '@/theme';
+import { componentStyles, MAX_FIXED_FONT_SCALE, spacing } from '@/theme';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -15,9 +15,6 @@ export type ScreenHeaderProps = {
   headerAccessory?: ReactNode;
   hasLargeTitle?: boolean;
 };
-
-// The header does not scroll, so its text grows less than the content's.
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 export function ScreenHeader({
   title,
@@ -37,7 +34,7 @@ export function ScreenHeader({
             variant={hasLargeTitle ? 'display' : 'heading'}
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {title}
           </Text>
@@ -46,7 +43,7 @@ export function ScreenHeader({
               variant="caption"
               color="textSecondary"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             >
               {subtitle}
             </Text>

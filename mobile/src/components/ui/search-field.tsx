@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, componentStyles, MAX_FONT_SCALE, sizes, spacing } from '@/theme';
+import { colors, componentStyles, MAX_FIXED_FONT_SCALE, sizes, spacing } from '@/theme';
 
 import { inputTextStyle } from './field';
 import { Icon } from './icon';
@@ -34,7 +34,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
         autoComplete="off"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@/lib/format';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -32,7 +32,12 @@ export function SegmentedTabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <Text variant="label" color={isSelected ? 'text' : 'textSecondary'} align="center">
+            <Text
+              variant="label"
+              color={isSelected ? 'text' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            >
               {option.count ? `${option.label} ${formatNumber(option.count)}` : option.label}
             </Text>
           </Touchable>

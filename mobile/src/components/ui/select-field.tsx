@@ -14,7 +14,7 @@ import { Touchable } from './touchable';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
-export type SelectOption<Value extends string> = {
+type SelectOption<Value extends string> = {
   value: Value;
   label: string;
   description?: string;

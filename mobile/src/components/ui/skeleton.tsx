@@ -9,7 +9,7 @@ import { Column, Row } from './layout';
 
 type SkeletonProps = { height: number; width?: DimensionValue; radius?: number };
 
-export function Skeleton({
+function Skeleton({
   height,
   width = '100%',
   radius = radii.sm,

@@ -2,14 +2,12 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { colors, MAX_FIXED_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-const MAX_LABEL_FONT_SCALE = 1.4;
 
 type TabBarProps = BottomTabBarProps & {
   /** Icons by route name. A route without an icon has no tab. */
@@ -53,7 +51,7 @@ export function TabBar({
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon name={icon} color={color} />
             </View>
-            <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+            <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {label}
             </Text>
           </Touchable>

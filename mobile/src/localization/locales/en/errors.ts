@@ -50,6 +50,8 @@ export const errors = {
     version_conflict: 'A colleague has just changed these values.',
     after_above_before: 'The after value is higher than the before value.',
     failure_reason_required: 'Choose why the filter failed.',
+    not_cleaned_cannot_pass: 'A filter that was not cleaned cannot pass.',
+    unknown_filter: 'This filter is no longer part of the job.',
     missing_qc_values: 'A filter still needs its QC values.',
     missing_after_image: 'A filter still needs an after photo.',
     missing_report: 'The report is still needed.',
