@@ -158,6 +158,15 @@ test('Profile of an owner', async ({ openApp }) => {
   await captureWhenShown(page, 'Change the GSTIN?', 'company-details-gstin-warning');
 });
 
+test('sign-out with unsent work', async ({ openApp }) => {
+  const page = await openApp({ account: await getDemoAccount('oem'), path: '/jobs/new' });
+  await fillFields(page, { Registration: 'MH 12 AB 1234' });
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, 'Sign out');
+  await captureWhenShown(page, 'has not been sent', 'sign-out-unsent');
+});
+
 test('Profile of a technician', async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('technician'), path: '/profile' });
   await captureWhenShown(page, 'Your centre', 'profile-staff');

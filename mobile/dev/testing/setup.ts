@@ -5,13 +5,15 @@ import 'react-native-gesture-handler/jestSetup';
 jest.setTimeout(120_000);
 configure({ asyncUtilTimeout: 10_000 });
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+);
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
+  jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
 jest.mock('@/navigation/route-context', () => {
-  const { getMockContext } = require('expo-router/testing-library');
+  const { getMockContext } = jest.requireActual('expo-router/testing-library');
   return { routeContext: getMockContext(`${__dirname}/../../src/app`) };
 });

@@ -1,5 +1,4 @@
-import { listJobs } from '@sootline/api-client';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,24 +15,13 @@ import {
   showToast,
 } from '@/components/ui';
 import { useCurrentOrganisation, useCurrentUser } from '@/hooks/use-current-user';
+import { useHasJobs } from '@/hooks/use-has-jobs';
 import { useUserQuery } from '@/hooks/use-user-query';
 import { joinDetails } from '@/lib/format';
 import { getErrorMessage } from '@/localization';
-import { useApiClient } from '@/stores/account-context';
 import { useUnsentJobCount } from '@/stores/submission-queue-context';
 
 import { ApprovalSteps } from './approval-steps';
-
-/** An organisation that has lost its approval keeps its jobs. */
-function useHasJobs(): boolean {
-  const client = useApiClient();
-  const unsentJobCount = useUnsentJobCount();
-  const { data: hasSentJobs = false } = useQuery({
-    queryKey: ['organisation-has-jobs'],
-    queryFn: async () => (await listJobs(client, { tab: 'all' })).results.length > 0,
-  });
-  return hasSentJobs || unsentJobCount > 0;
-}
 
 export function AwaitingApprovalScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -41,12 +29,13 @@ export function AwaitingApprovalScreen(): ReactElement {
   const user = useCurrentUser();
   const organisation = useCurrentOrganisation();
   const userQuery = useUserQuery();
-  const hasJobs = useHasJobs();
+  const { data: hasSentJobs } = useHasJobs({ isEnabled: true });
+  const hasJobs = useUnsentJobCount() > 0 || hasSentJobs;
   const statusCheck = useMutation({
     mutationFn: () => userQuery.refetch(),
     onSuccess({ data, isSuccess }) {
       const status = data?.organisation?.status;
-      if (isSuccess && status) showToast(t(`approval.checked.${status}`));
+      if (isSuccess && status && status !== 'Rejected') showToast(t(`approval.checked.${status}`));
     },
   });
   const isRejected = organisation.status === 'Rejected';

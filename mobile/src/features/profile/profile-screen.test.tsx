@@ -99,6 +99,19 @@ describe('company details', () => {
 });
 
 describe('sign-out', () => {
+  it('warns about a job that has not been sent', async () => {
+    const api = createInMemoryApi();
+    await renderApp({ api, credentials: api.addUser() });
+    fireEvent.press(await screen.findByRole('button', { name: 'New Job' }));
+    fireEvent.changeText(await screen.findByLabelText('Registration'), 'MH 12 AB 1234');
+    pressButton('Back');
+    fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+
+    pressButton('Sign out');
+
+    expect(await screen.findByText('1 job has not been sent')).toBeOnTheScreen();
+  });
+
   it('returns to Sign-in after a confirmation', async () => {
     await openProfile();
 

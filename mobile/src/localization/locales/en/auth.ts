@@ -78,7 +78,6 @@ export const auth = {
     checked: {
       Pending: 'Still under review',
       Approved: 'Your company is approved',
-      Rejected: 'Status is up to date',
     },
     resubmit: 'Edit and resubmit',
     existingJobs: 'Your jobs',
@@ -100,7 +99,7 @@ export const auth = {
     unsentTitle_one: '{{count}} job has not been sent',
     unsentTitle_other: '{{count}} jobs have not been sent',
     unsentMessage:
-      'Unsent jobs stay on this phone, and are sent only after you sign in here again.',
+      'Unsent jobs and drafts stay on this phone. They cannot be sent until you sign in here again.',
     confirmUnsent: 'Sign out anyway',
   },
 } as const;
