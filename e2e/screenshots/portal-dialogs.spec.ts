@@ -6,7 +6,7 @@ import { saveScreenshot } from '../support/screenshots';
 
 test('portal job review', async ({ page, openPortal }) => {
   await openPortal('/job-approvals');
-  await getRow(page, 'MH 12 RT 2204').click();
+  await getRow(page, 'MH 12 RT 2204').filter({ hasText: 'Deccan Motors' }).click();
   await expect(page.getByText('is on another open job')).toBeVisible();
   await saveScreenshot(page, 'portal/job-review');
 
