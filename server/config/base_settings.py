@@ -22,16 +22,6 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     return {"default": database}
 
 
-def build_cache_settings(redis_url: str) -> dict[str, Any]:
-    return {
-        "default": {
-            "BACKEND": "django.core.cache.backends.redis.RedisCache",
-            "LOCATION": redis_url,
-            "OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
-        }
-    }
-
-
 def build_channel_layer_settings(redis_url: str) -> dict[str, Any]:
     host = {
         "address": redis_url,
@@ -53,6 +43,7 @@ INSTALLED_APPS = [
     "django.contrib.auth",
     "django.contrib.contenttypes",
     "django.contrib.postgres",
+    "auditlog",
     "corsheaders",
     "rest_framework",
     "drf_spectacular",
@@ -61,6 +52,7 @@ INSTALLED_APPS = [
     "sootline.accounts",
     "sootline.notifications",
     "sootline.jobs",
+    "sootline.audit",
 ]
 
 MIDDLEWARE = [
@@ -72,6 +64,20 @@ ROOT_URLCONF = "config.urls"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "Asia/Kolkata"
 USE_I18N = False
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        # The only templates are plain-text e-mails, where escaping would corrupt "R&D".
+        "OPTIONS": {"autoescape": False},
+    }
+]
+EMAIL_TIMEOUT = 10
+
+AUDITLOG_STORE_JSON_CHANGES = True
+# An entry keeps a centre's or organisation's name as it was, instead of its id.
+AUDITLOG_USE_FK_STRING_REPRESENTATION = True
 
 CORS_EXPOSE_HEADERS = ["Content-Disposition", "Retry-After"]
 
@@ -106,7 +112,12 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_THROTTLE_RATES": {
         "failed_sign_in_account": "10/hour",
         "failed_sign_in_address": "200/hour",
+        "failed_code_account": "25/day",
+        "failed_code_address": "200/hour",
+        "reset_request_account": "5/hour",
+        "reset_request_address": "100/hour",
         "registration": "60/hour",
+        "invitation": "50/day",
     },
 }
 
@@ -132,6 +143,9 @@ SPECTACULAR_SETTINGS = {
         "NotificationKind": "sootline.notifications.models.NotificationKind",
         "PushPlatform": "sootline.notifications.models.PushPlatform",
         "OrganisationStatus": "sootline.accounts.models.OrganisationStatus",
+        "Capability": "sootline.accounts.capabilities.Capability",
+        "AuditAction": "sootline.audit.subjects.AuditAction",
+        "AuditSubjectType": "sootline.audit.subjects.AuditSubjectType",
         "Role": "sootline.core.roles.Role",
         "EmployeeRole": "sootline.accounts.serializers.users.EMPLOYEE_ROLE_CHOICES",
     },
@@ -156,6 +170,15 @@ CELERY_BEAT_SCHEDULE = {
         "task": "sootline.notifications.tasks.send_due_pushes",
         "schedule": 15,
         "options": {"expires": 15},
+    },
+    "send-due-emails": {
+        "task": "sootline.accounts.tasks.send_due_emails",
+        "schedule": 15,
+        "options": {"expires": 15},
+    },
+    "delete-expired-account-records": {
+        "task": "sootline.accounts.tasks.delete_expired_records",
+        "schedule": crontab(minute=30),
     },
     "delete-expired-images": {
         "task": "sootline.jobs.tasks.delete_expired_images",

@@ -8,9 +8,12 @@ DATABASES = build_database_settings(env.str("DATABASE_URL"))
 MEDIA_ROOT = env.str("MEDIA_ROOT")
 
 REDIS_URL = env.str("REDIS_URL")
-CACHES = build_cache_settings(REDIS_URL)
 CHANNEL_LAYERS = build_channel_layer_settings(REDIS_URL)
 CELERY_BROKER_URL = REDIS_URL
+
+# For example smtp+tls://user:password@mail.example.com:587; it sets Django's EMAIL_* settings.
+vars().update(env.email_url("EMAIL_URL"))
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 
 CORS_ALLOWED_ORIGINS = env.list("CORS_ALLOWED_ORIGINS", default=[])
 

@@ -12,17 +12,20 @@ INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
 
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$"]
 
-EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+EMAIL_BACKEND = "dev.mailbox.MailboxBackend"
+EMAIL_FILE_PATH = BASE_DIR / "var" / "mailbox"
+DEFAULT_FROM_EMAIL = "Sootline <no-reply@sootline.example>"
 
 FAKE_PUSH_BACKEND = {"BACKEND": "dev.push.FakePushBackend", "OPTIONS": {}}
 PUSH_BACKENDS = {"android": FAKE_PUSH_BACKEND, "ios": FAKE_PUSH_BACKEND} | PUSH_BACKENDS
 LOGGING["loggers"]["dev"] = {"level": "INFO"}
 
-# The end-to-end suites register every organisation from one loopback address.
-REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"]["registration"] = "10000/hour"
+# The end-to-end suites send every request from one loopback address, and invite as one admin.
+REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= dict.fromkeys(
+    ["registration", "reset_request_address", "invitation"], "10000/hour"
+)
 
 if REDIS_URL := env.str("REDIS_URL", default=""):
-    CACHES = build_cache_settings(REDIS_URL)
     CHANNEL_LAYERS = build_channel_layer_settings(REDIS_URL)
     CELERY_BROKER_URL = REDIS_URL
 else:

@@ -10,6 +10,8 @@ REQUIRED_VARIABLES = {
     "DATABASE_URL": "postgres:///sootline",
     "MEDIA_ROOT": "media",
     "REDIS_URL": "redis://localhost",
+    "EMAIL_URL": "smtp://localhost",
+    "DEFAULT_FROM_EMAIL": "no-reply@example.com",
 }
 
 

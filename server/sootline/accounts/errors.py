@@ -74,3 +74,45 @@ class GstinAlreadyApprovedError(ConflictError):
 class LastAdminError(ConflictError):
     default_code = "last_admin"
     default_detail = "The last active admin cannot be deactivated or demoted."
+
+
+class OwnPasswordResetError(ConflictError):
+    default_code = "own_password_reset"
+    default_detail = "An admin changes their own password through /me/change-password."
+
+
+class OwnershipTransferRequiredError(ConflictError):
+    default_code = "ownership_transfer_required"
+    default_detail = "The user is the organisation's owner; transfer ownership first."
+
+
+class IncorrectPasswordError(InvalidFieldError):
+    """A 400, because a 401 would make the client refresh its token and repeat the request."""
+
+    def __init__(self, field: str) -> None:
+        super().__init__(
+            field=field, code="incorrect_password", detail=f"{field} is not the user's password."
+        )
+
+
+class PasswordUnchangedError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__(
+            field="new_password",
+            code="password_unchanged",
+            detail="new_password must differ from the current password.",
+        )
+
+
+class InvalidCodeError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__(
+            field="code", code="invalid_code", detail="code is not a usable code for email."
+        )
+
+
+class InvitationExpiredError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__(
+            field="code", code="invitation_expired", detail="The invitation has expired."
+        )

@@ -4,9 +4,10 @@ from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
 from django.db.models import F, Q
 from django.db.models.functions import Left, Lower
+from django.utils import timezone
 
-from sootline.accounts.gstin import GSTIN_PATTERN, STATE_CODES, has_valid_checksum
 from sootline.centres.models import Centre
+from sootline.core.gstin import GSTIN_PATTERN, STATE_CODES, has_valid_checksum
 from sootline.core.models import BaseModel
 from sootline.core.roles import STAFF_ROLES, Role
 from sootline.core.text import normalize_identifier
@@ -27,6 +28,7 @@ class Organisation(BaseModel):
         max_length=8, choices=OrganisationStatus, default=OrganisationStatus.PENDING
     )
     reject_reason = models.TextField(blank=True)
+    first_approved_at = models.DateTimeField(null=True, blank=True)
 
     class Meta:
         indexes = [
@@ -99,6 +101,7 @@ class User(BaseModel, AbstractBaseUser):
     temporary_password_expires_at = models.DateTimeField(
         null=True, blank=True, help_text="Set while the password is one that an admin issued."
     )
+    deleted_at = models.DateTimeField(null=True, blank=True)
 
     objects: ClassVar[UserManager] = UserManager()
 
@@ -125,7 +128,11 @@ class User(BaseModel, AbstractBaseUser):
         ]
 
     def __str__(self) -> str:
-        return self.email
+        return f"{self.name} ({self.email})"
+
+    def get_additional_data(self) -> dict[str, str]:
+        """django-auditlog stores this with each entry; it tells employees from OEM users."""
+        return {"role": self.role}
 
     @property
     def has_temporary_password(self) -> bool:
@@ -139,3 +146,77 @@ class Session(BaseModel):
 
     def __str__(self) -> str:
         return str(self.id)
+
+
+class PasswordResetCode(models.Model):
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
+    code_hash = models.CharField(max_length=64)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Password reset code of {self.user_id}"
+
+
+class Invitation(BaseModel):
+    """An open invitation. Accepting or withdrawing it deletes the row."""
+
+    organisation = models.ForeignKey(
+        Organisation, models.CASCADE, related_name="invitations", db_index=False
+    )
+    email = models.EmailField(db_index=True)
+    invited_by = models.ForeignKey(User, models.PROTECT, related_name="+")
+    code_hash = models.CharField(max_length=64, blank=True, help_text="Empty until it is mailed.")
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="invitation_email_unique", fields=["organisation", "email"]
+            )
+        ]
+
+    def __str__(self) -> str:
+        return self.email
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at <= timezone.now()
+
+
+class EmailKind(models.TextChoices):
+    """Each value names a template in templates/accounts/mail."""
+
+    PASSWORD_RESET = "password_reset"
+    PASSWORD_CHANGED = "password_changed"
+    INVITATION = "invitation"
+    ORGANISATION_APPROVED = "organisation_approved"
+    ORGANISATION_REJECTED = "organisation_rejected"
+    APPROVAL_REVOKED = "approval_revoked"
+    OWNERSHIP_RECEIVED = "ownership_received"
+    COLLEAGUE_REMOVED = "colleague_removed"
+
+
+class OutgoingEmail(BaseModel):
+    """An outbox row. It is deleted once the mail server has taken the message."""
+
+    kind = models.CharField(max_length=40, choices=EmailKind)
+    recipient = models.EmailField()
+    parameters = models.JSONField(default=dict)
+    due_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+    def __str__(self) -> str:
+        return f"{self.kind} e-mail {self.id}"
+
+
+class ThrottleEntry(models.Model):
+    """One counted request. `key` is a keyed hash of the throttle's scope and subject."""
+
+    key = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        indexes = [models.Index(name="throttle_entry_key_expiry", fields=["key", "expires_at"])]
+
+    def __str__(self) -> str:
+        return self.key

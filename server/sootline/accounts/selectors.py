@@ -1,9 +1,12 @@
 from uuid import UUID
 
 from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet
+from django.shortcuts import get_object_or_404
 
-from sootline.accounts.gstin import normalize_gstin
-from sootline.accounts.models import Organisation, OrganisationStatus, User
+from sootline.accounts.capabilities import ROLES_BY_CAPABILITY
+from sootline.accounts.errors import OwnerRequiredError
+from sootline.accounts.models import Invitation, Organisation, OrganisationStatus, User
+from sootline.core.gstin import normalize_gstin
 from sootline.core.roles import EMPLOYEE_ROLES, Role
 
 
@@ -13,6 +16,15 @@ def get_visible_organisations(*, actor: User) -> QuerySet[Organisation]:
     if actor.organisation_id is None:
         return Organisation.objects.none()
     return Organisation.objects.filter(id=actor.organisation_id)
+
+
+def require_manager(*, organisation: Organisation, actor: User) -> None:
+    """Allow an admin or the owner. Ownership is read again, in case it was just transferred."""
+    if (
+        actor.role != Role.ADMIN
+        and not organisation.users.filter(id=actor.id, is_owner=True).exists()
+    ):
+        raise OwnerRequiredError
 
 
 def is_gstin_approved(gstin: str) -> bool:
@@ -50,6 +62,20 @@ def count_organisations(*, actor: User) -> dict[str, int]:
     )
 
 
+def list_organisation_users(*, organisation_id: UUID, actor: User) -> QuerySet[User]:
+    organisation = get_object_or_404(get_visible_organisations(actor=actor), id=organisation_id)
+    users = organisation.users.filter(deleted_at__isnull=True)
+    if actor.role != Role.ADMIN:
+        users = users.filter(is_active=True)
+    return users.order_by("-is_owner", "-is_active", "name", "id")
+
+
+def list_invitations(*, organisation_id: UUID, actor: User) -> QuerySet[Invitation]:
+    organisation = get_object_or_404(get_visible_organisations(actor=actor), id=organisation_id)
+    require_manager(organisation=organisation, actor=actor)
+    return organisation.invitations.select_related("invited_by").order_by("-created_at")
+
+
 def list_employees(
     *,
     search: str = "",
@@ -69,3 +95,23 @@ def list_employees(
     if is_active is not None:
         employees = employees.filter(is_active=is_active)
     return employees.select_related("centre").order_by("-created_at", "id")
+
+
+def list_roles() -> list[dict[str, object]]:
+    employees = User.objects.filter(role__in=EMPLOYEE_ROLES, is_active=True)
+    holder_counts = dict(employees.values_list("role").annotate(holder_count=Count("*")))
+    return [
+        {
+            "role": role,
+            "holder_count": holder_counts.get(role, 0),
+            "capabilities": [
+                {
+                    "capability": capability,
+                    "description": capability.label,
+                    "is_granted": role in roles,
+                }
+                for capability, roles in ROLES_BY_CAPABILITY.items()
+            ],
+        }
+        for role in EMPLOYEE_ROLES
+    ]

@@ -43,7 +43,10 @@ def get_session_user(session_id: UUID) -> User:
 
 
 def create_session(user: User) -> TokenPair:
-    session_id = Session.objects.create(user=user).id
+    return encode_token_pair(user=user, session_id=Session.objects.create(user=user).id)
+
+
+def encode_token_pair(*, user: User, session_id: UUID) -> TokenPair:
     return {
         "access": encode_token(AccessToken, user=user, session_id=session_id),
         "refresh": encode_token(RefreshToken, user=user, session_id=session_id),

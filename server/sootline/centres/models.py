@@ -1,6 +1,7 @@
 from django.db import models
 from django.db.models import Q
 
+from sootline.core.gstin import GSTIN_PATTERN
 from sootline.core.models import BaseModel
 
 
@@ -14,6 +15,7 @@ class Centre(BaseModel):
     city = models.CharField(max_length=100)
     address = models.CharField(max_length=500, blank=True)
     phone = models.CharField(max_length=16, blank=True)
+    gstin = models.CharField(max_length=15, blank=True)
     latitude = models.FloatField(null=True, blank=True)
     longitude = models.FloatField(null=True, blank=True)
     capacity = models.PositiveSmallIntegerField(
@@ -25,6 +27,9 @@ class Centre(BaseModel):
     class Meta:
         constraints = [
             models.CheckConstraint(name="centre_capacity_positive", condition=Q(capacity__gt=0)),
+            models.CheckConstraint(
+                name="centre_gstin_format", condition=Q(gstin="") | Q(gstin__regex=GSTIN_PATTERN)
+            ),
             models.CheckConstraint(
                 name="centre_coordinates_paired",
                 condition=Q(latitude__isnull=True, longitude__isnull=True)

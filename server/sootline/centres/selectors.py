@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from django.db.models import Count, Q, QuerySet
@@ -8,13 +9,14 @@ from sootline.centres.gazetteer import City, get_city
 from sootline.centres.models import CapacityStatus, Centre
 from sootline.core.roles import Role
 from sootline.jobs.models import OPEN_STATUSES, Job
+from sootline.jobs.transition_table import CENTRE_DEACTIVATION
 
 
 @dataclass(frozen=True)
 class CentreListing:
     centre: Centre
     capacity_status: CapacityStatus
-    # None unless the actor is an admin, since it counts other organisations' jobs.
+    # None unless the actor manages the centre, since it counts other organisations' jobs.
     open_job_count: int | None
     distance_km: float | None
 
@@ -26,22 +28,45 @@ def get_visible_centres(*, actor: User) -> QuerySet[Centre]:
     return Centre.objects.filter(is_active=True, is_accepting_jobs=True)
 
 
-def list_centres(
-    *, actor: User, city_id: int | None = None, search: str = "", is_active: bool | None = None
-) -> list[CentreListing]:
-    """Return the nearest centre first; centres without a distance follow, by name."""
-    centres = get_visible_centres(actor=actor).order_by("name", "id")
+def get_managed_centres(*, actor: User) -> QuerySet[Centre]:
+    """Return every centre for an admin, and their own for a centre manager."""
+    if actor.role == Role.ADMIN:
+        return Centre.objects.all()
+    return Centre.objects.filter(staff=actor)
+
+
+def filter_centres(
+    *, actor: User, search: str = "", is_active: bool | None = None
+) -> QuerySet[Centre]:
+    """Return the newest centre first."""
+    centres = get_visible_centres(actor=actor)
     if search:
         centres = centres.filter(Q(name__icontains=search) | Q(city__icontains=search))
     if is_active is not None:
         centres = centres.filter(is_active=is_active)
+    return centres.order_by("-created_at", "id")
+
+
+def rank_centres(
+    *, centres: QuerySet[Centre], actor: User, city_id: int | None
+) -> list[CentreListing]:
+    """Return the nearest centre first; centres without a distance follow, by name."""
     origin = get_city(city_id) if city_id else None
-    listings = build_listings(centres=list(centres), actor=actor, origin=origin)
+    listings = build_listings(centres=centres.order_by("name", "id"), actor=actor, origin=origin)
     return sorted(listings, key=lambda listing: (listing.distance_km is None, listing.distance_km))
 
 
+def preview_deactivation(*, centre: Centre) -> dict[str, int]:
+    is_returned = Q(status=CENTRE_DEACTIVATION.from_status)
+    job_counts = Job.objects.filter(centre=centre, status__in=OPEN_STATUSES).aggregate(
+        returned_job_count=Count("id", filter=is_returned),
+        continuing_job_count=Count("id", filter=~is_returned),
+    )
+    return {**job_counts, "active_staff_count": centre.staff.filter(is_active=True).count()}
+
+
 def build_listings(
-    *, centres: list[Centre], actor: User, origin: City | None = None
+    *, centres: Iterable[Centre], actor: User, origin: City | None = None
 ) -> list[CentreListing]:
     open_jobs = Job.objects.filter(centre__isnull=False, status__in=OPEN_STATUSES)
     open_job_counts = dict(open_jobs.values_list("centre").annotate(job_count=Count("*")))
@@ -53,11 +78,17 @@ def build_listings(
             CentreListing(
                 centre=centre,
                 capacity_status=CapacityStatus.BUSY if is_busy else CapacityStatus.HAS_SPACE,
-                open_job_count=open_job_count if actor.role == Role.ADMIN else None,
+                open_job_count=open_job_count if is_managed_by(centre, actor) else None,
                 distance_km=calculate_distance_km(origin, centre),
             )
         )
     return listings
+
+
+def is_managed_by(centre: Centre, actor: User) -> bool:
+    return actor.role == Role.ADMIN or (
+        actor.role == Role.CENTRE_MANAGER and actor.centre_id == centre.id
+    )
 
 
 def calculate_distance_km(origin: City | None, centre: Centre) -> float | None:

@@ -6,7 +6,8 @@ from sootline.centres.gazetteer import City
 from sootline.centres.models import CapacityStatus, Centre
 from sootline.centres.selectors import CentreListing
 from sootline.core.errors import InvalidFieldError
-from sootline.core.serializers import PhoneField, SearchQuerySerializer
+from sootline.core.gstin import STATE_CODES
+from sootline.core.serializers import GstinField, PhoneField, SearchQuerySerializer
 
 
 class CitySerializer(serializers.Serializer[City]):
@@ -29,13 +30,16 @@ class CentreSerializer(serializers.Serializer[CentreListing]):
     city = serializers.CharField(source="centre.city")
     address = serializers.CharField(source="centre.address")
     phone = serializers.CharField(source="centre.phone")
+    gstin = serializers.CharField(source="centre.gstin")
     latitude = serializers.FloatField(source="centre.latitude", allow_null=True)
     longitude = serializers.FloatField(source="centre.longitude", allow_null=True)
     capacity = serializers.IntegerField(source="centre.capacity")
     is_active = serializers.BooleanField(source="centre.is_active")
     is_accepting_jobs = serializers.BooleanField(source="centre.is_accepting_jobs")
     capacity_status = serializers.ChoiceField(CapacityStatus.choices)
-    open_job_count = serializers.IntegerField(allow_null=True, help_text="Null except for admins.")
+    open_job_count = serializers.IntegerField(
+        allow_null=True, help_text="Null except for admins and the centre's manager."
+    )
     distance_km = serializers.FloatField(allow_null=True, help_text="Straight line from city_id.")
 
 
@@ -48,6 +52,7 @@ class CentreInputSerializer(serializers.ModelSerializer[Centre]):
     """Omitted coordinates are looked up by city name."""
 
     phone = PhoneField(required=False, allow_blank=True)
+    gstin = GstinField(required=False, allow_blank=True)
 
     class Meta:
         model = Centre
@@ -56,6 +61,7 @@ class CentreInputSerializer(serializers.ModelSerializer[Centre]):
             "city",
             "address",
             "phone",
+            "gstin",
             "latitude",
             "longitude",
             "capacity",
@@ -68,6 +74,13 @@ class CentreInputSerializer(serializers.ModelSerializer[Centre]):
             "capacity": {"min_value": 1},
         }
 
+    def validate_gstin(self, gstin: str) -> str:
+        if gstin and gstin[:2] not in STATE_CODES:
+            raise serializers.ValidationError(
+                f"{gstin[:2]} is not a GST state code.", "unknown_state"
+            )
+        return gstin
+
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         is_one_omitted = ("latitude" in attrs) != ("longitude" in attrs)
         is_one_null = (attrs.get("latitude") is None) != (attrs.get("longitude") is None)
@@ -78,3 +91,17 @@ class CentreInputSerializer(serializers.ModelSerializer[Centre]):
                 detail="latitude and longitude must both be numbers or both be null.",
             )
         return attrs
+
+
+class CentreIntakeSerializer(serializers.Serializer[Any]):
+    is_accepting_jobs = serializers.BooleanField()
+
+
+class DeactivationPreviewSerializer(serializers.Serializer[Any]):
+    returned_job_count = serializers.IntegerField(
+        help_text="Unaccepted jobs, which go back to Approved."
+    )
+    continuing_job_count = serializers.IntegerField(
+        help_text="Accepted jobs, which the centre's staff finish."
+    )
+    active_staff_count = serializers.IntegerField(help_text="They can still sign in.")

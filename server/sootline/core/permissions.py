@@ -20,3 +20,7 @@ class IsAdmin(RolePermission):
 
 class IsOem(RolePermission):
     allowed_roles = (Role.OEM,)
+
+
+class IsCentreManager(RolePermission):
+    allowed_roles = (Role.CENTRE_MANAGER,)

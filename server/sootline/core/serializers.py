@@ -1,10 +1,12 @@
 """Serializer fields and helpers that several apps use."""
 
+import re
 from typing import Any
 
 import phonenumbers
 from rest_framework import serializers
 
+from sootline.core.gstin import GSTIN_PATTERN, normalize_gstin
 from sootline.core.text import normalize_identifier
 
 MAX_TEXT_LENGTH = 2000
@@ -40,6 +42,18 @@ class PhoneField(serializers.CharField):
         if not phonenumbers.is_valid_number(number):
             self.fail("invalid_phone")
         return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+class GstinField(serializers.CharField):
+    default_error_messages = {
+        "gstin_invalid_format": "A GSTIN has 15 characters, in the form 22AAAAA0000A1Z5."
+    }
+
+    def to_internal_value(self, data: str) -> str:
+        gstin = normalize_gstin(super().to_internal_value(data))
+        if not re.fullmatch(GSTIN_PATTERN, gstin):
+            self.fail("gstin_invalid_format")
+        return gstin
 
 
 class ReasonSerializer(serializers.Serializer[Any]):

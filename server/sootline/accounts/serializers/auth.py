@@ -4,11 +4,10 @@ from rest_framework import serializers
 
 from sootline.accounts.serializers.fields import (
     EmailField,
-    GstinField,
     NewPasswordField,
     PasswordField,
 )
-from sootline.core.serializers import PhoneField
+from sootline.core.serializers import GstinField, PhoneField
 
 
 class RegistrationSerializer(serializers.Serializer[Any]):
@@ -31,6 +30,42 @@ class FirstPasswordSerializer(serializers.Serializer[Any]):
     email = EmailField()
     temporary_password = PasswordField()
     new_password = NewPasswordField()
+
+
+class PasswordChangeSerializer(serializers.Serializer[Any]):
+    current_password = PasswordField()
+    new_password = NewPasswordField()
+
+
+class AccountDeletionSerializer(serializers.Serializer[Any]):
+    password = PasswordField()
+
+
+class ResetCodeSerializer(serializers.Serializer[Any]):
+    email = EmailField()
+
+
+class MailedCodeSerializer(serializers.Serializer[Any]):
+    email = EmailField()
+    code = serializers.CharField(max_length=40, help_text="Case and separators are ignored.")
+
+
+class PasswordResetSerializer(MailedCodeSerializer):
+    new_password = NewPasswordField()
+
+
+class InvitationAcceptanceSerializer(MailedCodeSerializer):
+    name = serializers.CharField(max_length=120)
+    phone = PhoneField()
+    password = NewPasswordField()
+
+
+class InvitationPreviewSerializer(serializers.Serializer[Any]):
+    organisation_name = serializers.CharField()
+    invited_by_name = serializers.CharField()
+    replaced_organisation_name = serializers.CharField(
+        allow_null=True, help_text="The address's unapproved registration, which accepting deletes."
+    )
 
 
 class RefreshTokenSerializer(serializers.Serializer[Any]):

@@ -4,8 +4,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from sootline.accounts.models import Organisation, OrganisationStatus, User
-from sootline.accounts.serializers.fields import GstinField
-from sootline.core.serializers import SearchQuerySerializer
+from sootline.core.serializers import GstinField, SearchQuerySerializer
 
 
 class OrganisationSerializer(serializers.ModelSerializer[Organisation]):

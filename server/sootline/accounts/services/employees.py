@@ -5,11 +5,11 @@ from uuid import UUID
 from django.db import transaction
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
-from django.utils.crypto import get_random_string
 
-from sootline.accounts.errors import LastAdminError
+from sootline.accounts.codes import generate_temporary_password
+from sootline.accounts.errors import LastAdminError, OwnPasswordResetError
 from sootline.accounts.models import User
-from sootline.accounts.services.sessions import revoke_sessions
+from sootline.accounts.services.sessions import revoke_sessions, store_password
 from sootline.accounts.services.users import require_unique_email
 from sootline.centres.models import Centre
 from sootline.core.errors import InvalidFieldError
@@ -18,8 +18,6 @@ from sootline.core.roles import EMPLOYEE_ROLES, Role
 from sootline.notifications.events import publish_account_change
 
 TEMPORARY_PASSWORD_LIFETIME = timedelta(days=7)
-# Omits the characters that are misread as one another: 0, o, 1, i and l.
-TEMPORARY_PASSWORD_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789"
 
 
 def create_employee(
@@ -71,6 +69,20 @@ def update_employee(*, employee_id: UUID, changes: dict[str, Any]) -> User:
     return employee
 
 
+@transaction.atomic
+def reset_employee_password(*, employee_id: UUID, actor: User) -> tuple[User, str]:
+    """Sign the employee out everywhere, and return them with a new temporary password."""
+    if employee_id == actor.id:
+        raise OwnPasswordResetError
+    employees = User.objects.select_for_update(no_key=True).filter(role__in=EMPLOYEE_ROLES)
+    employee = get_object_or_404(employees, id=employee_id)
+    temporary_password = generate_temporary_password()
+    expires_at = timezone.now() + TEMPORARY_PASSWORD_LIFETIME
+    store_password(user=employee, password=temporary_password, expires_at=expires_at)
+    revoke_sessions(user=employee)
+    return employee, temporary_password
+
+
 def resolve_centre(
     *, role: str, centre: Centre | None, current_centre: Centre | None
 ) -> Centre | None:
@@ -86,7 +98,3 @@ def resolve_centre(
             field="centre_id", code="centre_inactive", detail="The centre is deactivated."
         )
     return centre
-
-
-def generate_temporary_password() -> str:
-    return "-".join(get_random_string(4, TEMPORARY_PASSWORD_ALPHABET) for _ in range(3))

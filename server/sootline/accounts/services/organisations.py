@@ -1,22 +1,28 @@
 from typing import Any
 from uuid import UUID
 
+from auditlog.context import set_actor
 from django.db import transaction
 from django.shortcuts import get_object_or_404
+from django.utils import timezone
 
 from sootline.accounts.errors import (
     GstinAlreadyApprovedError,
     GstinChangedError,
     GstinTakenError,
     InvalidOrganisationStatusError,
-    OwnerRequiredError,
 )
-from sootline.accounts.gstin import STATE_CODES
-from sootline.accounts.models import Organisation, OrganisationStatus, User
-from sootline.accounts.selectors import get_visible_organisations, is_gstin_approved
+from sootline.accounts.models import EmailKind, Organisation, OrganisationStatus, User
+from sootline.accounts.selectors import (
+    get_visible_organisations,
+    is_gstin_approved,
+    require_manager,
+)
+from sootline.accounts.services.mail import queue_email
 from sootline.accounts.services.users import require_unique_email
 from sootline.core.constraints import convert_unique_violation
 from sootline.core.errors import InvalidFieldError
+from sootline.core.gstin import STATE_CODES
 from sootline.core.models import apply_changes
 from sootline.core.roles import Role
 from sootline.notifications.events import publish_organisation_change
@@ -40,20 +46,19 @@ def register_organisation(
     """Create a Pending organisation and return its owner."""
     validate_state_code(gstin=gstin, state_code=state_code)
     validate_gstin_available(gstin)
-    organisation = Organisation.objects.create(
+    organisation = Organisation(
         name=company_name, gstin=gstin, state_code=state_code, address=address
     )
+    owner = User(
+        email=email, name=name, phone=phone, role=Role.OEM, organisation=organisation, is_owner=True
+    )
+    owner.set_password(password)
+    # Foreign keys are checked at commit, so the owner can be the actor before their row exists.
+    with set_actor(owner), require_unique_email():
+        organisation.save()
+        owner.save()
     publish_organisation_change(organisation_id=organisation.id)
-    with require_unique_email():
-        return User.objects.create_user(
-            email=email,
-            password=password,
-            name=name,
-            phone=phone,
-            role=Role.OEM,
-            organisation=organisation,
-            is_owner=True,
-        )
+    return owner
 
 
 @transaction.atomic
@@ -65,8 +70,14 @@ def approve_organisation(*, organisation_id: UUID, actor: User, gstin: str) -> O
     with convert_unique_violation(
         "organisation_approved_gstin_unique", GstinAlreadyApprovedError()
     ):
-        apply_changes(organisation, {"status": OrganisationStatus.APPROVED})
-    notify_organisation_decision(organisation=organisation)
+        apply_changes(
+            organisation,
+            {
+                "status": OrganisationStatus.APPROVED,
+                "first_approved_at": organisation.first_approved_at or timezone.now(),
+            },
+        )
+    announce_decision(organisation, EmailKind.ORGANISATION_APPROVED)
     return organisation
 
 
@@ -74,7 +85,19 @@ def approve_organisation(*, organisation_id: UUID, actor: User, gstin: str) -> O
 def reject_organisation(*, organisation_id: UUID, actor: User, reason: str) -> Organisation:
     organisation = lock_pending_organisation(organisation_id, actor)
     apply_changes(organisation, {"status": OrganisationStatus.REJECTED, "reject_reason": reason})
-    notify_organisation_decision(organisation=organisation)
+    announce_decision(organisation, EmailKind.ORGANISATION_REJECTED)
+    return organisation
+
+
+@transaction.atomic
+def revoke_approval(*, organisation_id: UUID, actor: User, reason: str) -> Organisation:
+    """Move an Approved organisation to Rejected, which frees its GSTIN. Its jobs carry on."""
+    organisation = lock_organisation(organisation_id, actor)
+    if not organisation.is_approved:
+        raise InvalidOrganisationStatusError
+    apply_changes(organisation, {"status": OrganisationStatus.REJECTED, "reject_reason": reason})
+    organisation.invitations.all().delete()
+    announce_decision(organisation, EmailKind.APPROVAL_REVOKED)
     return organisation
 
 
@@ -83,7 +106,7 @@ def update_organisation(
     *, organisation_id: UUID, actor: User, changes: dict[str, Any]
 ) -> Organisation:
     """Apply `changes`. A new GSTIN returns an Approved organisation to Pending."""
-    organisation = lock_owned_organisation(organisation_id, actor)
+    organisation = lock_managed_organisation(organisation_id, actor)
     gstin = changes.get("gstin", organisation.gstin)
     changes = {"state_code": gstin[:2], **changes}
     validate_state_code(gstin=gstin, state_code=changes["state_code"])
@@ -99,13 +122,24 @@ def update_organisation(
 @transaction.atomic
 def resubmit_organisation(*, organisation_id: UUID, actor: User) -> Organisation:
     """Return a Rejected organisation to Pending. Repeating the call changes nothing."""
-    organisation = lock_owned_organisation(organisation_id, actor)
+    organisation = lock_managed_organisation(organisation_id, actor)
     if organisation.is_approved:
         raise InvalidOrganisationStatusError
     validate_gstin_available(organisation.gstin)
     apply_changes(organisation, PENDING_FIELDS)
     publish_organisation_change(organisation_id=organisation.id)
     return organisation
+
+
+def announce_decision(organisation: Organisation, email_kind: EmailKind) -> None:
+    notify_organisation_decision(organisation=organisation)
+    for user in organisation.users.filter(is_active=True):
+        queue_email(
+            kind=email_kind,
+            recipient=user.email,
+            organisation_name=organisation.name,
+            reason=organisation.reject_reason,
+        )
 
 
 def lock_organisation(organisation_id: UUID, actor: User) -> Organisation:
@@ -120,10 +154,9 @@ def lock_pending_organisation(organisation_id: UUID, actor: User) -> Organisatio
     return organisation
 
 
-def lock_owned_organisation(organisation_id: UUID, actor: User) -> Organisation:
+def lock_managed_organisation(organisation_id: UUID, actor: User) -> Organisation:
     organisation = lock_organisation(organisation_id, actor)
-    if not actor.is_owner:
-        raise OwnerRequiredError
+    require_manager(organisation=organisation, actor=actor)
     return organisation
 
 

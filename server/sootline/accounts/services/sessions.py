@@ -1,3 +1,6 @@
+from datetime import datetime
+
+from auditlog.context import set_actor
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
 from django.utils import timezone
@@ -7,9 +10,10 @@ from sootline.accounts.errors import (
     AccountDeactivatedError,
     InvalidCredentialsError,
     PasswordChangeRequiredError,
+    PasswordUnchangedError,
     TemporaryPasswordExpiredError,
 )
-from sootline.accounts.models import Session, User
+from sootline.accounts.models import PasswordResetCode, Session, User
 from sootline.accounts.tokens import (
     TokenPair,
     create_session,
@@ -17,7 +21,6 @@ from sootline.accounts.tokens import (
     encode_token,
     get_session_user,
 )
-from sootline.core.errors import InvalidFieldError
 from sootline.notifications.events import publish_account_change
 
 
@@ -36,20 +39,23 @@ def replace_temporary_password(
     users = User.objects.filter(email=email, temporary_password_expires_at__isnull=False)
     user = verify_credentials(users.select_for_update(no_key=True).first(), temporary_password)
     if new_password.strip() == temporary_password.strip():
-        raise InvalidFieldError(
-            field="new_password",
-            code="password_unchanged",
-            detail="new_password must differ from temporary_password.",
-        )
-    change_password(user=user, new_password=new_password)
+        raise PasswordUnchangedError
+    with set_actor(user):
+        change_password(user=user, new_password=new_password)
     return create_session(user)
 
 
 def change_password(*, user: User, new_password: str) -> None:
-    user.set_password(new_password)
-    user.temporary_password_expires_at = None
-    user.save(update_fields=["password", "temporary_password_expires_at"])
+    store_password(user=user, password=new_password)
     revoke_sessions(user=user)
+
+
+def store_password(*, user: User, password: str, expires_at: datetime | None = None) -> None:
+    """Replace the password and void any reset code. `expires_at` makes the password temporary."""
+    user.set_password(password)
+    user.temporary_password_expires_at = expires_at
+    user.save(update_fields=["password", "temporary_password_expires_at"])
+    PasswordResetCode.objects.filter(user=user).delete()
 
 
 def verify_credentials(user: User | None, password: str) -> User:

@@ -30,6 +30,11 @@ class OrganisationFactory(factory.django.DjangoModelFactory):
     state_code = factory.LazyAttribute(lambda organisation: organisation.gstin[:2])
     address = "Plot 7, MIDC Chakan, Pune 410501"
     status = OrganisationStatus.APPROVED
+    first_approved_at = factory.LazyAttribute(
+        lambda organisation: (
+            timezone.now() if organisation.status == OrganisationStatus.APPROVED else None
+        )
+    )
 
 
 class UserFactory(factory.django.DjangoModelFactory):

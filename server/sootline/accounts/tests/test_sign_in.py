@@ -6,7 +6,7 @@ from rest_framework.test import APIClient
 
 from sootline.accounts.tests.clients import create_bearer_client, post_login
 from sootline.accounts.tests.factories import PASSWORD, TechnicianFactory
-from sootline.accounts.throttles import FailedSignInThrottle
+from sootline.accounts.throttles import AddressThrottle
 from sootline.core.tests.assertions import assert_error
 
 pytestmark = pytest.mark.django_db
@@ -21,8 +21,8 @@ def new_technician():
 
 @pytest.fixture
 def low_throttle_rates(monkeypatch):
-    monkeypatch.setitem(FailedSignInThrottle.THROTTLE_RATES, "failed_sign_in_account", "2/hour")
-    monkeypatch.setitem(FailedSignInThrottle.THROTTLE_RATES, "failed_sign_in_address", "3/hour")
+    monkeypatch.setitem(AddressThrottle.THROTTLE_RATES, "failed_sign_in_account", "2/hour")
+    monkeypatch.setitem(AddressThrottle.THROTTLE_RATES, "failed_sign_in_address", "3/hour")
 
 
 def post_first_password(user, temporary_password=PASSWORD, new_password=NEW_PASSWORD):

@@ -5,7 +5,6 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.viewsets import ViewSet
 
-from sootline.accounts.errors import InvalidCredentialsError
 from sootline.accounts.serializers.auth import (
     AccessTokenSerializer,
     FirstPasswordSerializer,
@@ -15,24 +14,18 @@ from sootline.accounts.serializers.auth import (
     TokenPairSerializer,
 )
 from sootline.accounts.services import organisations, sessions
-from sootline.accounts.throttles import SIGN_IN_THROTTLES, RegistrationThrottle
+from sootline.accounts.throttles import SIGN_IN_THROTTLES, FailureCountingView, RegistrationThrottle
 from sootline.accounts.tokens import create_session
 from sootline.core.serializers import validate_input
 
 
-class AuthViewSet(ViewSet):
+class AuthViewSet(FailureCountingView, ViewSet):
     authentication_classes = []
     permission_classes = []
 
     def get_authenticate_header(self, request: Request) -> str:
         # Without this header, DRF turns AuthenticationFailed into a 403.
         return 'Bearer realm="api"'
-
-    def handle_exception(self, exc: Exception) -> Response:
-        if isinstance(exc, InvalidCredentialsError):
-            for throttle_class in SIGN_IN_THROTTLES:
-                throttle_class().record_failure(self.request, self)
-        return super().handle_exception(exc)
 
     @extend_schema(
         operation_id="register",

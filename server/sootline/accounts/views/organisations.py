@@ -1,14 +1,19 @@
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
+from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from sootline.accounts import selectors
 from sootline.accounts.authentication import get_actor
+from sootline.accounts.serializers.colleagues import (
+    OrganisationUserSerializer,
+    OwnershipTransferSerializer,
+)
 from sootline.accounts.serializers.organisations import (
     OrganisationApprovalSerializer,
     OrganisationCountsSerializer,
@@ -17,18 +22,20 @@ from sootline.accounts.serializers.organisations import (
     OrganisationReviewSerializer,
     OrganisationSerializer,
 )
-from sootline.accounts.services import organisations
+from sootline.accounts.services import colleagues, organisations
+from sootline.core.audit import AuditedView
 from sootline.core.permissions import IsAdmin, IsOem
 from sootline.core.serializers import ReasonSerializer, validate_input
 from sootline.core.viewsets import ApiViewSet
 
 
 @extend_schema(responses=OrganisationSerializer)
-class OrganisationViewSet(ApiViewSet):
+class OrganisationViewSet(AuditedView, ApiViewSet):
+    permission_classes = [IsAdmin]
     serializer_class = OrganisationReviewSerializer
 
-    def get_permissions(self) -> Sequence[BasePermission]:
-        return [IsOem() if self.action in ("partial_update", "resubmit") else IsAdmin()]
+    def get_permissions(self) -> Sequence[Any]:
+        return [IsOem()] if self.action == "partial_update" else super().get_permissions()
 
     @extend_schema(
         operation_id="listOrganisations",
@@ -40,6 +47,13 @@ class OrganisationViewSet(ApiViewSet):
         return self.build_page_response(
             selectors.list_organisations(actor=get_actor(request), **query)
         )
+
+    @extend_schema(operation_id="getOrganisation", responses=OrganisationReviewSerializer)
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        organisation = get_object_or_404(
+            selectors.list_organisations(actor=get_actor(request)), id=pk
+        )
+        return Response(OrganisationReviewSerializer(organisation).data)
 
     @extend_schema(operation_id="getOrganisationCounts", responses=OrganisationCountsSerializer)
     @action(detail=False, url_path="counts")
@@ -64,6 +78,15 @@ class OrganisationViewSet(ApiViewSet):
         )
         return Response(OrganisationSerializer(organisation).data)
 
+    @extend_schema(operation_id="revokeOrganisationApproval", request=ReasonSerializer)
+    @action(methods=["post"], detail=True)
+    def revoke(self, request: Request, pk: UUID) -> Response:
+        revocation = validate_input(ReasonSerializer, request.data)
+        organisation = organisations.revoke_approval(
+            organisation_id=pk, actor=get_actor(request), **revocation
+        )
+        return Response(OrganisationSerializer(organisation).data)
+
     @extend_schema(operation_id="updateOrganisation", request=OrganisationInputSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         changes = validate_input(OrganisationInputSerializer, request.data, partial=True)
@@ -73,9 +96,27 @@ class OrganisationViewSet(ApiViewSet):
         return Response(OrganisationSerializer(organisation).data)
 
     @extend_schema(operation_id="resubmitOrganisation", request=None)
-    @action(methods=["post"], detail=True)
+    @action(methods=["post"], detail=True, permission_classes=[IsOem])
     def resubmit(self, request: Request, pk: UUID) -> Response:
         organisation = organisations.resubmit_organisation(
             organisation_id=pk, actor=get_actor(request)
         )
         return Response(OrganisationSerializer(organisation).data)
+
+    @extend_schema(
+        operation_id="transferOwnership",
+        request=OwnershipTransferSerializer,
+        responses=OrganisationUserSerializer,
+    )
+    @action(
+        methods=["post"],
+        detail=True,
+        url_path="transfer-ownership",
+        permission_classes=[IsAdmin | IsOem],
+    )
+    def transfer_ownership(self, request: Request, pk: UUID) -> Response:
+        transfer = validate_input(OwnershipTransferSerializer, request.data)
+        owner = colleagues.transfer_ownership(
+            organisation_id=pk, actor=get_actor(request), **transfer
+        )
+        return Response(OrganisationUserSerializer(owner).data)

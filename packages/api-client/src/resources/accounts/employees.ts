@@ -32,3 +32,12 @@ export async function updateEmployee(
   const { data } = await client.patch<Employee>(`/employees/${employeeId}`, body);
   return data;
 }
+
+/** Signs the employee out, and resolves with a new temporary password. */
+export async function resetEmployeePassword(
+  client: ApiClient,
+  employeeId: string,
+): Promise<CreatedEmployee> {
+  const { data } = await client.post<CreatedEmployee>(`/employees/${employeeId}/reset-password`);
+  return data;
+}

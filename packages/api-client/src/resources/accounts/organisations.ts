@@ -4,6 +4,7 @@ import type {
   Organisation,
   OrganisationApprovalRequest,
   OrganisationCounts,
+  OrganisationReview,
   PaginatedOrganisationReviewList,
   PatchedOrganisationInputRequest,
   ReasonRequest,
@@ -16,6 +17,14 @@ export async function listOrganisations(
   const { data } = await client.get<PaginatedOrganisationReviewList>('/organisations', {
     params: query,
   });
+  return data;
+}
+
+export async function getOrganisation(
+  client: ApiClient,
+  organisationId: string,
+): Promise<OrganisationReview> {
+  const { data } = await client.get<OrganisationReview>(`/organisations/${organisationId}`);
   return data;
 }
 
@@ -42,6 +51,15 @@ export async function rejectOrganisation(
   body: ReasonRequest,
 ): Promise<Organisation> {
   const { data } = await client.post<Organisation>(`/organisations/${organisationId}/reject`, body);
+  return data;
+}
+
+export async function revokeOrganisationApproval(
+  client: ApiClient,
+  organisationId: string,
+  body: ReasonRequest,
+): Promise<Organisation> {
+  const { data } = await client.post<Organisation>(`/organisations/${organisationId}/revoke`, body);
   return data;
 }
 

@@ -2,6 +2,8 @@ import type { ApiClient } from '../../client';
 import type {
   Centre,
   CentreInputRequest,
+  CentreIntakeRequest,
+  DeactivationPreview,
   ListCentresData,
   PaginatedCentreList,
   PatchedCentreInputRequest,
@@ -12,6 +14,11 @@ export async function listCentres(
   query?: ListCentresData['query'],
 ): Promise<PaginatedCentreList> {
   const { data } = await client.get<PaginatedCentreList>('/centres', { params: query });
+  return data;
+}
+
+export async function getCentre(client: ApiClient, centreId: string): Promise<Centre> {
+  const { data } = await client.get<Centre>(`/centres/${centreId}`);
   return data;
 }
 
@@ -26,5 +33,24 @@ export async function updateCentre(
   body: PatchedCentreInputRequest,
 ): Promise<Centre> {
   const { data } = await client.patch<Centre>(`/centres/${centreId}`, body);
+  return data;
+}
+
+export async function setCentreIntake(
+  client: ApiClient,
+  centreId: string,
+  body: CentreIntakeRequest,
+): Promise<Centre> {
+  const { data } = await client.post<Centre>(`/centres/${centreId}/intake`, body);
+  return data;
+}
+
+export async function previewCentreDeactivation(
+  client: ApiClient,
+  centreId: string,
+): Promise<DeactivationPreview> {
+  const { data } = await client.get<DeactivationPreview>(
+    `/centres/${centreId}/deactivation-preview`,
+  );
   return data;
 }

@@ -1,0 +1,73 @@
+from django.contrib.auth.hashers import make_password
+from django.db import transaction
+from django.utils import timezone
+
+from sootline.accounts.errors import OwnershipTransferRequiredError
+from sootline.accounts.models import (
+    Invitation,
+    Organisation,
+    OrganisationStatus,
+    OutgoingEmail,
+    PasswordResetCode,
+    User,
+)
+from sootline.accounts.services.sessions import revoke_sessions
+from sootline.accounts.services.users import confirm_password, lock_user
+from sootline.audit.services import anonymise_user_entries
+from sootline.core.models import apply_changes
+from sootline.jobs.models import JobImage
+from sootline.jobs.services.images import delete_image
+from sootline.notifications.events import publish_organisation_change
+from sootline.notifications.models import NotificationPreferences
+
+DELETED_USER_NAME = "Deleted user"
+ABANDONED_ORGANISATION_REASON = "The last user deleted their account."
+
+
+@transaction.atomic
+def delete_account(*, actor: User, password: str) -> None:
+    """Anonymise an OEM user. The row stays, because job records refer to it."""
+    organisation = Organisation.objects.select_for_update(no_key=True).get(users=actor)
+    user = lock_user(actor)
+    confirm_password(user=user, password=password, field="password")
+    if user.is_owner:
+        if organisation.users.filter(is_active=True).exclude(id=user.id).exists():
+            raise OwnershipTransferRequiredError
+        close_organisation(organisation)
+
+    former_email = user.email
+    delete_personal_records(user)
+    apply_changes(
+        user,
+        {
+            "name": DELETED_USER_NAME,
+            "email": f"{user.id}@deleted.invalid",
+            "phone": "",
+            "password": make_password(None),
+            "is_active": False,
+            "is_owner": False,
+            "deleted_at": timezone.now(),
+        },
+    )
+    anonymise_user_entries(user=user, former_email=former_email)
+    publish_organisation_change(organisation_id=organisation.id)
+
+
+def close_organisation(organisation: Organisation) -> None:
+    """Free the GSTIN and leave the approval queue, since no user remains to invite anyone."""
+    organisation.invitations.all().delete()
+    apply_changes(
+        organisation,
+        {"status": OrganisationStatus.REJECTED, "reject_reason": ABANDONED_ORGANISATION_REASON},
+    )
+
+
+def delete_personal_records(user: User) -> None:
+    revoke_sessions(user=user)
+    user.notifications.all().delete()
+    NotificationPreferences.objects.filter(user=user).delete()
+    PasswordResetCode.objects.filter(user=user).delete()
+    OutgoingEmail.objects.filter(recipient=user.email).delete()
+    Invitation.objects.filter(email=user.email).delete()
+    for image in JobImage.objects.filter(uploaded_by=user, job__isnull=True):
+        delete_image(image)

@@ -1,0 +1,59 @@
+from uuid import UUID
+
+from auditlog.context import set_actor
+from django.db import transaction
+from django.db.models import F
+from django.utils import timezone
+
+from sootline.accounts.codes import MAX_RESET_ATTEMPTS, hash_code
+from sootline.accounts.errors import InvalidCodeError, PasswordUnchangedError
+from sootline.accounts.models import EmailKind, PasswordResetCode, Session, User
+from sootline.accounts.services.mail import queue_email
+from sootline.accounts.services.sessions import change_password, store_password
+from sootline.accounts.services.users import confirm_password, lock_user
+from sootline.accounts.tokens import TokenPair, create_session, encode_token_pair
+from sootline.notifications.events import publish_account_change
+from sootline.notifications.models import PushDevice
+
+
+@transaction.atomic
+def change_own_password(
+    *, actor: User, session_id: UUID, current_password: str, new_password: str
+) -> TokenPair:
+    """Revoke every token, and return a new session that keeps the current one's push device."""
+    user = lock_user(actor)
+    confirm_password(user=user, password=current_password, field="current_password")
+    if new_password == current_password:
+        raise PasswordUnchangedError
+    store_password(user=user, password=new_password)
+    session = Session.objects.create(user=user)
+    PushDevice.objects.filter(session=session_id).update(session=session)
+    user.sessions.exclude(id=session.id).delete()
+    publish_account_change(user_id=user.id)
+    queue_email(kind=EmailKind.PASSWORD_CHANGED, recipient=user.email)
+    return encode_token_pair(user=user, session_id=session.id)
+
+
+def request_password_reset(*, email: str) -> None:
+    """Queue a code. Only the worker looks `email` up, so the request reveals no account."""
+    queue_email(kind=EmailKind.PASSWORD_RESET, recipient=email)
+
+
+def reset_password(*, email: str, code: str, new_password: str) -> TokenPair:
+    """Replace the password and sign in. Every refusal is the same InvalidCodeError."""
+    reset_codes = PasswordResetCode.objects.filter(
+        user__in=User.objects.filter(email=email, is_active=True), expires_at__gt=timezone.now()
+    )
+    # Counted outside the transaction below, which a wrong code rolls back.
+    if not reset_codes.filter(attempt_count__lt=MAX_RESET_ATTEMPTS).update(
+        attempt_count=F("attempt_count") + 1
+    ):
+        raise InvalidCodeError
+    with transaction.atomic():
+        user = User.objects.select_for_update(no_key=True).filter(email=email).first()
+        if not user or not reset_codes.filter(code_hash=hash_code(email=email, code=code)).exists():
+            raise InvalidCodeError
+        with set_actor(user):
+            change_password(user=user, new_password=new_password)
+        queue_email(kind=EmailKind.PASSWORD_CHANGED, recipient=email)
+        return create_session(user)

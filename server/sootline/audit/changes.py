@@ -1,0 +1,35 @@
+"""An entry's changes as text that an admin reads."""
+
+from typing import TypedDict
+
+from auditlog.models import LogEntry
+
+from sootline.audit.tracking import FIELD_LABELS, PASSWORD_FIELD
+from sootline.core.roles import Role
+
+
+class AuditChange(TypedDict):
+    field: str
+    field_label: str
+    before: str | None
+    after: str | None
+
+
+def describe_changes(entry: LogEntry) -> list[AuditChange]:
+    changes: list[AuditChange] = []
+    for field, label in FIELD_LABELS[entry.content_type.model_class()].items():
+        if field not in entry.changes:
+            continue
+        before, after = (format_value(field, value) for value in entry.changes[field])
+        is_password_change = field == PASSWORD_FIELD and entry.action == LogEntry.Action.UPDATE
+        if before or after or is_password_change:
+            changes.append({"field": field, "field_label": label, "before": before, "after": after})
+    return changes
+
+
+def format_value(field: str, value: object) -> str | None:
+    if value is None or value == "":
+        return None
+    if isinstance(value, bool):
+        return "Yes" if value else "No"
+    return str(Role(str(value)).label if field == "role" else value)
