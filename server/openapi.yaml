@@ -3,6 +3,103 @@ info:
   title: Sootline API
   version: 1.0.0
 paths:
+  /api/audit-entries:
+    get:
+      operationId: listAuditEntries
+      description: A viewset whose records have UUIDs. `serializer_class` is its response
+        serializer.
+      parameters:
+      - in: query
+        name: actor_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: changed_field
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 40
+        description: A change's `field`, such as `role`.
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: subject_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: subject_type
+        schema:
+          enum:
+          - organisation
+          - oem_user
+          - employee
+          - invitation
+          - centre
+          type: string
+          minLength: 1
+      tags:
+      - audit-entries
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuditEntryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/auth/accept-invitation:
+    post:
+      operationId: acceptInvitation
+      description: Counts failures and not successes, so that a whole workshop can
+        sign in from one address.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationAcceptanceRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/auth/login:
     post:
       operationId: login
@@ -43,9 +140,32 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/auth/preview-invitation:
+    post:
+      operationId: previewInvitation
+      description: Check the code without using it.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailedCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationPreview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/auth/refresh:
     post:
       operationId: refreshToken
+      description: Counts failures and not successes, so that a whole workshop can
+        sign in from one address.
       tags:
       - auth
       requestBody:
@@ -66,6 +186,8 @@ paths:
   /api/auth/register:
     post:
       operationId: register
+      description: Counts failures and not successes, so that a whole workshop can
+        sign in from one address.
       tags:
       - auth
       requestBody:
@@ -76,6 +198,45 @@ paths:
         required: true
       responses:
         '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/auth/request-password-reset:
+    post:
+      operationId: requestPasswordReset
+      description: Mail a code if an active account has the address. The response
+        is always the same.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/auth/reset-password:
+    post:
+      operationId: resetPassword
+      description: Replace the password, revoke every session and sign in.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '200':
           content:
             application/json:
               schema:
@@ -107,18 +268,30 @@ paths:
   /api/centres:
     get:
       operationId: listCentres
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: An admin's list without city_id is paged, newest first. Any other
+        is one ranked page.
       parameters:
       - in: query
         name: city_id
         schema:
           type: integer
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
       - in: query
         name: is_active
         schema:
           type: boolean
           nullable: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
       - in: query
         name: search
         schema:
@@ -140,8 +313,11 @@ paths:
           $ref: '#/components/responses/Error'
     post:
       operationId: createCentre
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       tags:
       - centres
       requestBody:
@@ -162,10 +338,40 @@ paths:
         default:
           $ref: '#/components/responses/Error'
   /api/centres/{id}:
+    get:
+      operationId: getCentre
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - centres
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Centre'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
     patch:
       operationId: updateCentre
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       parameters:
       - in: path
         name: id
@@ -180,6 +386,65 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatchedCentreInputRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Centre'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/centres/{id}/deactivation-preview:
+    get:
+      operationId: previewCentreDeactivation
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - centres
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeactivationPreview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/centres/{id}/intake:
+    post:
+      operationId: setCentreIntake
+      description: Pause or resume intake. Jobs that the centre already has are not
+        affected.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - centres
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CentreIntakeRequest'
+        required: true
       security:
       - jwtAuth: []
       responses:
@@ -219,8 +484,11 @@ paths:
   /api/employees:
     get:
       operationId: listEmployees
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       parameters:
       - in: query
         name: centre_id
@@ -274,8 +542,11 @@ paths:
           $ref: '#/components/responses/Error'
     post:
       operationId: createEmployee
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       tags:
       - employees
       requestBody:
@@ -298,8 +569,11 @@ paths:
   /api/employees/{id}:
     patch:
       operationId: updateEmployee
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       parameters:
       - in: path
         name: id
@@ -322,6 +596,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Employee'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/employees/{id}/reset-password:
+    post:
+      operationId: resetEmployeePassword
+      description: Issue a new temporary password and revoke the employee's sessions.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - employees
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedEmployee'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1041,6 +1339,11 @@ paths:
   /api/me:
     get:
       operationId: getMe
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       tags:
       - me
       security:
@@ -1056,6 +1359,11 @@ paths:
           $ref: '#/components/responses/Error'
     patch:
       operationId: updateMe
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       tags:
       - me
       requestBody:
@@ -1072,6 +1380,49 @@ paths:
               schema:
                 $ref: '#/components/schemas/Me'
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/me/change-password:
+    post:
+      operationId: changePassword
+      description: Revoke every token of the user, the caller's too, and return a
+        new pair.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/me/delete:
+    post:
+      operationId: deleteAccount
+      description: Anonymise the user. Job records and issued reports stay.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /api/notification-preferences:
@@ -1197,8 +1548,11 @@ paths:
   /api/organisations:
     get:
       operationId: listOrganisations
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       parameters:
       - name: cursor
         required: false
@@ -1240,11 +1594,186 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/organisations/{organisation_id}/invitations:
+    get:
+      operationId: listInvitations
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
+      parameters:
+      - in: path
+        name: organisation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInvitationList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: inviteColleague
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
+      parameters:
+      - in: path
+        name: organisation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invitation'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/organisations/{organisation_id}/invitations/{id}:
+    delete:
+      operationId: withdrawInvitation
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: organisation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/organisations/{organisation_id}/users:
+    get:
+      operationId: listOrganisationUsers
+      description: The owner comes first. Only an admin also gets removed users.
+      parameters:
+      - in: path
+        name: organisation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrganisationUserList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/organisations/{organisation_id}/users/{id}:
+    delete:
+      operationId: removeColleague
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: organisation_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /api/organisations/{id}:
+    get:
+      operationId: getOrganisation
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganisationReview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
     patch:
       operationId: updateOrganisation
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       parameters:
       - in: path
         name: id
@@ -1273,8 +1802,11 @@ paths:
   /api/organisations/{id}/approve:
     post:
       operationId: approveOrganisation
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       parameters:
       - in: path
         name: id
@@ -1304,8 +1836,11 @@ paths:
   /api/organisations/{id}/reject:
     post:
       operationId: rejectOrganisation
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       parameters:
       - in: path
         name: id
@@ -1335,8 +1870,11 @@ paths:
   /api/organisations/{id}/resubmit:
     post:
       operationId: resubmitOrganisation
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       parameters:
       - in: path
         name: id
@@ -1357,11 +1895,82 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/organisations/{id}/revoke:
+    post:
+      operationId: revokeOrganisationApproval
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organisation'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/organisations/{id}/transfer-ownership:
+    post:
+      operationId: transferOwnership
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OwnershipTransferRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganisationUser'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/organisations/counts:
     get:
       operationId: getOrganisationCounts
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
+      description: |-
+        Makes the token's user the actor of the audit entries that a write request creates.
+
+        django-auditlog's middleware runs before DRF has authenticated, and on read requests too.
+        `set_actor` cannot be nested, so a service calls it only for a request without a token.
       tags:
       - organisations
       security:
@@ -1414,6 +2023,24 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/roles:
+    get:
+      operationId: listRoles
+      description: A viewset whose records have UUIDs. `serializer_class` is its response
+        serializer.
+      tags:
+      - roles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRoleSummaryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     AccessToken:
@@ -1423,6 +2050,15 @@ components:
           type: string
       required:
       - access
+    AccountDeletionRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - password
     AdvanceRequest:
       type: object
       properties:
@@ -1438,6 +2074,105 @@ components:
           maxLength: 2000
       required:
       - to_status
+    AuditAction:
+      enum:
+      - create
+      - update
+      - delete
+      type: string
+    AuditActor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+      - id
+      - name
+      - role
+    AuditChange:
+      type: object
+      description: Values are display text, or null if empty. A password has null
+        on both sides.
+      properties:
+        field:
+          type: string
+        field_label:
+          type: string
+        before:
+          type: string
+          nullable: true
+        after:
+          type: string
+          nullable: true
+      required:
+      - field
+      - field_label
+      - before
+      - after
+    AuditEntry:
+      type: object
+      properties:
+        id:
+          type: integer
+        occurred_at:
+          type: string
+          format: date-time
+        actor:
+          allOf:
+          - $ref: '#/components/schemas/AuditActor'
+          nullable: true
+          description: Null for a management command.
+        action:
+          allOf:
+          - $ref: '#/components/schemas/AuditAction'
+        subject_type:
+          $ref: '#/components/schemas/AuditSubjectType'
+        subject_id:
+          type: string
+          format: uuid
+        subject_name:
+          type: string
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditChange'
+      required:
+      - id
+      - occurred_at
+      - actor
+      - action
+      - subject_type
+      - subject_id
+      - subject_name
+      - changes
+    AuditSubjectType:
+      enum:
+      - organisation
+      - oem_user
+      - employee
+      - invitation
+      - centre
+      type: string
+    Capability:
+      enum:
+      - review_accounts
+      - review_jobs
+      - resolve_jobs
+      - manage_centres
+      - manage_employees
+      - view_audit_log
+      - view_analytics
+      - pause_intake
+      - receive_jobs
+      - advance_jobs
+      - record_qc
+      type: string
     CapacityStatus:
       enum:
       - has_space
@@ -1456,6 +2191,8 @@ components:
         address:
           type: string
         phone:
+          type: string
+        gstin:
           type: string
         latitude:
           type: number
@@ -1476,7 +2213,7 @@ components:
         open_job_count:
           type: integer
           nullable: true
-          description: Null except for admins.
+          description: Null except for admins and the centre's manager.
         distance_km:
           type: number
           format: double
@@ -1488,6 +2225,7 @@ components:
       - city
       - address
       - phone
+      - gstin
       - latitude
       - longitude
       - capacity
@@ -1513,6 +2251,8 @@ components:
           maxLength: 500
         phone:
           type: string
+        gstin:
+          type: string
         latitude:
           type: number
           format: double
@@ -1537,6 +2277,13 @@ components:
       required:
       - city
       - name
+    CentreIntakeRequest:
+      type: object
+      properties:
+        is_accepting_jobs:
+          type: boolean
+      required:
+      - is_accepting_jobs
     CentreSelectionRequest:
       type: object
       properties:
@@ -1655,6 +2402,22 @@ components:
       - temporary_password_expires_at
       - created_at
       - temporary_password
+    DeactivationPreview:
+      type: object
+      properties:
+        returned_job_count:
+          type: integer
+          description: Unaccepted jobs, which go back to Approved.
+        continuing_job_count:
+          type: integer
+          description: Accepted jobs, which the centre's staff finish.
+        active_staff_count:
+          type: integer
+          description: They can still sign in.
+      required:
+      - returned_job_count
+      - continuing_job_count
+      - active_staff_count
     Employee:
       type: object
       properties:
@@ -1845,6 +2608,88 @@ components:
       - file
       - id
       - kind
+    Invitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        invited_by_name:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+        is_expired:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - email
+      - invited_by_name
+      - expires_at
+      - is_expired
+      - created_at
+    InvitationAcceptanceRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          description: Case and separators are ignored.
+          maxLength: 40
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        phone:
+          type: string
+          minLength: 1
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - code
+      - email
+      - name
+      - password
+      - phone
+    InvitationInputRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    InvitationPreview:
+      type: object
+      properties:
+        organisation_name:
+          type: string
+        invited_by_name:
+          type: string
+        replaced_organisation_name:
+          type: string
+          nullable: true
+          description: The address's unapproved registration, which accepting deletes.
+      required:
+      - organisation_name
+      - invited_by_name
+      - replaced_organisation_name
     JobAction:
       enum:
       - submit
@@ -2358,6 +3203,22 @@ components:
       required:
       - email
       - password
+    MailedCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          description: Case and separators are ignored.
+          maxLength: 40
+      required:
+      - code
+      - email
     Me:
       type: object
       properties:
@@ -2462,11 +3323,18 @@ components:
       - job_quality_check
       - job_rework
       - job_delivery
+      - job_delivery_with_failure
       - job_delivered
       - job_disputed
       - job_dispute_declined
       - job_closed
       - job_cancelled
+      - job_commented
+      - job_promised_date_changed
+      - approval_reminder
+      - acceptance_reminder
+      - overdue_reminder
+      - closure_reminder
       - organisation_approved
       - organisation_rejected
       type: string
@@ -2490,21 +3358,40 @@ components:
         reason:
           type: string
           default: ''
+        failed_serials:
+          type: string
+          default: ''
+          description: Joined with commas.
+        author_name:
+          type: string
+          default: ''
+        comment_text:
+          type: string
+          default: ''
+          description: Empty for photos alone.
+        promised_date:
+          type: string
+          default: ''
+          description: An ISO 8601 date.
       required:
       - ticket_number
       - vehicle_registration
       - organisation_name
       - centre_name
       - reason
+      - failed_serials
+      - author_name
+      - comment_text
+      - promised_date
     NotificationPreferences:
       type: object
       properties:
         is_action_push_enabled:
           type: boolean
-          description: Jobs that wait for this user's side to act.
+          description: Comments, reminders, and jobs that wait for this user's side.
         is_progress_push_enabled:
           type: boolean
-          description: Every other change of a job's status.
+          description: Every other change to a job.
         is_account_push_enabled:
           type: boolean
           description: Approval or rejection of the user's organisation.
@@ -2652,6 +3539,37 @@ components:
       - Approved
       - Rejected
       type: string
+    OrganisationUser:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        phone:
+          type: string
+          maxLength: 16
+        is_owner:
+          type: boolean
+        is_active:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - name
+      - email
+      - phone
+      - is_owner
+      - is_active
+      - created_at
     OtherOpenJob:
       type: object
       description: Both fields are null when the user may not see that job.
@@ -2665,6 +3583,27 @@ components:
       required:
       - ticket_number
       - centre_name
+    OwnershipTransferRequest:
+      type: object
+      properties:
+        user_id:
+          type: string
+          format: uuid
+      required:
+      - user_id
+    PaginatedAuditEntryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
     PaginatedCentreList:
       type: object
       properties:
@@ -2698,6 +3637,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Employee'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
+    PaginatedInvitationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invitation'
         next:
           type: string
           nullable: true
@@ -2743,6 +3695,67 @@ components:
       required:
       - results
       - next
+    PaginatedOrganisationUserList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrganisationUser'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
+    PaginatedRoleSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoleSummary'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
+    PasswordChangeRequest:
+      type: object
+      properties:
+        current_password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        new_password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - current_password
+      - new_password
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          description: Case and separators are ignored.
+          maxLength: 40
+        new_password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - code
+      - email
+      - new_password
     PatchedCentreInputRequest:
       type: object
       description: Omitted coordinates are looked up by city name.
@@ -2759,6 +3772,8 @@ components:
           type: string
           maxLength: 500
         phone:
+          type: string
+        gstin:
           type: string
         latitude:
           type: number
@@ -2809,10 +3824,10 @@ components:
       properties:
         is_action_push_enabled:
           type: boolean
-          description: Jobs that wait for this user's side to act.
+          description: Comments, reminders, and jobs that wait for this user's side.
         is_progress_push_enabled:
           type: boolean
-          description: Every other change of a job's status.
+          description: Every other change to a job.
         is_account_push_enabled:
           type: boolean
           description: Approval or rejection of the user's organisation.
@@ -3064,6 +4079,16 @@ components:
       - missing_report
       - outdated_report
       type: string
+    ResetCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     Role:
       enum:
       - oem
@@ -3071,6 +4096,36 @@ components:
       - centre_manager
       - technician
       type: string
+    RoleCapability:
+      type: object
+      properties:
+        capability:
+          $ref: '#/components/schemas/Capability'
+        description:
+          type: string
+        is_granted:
+          type: boolean
+      required:
+      - capability
+      - description
+      - is_granted
+    RoleSummary:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/EmployeeRole'
+        holder_count:
+          type: integer
+          description: Active employees with this role.
+        capabilities:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoleCapability'
+          description: Every capability, in the same order for each role.
+      required:
+      - role
+      - holder_count
+      - capabilities
     StageEvent:
       type: object
       properties:
