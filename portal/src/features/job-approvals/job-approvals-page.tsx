@@ -25,6 +25,7 @@ const COLUMNS: Column<JobSummary>[] = [
   },
   {
     header: 'Vehicle',
+    width: '30%',
     renderCell: (job) => (
       <CaptionedText caption={`${job.make} ${job.model}`}>{job.vehicle_registration}</CaptionedText>
     ),
