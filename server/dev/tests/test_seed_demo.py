@@ -13,7 +13,11 @@ from dev.stand_ins import SELF_CONTAINED_SETTINGS
 from sootline.accounts.models import Organisation
 from sootline.jobs.models import STATUSES_WITHOUT_CENTRE, Job, JobStatus, StageEvent
 
-pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("demo_data")]
+pytestmark = [
+    pytest.mark.django_db,
+    pytest.mark.usefixtures("demo_data"),
+    pytest.mark.xdist_group("demo_data"),
+]
 
 
 @pytest.fixture(scope="module")

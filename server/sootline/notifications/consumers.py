@@ -19,24 +19,23 @@ UNAUTHORIZED_CLOSE_CODE = 4401
 class UpdatesConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
     """Forwards invalidation events, from a valid `authenticate` message until its token expires."""
 
-    async def connect(self) -> None:
+    async def __call__(self, *args: Any) -> None:
         self.has_received_message = False
         # Channels discards these memberships on disconnect.
         self.groups: set[str] = set()
-        self.close_timer = asyncio.create_task(self._close_after(AUTHENTICATION_TIMEOUT_SECONDS))
-        await self.accept()
-
-    async def disconnect(self, code: int) -> None:
-        self.close_timer.cancel()
+        try:
+            async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS) as self.deadline:
+                await super().__call__(*args)
+        except TimeoutError:
+            await self._close_unauthorized()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.has_received_message:
             return
         self.has_received_message = True
         self.access_token = parse_access_token(text_data)
-        self.close_timer.cancel()
         if await self._authorize_connection():
-            self.close_timer = asyncio.create_task(self._close_at_expiry())
+            self._extend_deadline_to_expiry()
             # No event is missed after this one, so the client refetches when it arrives.
             await self.send_json({"type": "connection.ready"})
 
@@ -65,14 +64,11 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
         for group_name in group_names - former_group_names:
             await self.channel_layer.group_add(group_name, self.channel_name)
 
-    async def _close_at_expiry(self) -> None:
+    def _extend_deadline_to_expiry(self) -> None:
         # simplejwt annotates the encoded string as Token.
         token = AccessToken(self.access_token, verify=False)  # type: ignore[arg-type]
-        await self._close_after(token["exp"] - time.time())
-
-    async def _close_after(self, delay_seconds: float) -> None:
-        await asyncio.sleep(delay_seconds)
-        await self._close_unauthorized()
+        remaining_seconds = token["exp"] - time.time()
+        self.deadline.reschedule(asyncio.get_running_loop().time() + remaining_seconds)
 
     async def _close_unauthorized(self) -> None:
         await self._set_groups(set())

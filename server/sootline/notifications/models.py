@@ -18,11 +18,18 @@ class NotificationKind(models.TextChoices):
     JOB_QUALITY_CHECK = "job_quality_check"
     JOB_REWORK = "job_rework"
     JOB_DELIVERY = "job_delivery"
+    JOB_DELIVERY_WITH_FAILURE = "job_delivery_with_failure"
     JOB_DELIVERED = "job_delivered"
     JOB_DISPUTED = "job_disputed"
     JOB_DISPUTE_DECLINED = "job_dispute_declined"
     JOB_CLOSED = "job_closed"
     JOB_CANCELLED = "job_cancelled"
+    JOB_COMMENTED = "job_commented"
+    JOB_PROMISED_DATE_CHANGED = "job_promised_date_changed"
+    APPROVAL_REMINDER = "approval_reminder"
+    ACCEPTANCE_REMINDER = "acceptance_reminder"
+    OVERDUE_REMINDER = "overdue_reminder"
+    CLOSURE_REMINDER = "closure_reminder"
     ORGANISATION_APPROVED = "organisation_approved"
     ORGANISATION_REJECTED = "organisation_rejected"
 
@@ -78,10 +85,10 @@ class NotificationPreferences(models.Model):
         related_name="notification_preferences",
     )
     is_action_push_enabled = models.BooleanField(
-        default=True, help_text="Jobs that wait for this user's side to act."
+        default=True, help_text="Comments, reminders, and jobs that wait for this user's side."
     )
     is_progress_push_enabled = models.BooleanField(
-        default=True, help_text="Every other change of a job's status."
+        default=True, help_text="Every other change to a job."
     )
     is_account_push_enabled = models.BooleanField(
         default=True, help_text="Approval or rejection of the user's organisation."

@@ -1,6 +1,8 @@
+from collections.abc import Iterable
+from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import RefreshToken
 
@@ -11,6 +13,12 @@ from sootline.notifications.models import Notification, NotificationPreferences,
 
 # A badge shows "99+" from here on, so the cost of counting need not grow with the backlog.
 MAX_UNREAD_COUNT = 100
+
+
+class Recipient(NamedTuple):
+    id: UUID
+    is_owner: bool
+    device_count: int
 
 
 def get_visible_notifications(*, actor: User) -> QuerySet[Notification]:
@@ -33,19 +41,34 @@ def get_preferences(*, user: User) -> NotificationPreferences:
     return preferences or NotificationPreferences(user=user)
 
 
-def get_signed_in_devices() -> QuerySet[PushDevice]:
+def get_signed_in_devices(*, user: User) -> QuerySet[PushDevice]:
     return PushDevice.objects.filter(
+        session__user=user,
         session__user__is_active=True,
         session__created_at__gt=timezone.now() - RefreshToken.lifetime,
     )
 
 
-def get_job_recipient_ids(*, job: Job) -> set[UUID]:
+def list_job_recipients(*, job: Job) -> list[Recipient]:
     """Return the job's creator, or the owner if the creator has left, and its centre's staff."""
     condition = Q(organisation=job.organisation_id) & (Q(id=job.created_by_id) | Q(is_owner=True))
     if job.centre_id:
         condition |= Q(centre=job.centre_id)
-    users = dict(User.objects.filter(condition, is_active=True).values_list("id", "is_owner"))
-    if job.created_by_id not in users:
-        return set(users)
-    return {user_id for user_id, is_owner in users.items() if not is_owner} | {job.created_by_id}
+    recipients = _list_recipients(condition)
+    if all(recipient.id != job.created_by_id for recipient in recipients):
+        return recipients
+    return [row for row in recipients if row.id == job.created_by_id or not row.is_owner]
+
+
+def list_organisation_recipients(*, organisation_id: UUID) -> list[Recipient]:
+    return _list_recipients(Q(organisation=organisation_id))
+
+
+def list_recipients_by_id(*, user_ids: Iterable[UUID]) -> list[Recipient]:
+    return _list_recipients(Q(id__in=user_ids))
+
+
+def _list_recipients(condition: Q) -> list[Recipient]:
+    users = User.objects.filter(condition, is_active=True)
+    rows = users.values_list("id", "is_owner").annotate(Count("sessions__push_device"))
+    return [Recipient(*row) for row in rows]

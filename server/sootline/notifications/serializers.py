@@ -19,6 +19,10 @@ class NotificationParametersSerializer(serializers.Serializer[Any]):
     organisation_name = serializers.CharField(default="")
     centre_name = serializers.CharField(default="")
     reason = serializers.CharField(default="")
+    failed_serials = serializers.CharField(default="", help_text="Joined with commas.")
+    author_name = serializers.CharField(default="")
+    comment_text = serializers.CharField(default="", help_text="Empty for photos alone.")
+    promised_date = serializers.CharField(default="", help_text="An ISO 8601 date.")
 
 
 class NotificationSerializer(serializers.Serializer[Notification]):

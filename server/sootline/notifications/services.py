@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from django.db import transaction
@@ -16,40 +16,58 @@ from sootline.notifications.events import (
 from sootline.notifications.kinds import KINDS_WITH_REASON, get_event_kind
 from sootline.notifications.models import Notification, NotificationKind, NotificationPreferences
 from sootline.notifications.selectors import (
-    get_job_recipient_ids,
-    get_signed_in_devices,
+    Recipient,
     get_visible_notifications,
+    list_job_recipients,
+    list_organisation_recipients,
+    list_recipients_by_id,
 )
 from sootline.notifications.tasks import send_pushes
 
 
 def notify_job_transition(
-    *, job: Job, event: StageEvent, former_centre_id: UUID | None = None
+    *,
+    job: Job,
+    event: StageEvent,
+    former_centre_id: UUID | None = None,
+    failed_serials: Sequence[str] = (),
 ) -> None:
-    """Notify everyone concerned but the actor. Call it in the transition's transaction."""
-    kind = get_event_kind(event)
-    recipient_ids = get_job_recipient_ids(job=job) - {event.actor_id}
-    publish_job_change(job=job, former_centre_id=former_centre_id, notified_user_ids=recipient_ids)
-    _create_notifications(
-        recipient_ids=recipient_ids,
+    """Notify everyone concerned but the actor. Call it in the transition's transaction.
+
+    `failed_serials` applies to a move to Delivery only.
+    """
+    kind = NotificationKind.JOB_DELIVERY_WITH_FAILURE if failed_serials else get_event_kind(event)
+    _notify_about_job(
+        job=job,
         kind=kind,
-        job_id=job.id,
+        recipients=[row for row in list_job_recipients(job=job) if row.id != event.actor_id],
         parameters={
-            "ticket_number": job.ticket_number,
-            "vehicle_registration": job.vehicle_registration,
-            "organisation_name": job.organisation_name,
-            "centre_name": job.centre.name if job.centre else "",
             "reason": event.note if kind in KINDS_WITH_REASON else "",
+            "failed_serials": ", ".join(failed_serials),
         },
+        former_centre_id=former_centre_id,
     )
+
+
+def notify_job_update(
+    *,
+    job: Job,
+    kind: NotificationKind,
+    recipient_ids: Iterable[UUID],
+    parameters: dict[str, str] | None = None,
+) -> None:
+    """Notify the active users of `recipient_ids` of something other than a transition."""
+    recipients = list_recipients_by_id(user_ids=recipient_ids)
+    _notify_about_job(job=job, kind=kind, recipients=recipients, parameters=parameters or {})
 
 
 def notify_organisation_decision(*, organisation: Organisation) -> None:
     """Notify the organisation's users of its approval or rejection, in that transaction."""
-    recipient_ids = list(organisation.users.filter(is_active=True).values_list("id", flat=True))
+    recipients = list_organisation_recipients(organisation_id=organisation.id)
+    recipient_ids = [recipient.id for recipient in recipients]
     publish_organisation_change(organisation_id=organisation.id, notified_user_ids=recipient_ids)
     _create_notifications(
-        recipient_ids=recipient_ids,
+        recipients=recipients,
         kind=NotificationKind.ORGANISATION_APPROVED
         if organisation.is_approved
         else NotificationKind.ORGANISATION_REJECTED,
@@ -79,24 +97,46 @@ def _mark_read(notifications: QuerySet[Notification], actor: User) -> None:
         publish_notifications_change(user_id=actor.id)
 
 
+def _notify_about_job(
+    *,
+    job: Job,
+    kind: NotificationKind,
+    recipients: list[Recipient],
+    parameters: dict[str, str],
+    former_centre_id: UUID | None = None,
+) -> None:
+    recipient_ids = [recipient.id for recipient in recipients]
+    publish_job_change(job=job, former_centre_id=former_centre_id, notified_user_ids=recipient_ids)
+    _create_notifications(
+        recipients=recipients,
+        kind=kind,
+        job_id=job.id,
+        parameters={
+            "ticket_number": job.ticket_number,
+            "vehicle_registration": job.vehicle_registration,
+            "organisation_name": job.organisation_name,
+            "centre_name": job.centre.name if job.centre else "",
+            **parameters,
+        },
+    )
+
+
 def _create_notifications(
     *,
-    recipient_ids: Collection[UUID],
+    recipients: list[Recipient],
     kind: NotificationKind,
     job_id: UUID | None,
     parameters: dict[str, str],
 ) -> None:
-    devices = get_signed_in_devices().filter(session__user__in=recipient_ids)
-    push_user_ids = set(devices.values_list("session__user", flat=True))
     notifications = Notification.objects.bulk_create(
         Notification(
-            recipient_id=recipient_id,
+            recipient_id=recipient.id,
             kind=kind,
             job_id=job_id,
             parameters=parameters,
-            push_due_at=timezone.now() if recipient_id in push_user_ids else None,
+            push_due_at=timezone.now() if recipient.device_count else None,
         )
-        for recipient_id in recipient_ids
+        for recipient in recipients
     )
     if due_ids := [str(row.id) for row in notifications if row.push_due_at]:
         # With the broker down this fails after the commit, and `send_due_pushes` sends them later.

@@ -79,8 +79,8 @@ def _send_to_devices(notification: Notification) -> timedelta | None:
     unread_count = count_unread_notifications(actor=notification.recipient)
     message = build_push_message(notification, unread_count=unread_count)
     devices = (
-        get_signed_in_devices()
-        .filter(session__user=notification.recipient, platform__in=list(settings.PUSH_BACKENDS))
+        get_signed_in_devices(user=notification.recipient)
+        .filter(platform__in=list(settings.PUSH_BACKENDS))
         .exclude(id__in=notification.pushed_device_ids)
     )
     retry_delays = []

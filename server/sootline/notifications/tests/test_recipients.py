@@ -7,6 +7,7 @@ from sootline.jobs.models import JobAction, JobStatus, StageEvent
 from sootline.jobs.services.transitions import transition_job
 from sootline.notifications.kinds import get_event_kind
 from sootline.notifications.models import Notification, NotificationKind
+from sootline.notifications.services import notify_job_transition, notify_job_update
 
 
 def get_recipients(kind):
@@ -84,6 +85,27 @@ def test_rework_note_is_not_copied_to_the_oem(create_job, oem_user, technician):
     transition_job(job_id=job.id, actor=technician, action=JobAction.REWORK, note="11.8 kPa")
 
     assert oem_user.notifications.get(kind=NotificationKind.JOB_REWORK).parameters["reason"] == ""
+
+
+def test_delivery_with_failed_filters_names_them(create_job, oem_user):
+    job = create_job(JobStatus.DELIVERY)
+
+    notify_job_transition(job=job, event=job.events.latest("sequence"), failed_serials=["A", "B"])
+
+    notification = oem_user.notifications.get(kind=NotificationKind.JOB_DELIVERY_WITH_FAILURE)
+    assert notification.parameters["failed_serials"] == "A, B"
+
+
+def test_job_update_notifies_the_named_active_users(create_job, centre, technician):
+    former_technician = TechnicianFactory(centre=centre, is_active=False)
+
+    notify_job_update(
+        job=create_job(JobStatus.CENTRE_SELECTED),
+        kind=NotificationKind.ACCEPTANCE_REMINDER,
+        recipient_ids=[technician.id, former_technician.id],
+    )
+
+    assert get_recipients(NotificationKind.ACCEPTANCE_REMINDER) == {technician}
 
 
 def test_approval_notifies_the_organisations_users(admin_user):

@@ -8,6 +8,7 @@ from contextlib import contextmanager
 
 import pytest
 from redis import Redis
+from websockets.exceptions import ConnectionClosed
 
 from dev.processes import (
     HOST,
@@ -23,7 +24,7 @@ from dev.processes import (
 from sootline.jobs.models import JobStatus
 from sootline.notifications.models import Notification
 from sootline.notifications.tests.factories import create_device
-from sootline.notifications.tests.live_client import LiveClient, receive_job_id
+from sootline.notifications.tests.live_client import LiveClient, receive_event, receive_job_id
 
 pytestmark = [pytest.mark.integration, pytest.mark.django_db(transaction=True)]
 
@@ -134,6 +135,35 @@ def test_push_of_a_change_made_without_redis_goes_out_when_it_returns(
 
         with run_redis_server(redis_port):
             assert wait_for_pushed_kinds(fcm) == ["job_logistics"]
+
+
+def test_every_socket_closes_when_redis_goes_down(build_environment, oem_user, technician):
+    """Redis may return without the group memberships, so an open socket would miss events."""
+    redis_port = find_free_port()
+    with (
+        run_redis_server(redis_port) as redis,
+        run_server_with_client(build_environment(f"redis://{HOST}:{redis_port}")) as client,
+    ):
+        sockets = [client.subscribe_user(user) for user in (oem_user, technician, technician)]
+
+        redis.kill()
+
+        for socket in sockets:
+            with pytest.raises(ConnectionClosed):
+                receive_event(socket)
+
+
+def test_events_resume_after_redis_restarts(build_environment, job, oem_user, technician):
+    redis_port = find_free_port()
+    with run_server_with_client(build_environment(f"redis://{HOST}:{redis_port}")) as client:
+        with run_redis_server(redis_port):
+            client.subscribe_user(oem_user)
+        with run_redis_server(redis_port):
+            socket = client.subscribe_user(oem_user)
+
+            advance_job(client, job, technician)
+
+            assert receive_job_id(socket) == str(job.id)
 
 
 def wait_for_worker(redis_port):

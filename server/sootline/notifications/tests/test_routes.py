@@ -37,6 +37,7 @@ def test_row_holds_the_parameters_of_its_text(transferred_job, oem_client, other
         "organisation_name": transferred_job.organisation_name,
         "centre_name": other_centre.name,
         "reason": "Kiln is full",
+        **dict.fromkeys(["failed_serials", "author_name", "comment_text", "promised_date"], ""),
     }
 
 

@@ -1,0 +1,43 @@
+import pytest
+
+from sootline.notifications.models import Notification, NotificationKind
+from sootline.notifications.push.messages import build_push_message, format_body
+
+
+def test_promised_date_is_written_in_words():
+    parameters = {"promised_date": "2027-01-14", "reason": "Kiln repair."}
+
+    body = format_body(NotificationKind.JOB_PROMISED_DATE_CHANGED, parameters)
+
+    assert body == "Now expected back by Thu, 14 Jan. Kiln repair."
+
+
+@pytest.mark.parametrize(
+    ("comment_text", "expected_body"),
+    [("Use {gate} 2", "Ravi: Use {gate} 2"), ("", "Ravi sent a photo.")],
+)
+def test_comment_body_holds_its_text_or_mentions_the_photo(comment_text, expected_body):
+    parameters = {"author_name": "Ravi", "comment_text": comment_text}
+
+    assert format_body(NotificationKind.JOB_COMMENTED, parameters) == expected_body
+
+
+@pytest.mark.parametrize("kind", NotificationKind)
+def test_message_of_every_kind_fits_a_payload_at_the_input_limits(kind):
+    parameters = {
+        "ticket_number": "DPF-2027-000131",
+        "vehicle_registration": "क" * 40,
+        "organisation_name": "क" * 200,
+        "centre_name": "क" * 120,
+        "failed_serials": ", ".join(["A" * 30] * 10),
+        "author_name": "क" * 120,
+        "comment_text": "क" * 2000,
+        "promised_date": "2027-01-14",
+        # Combining marks, which some truncation functions do not count.
+        "reason": "{reason}क" + "\u094d" * 1990,
+    }
+    notification = Notification(kind=kind, parameters=parameters)
+
+    message = build_push_message(notification, unread_count=1)
+
+    assert 0 < len(f"{message.title}{message.body}".encode()) < 3000
