@@ -10,6 +10,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { formatNumber } from '@/lib/format';
+import { createNoteSchema } from '@/lib/note-schema';
 import { i18n } from '@/localization';
 import type { JobFormValues } from '@/stores/job-drafts';
 import type { QueuePayloads } from '@/stores/submission-queue/queue-item';
@@ -19,7 +20,6 @@ export const MAX_FILTER_COUNT = 10;
 export const MAX_PHOTO_COUNT = 10;
 const MAX_REGISTRATION_LENGTH = 40;
 const MAX_MAKE_OR_MODEL_LENGTH = 60;
-const MAX_NOTES_LENGTH = 2000;
 const MIN_YEAR = 1950;
 const MAX_ODOMETER_KM = 9_999_999;
 const MAX_ENGINE_HOURS = 999_999;
@@ -133,7 +133,7 @@ export function createJobSchema(hasNoOdometer: boolean): z.ZodType<JobPayload, J
       photos: z
         .array(z.object({ id: z.string(), path: z.string() }))
         .min(1, t('errors.photoRequired')),
-      notes: createTextSchema(MAX_NOTES_LENGTH),
+      notes: createNoteSchema(),
     })
     .transform((job) => ({
       vehicle_registration: job.vehicleRegistration,
