@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { parsePhone } from './phone';
+import { formatPhone, parsePhone } from './phone';
 
 test.each([
   ['9876543210', '+919876543210'],
@@ -24,4 +24,12 @@ test.each([
   ['', 'required'],
 ])('refuses %j with %s', (input, error) => {
   expect(parsePhone(input)).toEqual({ ok: false, error });
+});
+
+test.each([
+  ['+919876543210', '+91 98765 43210'],
+  ['+912026123456', '+912026123456'],
+  ['+4915112345678', '+4915112345678'],
+])('formats the phone number %s as %s', (phone, expected) => {
+  expect(formatPhone(phone)).toBe(expected);
 });

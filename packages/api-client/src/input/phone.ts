@@ -20,3 +20,8 @@ export function parsePhone(input: string): ParseResult<string, PhoneErrorCode> {
   }
   return { ok: false, error: 'invalid_format' };
 }
+
+/** Group an Indian mobile number in E.164 for reading. Other numbers are returned unchanged. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^\+91([6-9]\d{4})(\d{5})$/, '+91 $1 $2');
+}
