@@ -56,6 +56,7 @@ export function buildCentre(overrides: Partial<Centre> = {}): Centre {
     capacity_status: 'has_space',
     distance_km: null,
     open_job_count: null,
+    gstin: '',
     is_active: true,
     is_accepting_jobs: true,
     ...overrides,
