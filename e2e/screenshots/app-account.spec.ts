@@ -9,19 +9,10 @@ import {
   getDemoAccount,
 } from '@sootline/test-support';
 
+import { fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-async function fillFields(page: Page, textByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
-  }
-}
 
 async function captureWhenShown(page: Page, text: string, name: string, height?: number) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

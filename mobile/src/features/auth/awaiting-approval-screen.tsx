@@ -1,3 +1,4 @@
+import { formatPhone } from '@sootline/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -110,7 +111,7 @@ export function AwaitingApprovalScreen(): ReactElement {
         <ListRow
           icon="profile"
           title={t('approval.contact')}
-          subtitle={joinDetails(user.name, user.phone)}
+          subtitle={joinDetails(user.name, formatPhone(user.phone))}
           onPress={() => router.push('/profile/contact')}
         />
       </Card>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { updateMe } from '@sootline/api-client';
+import { formatPhone, updateMe } from '@sootline/api-client';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,10 @@ export function ContactDetailsScreen(): ReactElement {
   const client = useApiClient();
   const { name, phone, email } = useCurrentUser();
   const storeUser = useStoreUser();
-  const form = useForm({ resolver: zodResolver(contactSchema), defaultValues: { name, phone } });
+  const form = useForm({
+    resolver: zodResolver(contactSchema),
+    defaultValues: { name, phone: formatPhone(phone) },
+  });
   const submit = useFormSubmit(form, async (values) => {
     await storeUser(await updateMe(client, values));
     showToast(t('contact.saved'));

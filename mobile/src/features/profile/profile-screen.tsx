@@ -1,4 +1,4 @@
-import { getStateName } from '@sootline/api-client';
+import { formatPhone, getStateName } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export function ProfileScreen(): ReactElement {
       <Card>
         <ProfileIdentity user={user} />
         <ProfileDetail label={t('auth:fields.email')} value={user.email} />
-        <ProfileDetail label={t('auth:fields.phone')} value={user.phone} />
+        <ProfileDetail label={t('auth:fields.phone')} value={formatPhone(user.phone)} />
         <Divider />
         <ListRow
           icon="edit"
