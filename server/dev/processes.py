@@ -50,6 +50,8 @@ def build_production_environment(*, redis_url: str) -> Environment:
         "DATABASE_URL": f"postgres:///{database['NAME']}?{query}",
         "MEDIA_ROOT": str(settings.MEDIA_ROOT),
         "REDIS_URL": redis_url,
+        "EMAIL_URL": "dummymail://",
+        "DEFAULT_FROM_EMAIL": "no-reply@sootline.example",
     }
 
 

@@ -5,3 +5,5 @@ SELF_CONTAINED_SETTINGS = {
     "CELERY_TASK_ALWAYS_EAGER": True,
     "PASSWORD_HASHERS": ["django.contrib.auth.hashers.MD5PasswordHasher"],
 }
+
+DISCARDING_EMAIL_BACKEND = "django.core.mail.backends.dummy.EmailBackend"

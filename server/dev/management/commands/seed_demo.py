@@ -12,6 +12,7 @@ from dev.demo.accounts import DemoAccounts
 from dev.demo.job_runner import JobRunner
 from dev.demo.scenarios import build_job_plans
 from dev.demo.schedule import build_step_times
+from dev.stand_ins import DISCARDING_EMAIL_BACKEND
 from sootline.accounts.models import User
 from sootline.notifications.models import Notification
 
@@ -26,7 +27,7 @@ class Command(BaseCommand):
         if User.objects.exists():
             raise CommandError("The database already has users. seed_demo needs an empty one.")
         self.stdout.write("Creating demo data...")
-        with override_settings(EMAIL_BACKEND="django.core.mail.backends.dummy.EmailBackend"):
+        with override_settings(EMAIL_BACKEND=DISCARDING_EMAIL_BACKEND):
             job_count = create_demo_data()
         self.stdout.write(f"Created {job_count} demo jobs.")
 
