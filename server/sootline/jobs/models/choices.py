@@ -69,9 +69,24 @@ class FailureReason(models.TextChoices):
     OTHER = "other"
 
 
+class CleaningMethod(models.TextChoices):
+    PNEUMATIC = "pneumatic"
+    THERMAL = "thermal"
+    AQUEOUS = "aqueous"
+    ULTRASONIC = "ultrasonic"
+
+
 class ImageKind(models.TextChoices):
     INTAKE = "intake"
     AFTER = "after"
+    DISPUTE = "dispute"
+    RECEIPT = "receipt"
+    COMMENT = "comment"
+
+
+class ReportSource(models.TextChoices):
+    UPLOADED = "uploaded"
+    GENERATED = "generated"
 
 
 class RequirementCode(models.TextChoices):

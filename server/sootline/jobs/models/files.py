@@ -5,19 +5,28 @@ from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
-from sootline.jobs.models.choices import ImageKind
-from sootline.jobs.models.filter import QcRound
+from sootline.jobs.models.choices import ImageKind, ReportSource
+from sootline.jobs.models.filter import Filter, QcRound
+from sootline.jobs.models.history import StageEvent
 from sootline.jobs.models.job import Job
 
 
 class JobImage(models.Model):
-    """An intake or after image. An intake image is held, without a job, until submission."""
+    """An image of a job. All but an after image are held, jobless, until a request names them."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     job = models.ForeignKey(Job, null=True, on_delete=models.CASCADE, related_name="images")
     held_for_job_id = models.UUIDField(null=True)
     qc_round = models.ForeignKey(
         QcRound, null=True, on_delete=models.CASCADE, related_name="images"
+    )
+    # The filter that an intake image shows. An after image has its filter through `qc_round`.
+    filter = models.ForeignKey(
+        Filter, null=True, on_delete=models.SET_NULL, related_name="intake_images"
+    )
+    # The event that a dispute or receipt image documents.
+    event = models.ForeignKey(
+        StageEvent, null=True, on_delete=models.CASCADE, related_name="images"
     )
     kind = models.CharField(max_length=10, choices=ImageKind)
     position = models.PositiveSmallIntegerField(default=0)
@@ -48,7 +57,7 @@ class JobImage(models.Model):
             ),
             models.CheckConstraint(
                 name="job_image_round_matches_kind",
-                condition=Q(kind=ImageKind.INTAKE, qc_round__isnull=True)
+                condition=(~Q(kind=ImageKind.AFTER) & Q(qc_round__isnull=True))
                 | Q(kind=ImageKind.AFTER, qc_round__isnull=False, job__isnull=False),
             ),
         )
@@ -64,6 +73,7 @@ class Report(models.Model):
     job = models.ForeignKey(Job, on_delete=models.CASCADE, related_name="reports", db_index=False)
     revision = models.PositiveSmallIntegerField()
     file = models.FileField(upload_to="reports/%Y/%m")
+    source = models.CharField(max_length=10, choices=ReportSource, default=ReportSource.UPLOADED)
     size_bytes = models.PositiveIntegerField()
     is_outdated = models.BooleanField(default=False)
     created_by = models.ForeignKey(

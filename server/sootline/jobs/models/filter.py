@@ -5,7 +5,7 @@ from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
 
-from sootline.jobs.models.choices import FailureReason, FilterType
+from sootline.jobs.models.choices import CleaningMethod, FailureReason, FilterType
 from sootline.jobs.models.job import Job
 
 SERIAL_PATTERN = r"^[A-Z0-9-]{4,30}$"
@@ -58,6 +58,7 @@ class QcRound(models.Model):
     back_pressure_after_kpa = models.DecimalField(max_digits=7, decimal_places=3, null=True)
     weight_before_kg = models.DecimalField(max_digits=7, decimal_places=3, null=True)
     weight_after_kg = models.DecimalField(max_digits=7, decimal_places=3, null=True)
+    cleaning_method = models.CharField(max_length=10, choices=CleaningMethod, null=True)  # noqa: DJ001
     qc_pass = models.BooleanField(null=True)
     failure_reason = models.CharField(max_length=20, choices=FailureReason, null=True)  # noqa: DJ001
     failure_note = models.TextField(blank=True)

@@ -33,6 +33,8 @@ class Job(models.Model):
         "centres.Centre", null=True, on_delete=models.PROTECT, related_name="jobs", db_index=False
     )
     status = models.CharField(max_length=20, choices=JobStatus, default=JobStatus.SUBMITTED)
+    # Incremented by each edit of the submitted content.
+    version = models.PositiveIntegerField(default=1)
 
     # Copied at submission, so that a profile change does not alter the record.
     organisation_name = models.TextField()
@@ -40,6 +42,8 @@ class Job(models.Model):
     organisation_address = models.TextField()
 
     vehicle_registration = models.CharField(max_length=40)
+    # The search key of `vehicle_registration`, equal for all spellings of one registration.
+    vehicle_key = models.TextField()
     make = models.CharField(max_length=60)
     model = models.CharField(max_length=60)
     year = models.PositiveSmallIntegerField()
@@ -70,6 +74,12 @@ class Job(models.Model):
             models.Index(name="job_status_created", fields=["status", "created_at"]),
             models.Index(name="job_organisation_created", fields=["organisation", "created_at"]),
             models.Index(name="job_centre_created", fields=["centre", "created_at"]),
+            models.Index(
+                name="job_vehicle_created", fields=["organisation", "vehicle_key", "created_at"]
+            ),
+            models.Index(
+                name="job_open", fields=["created_at"], condition=Q(status__in=OPEN_STATUSES)
+            ),
             models.Index(
                 name="job_organisation_open",
                 fields=["organisation", "created_at"],

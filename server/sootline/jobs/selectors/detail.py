@@ -26,6 +26,7 @@ def get_job_for_detail(*, job_id: UUID, actor: User) -> Job:
 
 def describe_job(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict[str, Any]:
     summary_row = {column: getattr(job, column) for column in SUMMARY_COLUMNS}
+    summary_row["centre_name"] = job.centre and job.centre.name
     return {
         **build_job_summary(row=summary_row, actor=actor, image_urls=image_urls),
         "year": job.year,
@@ -69,7 +70,7 @@ def describe_work(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict
             latest_report=latest_report,
         )
 
-    # Intake images have no round, and come first.
+    # Images without a round come first.
     visible_rounds = [None, *(row for row in rounds if is_result_visible(result=row, actor=actor))]
     return {
         "filters": describe_filters(job=job, rounds=rounds, actor=actor),

@@ -22,7 +22,8 @@ def describe_image(
     return {
         "id": image.id,
         "kind": image.kind,
-        "filter_id": qc_round and qc_round.filter_id,
+        "filter_id": qc_round.filter_id if qc_round else image.filter_id,
+        "event_id": image.event_id,
         "round_number": qc_round and qc_round.number,
         "storage_key": image.file.name,
         "url": image_urls.build_url(image.id, ImageVariant.FULL),
@@ -55,6 +56,7 @@ def describe_report(report: Report) -> dict[str, Any]:
         "id": report.id,
         "revision": report.revision,
         "file_name": build_report_file_name(report),
+        "source": report.source,
         "size_bytes": report.size_bytes,
         "is_outdated": report.is_outdated,
         "created_at": report.created_at,

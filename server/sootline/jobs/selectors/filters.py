@@ -1,7 +1,5 @@
 from collections import defaultdict
-from collections.abc import Collection
 from typing import Any
-from uuid import UUID
 
 from django.db.models import F
 
@@ -9,14 +7,14 @@ from sootline.accounts.models import User
 from sootline.core.roles import STAFF_ROLES
 from sootline.jobs.models import (
     MEASUREMENT_FIELDS,
-    OPEN_STATUSES,
     QC_STATUSES,
     UNACCEPTED_STATUSES,
     Filter,
     Job,
     QcRound,
 )
-from sootline.jobs.selectors.scope import is_job_visible, is_result_visible
+from sootline.jobs.selectors.scope import is_result_visible
+from sootline.jobs.selectors.serials import describe_serial_usage, get_serial_usages
 
 
 def list_rounds(*, job: Job) -> list[QcRound]:
@@ -33,31 +31,6 @@ def can_edit_qc(*, job: Job, actor: User) -> bool:
     return actor.role in STAFF_ROLES and job.status in QC_STATUSES
 
 
-def find_other_open_jobs(
-    *, serials: Collection[str], job_id: UUID, actor: User
-) -> dict[str, dict[str, str | None]]:
-    """Return, by serial, an open job other than `job_id`, named only if `actor` may see it."""
-    rows = (
-        Filter.objects.filter(serial__in=serials, job__status__in=OPEN_STATUSES)
-        .exclude(job_id=job_id)
-        .values_list(
-            "serial",
-            "job__organisation_id",
-            "job__centre_id",
-            "job__ticket_number",
-            "job__centre__name",
-        )
-    )
-    jobs_by_serial: dict[str, dict[str, str | None]] = {}
-    for serial, organisation_id, centre_id, ticket_number, centre_name in rows:
-        job = Job(organisation_id=organisation_id, centre_id=centre_id)
-        if is_job_visible(job=job, actor=actor):
-            jobs_by_serial[serial] = {"ticket_number": ticket_number, "centre_name": centre_name}
-        else:
-            jobs_by_serial.setdefault(serial, {"ticket_number": None, "centre_name": None})
-    return jobs_by_serial
-
-
 def describe_round(qc_round: QcRound) -> dict[str, Any]:
     measurements = {field: getattr(qc_round, field) for field in MEASUREMENT_FIELDS}
     return {
@@ -65,6 +38,7 @@ def describe_round(qc_round: QcRound) -> dict[str, Any]:
         **{field: value and str(value) for field, value in measurements.items()},
         "back_pressure_reduction_percent": qc_round.back_pressure_reduction_percent,
         "mass_removed_grams": qc_round.mass_removed_grams,
+        "cleaning_method": qc_round.cleaning_method,
         "qc_pass": qc_round.qc_pass,
         "failure_reason": qc_round.failure_reason,
         "failure_note": qc_round.failure_note,
@@ -80,10 +54,10 @@ def describe_filters(*, job: Job, rounds: list[QcRound], actor: User) -> list[di
     for qc_round in rounds:
         rounds_by_filter[qc_round.filter].append(qc_round)
 
-    other_jobs = {}
+    usages = {}
     if job.status in UNACCEPTED_STATUSES:
         serials = [job_filter.serial for job_filter in rounds_by_filter]
-        other_jobs = find_other_open_jobs(serials=serials, job_id=job.id, actor=actor)
+        usages = get_serial_usages(serials=serials, excluded_job_id=job.id, actor=actor)
 
     descriptions = []
     for job_filter, filter_rounds in rounds_by_filter.items():
@@ -100,7 +74,7 @@ def describe_filters(*, job: Job, rounds: list[QcRound], actor: User) -> list[di
                 "is_editable": can_edit_qc(job=job, actor=actor) and not latest_round.finished_at,
                 **describe_round(latest_round),
                 "earlier_rounds": [describe_round(qc_round) for qc_round in earlier_rounds],
-                "other_open_job": other_jobs.get(job_filter.serial),
+                **describe_serial_usage(usages.get(job_filter.serial)),
             }
         )
     return descriptions

@@ -1,33 +1,13 @@
-from collections.abc import Collection
 from typing import Any
 
-from django.db.models import Count, Q, QuerySet, Value
-from django.db.models.functions import StrIndex
-from django.db.models.lookups import GreaterThan
+from django.db.models import Count, F, QuerySet
 
 from sootline.accounts.models import User
 from sootline.core.roles import Role
 from sootline.jobs.image_urls import ImageUrlBuilder, ImageVariant
-from sootline.jobs.models import CLOSED_STATUSES, OPEN_STATUSES, QC_STATUSES, Job, JobStatus, JobTab
-from sootline.jobs.search import build_search_key
+from sootline.jobs.models import OPEN_STATUSES, QC_STATUSES, Job, JobStatus, JobTab
+from sootline.jobs.selectors.criteria import TAB_STATUSES, filter_jobs
 from sootline.jobs.selectors.scope import get_visible_jobs
-
-INDEXED_SUFFIX_LENGTH = 7
-
-TAB_STATUSES: dict[str, tuple[JobStatus, ...]] = {
-    JobTab.ACTIVE: OPEN_STATUSES,
-    JobTab.CLOSED: CLOSED_STATUSES,
-    JobTab.INCOMING: (JobStatus.CENTRE_SELECTED,),
-    JobTab.IN_PROGRESS: (
-        JobStatus.ACCEPTED,
-        JobStatus.LOGISTICS,
-        JobStatus.PROCESSING,
-        JobStatus.QUALITY_CHECK,
-        JobStatus.DELIVERY,
-        JobStatus.DISPUTED,
-    ),
-    JobTab.DONE: (JobStatus.DELIVERED, JobStatus.CLOSED, JobStatus.CANCELLED),
-}
 
 COUNTED_STATUSES = {
     "active": TAB_STATUSES[JobTab.ACTIVE],
@@ -40,6 +20,7 @@ SUMMARY_COLUMNS = (
     "id",
     "ticket_number",
     "status",
+    "version",
     "vehicle_registration",
     "make",
     "model",
@@ -54,43 +35,18 @@ SUMMARY_COLUMNS = (
 
 
 def list_job_rows(
-    *,
-    actor: User,
-    tab: str = JobTab.ALL,
-    statuses: Collection[str] = (),
-    search: str = "",
-    ordering: str = "-created_at",
+    *, actor: User, ordering: str = "-created_at", **criteria: Any
 ) -> QuerySet[Job, Any]:
-    """Return the SUMMARY_COLUMNS of the jobs that match every given criterion."""
-    jobs = get_visible_jobs(actor=actor)
-    if tab != JobTab.ALL:
-        jobs = jobs.filter(status__in=TAB_STATUSES[tab])
-    if statuses:
-        jobs = jobs.filter(status__in=statuses)
-    if search:
-        jobs = search_jobs(jobs=jobs, key=build_search_key(search), actor=actor)
-    rows: QuerySet[Job, Any] = jobs.values(*SUMMARY_COLUMNS)
+    """Return the SUMMARY_COLUMNS and `centre_name` of the jobs that `filter_jobs` selects."""
+    jobs = filter_jobs(actor=actor, **criteria)
+    rows: QuerySet[Job, Any] = jobs.values(*SUMMARY_COLUMNS, centre_name=F("centre__name"))
     return rows.order_by(ordering)
-
-
-def search_jobs(*, jobs: QuerySet[Job], key: str, actor: User) -> QuerySet[Job]:
-    if not key:
-        return jobs.none()
-    # `contains` uses the trigram index, which `icontains` would ignore. Tickets and serials share
-    # long prefixes whose trigrams match most rows, so only the key's suffix goes to the index.
-    condition = Q(
-        GreaterThan(StrIndex("search_key", Value(key)), 0),
-        search_key__contains=key[-INDEXED_SUFFIX_LENGTH:],
-    )
-    if actor.role != Role.OEM:
-        condition |= Q(company_search_key__contains=key)
-    return jobs.filter(condition)
 
 
 def build_job_summary(
     *, row: dict[str, Any], actor: User, image_urls: ImageUrlBuilder
 ) -> dict[str, Any]:
-    """Convert a row of SUMMARY_COLUMNS to a JobSummary."""
+    """Convert a row of `list_job_rows` to a JobSummary."""
     shows_qc_progress = actor.role != Role.OEM and row["status"] in QC_STATUSES
     return row | {
         "pending_qc_count": row["pending_qc_count"] if shows_qc_progress else 0,

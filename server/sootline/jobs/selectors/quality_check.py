@@ -1,3 +1,6 @@
+from collections.abc import Collection
+from uuid import UUID
+
 from django.db.models import QuerySet
 
 from sootline.jobs.models import Job, JobImage, QcRound, Report
@@ -16,3 +19,15 @@ def get_missing_requirements(*, job: Job) -> list[MissingRequirement]:
         round_ids_with_images=set(images.values_list("qc_round_id", flat=True)),
         latest_report=Report.objects.filter(job=job).order_by("revision").last(),
     )
+
+
+def get_latest_released_rounds(*, job_ids: Collection[UUID]) -> QuerySet[QcRound]:
+    """Return, for each filter of these jobs, its latest round that reached Delivery."""
+    rounds = QcRound.objects.filter(filter__job_id__in=job_ids, released_at__isnull=False)
+    return rounds.order_by("filter_id", "-number").distinct("filter_id")
+
+
+def list_failed_serials(*, job: Job) -> list[str]:
+    """Return the serials whose latest round that reached Delivery is a failure."""
+    rows = get_latest_released_rounds(job_ids=[job.id]).values_list("filter__serial", "qc_pass")
+    return sorted(serial for serial, qc_pass in rows if not qc_pass)

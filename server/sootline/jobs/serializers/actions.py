@@ -5,8 +5,9 @@ from typing import Any
 from rest_framework import serializers
 
 from sootline.core.serializers import LongTextField
-from sootline.jobs.limits import MAX_FILTERS_PER_JOB
+from sootline.jobs.limits import MAX_DISPUTE_IMAGES, MAX_FILTERS_PER_JOB
 from sootline.jobs.models import JobStatus
+from sootline.jobs.serializers.fields import IdListField
 
 
 class JobActionSerializer(serializers.Serializer[Any]):
@@ -14,6 +15,10 @@ class JobActionSerializer(serializers.Serializer[Any]):
         JobStatus.choices,
         required=False,
         help_text="The status that the client last saw. The answer is 409 if it has changed.",
+    )
+    version = serializers.IntegerField(
+        required=False,
+        help_text="The job's version that the client last saw. The answer is 409 after an edit.",
     )
 
 
@@ -28,6 +33,12 @@ class FilterActionSerializer(ReasonedActionSerializer):
         min_length=1,
         max_length=MAX_FILTERS_PER_JOB,
         help_text="Defaults to all of the job's filters.",
+    )
+
+
+class DisputeSerializer(FilterActionSerializer):
+    image_ids = IdListField(
+        required=False, max_length=MAX_DISPUTE_IMAGES, help_text="Uploaded with kind `dispute`."
     )
 
 

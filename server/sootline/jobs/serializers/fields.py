@@ -1,8 +1,9 @@
-"""Input fields that read numbers and serials as the clients' parsers do."""
+"""Input fields. They read numbers and serials as the clients' parsers do."""
 
 import re
 from decimal import Decimal
 from typing import Any
+from uuid import UUID
 
 from rest_framework import serializers
 
@@ -53,3 +54,14 @@ class SerialField(serializers.CharField):
         if not text.isascii() or not re.fullmatch(SERIAL_PATTERN, text.upper()):
             self.fail("invalid_serial")
         return text.upper()
+
+
+class IdListField(serializers.ListField):
+    child = serializers.UUIDField()
+    default_error_messages = {"duplicate_id": "The list contains an id twice."}
+
+    def to_internal_value(self, data: list[Any]) -> list[UUID]:
+        ids = super().to_internal_value(data)
+        if len(set(ids)) < len(ids):
+            self.fail("duplicate_id")
+        return ids

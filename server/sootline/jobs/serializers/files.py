@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from sootline.core.errors import InvalidFieldError
-from sootline.jobs.models import ImageKind
+from sootline.jobs.models import ImageKind, ReportSource
 
 
 class ImageUploadSerializer(serializers.Serializer[Any]):
@@ -11,13 +11,16 @@ class ImageUploadSerializer(serializers.Serializer[Any]):
     file = serializers.FileField()
     kind = serializers.ChoiceField(ImageKind.choices)
     filter_id = serializers.UUIDField(required=False, help_text="Required for an after image.")
+    round_number = serializers.IntegerField(
+        required=False, help_text="The round of an after image. 409 if a later one has started."
+    )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if (attrs["kind"] == ImageKind.AFTER) != ("filter_id" in attrs):
             raise InvalidFieldError(
                 field="filter_id",
                 code="invalid",
-                detail="filter_id is required for an after image and refused for an intake image.",
+                detail="filter_id is required for an after image and refused for any other kind.",
             )
         return attrs
 
@@ -26,6 +29,7 @@ class JobImageSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(ImageKind.choices)
     filter_id = serializers.UUIDField(allow_null=True)
+    event_id = serializers.UUIDField(allow_null=True, help_text="Of a dispute or receipt image.")
     round_number = serializers.IntegerField(allow_null=True)
     storage_key = serializers.CharField()
     url = serializers.CharField(help_text="Signed, and valid for one hour.")
@@ -46,6 +50,7 @@ class JobReportSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     revision = serializers.IntegerField()
     file_name = serializers.CharField()
+    source = serializers.ChoiceField(ReportSource.choices)
     size_bytes = serializers.IntegerField()
     is_outdated = serializers.BooleanField(help_text="True after a QC change or a newer revision.")
     created_at = serializers.DateTimeField()

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from sootline.core.serializers import LongTextField
-from sootline.jobs.models import FailureReason, FilterType
+from sootline.jobs.models import CleaningMethod, FailureReason, FilterType
 from sootline.jobs.serializers.fields import MeasurementField
 
 
@@ -12,6 +12,9 @@ class QcValuesSerializer(serializers.Serializer[Any]):
     back_pressure_after_kpa = MeasurementField()
     weight_before_kg = MeasurementField()
     weight_after_kg = MeasurementField()
+    cleaning_method = serializers.ChoiceField(
+        CleaningMethod.choices, allow_null=True, required=False
+    )
     qc_pass = serializers.BooleanField(allow_null=True, required=False)
     failure_reason = serializers.ChoiceField(FailureReason.choices, allow_null=True, required=False)
     failure_note = LongTextField(allow_blank=True, required=False)
@@ -25,6 +28,9 @@ class QcValuesSerializer(serializers.Serializer[Any]):
     version = serializers.IntegerField(
         required=False, help_text="The filter's version that the client last saw."
     )
+    round_number = serializers.IntegerField(
+        required=False, help_text="The round of the values. 409 if a later one has started."
+    )
 
 
 class QcRoundSerializer(serializers.Serializer[Any]):
@@ -35,6 +41,7 @@ class QcRoundSerializer(serializers.Serializer[Any]):
     weight_after_kg = MeasurementField()
     back_pressure_reduction_percent = serializers.FloatField(allow_null=True)
     mass_removed_grams = serializers.IntegerField(allow_null=True)
+    cleaning_method = serializers.ChoiceField(CleaningMethod.choices, allow_null=True)
     qc_pass = serializers.BooleanField(allow_null=True)
     failure_reason = serializers.ChoiceField(FailureReason.choices, allow_null=True)
     failure_note = serializers.CharField(allow_blank=True)
@@ -50,6 +57,19 @@ class OtherOpenJobSerializer(serializers.Serializer[Any]):
     centre_name = serializers.CharField(allow_null=True)
 
 
+class SerialWarningSerializer(OtherOpenJobSerializer):
+    """An open job with this serial. Its details are null when the user may not see it."""
+
+    serial = serializers.CharField()
+
+
+class EarlierCleaningsSerializer(serializers.Serializer[Any]):
+    """The delivered jobs with this serial that the user may see."""
+
+    count = serializers.IntegerField()
+    last_delivered_at = serializers.DateTimeField(allow_null=True)
+
+
 class JobFilterSerializer(QcRoundSerializer):
     """A filter with the values of the latest round that the user may see."""
 
@@ -61,4 +81,7 @@ class JobFilterSerializer(QcRoundSerializer):
     earlier_rounds = QcRoundSerializer(many=True)
     other_open_job = OtherOpenJobSerializer(
         allow_null=True, help_text="Another open job with this serial. Set until acceptance."
+    )
+    earlier_cleanings = EarlierCleaningsSerializer(
+        allow_null=True, help_text="Set until acceptance."
     )

@@ -1,15 +1,15 @@
 from collections.abc import Hashable, Sequence
 from typing import Any
-from uuid import UUID
 
 from django.utils import timezone
 from rest_framework import serializers
 from rest_framework.exceptions import ErrorDetail, ValidationError
 
+from sootline.core.errors import InvalidFieldError
 from sootline.core.serializers import LongTextField
 from sootline.jobs.limits import MAX_FILTERS_PER_JOB, MAX_INTAKE_IMAGES
 from sootline.jobs.models import FilterType
-from sootline.jobs.serializers.fields import SerialField, WholeNumberField
+from sootline.jobs.serializers.fields import IdListField, SerialField, WholeNumberField
 
 
 def find_duplicate_indexes(values: Sequence[Hashable]) -> list[int]:
@@ -20,6 +20,11 @@ class FilterSubmissionSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     serial = SerialField()
     type = serializers.ChoiceField(FilterType.choices)
+    image_ids = IdListField(
+        required=False,
+        max_length=MAX_INTAKE_IMAGES,
+        help_text="Those of the job's `image_ids` that show this filter.",
+    )
 
 
 class JobSubmissionSerializer(serializers.Serializer[Any]):
@@ -34,9 +39,7 @@ class JobSubmissionSerializer(serializers.Serializer[Any]):
     filters = serializers.ListSerializer[Any](
         child=FilterSubmissionSerializer(), allow_empty=False, max_length=MAX_FILTERS_PER_JOB
     )
-    image_ids = serializers.ListField(
-        child=serializers.UUIDField(), min_length=1, max_length=MAX_INTAKE_IMAGES
-    )
+    image_ids = IdListField(min_length=1, max_length=MAX_INTAKE_IMAGES)
 
     def validate_year(self, year: int) -> int:
         max_year = timezone.localdate().year + 1
@@ -55,7 +58,22 @@ class JobSubmissionSerializer(serializers.Serializer[Any]):
             raise ValidationError(errors)
         return filters
 
-    def validate_image_ids(self, image_ids: list[UUID]) -> list[UUID]:
-        if find_duplicate_indexes(image_ids):
-            raise ValidationError("image_ids contains an id twice.", "duplicate_id")
-        return image_ids
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        untied_image_ids = set(attrs["image_ids"])
+        for index, row in enumerate(attrs["filters"]):
+            image_ids = set(row.get("image_ids", ()))
+            if not image_ids <= untied_image_ids:
+                raise InvalidFieldError(
+                    field=f"filters.{index}.image_ids",
+                    code="invalid_filter_image",
+                    detail="Each id must be in the job's image_ids and belong to only one filter.",
+                )
+            untied_image_ids -= image_ids
+        return attrs
+
+
+class SerialWarningQuerySerializer(serializers.Serializer[Any]):
+    serial = serializers.ListField(
+        child=SerialField(), source="serials", min_length=1, max_length=MAX_FILTERS_PER_JOB
+    )
+    job_id = serializers.UUIDField(required=False, help_text="The job that is being edited.")

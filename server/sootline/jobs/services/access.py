@@ -6,7 +6,7 @@ from sootline.accounts.errors import OrganisationNotApprovedError
 from sootline.accounts.models import Organisation, User
 from sootline.core.errors import ForbiddenError, NotFoundError
 from sootline.core.roles import STAFF_ROLES
-from sootline.jobs.errors import QcLockedError
+from sootline.jobs.errors import QcLockedError, RoundChangedError, VersionConflictError
 from sootline.jobs.models import QC_STATUSES, Job, QcRound
 from sootline.jobs.selectors.scope import lock_visible_job
 
@@ -31,12 +31,28 @@ def require_qc_status(*, job: Job) -> None:
         raise QcLockedError(f"QC data cannot change in status {job.status}.")
 
 
-def get_editable_round(*, job: Job, filter_id: UUID) -> QcRound:
+def require_version(*, job: Job, version: int | None) -> None:
+    if version not in (None, job.version):
+        raise VersionConflictError(f"version is {version}, but the job is at {job.version}.")
+
+
+def get_round(*, job: Job, filter_id: UUID, round_number: int | None) -> QcRound:
+    """Return the filter's round `round_number`, or else its latest."""
     rounds = QcRound.objects.filter(filter_id=filter_id, filter__job=job).select_related("filter")
+    if round_number is not None:
+        rounds = rounds.filter(number=round_number)
     qc_round = rounds.order_by("number").last()
     if qc_round is None:
-        raise NotFoundError(f"Filter {filter_id} does not belong to the job.")
+        raise NotFoundError(f"The job has no filter {filter_id} with such a round.")
+    return qc_round
+
+
+def require_editable_round(*, job: Job, qc_round: QcRound) -> None:
+    job_filter = qc_round.filter
+    if qc_round.finished_at and job_filter.rounds.filter(number__gt=qc_round.number).exists():
+        raise RoundChangedError(
+            f"round_number is {qc_round.number}, but filter {job_filter.serial} has a later round."
+        )
     require_qc_status(job=job)
     if qc_round.finished_at:
-        raise QcLockedError(f"Filter {qc_round.filter.serial} has no open round.")
-    return qc_round
+        raise QcLockedError(f"Filter {job_filter.serial} has no open round.")

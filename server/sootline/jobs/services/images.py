@@ -8,7 +8,8 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from sootline.accounts.models import User
-from sootline.core.errors import InvalidFieldError, NotFoundError
+from sootline.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from sootline.core.roles import STAFF_ROLES, Role
 from sootline.jobs.errors import IdConflictError, InvalidTransitionError, QcLockedError
 from sootline.jobs.image_processing import process_image
 from sootline.jobs.limits import (
@@ -21,12 +22,19 @@ from sootline.jobs.models import ImageKind, Job, JobImage
 from sootline.jobs.selectors.scope import get_visible_job
 from sootline.jobs.services.access import (
     get_approved_organisation,
-    get_editable_round,
+    get_round,
     lock_job_for_staff,
+    require_editable_round,
     require_qc_status,
 )
 from sootline.jobs.services.quality_check import record_qc_change
 from sootline.jobs.services.uploads import read_upload
+
+UPLOADER_ROLES: dict[str, tuple[Role, ...]] = {
+    ImageKind.DISPUTE: (Role.OEM,),
+    ImageKind.RECEIPT: STAFF_ROLES,
+    ImageKind.COMMENT: tuple(Role),
+}
 
 
 @transaction.atomic
@@ -34,40 +42,63 @@ def upload_intake_image(
     *, job_id: UUID, image_id: UUID, file: "File[bytes]", actor: User
 ) -> tuple[JobImage, bool]:
     """Hold an image until `actor` submits the job `job_id`. Return it and `is_created`."""
-    # No job row exists yet, so the uploader's row serialises retries and the limit check.
-    User.objects.select_for_update(no_key=True).get(id=actor.id)
+    lock_uploader(actor)
     content = read_upload(file=file, max_bytes=MAX_IMAGE_BYTES)
-    if image := find_repeated_upload(image_id, job_id, None, content, actor):
-        return image, False
+    image = JobImage(id=image_id, held_for_job_id=job_id, kind=ImageKind.INTAKE, uploaded_by=actor)
+    if earlier_image := find_repeated_upload(image=image, content=content):
+        return earlier_image, False
 
     get_approved_organisation(actor=actor)
     if Job.objects.filter(id=job_id).exists():
         job = get_visible_job(job_id=job_id, actor=actor)
         raise InvalidTransitionError(f"Job {job.ticket_number} is already submitted.")
-    held_count = JobImage.objects.filter(uploaded_by=actor, job__isnull=True).count()
-    validate_image_count(image_count=held_count, max_count=MAX_HELD_IMAGES_PER_USER)
+    store_held_image(image=image, content=content)
+    return image, True
 
-    image = JobImage(id=image_id, held_for_job_id=job_id, kind=ImageKind.INTAKE, uploaded_by=actor)
-    store_image(image=image, content=content)
+
+@transaction.atomic
+def upload_attachment_image(
+    *, job_id: UUID, image_id: UUID, kind: str, file: "File[bytes]", actor: User
+) -> tuple[JobImage, bool]:
+    """Hold an image until a dispute, a receipt or a comment names it.
+
+    Return the image and `is_created`.
+    """
+    get_visible_job(job_id=job_id, actor=actor)
+    if actor.role not in UPLOADER_ROLES[kind]:
+        raise ForbiddenError(f"Role {actor.role} cannot upload an image of kind {kind}.")
+    lock_uploader(actor)
+    content = read_upload(file=file, max_bytes=MAX_IMAGE_BYTES)
+    image = JobImage(id=image_id, held_for_job_id=job_id, kind=kind, uploaded_by=actor)
+    if earlier_image := find_repeated_upload(image=image, content=content):
+        return earlier_image, False
+
+    store_held_image(image=image, content=content)
     return image, True
 
 
 @transaction.atomic
 def upload_after_image(
-    *, job_id: UUID, filter_id: UUID, image_id: UUID, file: "File[bytes]", actor: User
+    *,
+    job_id: UUID,
+    filter_id: UUID,
+    image_id: UUID,
+    file: "File[bytes]",
+    actor: User,
+    round_number: int | None = None,
 ) -> tuple[JobImage, bool]:
     """Add an image to the filter's open round. Return it and `is_created`."""
     job = lock_job_for_staff(job_id=job_id, actor=actor)
+    qc_round = get_round(job=job, filter_id=filter_id, round_number=round_number)
     content = read_upload(file=file, max_bytes=MAX_IMAGE_BYTES)
-    if image := find_repeated_upload(image_id, job_id, filter_id, content, actor):
-        return image, False
-
-    qc_round = get_editable_round(job=job, filter_id=filter_id)
-    validate_image_count(image_count=qc_round.images.count(), max_count=MAX_AFTER_IMAGES_PER_ROUND)
-
     image = JobImage(
         id=image_id, job=job, qc_round=qc_round, kind=ImageKind.AFTER, uploaded_by=actor
     )
+    if earlier_image := find_repeated_upload(image=image, content=content):
+        return earlier_image, False
+
+    require_editable_round(job=job, qc_round=qc_round)
+    validate_image_count(image_count=qc_round.images.count(), max_count=MAX_AFTER_IMAGES_PER_ROUND)
     store_image(image=image, content=content)
     record_qc_change(job=job)
     return image, True
@@ -89,28 +120,38 @@ def delete_expired_held_images() -> None:
     expired_images = JobImage.objects.filter(
         job__isnull=True, created_at__lt=timezone.now() - HELD_IMAGE_LIFETIME
     )
-    # A locked row belongs to a submission in progress.
+    # A locked row belongs to a request that is attaching it.
     for image in expired_images.select_for_update(skip_locked=True):
         delete_image(image)
 
 
-def find_repeated_upload(
-    image_id: UUID, job_id: UUID, filter_id: UUID | None, content: bytes, actor: User
-) -> JobImage | None:
-    """Return the result of an identical earlier upload. Raise if `image_id` has another use."""
-    image = JobImage.objects.select_related("qc_round").filter(id=image_id).first()
-    if image is None:
+def lock_uploader(actor: User) -> None:
+    """Serialise the retries and limit checks of held images, whose job may not exist yet."""
+    User.objects.select_for_update(no_key=True).get(id=actor.id)
+
+
+def find_repeated_upload(*, image: JobImage, content: bytes) -> JobImage | None:
+    """Return the stored twin of the unsaved `image`. Raise if its id has another use."""
+    earlier_image = JobImage.objects.select_related("qc_round").filter(id=image.id).first()
+    if earlier_image is None:
         return None
-    if image.uploaded_by_id != actor.id:
+    if earlier_image.uploaded_by_id != image.uploaded_by_id:
         raise NotFoundError
-    is_identical = (
-        job_id in (image.job_id, image.held_for_job_id)
-        and filter_id == (image.qc_round.filter_id if image.qc_round else None)
-        and sha256(content).hexdigest() == image.upload_digest
-    )
-    if not is_identical:
-        raise IdConflictError(f"Image {image_id} exists with other content.")
-    return image
+    is_same_content = earlier_image.upload_digest == sha256(content).hexdigest()
+    if not is_same_content or get_upload_target(earlier_image) != get_upload_target(image):
+        raise IdConflictError(f"Image {image.id} exists with other content.")
+    return earlier_image
+
+
+def get_upload_target(image: JobImage) -> tuple[str, UUID | None, UUID | None]:
+    filter_id = image.qc_round.filter_id if image.qc_round else None
+    return image.kind, image.job_id or image.held_for_job_id, filter_id
+
+
+def store_held_image(*, image: JobImage, content: bytes) -> None:
+    held_images = JobImage.objects.filter(uploaded_by=image.uploaded_by, job__isnull=True)
+    validate_image_count(image_count=held_images.count(), max_count=MAX_HELD_IMAGES_PER_USER)
+    store_image(image=image, content=content)
 
 
 def validate_image_count(*, image_count: int, max_count: int) -> None:

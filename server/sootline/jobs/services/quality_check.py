@@ -10,11 +10,18 @@ from sootline.accounts.models import User
 from sootline.core.errors import InvalidFieldError
 from sootline.jobs.errors import VersionConflictError
 from sootline.jobs.models import MEASUREMENT_FIELDS, MEASUREMENT_PAIRS, Job
-from sootline.jobs.services.access import get_editable_round, lock_job_for_staff
+from sootline.jobs.services.access import get_round, lock_job_for_staff, require_editable_round
 from sootline.jobs.services.rounds import apply_qc_change
 from sootline.notifications.events import publish_job_change
 
-VALUE_FIELDS = (*MEASUREMENT_FIELDS, "qc_pass", "failure_reason", "failure_note", "is_not_cleaned")
+VALUE_FIELDS = (
+    *MEASUREMENT_FIELDS,
+    "cleaning_method",
+    "qc_pass",
+    "failure_reason",
+    "failure_note",
+    "is_not_cleaned",
+)
 
 QcValues = Mapping[str, Any]
 
@@ -27,18 +34,20 @@ def update_qc_values(
     values: QcValues,
     actor: User,
     version: int | None = None,
+    round_number: int | None = None,
     is_increase_confirmed: bool = False,
 ) -> Job:
     """Write `values`, any subset of VALUE_FIELDS, to the filter's open round."""
     job = lock_job_for_staff(job_id=job_id, actor=actor)
-    qc_round = get_editable_round(job=job, filter_id=filter_id)
+    qc_round = get_round(job=job, filter_id=filter_id, round_number=round_number)
     job_filter = qc_round.filter
 
     old_values = {field: getattr(qc_round, field) for field in VALUE_FIELDS}
     new_values = merge_values(old_values=old_values, changes=values)
-    # This precedes the version check, so that a retry after a lost response succeeds.
+    # This precedes the other checks, so that a retry after a lost response always succeeds.
     if new_values == old_values:
         return job
+    require_editable_round(job=job, qc_round=qc_round)
     if version not in (None, job_filter.version):
         raise VersionConflictError(
             f"version is {version}, but filter {job_filter.serial} is at {job_filter.version}."
@@ -74,6 +83,8 @@ def merge_values(*, old_values: QcValues, changes: QcValues) -> dict[str, Any]:
         elif old_values["is_not_cleaned"]:
             # The stored after value was a copy, and must not pass for a measurement.
             values[after_field] = changes.get(after_field)
+    if values["is_not_cleaned"]:
+        values["cleaning_method"] = None
     if values["is_not_cleaned"] and not changes.get("qc_pass"):
         values["qc_pass"] = False
     if values["qc_pass"] is not False:

@@ -10,7 +10,7 @@ from pypdf.errors import FileNotDecryptedError
 from sootline.accounts.models import User
 from sootline.core.errors import InvalidFieldError
 from sootline.jobs.limits import MAX_REPORT_BYTES
-from sootline.jobs.models import Job, Report
+from sootline.jobs.models import Job, Report, ReportSource
 from sootline.jobs.services.access import lock_job_for_staff, require_qc_status
 from sootline.jobs.services.uploads import read_upload
 from sootline.notifications.events import publish_job_change
@@ -22,14 +22,23 @@ def upload_report(*, job_id: UUID, file: "File[bytes]", actor: User) -> Report:
     require_qc_status(job=job)
     content = read_upload(file=file, max_bytes=MAX_REPORT_BYTES)
     validate_pdf(content)
-    return store_report(job=job, content=content, actor=actor)
+    return store_report(job=job, content=content, source=ReportSource.UPLOADED, actor=actor)
 
 
-def store_report(*, job: Job, content: bytes, actor: User) -> Report:
+def get_next_revision(*, job: Job) -> int:
+    """Return the revision that `store_report` will assign while the job stays locked."""
+    return job.reports.count() + 1
+
+
+def store_report(*, job: Job, content: bytes, source: ReportSource, actor: User) -> Report:
     """Store the PDF `content` as the locked job's next revision."""
     job.reports.filter(is_outdated=False).update(is_outdated=True)
     report = Report(
-        job=job, revision=job.reports.count() + 1, size_bytes=len(content), created_by=actor
+        job=job,
+        revision=get_next_revision(job=job),
+        source=source,
+        size_bytes=len(content),
+        created_by=actor,
     )
     report.file = ContentFile(content, name=f"{report.id}.pdf")
     report.save()

@@ -6,13 +6,13 @@ from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
-from rest_framework.exceptions import ErrorDetail, ValidationError
 
 from sootline.accounts.models import User
 from sootline.core.errors import NotFoundError
 from sootline.jobs.errors import IdConflictError
 from sootline.jobs.models import (
     Filter,
+    ImageKind,
     Job,
     JobAction,
     JobImage,
@@ -23,6 +23,7 @@ from sootline.jobs.models import (
 )
 from sootline.jobs.search import build_search_key
 from sootline.jobs.services.access import get_approved_organisation
+from sootline.jobs.services.attachments import attach_images, lock_images
 from sootline.notifications.events import publish_job_change
 
 
@@ -30,6 +31,7 @@ class FilterSubmission(TypedDict):
     id: UUID
     serial: str
     type: str
+    image_ids: NotRequired[list[UUID]]
 
 
 class JobSubmission(TypedDict):
@@ -57,13 +59,13 @@ def submit_job(*, submission: JobSubmission, actor: User) -> tuple[Job, bool]:
         return job, False
 
     job = build_job(submission=submission, actor=actor, counter=counter, now=now)
-    images = lock_held_images(submission=submission, actor=actor)
+    images = lock_images(
+        job_id=job.id, kind=ImageKind.INTAKE, image_ids=submission["image_ids"], actor=actor
+    )
     job.save()
     counter.save()
+    attach_images(job=job, images=images)
     create_filters(job=job, rows=submission["filters"])
-    for position, image in enumerate(images):
-        image.job, image.held_for_job_id, image.position = job, None, position
-    JobImage.objects.bulk_update(images, ["job", "held_for_job_id", "position"])
     StageEvent.objects.create(
         job=job,
         sequence=1,
@@ -109,6 +111,7 @@ def build_job(
         organisation_address=organisation.address,
         created_by=actor,
         vehicle_registration=submission["vehicle_registration"],
+        vehicle_key=build_search_key(submission["vehicle_registration"]),
         make=submission["make"],
         model=submission["model"],
         year=submission["year"],
@@ -127,29 +130,16 @@ def build_job(
     )
 
 
-def lock_held_images(*, submission: JobSubmission, actor: User) -> list[JobImage]:
-    """Return the images in the order of `image_ids`. Raise a 400 that names each missing one."""
-    image_ids = submission["image_ids"]
-    held_images = JobImage.objects.filter(
-        uploaded_by=actor, job__isnull=True, held_for_job_id=submission["id"]
-    )
-    images_by_id = held_images.select_for_update().in_bulk(image_ids)
-    errors = {
-        f"image_ids.{index}": ErrorDetail(f"Image {image_id} is not uploaded.", "missing_image")
-        for index, image_id in enumerate(image_ids)
-        if image_id not in images_by_id
-    }
-    if errors:
-        raise ValidationError(errors)
-    return [images_by_id[image_id] for image_id in image_ids]
-
-
 def create_filters(*, job: Job, rows: list[FilterSubmission]) -> None:
     if Filter.objects.filter(id__in=[row["id"] for row in rows]).exists():
         raise IdConflictError("A filter id belongs to another job.")
     filters = Filter.objects.bulk_create(
-        Filter(job=job, position=position, **row) for position, row in enumerate(rows)
+        Filter(id=row["id"], job=job, position=position, serial=row["serial"], type=row["type"])
+        for position, row in enumerate(rows)
     )
     QcRound.objects.bulk_create(
         QcRound(filter=job_filter, created_at=job.created_at) for job_filter in filters
     )
+    for row in rows:
+        if image_ids := row.get("image_ids"):
+            JobImage.objects.filter(id__in=image_ids).update(filter_id=row["id"])

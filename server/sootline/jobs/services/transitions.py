@@ -1,6 +1,6 @@
 """The only code that changes the status of a job."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from django.db import transaction
@@ -10,9 +10,11 @@ from sootline.accounts.models import User
 from sootline.centres.models import Centre
 from sootline.core.errors import ForbiddenError, InvalidFieldError
 from sootline.jobs.errors import CentreUnavailableError, InvalidTransitionError
-from sootline.jobs.models import Job, JobAction, JobStatus, StageEvent, Transfer
+from sootline.jobs.models import ImageKind, Job, JobAction, JobStatus, StageEvent, Transfer
+from sootline.jobs.selectors.quality_check import list_failed_serials
 from sootline.jobs.selectors.scope import lock_visible_job
-from sootline.jobs.services.access import get_approved_organisation
+from sootline.jobs.services.access import get_approved_organisation, require_version
+from sootline.jobs.services.attachments import attach_images, lock_images
 from sootline.jobs.services.rounds import release_rounds, start_rounds
 from sootline.jobs.transition_table import (
     CENTRE_DEACTIVATION,
@@ -31,15 +33,17 @@ def transition_job(
     action: JobAction,
     from_status: str | None = None,
     to_status: str | None = None,
+    version: int | None = None,
     note: str = "",
     centre_id: UUID | None = None,
     filter_ids: Collection[UUID] | None = None,
+    image_ids: Sequence[UUID] = (),
 ) -> Job:
     """Apply `action` as the transition table allows.
 
-    `from_status` and `to_status`, if given, must match the transition. `note` holds the reason of
-    an action that needs one, `centre_id` the target of a selection or a transfer, and `filter_ids`
-    the filters of a rework or a dispute (all by default).
+    `from_status`, `to_status` and `version`, if given, must match. `note` holds the reason of an
+    action that needs one, `centre_id` the target of a selection or a transfer, `filter_ids` the
+    filters of a rework or a dispute (all by default), and `image_ids` a dispute's held images.
     """
     # A deactivation locks the centre and then its jobs; the same order here prevents a deadlock.
     centre = lock_centre(centre_id) if centre_id else None
@@ -47,6 +51,7 @@ def transition_job(
     transition = get_requested_transition(
         job=job, actor=actor, action=action, from_status=from_status, to_status=to_status
     )
+    require_version(job=job, version=version)
 
     if action == JobAction.RESUBMIT:
         get_approved_organisation(actor=actor)
@@ -55,9 +60,14 @@ def transition_job(
     names_filters = action in (JobAction.REWORK, JobAction.DISPUTE)
     named_ids = resolve_filter_ids(job=job, filter_ids=filter_ids) if names_filters else []
 
-    apply_transition(
+    event = apply_transition(
         job=job, actor=actor, transition=transition, note=note, centre=centre, filter_ids=named_ids
     )
+    if image_ids:
+        images = lock_images(
+            job_id=job.id, kind=ImageKind.DISPUTE, image_ids=image_ids, actor=actor
+        )
+        attach_images(job=job, images=images, event=event)
     return job
 
 
@@ -119,7 +129,7 @@ def apply_transition(
     note: str = "",
     centre: Centre | None = None,
     filter_ids: Collection[UUID] = (),
-) -> None:
+) -> StageEvent:
     now = timezone.now()
     former_centre_id = job.centre_id
     previous_event = job.events.latest("sequence")
@@ -166,4 +176,10 @@ def apply_transition(
     job.status = transition.to_status
     job.status_changed_at = job.updated_at = now
     job.save()
-    notify_job_transition(job=job, event=event, former_centre_id=former_centre_id)
+    notify_job_transition(
+        job=job,
+        event=event,
+        former_centre_id=former_centre_id,
+        failed_serials=list_failed_serials(job=job) if job.status == JobStatus.DELIVERY else (),
+    )
+    return event

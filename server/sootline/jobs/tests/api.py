@@ -41,3 +41,10 @@ def post_after_image(client, job_filter, **fields):
 def post_report(client, job, content=None):
     body = {"file": build_pdf_file(content)}
     return client.post(f"/api/jobs/{job.id}/report", body, format="multipart")
+
+
+def upload_image(client, job, kind):
+    """Upload a held image, and return its id."""
+    response = post_image(client, job.id, kind=kind)
+    assert response.status_code == 201, response.content
+    return response.json()["id"]

@@ -60,6 +60,20 @@ def build_qc_update(records):
     return RouteRequest(f"/api/jobs/{job.id}/filters/{list_filters(job)[0].id}", {"qc_pass": True})
 
 
+def build_bulk_approval(records):
+    job = create_own_job(records, "Submitted")
+    return RouteRequest("/api/jobs/approve", {"jobs": [{"id": job.id}]})
+
+
+def build_attachment_row(kind, **statuses):
+    def build_data(records, job):
+        return {"id": uuid4(), "kind": kind, "file": build_image_file()}
+
+    return build_job_row(
+        "POST", "/images", "Delivered", build_data, "multipart", **statuses, **OUTSIDERS
+    )
+
+
 def build_signed_image_request(records):
     image_id = create_own_job(records, "Submitted").cover_image_id
     return RouteRequest(ImageUrlBuilder("/api/images/").build_url(image_id, ImageVariant.FULL))
@@ -81,6 +95,21 @@ ROWS = [
         lambda records: RouteRequest("/api/jobs", build_submission(records.oem_user)),
         # The images are held for their uploader, so they are missing for anyone else.
         build_statuses(default=403, oem=201, other_oem=400),
+    ),
+    PermissionRow(
+        "GET",
+        "/api/jobs/serial-warnings",
+        lambda records: RouteRequest("/api/jobs/serial-warnings?serial=AB-1001"),
+        build_statuses(default=403, oem=200, other_oem=200),
+    ),
+    PermissionRow(
+        "GET",
+        "/api/vehicles",
+        lambda records: RouteRequest("/api/vehicles"),
+        build_statuses(default=403, oem=200, other_oem=200),
+    ),
+    PermissionRow(
+        "POST", "/api/jobs/approve", build_bulk_approval, build_statuses(default=403, admin=200)
     ),
     build_job_row("GET", "", "Accepted", oem=200, admin=200, staff=200, **OUTSIDERS),
     build_action_row("approve", "Submitted", admin=200, **BEFORE_SELECTION),
@@ -125,6 +154,9 @@ ROWS = [
     build_job_row(
         "POST", "/images", "Processing", build_after_image_data, "multipart", staff=201, **OUTSIDERS
     ),
+    build_attachment_row("dispute", oem=201),
+    build_attachment_row("receipt", staff=201),
+    build_attachment_row("comment", oem=201, admin=201, staff=201),
     PermissionRow(
         "DELETE",
         "/api/jobs/{job_id}/images/{image_id}",

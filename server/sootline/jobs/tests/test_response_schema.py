@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from sootline.jobs.serializers.detail import JobDetailSerializer
 from sootline.jobs.serializers.lists import JobCountsSerializer, JobSummarySerializer
+from sootline.jobs.serializers.vehicles import VehicleSerializer
 from sootline.jobs.tests.api import advance_job, get_detail, post_action
 from sootline.jobs.tests.factories import complete_qc
 
@@ -52,3 +53,9 @@ def test_summary_matches_its_serializer(qc_job, oem_client):
 
 def test_counts_match_their_serializer(oem_client):
     assert_matches_serializer(oem_client.get("/api/jobs/counts").json(), JobCountsSerializer)
+
+
+def test_vehicle_matches_its_serializer(qc_job, oem_client):
+    [vehicle] = oem_client.get("/api/vehicles").json()["results"]
+
+    assert_matches_serializer(vehicle, VehicleSerializer)

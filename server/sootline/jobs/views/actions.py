@@ -6,17 +6,21 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from sootline.accounts.authentication import get_actor
+from sootline.core.permissions import IsAdmin
 from sootline.core.serializers import validate_input
 from sootline.jobs.models import JobAction
 from sootline.jobs.serializers.actions import (
     AdvanceSerializer,
     CentreSelectionSerializer,
+    DisputeSerializer,
     FilterActionSerializer,
     JobActionSerializer,
     ReasonedActionSerializer,
     TransferActionSerializer,
 )
+from sootline.jobs.serializers.approvals import ApprovalResultSerializer, BulkApprovalSerializer
 from sootline.jobs.serializers.detail import JobDetailSerializer
+from sootline.jobs.services.approvals import approve_jobs
 from sootline.jobs.services.transitions import transition_job
 from sootline.jobs.views.responses import build_job_response
 
@@ -30,7 +34,7 @@ ACTION_SERIALIZERS: dict[JobAction, type[JobActionSerializer]] = {
     JobAction.ADVANCE: AdvanceSerializer,
     JobAction.REWORK: FilterActionSerializer,
     JobAction.CLOSE: JobActionSerializer,
-    JobAction.DISPUTE: FilterActionSerializer,
+    JobAction.DISPUTE: DisputeSerializer,
     JobAction.DECLINE_DISPUTE: ReasonedActionSerializer,
     JobAction.CANCEL: ReasonedActionSerializer,
 }
@@ -50,3 +54,17 @@ class JobActionView(APIView):
             job_id=job_id, actor=get_actor(request), action=self.job_action, **arguments
         )
         return build_job_response(request, job)
+
+
+class BulkApprovalView(APIView):
+    permission_classes = [IsAdmin]
+
+    @extend_schema(
+        operation_id="approveJobs",
+        request=BulkApprovalSerializer,
+        responses=ApprovalResultSerializer(many=True),
+    )
+    def post(self, request: Request) -> Response:
+        """Approve several jobs, and return a result for each in the same order."""
+        data = validate_input(BulkApprovalSerializer, request.data)
+        return Response(approve_jobs(approvals=data["jobs"], actor=get_actor(request)))

@@ -17,10 +17,14 @@ class JobFilterView(APIView):
         operation_id="updateQcValues", request=QcValuesSerializer, responses=JobFilterSerializer
     )
     def patch(self, request: Request, job_id: UUID, filter_id: UUID) -> Response:
-        """Save some or all QC values of the filter's open round."""
+        """Save some or all QC values of the filter's open round.
+
+        Values that the round already holds succeed, whatever has happened to the job since.
+        """
         actor = get_actor(request)
         values = validate_input(QcValuesSerializer, request.data)
         version = values.pop("version", None)
+        round_number = values.pop("round_number", None)
         is_increase_confirmed = values.pop("is_increase_confirmed", False)
         job = update_qc_values(
             job_id=job_id,
@@ -28,6 +32,7 @@ class JobFilterView(APIView):
             values=values,
             actor=actor,
             version=version,
+            round_number=round_number,
             is_increase_confirmed=is_increase_confirmed,
         )
         rounds = [qc_round for qc_round in list_rounds(job=job) if qc_round.filter_id == filter_id]

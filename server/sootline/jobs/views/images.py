@@ -18,6 +18,7 @@ from sootline.jobs.serializers.files import ImageUploadSerializer, JobImageSeria
 from sootline.jobs.services.images import (
     delete_after_image,
     upload_after_image,
+    upload_attachment_image,
     upload_intake_image,
 )
 from sootline.jobs.views.responses import (
@@ -37,7 +38,7 @@ class JobImageUploadView(APIView):
         responses={200: JobImageSerializer, 201: JobImageSerializer},
     )
     def post(self, request: Request, job_id: UUID) -> Response:
-        """Upload an intake image before the job is submitted, or an after image for a filter.
+        """Upload an after image for a filter, or any other image for a later request to name.
 
         A repeated request returns the image with 200.
         """
@@ -50,8 +51,12 @@ class JobImageUploadView(APIView):
         }
         if data["kind"] == ImageKind.INTAKE:
             image, is_created = upload_intake_image(**arguments)
+        elif data["kind"] == ImageKind.AFTER:
+            image, is_created = upload_after_image(
+                filter_id=data["filter_id"], round_number=data.get("round_number"), **arguments
+            )
         else:
-            image, is_created = upload_after_image(filter_id=data["filter_id"], **arguments)
+            image, is_created = upload_attachment_image(kind=data["kind"], **arguments)
         description = describe_image(
             image=image, qc_round=image.qc_round, image_urls=create_image_url_builder(request)
         )

@@ -1,7 +1,10 @@
 import type { ApiClient } from '../../client';
 import type {
   AdvanceRequest,
+  ApprovalResult,
+  BulkApprovalRequest,
   CentreSelectionRequest,
+  DisputeRequest,
   FilterActionRequest,
   JobActionRequest,
   JobDetail,
@@ -35,6 +38,15 @@ export const transferJob = createJobAction<TransferActionRequest>('transfer');
 export const advanceJob = createJobAction<AdvanceRequest>('advance');
 export const reworkJob = createJobAction<FilterActionRequest>('rework');
 export const closeJob = createJobAction('close');
-export const disputeJob = createJobAction<FilterActionRequest>('dispute');
+export const disputeJob = createJobAction<DisputeRequest>('dispute');
 export const declineJobDispute = createJobAction<ReasonedActionRequest>('decline-dispute');
 export const cancelJob = createJobAction<ReasonedActionRequest>('cancel');
+
+/** Approve several jobs. A refusal of one is an `error_code` in its result, not a rejection. */
+export async function approveJobs(
+  client: ApiClient,
+  body: BulkApprovalRequest,
+): Promise<ApprovalResult[]> {
+  const { data } = await client.post<ApprovalResult[]>('/jobs/approve', body);
+  return data;
+}

@@ -3,3 +3,5 @@ export * from './images';
 export * from './jobs';
 export * from './quality-check';
 export * from './reports';
+export * from './serials';
+export * from './vehicles';

@@ -1,0 +1,88 @@
+"""The criteria that select jobs, for the job list and the history export."""
+
+from collections.abc import Collection
+from datetime import date, datetime, time, timedelta
+from uuid import UUID
+
+from django.db.models import Q, QuerySet, Value
+from django.db.models.functions import StrIndex
+from django.db.models.lookups import GreaterThan
+from django.utils import timezone
+
+from sootline.accounts.models import User
+from sootline.core.roles import Role
+from sootline.jobs.models import CLOSED_STATUSES, OPEN_STATUSES, Job, JobStatus, JobTab
+from sootline.jobs.search import build_search_key
+from sootline.jobs.selectors.scope import get_visible_jobs
+
+INDEXED_SUFFIX_LENGTH = 7
+
+TAB_STATUSES: dict[str, tuple[JobStatus, ...]] = {
+    JobTab.ACTIVE: OPEN_STATUSES,
+    JobTab.CLOSED: CLOSED_STATUSES,
+    JobTab.INCOMING: (JobStatus.CENTRE_SELECTED,),
+    JobTab.IN_PROGRESS: (
+        JobStatus.ACCEPTED,
+        JobStatus.LOGISTICS,
+        JobStatus.PROCESSING,
+        JobStatus.QUALITY_CHECK,
+        JobStatus.DELIVERY,
+        JobStatus.DISPUTED,
+    ),
+    JobTab.DONE: (JobStatus.DELIVERED, JobStatus.CLOSED, JobStatus.CANCELLED),
+}
+
+
+def filter_jobs(
+    *,
+    actor: User,
+    tab: str = JobTab.ALL,
+    statuses: Collection[str] = (),
+    search: str = "",
+    centre_id: UUID | None = None,
+    date_from: date | None = None,
+    date_to: date | None = None,
+    min_stage_hours: int | None = None,
+) -> QuerySet[Job]:
+    """Return the visible jobs that match every given criterion, unordered."""
+    jobs = get_visible_jobs(actor=actor)
+    if tab != JobTab.ALL:
+        jobs = jobs.filter(status__in=TAB_STATUSES[tab])
+    if statuses:
+        jobs = jobs.filter(status__in=statuses)
+    if search:
+        jobs = search_jobs(jobs=jobs, key=build_search_key(search), actor=actor)
+    if centre_id:
+        jobs = jobs.filter(centre_id=centre_id)
+    # A `__date` lookup would not use the indexes on `created_at`.
+    if date_from:
+        jobs = jobs.filter(created_at__gte=combine_local_time(date_from, time.min))
+    if date_to:
+        jobs = jobs.filter(created_at__lte=combine_local_time(date_to, time.max))
+    if min_stage_hours is not None:
+        latest_start = timezone.now() - timedelta(hours=min_stage_hours)
+        jobs = jobs.filter(status__in=OPEN_STATUSES, status_changed_at__lte=latest_start)
+    return jobs
+
+
+def combine_local_time(day: date, time_of_day: time) -> datetime:
+    return datetime.combine(day, time_of_day, tzinfo=timezone.get_default_timezone())
+
+
+def search_jobs(*, jobs: QuerySet[Job], key: str, actor: User) -> QuerySet[Job]:
+    if not key:
+        return jobs.none()
+    condition = build_search_condition(key)
+    if actor.role != Role.OEM:
+        condition |= Q(company_search_key__contains=key)
+    return jobs.filter(condition)
+
+
+def build_search_condition(key: str) -> Q:
+    """Match the jobs whose ticket, registration or serials contain `key`."""
+    # `contains` uses the trigram index, which `icontains` would ignore. Tickets and serials share
+    # long prefixes whose trigrams match most rows, so only the key's suffix goes to the index.
+    return Q(
+        GreaterThan(StrIndex("search_key", Value(key)), 0),
+        search_key__contains=key[-INDEXED_SUFFIX_LENGTH:],
+    )
