@@ -667,12 +667,37 @@ paths:
         List the user's jobs. `search` matches a ticket, vehicle or serial, and for employees
         a company.
       parameters:
+      - in: query
+        name: centre_id
+        schema:
+          type: string
+          format: uuid
       - name: cursor
         required: false
         in: query
         description: The pagination cursor value.
         schema:
           type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        description: The first day of submission, in India's time zone.
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        description: The last day of submission, in India's time zone.
+      - in: query
+        name: min_stage_hours
+        schema:
+          type: integer
+          maximum: 8760
+          minimum: 0
+        description: Selects the open jobs that have been in their status at least
+          this long.
       - in: query
         name: ordering
         schema:
@@ -993,7 +1018,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/FilterActionRequest'
+              $ref: '#/components/schemas/DisputeRequest'
         required: true
       security:
       - jwtAuth: []
@@ -1009,7 +1034,10 @@ paths:
   /api/jobs/{job_id}/filters/{filter_id}:
     patch:
       operationId: updateQcValues
-      description: Save some or all QC values of the filter's open round.
+      description: |-
+        Save some or all QC values of the filter's open round.
+
+        Values that the round already holds succeed, whatever has happened to the job since.
       parameters:
       - in: path
         name: filter_id
@@ -1045,7 +1073,7 @@ paths:
     post:
       operationId: uploadJobImage
       description: |-
-        Upload an intake image before the job is submitted, or an after image for a filter.
+        Upload an after image for a filter, or any other image for a later request to name.
 
         A repeated request returns the image with 200.
       parameters:
@@ -1318,6 +1346,32 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/jobs/approve:
+    post:
+      operationId: approveJobs
+      description: Approve several jobs, and return a result for each in the same
+        order.
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkApprovalRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ApprovalResult'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/jobs/counts:
     get:
       operationId: getJobCounts
@@ -1333,6 +1387,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/JobCounts'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/serial-warnings:
+    get:
+      operationId: listSerialWarnings
+      description: Return the serials that have an open job, to a user who may submit
+        jobs.
+      parameters:
+      - in: query
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        description: The job that is being edited.
+      - in: query
+        name: serial
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 10
+          minItems: 1
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SerialWarning'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -2041,6 +2132,43 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/vehicles:
+    get:
+      operationId: listVehicles
+      description: List the organisation's vehicles, last submitted first. `search`
+        is a registration.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVehicleList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     AccessToken:
@@ -2067,6 +2195,10 @@ components:
           - $ref: '#/components/schemas/JobStatus'
           description: The status that the client last saw. The answer is 409 if it
             has changed.
+        version:
+          type: integer
+          description: The job's version that the client last saw. The answer is 409
+            after an edit.
         to_status:
           $ref: '#/components/schemas/JobStatus'
         note:
@@ -2074,6 +2206,19 @@ components:
           maxLength: 2000
       required:
       - to_status
+    ApprovalResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        error_code:
+          type: string
+          nullable: true
+          description: Null if approved; else not_found, invalid_transition or version_conflict.
+      required:
+      - id
+      - error_code
     AuditAction:
       enum:
       - create
@@ -2159,6 +2304,15 @@ components:
       - invitation
       - centre
       type: string
+    BulkApprovalRequest:
+      type: object
+      properties:
+        jobs:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobApprovalRequest'
+      required:
+      - jobs
     Capability:
       enum:
       - review_accounts
@@ -2292,6 +2446,10 @@ components:
           - $ref: '#/components/schemas/JobStatus'
           description: The status that the client last saw. The answer is 409 if it
             has changed.
+        version:
+          type: integer
+          description: The job's version that the client last saw. The answer is 409
+            after an edit.
         centre_id:
           type: string
           format: uuid
@@ -2348,6 +2506,13 @@ components:
       - state
       - latitude
       - longitude
+    CleaningMethod:
+      enum:
+      - pneumatic
+      - thermal
+      - aqueous
+      - ultrasonic
+      type: string
     CreatedEmployee:
       type: object
       properties:
@@ -2418,6 +2583,52 @@ components:
       - returned_job_count
       - continuing_job_count
       - active_staff_count
+    DisputeRequest:
+      type: object
+      properties:
+        from_status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          description: The status that the client last saw. The answer is 409 if it
+            has changed.
+        version:
+          type: integer
+          description: The job's version that the client last saw. The answer is 409
+            after an edit.
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        filter_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Defaults to all of the job's filters.
+          maxItems: 10
+          minItems: 1
+        image_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Uploaded with kind `dispute`.
+          maxItems: 10
+      required:
+      - reason
+    EarlierCleanings:
+      type: object
+      description: The delivered jobs with this serial that the user may see.
+      properties:
+        count:
+          type: integer
+        last_delivered_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - count
+      - last_delivered_at
     Employee:
       type: object
       properties:
@@ -2520,6 +2731,10 @@ components:
           - $ref: '#/components/schemas/JobStatus'
           description: The status that the client last saw. The answer is 409 if it
             has changed.
+        version:
+          type: integer
+          description: The job's version that the client last saw. The answer is 409
+            after an edit.
         reason:
           type: string
           minLength: 1
@@ -2545,6 +2760,13 @@ components:
           minLength: 1
         type:
           $ref: '#/components/schemas/FilterType'
+        image_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Those of the job's `image_ids` that show this filter.
+          maxItems: 10
       required:
       - id
       - serial
@@ -2588,6 +2810,9 @@ components:
       enum:
       - intake
       - after
+      - dispute
+      - receipt
+      - comment
       type: string
     ImageUploadRequest:
       type: object
@@ -2604,6 +2829,9 @@ components:
           type: string
           format: uuid
           description: Required for an after image.
+        round_number:
+          type: integer
+          description: The round of an after image. 409 if a later one has started.
       required:
       - file
       - id
@@ -2715,6 +2943,21 @@ components:
           - $ref: '#/components/schemas/JobStatus'
           description: The status that the client last saw. The answer is 409 if it
             has changed.
+        version:
+          type: integer
+          description: The job's version that the client last saw. The answer is 409
+            after an edit.
+    JobApprovalRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          description: The version that the admin saw.
+      required:
+      - id
     JobCentre:
       type: object
       properties:
@@ -2768,6 +3011,9 @@ components:
           type: string
         status:
           $ref: '#/components/schemas/JobStatus'
+        version:
+          type: integer
+          description: Incremented by each edit of the job.
         vehicle_registration:
           type: string
         make:
@@ -2776,6 +3022,9 @@ components:
           type: string
         organisation_name:
           type: string
+        centre_name:
+          type: string
+          nullable: true
         filter_count:
           type: integer
         pending_qc_count:
@@ -2863,10 +3112,12 @@ components:
       - id
       - ticket_number
       - status
+      - version
       - vehicle_registration
       - make
       - model
       - organisation_name
+      - centre_name
       - filter_count
       - pending_qc_count
       - cover_image_id
@@ -2926,6 +3177,10 @@ components:
         mass_removed_grams:
           type: integer
           nullable: true
+        cleaning_method:
+          allOf:
+          - $ref: '#/components/schemas/CleaningMethod'
+          nullable: true
         qc_pass:
           type: boolean
           nullable: true
@@ -2964,6 +3219,11 @@ components:
           - $ref: '#/components/schemas/OtherOpenJob'
           nullable: true
           description: Another open job with this serial. Set until acceptance.
+        earlier_cleanings:
+          allOf:
+          - $ref: '#/components/schemas/EarlierCleanings'
+          nullable: true
+          description: Set until acceptance.
       required:
       - round_number
       - back_pressure_before_kpa
@@ -2972,6 +3232,7 @@ components:
       - weight_after_kg
       - back_pressure_reduction_percent
       - mass_removed_grams
+      - cleaning_method
       - qc_pass
       - failure_reason
       - failure_note
@@ -2985,6 +3246,7 @@ components:
       - is_editable
       - earlier_rounds
       - other_open_job
+      - earlier_cleanings
     JobImage:
       type: object
       properties:
@@ -2997,6 +3259,11 @@ components:
           type: string
           format: uuid
           nullable: true
+        event_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Of a dispute or receipt image.
         round_number:
           type: integer
           nullable: true
@@ -3016,6 +3283,7 @@ components:
       - id
       - kind
       - filter_id
+      - event_id
       - round_number
       - storage_key
       - url
@@ -3050,6 +3318,8 @@ components:
           type: integer
         file_name:
           type: string
+        source:
+          $ref: '#/components/schemas/Source'
         size_bytes:
           type: integer
         is_outdated:
@@ -3062,6 +3332,7 @@ components:
       - id
       - revision
       - file_name
+      - source
       - size_bytes
       - is_outdated
       - created_at
@@ -3145,6 +3416,9 @@ components:
           type: string
         status:
           $ref: '#/components/schemas/JobStatus'
+        version:
+          type: integer
+          description: Incremented by each edit of the job.
         vehicle_registration:
           type: string
         make:
@@ -3153,6 +3427,9 @@ components:
           type: string
         organisation_name:
           type: string
+        centre_name:
+          type: string
+          nullable: true
         filter_count:
           type: integer
         pending_qc_count:
@@ -3177,10 +3454,12 @@ components:
       - id
       - ticket_number
       - status
+      - version
       - vehicle_registration
       - make
       - model
       - organisation_name
+      - centre_name
       - filter_count
       - pending_qc_count
       - cover_image_id
@@ -3721,6 +4000,19 @@ components:
       required:
       - results
       - next
+    PaginatedVehicleList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vehicle'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
     PasswordChangeRequest:
       type: object
       properties:
@@ -3883,6 +4175,10 @@ components:
           format: decimal
           pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
           nullable: true
+        cleaning_method:
+          allOf:
+          - $ref: '#/components/schemas/CleaningMethod'
+          nullable: true
         qc_pass:
           type: boolean
           nullable: true
@@ -3903,6 +4199,9 @@ components:
         version:
           type: integer
           description: The filter's version that the client last saw.
+        round_number:
+          type: integer
+          description: The round of the values. 409 if a later one has started.
     PushPlatform:
       enum:
       - android
@@ -3958,6 +4257,10 @@ components:
         mass_removed_grams:
           type: integer
           nullable: true
+        cleaning_method:
+          allOf:
+          - $ref: '#/components/schemas/CleaningMethod'
+          nullable: true
         qc_pass:
           type: boolean
           nullable: true
@@ -3984,6 +4287,7 @@ components:
       - weight_after_kg
       - back_pressure_reduction_percent
       - mass_removed_grams
+      - cleaning_method
       - qc_pass
       - failure_reason
       - failure_note
@@ -4007,6 +4311,10 @@ components:
           - $ref: '#/components/schemas/JobStatus'
           description: The status that the client last saw. The answer is 409 if it
             has changed.
+        version:
+          type: integer
+          description: The job's version that the client last saw. The answer is 409
+            after an edit.
         reason:
           type: string
           minLength: 1
@@ -4126,6 +4434,28 @@ components:
       - role
       - holder_count
       - capabilities
+    SerialWarning:
+      type: object
+      description: An open job with this serial. Its details are null when the user
+        may not see it.
+      properties:
+        ticket_number:
+          type: string
+          nullable: true
+        centre_name:
+          type: string
+          nullable: true
+        serial:
+          type: string
+      required:
+      - ticket_number
+      - centre_name
+      - serial
+    Source:
+      enum:
+      - uploaded
+      - generated
+      type: string
     StageEvent:
       type: object
       properties:
@@ -4209,6 +4539,10 @@ components:
           - $ref: '#/components/schemas/JobStatus'
           description: The status that the client last saw. The answer is 409 if it
             has changed.
+        version:
+          type: integer
+          description: The job's version that the client last saw. The answer is 409
+            after an edit.
         reason:
           type: string
           minLength: 1
@@ -4219,6 +4553,54 @@ components:
       required:
       - centre_id
       - reason
+    Vehicle:
+      type: object
+      description: A vehicle as its latest job describes it. Rejected and cancelled
+        jobs do not count.
+      properties:
+        vehicle_registration:
+          type: string
+        make:
+          type: string
+        model:
+          type: string
+        year:
+          type: integer
+        odometer_km:
+          type: integer
+        engine_hours:
+          type: integer
+          nullable: true
+        filters:
+          type: array
+          items:
+            $ref: '#/components/schemas/VehicleFilter'
+        last_job_id:
+          type: string
+          format: uuid
+        last_submitted_at:
+          type: string
+          format: date-time
+      required:
+      - vehicle_registration
+      - make
+      - model
+      - year
+      - odometer_km
+      - engine_hours
+      - filters
+      - last_job_id
+      - last_submitted_at
+    VehicleFilter:
+      type: object
+      properties:
+        serial:
+          type: string
+        type:
+          $ref: '#/components/schemas/FilterType'
+      required:
+      - serial
+      - type
     ErrorItem:
       type: object
       properties:
