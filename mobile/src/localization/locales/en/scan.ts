@@ -1,0 +1,49 @@
+export const scan = {
+  photo: {
+    title: 'Scan serial',
+    open: 'Scan serial of filter {{number}}',
+    hint: 'Fill the photo with the serial plate or its barcode. It is read on this phone.',
+    camera: 'Take photo',
+    gallery: 'Choose from gallery',
+    reading: 'Reading the photo…',
+    type: 'Type it instead',
+  },
+  candidates: {
+    hint: 'Check it against the plate, then tap the serial.',
+    best: 'Best match',
+  },
+  live: {
+    title: 'Scan a barcode',
+    hint: 'Point the camera at the barcode on the filter.',
+    notSerial: 'That barcode holds no serial. Try another one.',
+    torchOn: 'Turn torch on',
+    torchOff: 'Turn torch off',
+  },
+  errors: {
+    camera_denied: {
+      title: 'Camera access is off',
+      message: 'Sootline needs the camera to read a serial. Allow it in Settings, or type the serial.',
+    },
+    gallery_denied: {
+      title: 'Photo access is off',
+      message:
+        'Sootline needs your photos to read a serial from one. Allow it in Settings, or type the serial.',
+    },
+    camera_unavailable: {
+      title: 'The camera did not open',
+      message: 'Close other apps that use it and try again, or type the serial.',
+    },
+    gallery_unavailable: {
+      title: 'The gallery did not open',
+      message: 'Try again, or type the serial.',
+    },
+    unreadable: {
+      title: 'The photo could not be read',
+      message: 'Try again, or type the serial.',
+    },
+    no_serial: {
+      title: 'No serial found',
+      message: 'Wipe the plate, move closer and keep it upright. Or type the serial.',
+    },
+  },
+} as const;
