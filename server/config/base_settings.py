@@ -134,6 +134,8 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "CleaningMethod": "sootline.jobs.models.CleaningMethod",
+        "ReportSource": "sootline.jobs.models.ReportSource",
         "FailureReason": "sootline.jobs.models.FailureReason",
         "FilterType": "sootline.jobs.models.FilterType",
         "ImageKind": "sootline.jobs.models.ImageKind",

@@ -4,23 +4,16 @@ Each app lists its rows in `tests/permission_rows.py`.
 """
 
 import re
-from importlib import import_module
-from pathlib import Path
 from types import SimpleNamespace
 
 import pytest
-from django.conf import settings
 from drf_spectacular.generators import EndpointEnumerator
 from rest_framework.test import APIClient
 
 from sootline.accounts.tests.clients import create_api_client
-from sootline.core.tests.permission_table import Actor
+from sootline.core.tests.permission_table import Actor, load_permission_rows
 
-ROWS = [
-    row
-    for path in sorted(Path(settings.BASE_DIR).glob("sootline/*/tests/permission_rows.py"))
-    for row in import_module(f"sootline.{path.parent.parent.name}.tests.permission_rows").ROWS
-]
+ROWS = load_permission_rows()
 
 USER_FIXTURES = {
     Actor.OEM: "oem_user",

@@ -3,7 +3,11 @@ from uuid import UUID
 from celery import shared_task
 from django.utils import timezone
 
-from sootline.accounts.mail.delivery import attempt_delivery, get_due_emails
+from sootline.accounts.mail.delivery import (
+    attempt_delivery,
+    delete_undeliverable_emails,
+    get_due_emails,
+)
 from sootline.accounts.models import PasswordResetCode, ThrottleEntry
 
 MAX_EMAILS_PER_RUN = 50
@@ -26,3 +30,4 @@ def send_due_emails() -> None:
 def delete_expired_records() -> None:
     ThrottleEntry.objects.filter(expires_at__lte=timezone.now()).delete()
     PasswordResetCode.objects.filter(expires_at__lte=timezone.now()).delete()
+    delete_undeliverable_emails()

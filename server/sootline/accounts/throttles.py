@@ -34,6 +34,9 @@ class AddressThrottle(SimpleRateThrottle):
         return salted_hmac(str(self.scope), subject, algorithm="sha256").hexdigest()
 
     def allow_request(self, request: Request, view: APIView) -> bool:
+        # A request without an e-mail address goes on to its validation error.
+        if not self.get_subject(request):
+            return True
         now = timezone.now()
         entries = self.get_entries(request, view).filter(expires_at__gt=now).order_by("-expires_at")
         if blocking_entry := entries[self.num_requests - 1 :].first():

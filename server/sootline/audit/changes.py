@@ -1,8 +1,11 @@
 """An entry's changes as text that an admin reads."""
 
+from datetime import UTC, datetime
 from typing import TypedDict
 
 from auditlog.models import LogEntry
+from django.utils import timezone
+from django.utils.formats import date_format
 
 from sootline.audit.tracking import FIELD_LABELS, PASSWORD_FIELD
 from sootline.core.roles import Role
@@ -32,4 +35,10 @@ def format_value(field: str, value: object) -> str | None:
         return None
     if isinstance(value, bool):
         return "Yes" if value else "No"
-    return str(Role(str(value)).label if field == "role" else value)
+    if field == "role":
+        return Role(str(value)).label.capitalize()
+    if field == "expires_at":
+        # django-auditlog stores a datetime as UTC without an offset.
+        expires_at = datetime.fromisoformat(str(value)).replace(tzinfo=UTC)
+        return date_format(timezone.localtime(expires_at), "j M Y, g:i a")
+    return str(value)

@@ -28,7 +28,7 @@ FIELD_LABELS: dict[type[models.Model], dict[str, str]] = {
         "is_active": "Active",
         PASSWORD_FIELD: "Password",
     },
-    Invitation: {"email": "E-mail", "organisation": "Company"},
+    Invitation: {"email": "E-mail", "organisation": "Company", "expires_at": "Expires"},
     Centre: {
         "name": "Name",
         "city": "City",

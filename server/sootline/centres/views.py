@@ -58,9 +58,9 @@ class CentreViewSet(AuditedView, ApiViewSet):
         if actor.role == Role.ADMIN and city_id is None:
             page = self.paginate_queryset(centres) or []
             listings = selectors.build_listings(centres=page, actor=actor)
-            return self.get_paginated_response(CentreSerializer(listings, many=True).data)
+            return self.get_paginated_response(self.get_serializer(listings, many=True).data)
         listings = selectors.rank_centres(centres=centres, actor=actor, city_id=city_id)
-        return Response({"results": CentreSerializer(listings, many=True).data, "next": None})
+        return Response({"results": self.get_serializer(listings, many=True).data, "next": None})
 
     @extend_schema(operation_id="getCentre")
     def retrieve(self, request: Request, pk: UUID) -> Response:

@@ -15,6 +15,7 @@ logger = logging.getLogger(__name__)
 
 # Longer than an SMTP exchange under EMAIL_TIMEOUT, so that two workers never send one row.
 RETRY_DELAY = timedelta(minutes=2)
+MAX_EMAIL_AGE = timedelta(days=7)
 MIN_PERMANENT_SMTP_CODE = 500
 
 
@@ -46,3 +47,10 @@ def is_permanent_refusal(error: OSError) -> bool:
     return isinstance(error, SMTPRecipientsRefused) and all(
         code >= MIN_PERMANENT_SMTP_CODE for code, _ in error.recipients.values()
     )
+
+
+def delete_undeliverable_emails() -> None:
+    emails = OutgoingEmail.objects.filter(created_at__lt=timezone.now() - MAX_EMAIL_AGE)
+    deleted_count, _ = emails.delete()
+    if deleted_count:
+        logger.error("Deleted %d e-mails that failed for %s.", deleted_count, MAX_EMAIL_AGE)

@@ -10,6 +10,7 @@ from sootline.centres.tests.factories import CentreFactory
 from sootline.core.roles import Role
 
 PASSWORD = "factory-user-password"
+NEW_PASSWORD = "a-new-password"
 
 
 def build_gstin(index):
@@ -87,4 +88,14 @@ def build_registration(**overrides):
         "email": "asha@example.com",
         "password": PASSWORD,
         **overrides,
+    }
+
+
+def build_acceptance(email, code):
+    return {
+        "email": email,
+        "code": code,
+        "name": "Nisha Rao",
+        "phone": "98765 01234",
+        "password": NEW_PASSWORD,
     }

@@ -1,13 +1,20 @@
+from sootline.accounts.mail.messages import issue_invitation_code, issue_reset_code
 from sootline.accounts.models import OrganisationStatus
+from sootline.accounts.services.invitations import invite_colleague
 from sootline.accounts.tests.factories import (
+    NEW_PASSWORD,
     PASSWORD,
+    OemUserFactory,
     OrganisationFactory,
     TechnicianFactory,
+    build_acceptance,
     build_registration,
 )
 from sootline.accounts.tokens import create_session
 from sootline.core.models import apply_changes
 from sootline.core.tests.permission_table import PermissionRow, RouteRequest, build_statuses
+
+INVITEE_EMAIL = "nisha@example.com"
 
 PUBLIC = build_statuses(default=200, anonymous=200)
 SIGNED_IN = build_statuses(default=200)
@@ -17,7 +24,7 @@ OWNER_ONLY = build_statuses(default=403, oem=200, other_oem=404)
 
 def build_first_password_request(records):
     email = TechnicianFactory(with_temporary_password=True).email
-    body = {"email": email, "temporary_password": PASSWORD, "new_password": "a-new-password"}
+    body = {"email": email, "temporary_password": PASSWORD, "new_password": NEW_PASSWORD}
     return RouteRequest("/api/auth/set-password", body)
 
 
@@ -35,6 +42,42 @@ def build_resubmission_request(records):
     rejection = {"status": OrganisationStatus.REJECTED, "reject_reason": "Wrong GSTIN"}
     apply_changes(records.organisation, rejection)
     return RouteRequest(f"/api/organisations/{records.organisation.id}/resubmit")
+
+
+def build_owner_or_admin_statuses(status):
+    return build_statuses(default=403, oem=status, admin=status, other_oem=404)
+
+
+def build_reset_request(records):
+    email = records.oem_user.email
+    body = {"email": email, "code": issue_reset_code(email)["code"], "new_password": NEW_PASSWORD}
+    return RouteRequest("/api/auth/reset-password", body)
+
+
+def create_invitation(records):
+    return invite_colleague(
+        organisation_id=records.organisation.id, actor=records.oem_user, email=INVITEE_EMAIL
+    )
+
+
+def build_invitation_code_request(records, path):
+    code = issue_invitation_code(create_invitation(records).id)["code"]
+    return RouteRequest(path, build_acceptance(INVITEE_EMAIL, code))
+
+
+def build_withdrawal_request(records):
+    invitation = create_invitation(records)
+    return RouteRequest(f"/api/organisations/{records.organisation.id}/invitations/{invitation.id}")
+
+
+def build_removal_request(records):
+    colleague = OemUserFactory(organisation=records.organisation)
+    return RouteRequest(f"/api/organisations/{records.organisation.id}/users/{colleague.id}")
+
+
+def build_ownership_request(records):
+    body = {"user_id": OemUserFactory(organisation=records.organisation).id}
+    return RouteRequest(f"/api/organisations/{records.organisation.id}/transfer-ownership", body)
 
 
 ROWS = [
@@ -110,4 +153,96 @@ ROWS = [
         ),
         ADMIN_ONLY,
     ),
+    PermissionRow(
+        "POST",
+        "/api/auth/request-password-reset",
+        lambda records: RouteRequest("/api/auth/request-password-reset", {"email": INVITEE_EMAIL}),
+        build_statuses(default=204, anonymous=204),
+    ),
+    PermissionRow("POST", "/api/auth/reset-password", build_reset_request, PUBLIC),
+    PermissionRow(
+        "POST",
+        "/api/auth/preview-invitation",
+        lambda records: build_invitation_code_request(records, "/api/auth/preview-invitation"),
+        PUBLIC,
+    ),
+    PermissionRow(
+        "POST",
+        "/api/auth/accept-invitation",
+        lambda records: build_invitation_code_request(records, "/api/auth/accept-invitation"),
+        PUBLIC,
+    ),
+    PermissionRow(
+        "POST",
+        "/api/me/change-password",
+        lambda records: RouteRequest(
+            "/api/me/change-password", {"current_password": PASSWORD, "new_password": NEW_PASSWORD}
+        ),
+        SIGNED_IN,
+    ),
+    PermissionRow(
+        "POST",
+        "/api/me/delete",
+        lambda records: RouteRequest("/api/me/delete", {"password": PASSWORD}),
+        build_statuses(default=403, oem=204, other_oem=204),
+    ),
+    PermissionRow(
+        "GET",
+        "/api/organisations/{id}",
+        lambda records: RouteRequest(f"/api/organisations/{records.organisation.id}"),
+        ADMIN_ONLY,
+    ),
+    PermissionRow(
+        "POST",
+        "/api/organisations/{id}/revoke",
+        lambda records: RouteRequest(
+            f"/api/organisations/{records.organisation.id}/revoke", {"reason": "Impostor"}
+        ),
+        ADMIN_ONLY,
+    ),
+    PermissionRow(
+        "POST",
+        "/api/organisations/{id}/transfer-ownership",
+        build_ownership_request,
+        build_owner_or_admin_statuses(200),
+    ),
+    PermissionRow(
+        "GET",
+        "/api/organisations/{organisation_id}/users",
+        lambda records: RouteRequest(f"/api/organisations/{records.organisation.id}/users"),
+        build_owner_or_admin_statuses(200),
+    ),
+    PermissionRow(
+        "DELETE",
+        "/api/organisations/{organisation_id}/users/{id}",
+        build_removal_request,
+        build_owner_or_admin_statuses(204),
+    ),
+    PermissionRow(
+        "GET",
+        "/api/organisations/{organisation_id}/invitations",
+        lambda records: RouteRequest(f"/api/organisations/{records.organisation.id}/invitations"),
+        build_owner_or_admin_statuses(200),
+    ),
+    PermissionRow(
+        "POST",
+        "/api/organisations/{organisation_id}/invitations",
+        lambda records: RouteRequest(
+            f"/api/organisations/{records.organisation.id}/invitations", {"email": INVITEE_EMAIL}
+        ),
+        build_owner_or_admin_statuses(201),
+    ),
+    PermissionRow(
+        "DELETE",
+        "/api/organisations/{organisation_id}/invitations/{id}",
+        build_withdrawal_request,
+        build_owner_or_admin_statuses(204),
+    ),
+    PermissionRow(
+        "POST",
+        "/api/employees/{id}/reset-password",
+        lambda records: RouteRequest(f"/api/employees/{records.technician.id}/reset-password"),
+        ADMIN_ONLY,
+    ),
+    PermissionRow("GET", "/api/roles", lambda records: RouteRequest("/api/roles"), ADMIN_ONLY),
 ]

@@ -9,7 +9,7 @@ from sootline.accounts.errors import LastAdminError
 from sootline.accounts.models import User
 from sootline.accounts.services.employees import update_employee
 from sootline.accounts.tests.clients import post_login, post_refresh
-from sootline.accounts.tests.factories import AdminFactory, TechnicianFactory
+from sootline.accounts.tests.factories import PASSWORD, AdminFactory, TechnicianFactory
 from sootline.accounts.tokens import create_session
 from sootline.centres.tests.factories import CentreFactory
 from sootline.core.tests.assertions import assert_error
@@ -113,6 +113,20 @@ def test_deactivated_employee_gets_401_on_the_next_request(
     patch_employee(technician, is_active=False)
 
     assert technician_client.get("/api/me").status_code == 401
+
+
+def test_reactivated_employee_can_sign_in(patch_employee):
+    technician = TechnicianFactory(is_active=False)
+
+    patch_employee(technician, is_active=True)
+
+    assert post_login(technician.email, PASSWORD).status_code == 200
+
+
+def test_role_change_applies_on_the_next_request(patch_employee, technician, technician_client):
+    patch_employee(technician, role="admin")
+
+    assert technician_client.get("/api/employees").status_code == 200
 
 
 def test_reactivation_does_not_restore_sessions(patch_employee, technician):

@@ -2,16 +2,16 @@ from datetime import timedelta
 
 import pytest
 from django.core.management import call_command
+from django.utils import timezone
 from rest_framework.test import APIClient
 
+from sootline.accounts.models import ThrottleEntry
+from sootline.accounts.tasks import delete_expired_records
 from sootline.accounts.tests.clients import create_bearer_client, post_login
-from sootline.accounts.tests.factories import PASSWORD, TechnicianFactory
-from sootline.accounts.throttles import AddressThrottle
+from sootline.accounts.tests.factories import NEW_PASSWORD, PASSWORD, TechnicianFactory
 from sootline.core.tests.assertions import assert_error
 
 pytestmark = pytest.mark.django_db
-
-NEW_PASSWORD = "a-new-password"
 
 
 @pytest.fixture
@@ -20,9 +20,9 @@ def new_technician():
 
 
 @pytest.fixture
-def low_throttle_rates(monkeypatch):
-    monkeypatch.setitem(AddressThrottle.THROTTLE_RATES, "failed_sign_in_account", "2/hour")
-    monkeypatch.setitem(AddressThrottle.THROTTLE_RATES, "failed_sign_in_address", "3/hour")
+def low_throttle_rates(set_throttle_rate):
+    set_throttle_rate("failed_sign_in_account", "2/hour")
+    set_throttle_rate("failed_sign_in_address", "3/hour")
 
 
 def post_first_password(user, temporary_password=PASSWORD, new_password=NEW_PASSWORD):
@@ -133,3 +133,20 @@ class TestThrottle:
             post_first_password(new_technician, "wrong")
 
         assert_error(post_first_password(new_technician), 429, "throttled")
+
+    def test_block_ends_after_retry_after(self, oem_user, time_machine):
+        for _ in range(2):
+            post_login(oem_user.email, "wrong")
+        retry_after = int(post_login(oem_user.email, PASSWORD)["Retry-After"])
+
+        time_machine.move_to(timezone.now() + timedelta(seconds=retry_after))
+
+        assert post_login(oem_user.email, PASSWORD).status_code == 200
+
+    def test_cleanup_deletes_only_expired_entries(self):
+        ThrottleEntry.objects.create(key="expired", expires_at=timezone.now())
+        ThrottleEntry.objects.create(key="current", expires_at=timezone.now() + timedelta(hours=1))
+
+        delete_expired_records()
+
+        assert ThrottleEntry.objects.get().key == "current"

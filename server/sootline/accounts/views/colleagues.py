@@ -1,6 +1,5 @@
 """An organisation's users and invitations, which its owner or an admin manages."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -52,7 +51,7 @@ class InvitationViewSet(AuditedView, ApiViewSet):
     serializer_class = InvitationSerializer
     pagination_class = SinglePagePagination
 
-    def get_throttles(self) -> Sequence[BaseThrottle]:
+    def get_throttles(self) -> list[BaseThrottle]:
         return [InvitationThrottle()] if self.action == "create" else []
 
     @extend_schema(operation_id="listInvitations")

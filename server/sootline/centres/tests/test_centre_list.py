@@ -80,3 +80,16 @@ def test_list_query_count_is_constant(oem_client, row_count, django_assert_num_q
 
     with django_assert_num_queries(3):
         list_centres(oem_client)
+
+
+def test_admins_list_pages_newest_first(admin_client, centre, other_centre):
+    first_page = admin_client.get("/api/centres", {"page_size": 1}).json()
+
+    assert [row["name"] for row in first_page["results"]] == [other_centre.name]
+    assert list_names(admin_client, page_size=1, cursor=first_page["next"]) == [centre.name]
+
+
+def test_ranked_list_is_never_split_into_pages(oem_client):
+    CentreFactory.create_batch(30)
+
+    assert len(list_centres(oem_client)) == 30

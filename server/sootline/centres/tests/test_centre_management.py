@@ -34,6 +34,13 @@ def test_unknown_city_has_no_coordinates(post_centre):
     assert get_coordinates(post_centre(city="Xyzzy")) == (None, None)
 
 
+@pytest.mark.parametrize(
+    ("gstin", "expected"), [(" 27 aaacz-9999z1zc", "27AAACZ9999Z1ZC"), (" ", "")]
+)
+def test_gstin_is_normalized(post_centre, gstin, expected):
+    assert post_centre(gstin=gstin).json()["gstin"] == expected
+
+
 def test_city_change_moves_the_coordinates(patch_centre):
     assert get_coordinates(patch_centre(city="Hosur")) == HOSUR_COORDINATES
 
@@ -51,6 +58,8 @@ def test_unchanged_city_keeps_given_coordinates(patch_centre, centre):
         ({"capacity": 0}, "capacity", "min_value"),
         ({"capacity": 100_000}, "capacity", "max_value"),
         ({"phone": "12345"}, "phone", "invalid_phone"),
+        ({"gstin": "12ABC"}, "gstin", "gstin_invalid_format"),
+        ({"gstin": "99AAACZ9999Z1ZC"}, "gstin", "unknown_state"),
         ({"latitude": 91, "longitude": 77}, "latitude", "max_value"),
         ({"latitude": 12}, "latitude", "incomplete_coordinates"),
         ({"latitude": 12, "longitude": None}, "latitude", "incomplete_coordinates"),

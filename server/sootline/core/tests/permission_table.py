@@ -3,7 +3,10 @@
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from enum import StrEnum
+from importlib import import_module
 from types import SimpleNamespace
+
+from django.conf import settings
 
 
 class Actor(StrEnum):
@@ -45,3 +48,11 @@ def build_statuses(*, default, anonymous=401, staff=None, **statuses):
         statuses = {"centre_manager": staff, "technician": staff, **statuses}
     overrides = {Actor(name): status for name, status in statuses.items()}
     return dict.fromkeys(Actor, default) | {Actor.ANONYMOUS: anonymous} | overrides
+
+
+def load_permission_rows():
+    return [
+        row
+        for path in sorted(settings.BASE_DIR.glob("sootline/*/tests/permission_rows.py"))
+        for row in import_module(f"sootline.{path.parent.parent.name}.tests.permission_rows").ROWS
+    ]
