@@ -1,7 +1,7 @@
 # Overrides for a process that must not share state through REDIS_URL or pay for password hashing.
 SELF_CONTAINED_SETTINGS = {
-    "CACHES": {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}},
     "CHANNEL_LAYERS": {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}},
+    "CELERY_BROKER_URL": "memory://",
     "CELERY_TASK_ALWAYS_EAGER": True,
     "PASSWORD_HASHERS": ["django.contrib.auth.hashers.MD5PasswordHasher"],
 }

@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 
 import time_machine
+from auditlog.context import set_actor
 
 from dev.demo.directory import CENTRES, ORGANISATIONS, DemoCentre, DemoOrganisation, Person
 from dev.logins import create_demo_admin, load_logins
@@ -31,18 +32,25 @@ class DemoAccounts:
     def create_records(self, now: datetime) -> None:
         with time_machine.travel(now - SETUP_AGE):
             self.admin = create_demo_admin()
-            for centre in CENTRES:
-                self._create_centre(centre)
+            with set_actor(self.admin):
+                for centre in CENTRES:
+                    self._create_centre(centre)
+            for person, employee in self.users.items():
+                with set_actor(employee):
+                    change_password(user=employee, new_password=get_password(person))
         for organisation in ORGANISATIONS:
             with time_machine.travel(now - timedelta(hours=organisation.hours_since_registration)):
-                self._create_organisation(organisation)
+                owner = self.users[organisation.owner] = register_owner(organisation)
+                with set_actor(self.admin):
+                    self._review_organisation(organisation, owner)
 
     def pause_centres(self) -> None:
         """Call it after the jobs exist, since a paused centre cannot be selected."""
         for demo_centre, centre in self.centres.items():
             if not demo_centre.is_accepting_jobs:
                 changes = {"is_accepting_jobs": False}
-                update_centre(centre_id=centre.id, actor=self.admin, changes=changes)
+                with set_actor(self.admin):
+                    update_centre(centre_id=centre.id, actor=self.admin, changes=changes)
 
     def _create_centre(self, demo_centre: DemoCentre) -> None:
         centre = create_centre(
@@ -64,20 +72,9 @@ class DemoAccounts:
             employee, _ = create_employee(
                 name=person.name, email=person.email, phone=person.phone, role=role, centre=centre
             )
-            change_password(user=employee, new_password=get_password(person))
             self.users[person] = employee
 
-    def _create_organisation(self, organisation: DemoOrganisation) -> None:
-        owner = register_organisation(
-            company_name=organisation.name,
-            gstin=organisation.gstin,
-            state_code=organisation.gstin[:2],
-            address=organisation.address,
-            name=organisation.owner.name,
-            phone=organisation.owner.phone,
-            email=organisation.owner.email,
-            password=get_password(organisation.owner),
-        )
+    def _review_organisation(self, organisation: DemoOrganisation, owner: User) -> None:
         assert owner.organisation_id is not None
         if organisation.status == OrganisationStatus.APPROVED:
             owner.organisation = approve_organisation(
@@ -89,7 +86,19 @@ class DemoAccounts:
                 actor=self.admin,
                 reason=organisation.reject_reason,
             )
-        self.users[organisation.owner] = owner
+
+
+def register_owner(organisation: DemoOrganisation) -> User:
+    return register_organisation(
+        company_name=organisation.name,
+        gstin=organisation.gstin,
+        state_code=organisation.gstin[:2],
+        address=organisation.address,
+        name=organisation.owner.name,
+        phone=organisation.owner.phone,
+        email=organisation.owner.email,
+        password=get_password(organisation.owner),
+    )
 
 
 def get_password(person: Person) -> str:

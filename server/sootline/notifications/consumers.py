@@ -30,14 +30,15 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
             await self._close_unauthorized()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        if self.has_received_message:
-            return
-        self.has_received_message = True
-        self.access_token = parse_access_token(text_data)
-        if await self._authorize_connection():
-            self._extend_deadline_to_expiry()
-            # No event is missed after this one, so the client refetches when it arrives.
-            await self.send_json({"type": "connection.ready"})
+        is_first_message, self.has_received_message = not self.has_received_message, True
+        match parse_json(text_data):
+            case {"type": "authenticate", "token": str(token)} if is_first_message:
+                await self._authenticate_token(token)
+            case _ if is_first_message:
+                await self._close_unauthorized()
+            # Clients cannot see protocol-level pings, so they detect a dead link with this one.
+            case {"type": "ping"} if self.groups:
+                await self.send_json({"type": "pong"})
 
     async def forward_event(self, message: dict[str, Any]) -> None:
         event = message["event"]
@@ -46,6 +47,13 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
         # A message may have been queued before the connection left its group.
         if message["group_name"] in self.groups:
             await self.send_json(event)
+
+    async def _authenticate_token(self, access_token: str) -> None:
+        self.access_token = access_token
+        if await self._authorize_connection():
+            self._extend_deadline_to_expiry()
+            # No event is missed after this one, so the client refetches when it arrives.
+            await self.send_json({"type": "connection.ready"})
 
     async def _authorize_connection(self) -> bool:
         """Join exactly the groups of the token's user, or close if the token is not accepted."""
@@ -75,13 +83,9 @@ class UpdatesConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]
         await self.close(UNAUTHORIZED_CLOSE_CODE)
 
 
-def parse_access_token(text: str | None) -> str:
-    """Return the token of an `authenticate` message, and an empty string for any other frame."""
+def parse_json(text: str | None) -> object:
+    """Return None for a binary frame, or for text that is not JSON."""
     try:
-        message = json.loads(text or "")
+        return json.loads(text or "")
     except (ValueError, RecursionError):
-        return ""
-    match message:
-        case {"type": "authenticate", "token": str(token)}:
-            return token
-    return ""
+        return None

@@ -141,6 +141,14 @@ def test_reading_notifications_reaches_the_users_other_devices(live_client, oem_
     assert receive_event(socket) == {"type": "notifications.changed"}
 
 
+def test_ping_is_answered(live_client, oem_user):
+    socket = live_client.subscribe_user(oem_user)
+
+    socket.send('{"type": "ping"}')
+
+    assert receive_event(socket) == {"type": "pong"}
+
+
 def test_deactivation_closes_the_socket(live_client, admin_user, technician):
     socket = live_client.subscribe_user(technician)
 
@@ -182,7 +190,7 @@ def test_refresh_token_is_not_accepted(live_client, oem_user):
         "not JSON",
         "[]",
         b"\x00",
-        '{"type": "subscribe"}',
+        '{"type": "ping"}',
         '{"type": "authenticate", "token": 5}',
         '{"type": "authenticate", "token": "टोकन"}',
     ],
