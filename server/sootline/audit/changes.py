@@ -10,6 +10,14 @@ from django.utils.formats import date_format
 from sootline.audit.tracking import FIELD_LABELS, PASSWORD_FIELD
 from sootline.core.roles import Role
 
+ROLE_LABELS: dict[str, str] = {
+    Role.OEM: "Company user",
+    Role.ADMIN: "Admin",
+    Role.CENTRE_MANAGER: "Centre manager",
+    Role.TECHNICIAN: "Technician",
+}
+DATETIME_FIELDS = ("expires_at", "deleted_at")
+
 
 class AuditChange(TypedDict):
     field: str
@@ -21,7 +29,11 @@ class AuditChange(TypedDict):
 def describe_changes(entry: LogEntry) -> list[AuditChange]:
     changes: list[AuditChange] = []
     for field, label in FIELD_LABELS[entry.content_type.model_class()].items():
-        if field not in entry.changes:
+        # "Owner: No" says nothing about a new user, least of all an employee.
+        if field not in entry.changes or (field, entry.changes[field]) == (
+            "is_owner",
+            [None, False],
+        ):
             continue
         before, after = (format_value(field, value) for value in entry.changes[field])
         is_password_change = field == PASSWORD_FIELD and entry.action == LogEntry.Action.UPDATE
@@ -36,9 +48,9 @@ def format_value(field: str, value: object) -> str | None:
     if isinstance(value, bool):
         return "Yes" if value else "No"
     if field == "role":
-        return Role(str(value)).label.capitalize()
-    if field == "expires_at":
+        return ROLE_LABELS[str(value)]
+    if field in DATETIME_FIELDS:
         # django-auditlog stores a datetime as UTC without an offset.
-        expires_at = datetime.fromisoformat(str(value)).replace(tzinfo=UTC)
-        return date_format(timezone.localtime(expires_at), "j M Y, g:i a")
+        instant = datetime.fromisoformat(str(value)).replace(tzinfo=UTC)
+        return date_format(timezone.localtime(instant), "j M Y, g:i a")
     return str(value)

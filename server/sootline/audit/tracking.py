@@ -27,6 +27,7 @@ FIELD_LABELS: dict[type[models.Model], dict[str, str]] = {
         "is_owner": "Owner",
         "is_active": "Active",
         PASSWORD_FIELD: "Password",
+        "deleted_at": "Account deleted",
     },
     Invitation: {"email": "E-mail", "organisation": "Company", "expires_at": "Expires"},
     Centre: {

@@ -88,7 +88,7 @@ class TestOwnership:
 
         assert organisation.users.get(is_owner=True) == colleague
 
-    def test_new_owner_is_told_by_email(self, oem_client, organisation, colleague, outbox):
+    def test_new_owner_is_notified_by_email(self, oem_client, organisation, colleague, outbox):
         post_transfer(oem_client, organisation, colleague)
 
         assert [message.to for message in outbox] == [[colleague.email]]

@@ -56,7 +56,7 @@ def test_only_the_callers_push_device_is_kept(oem_client, oem_user):
     assert PushDevice.objects.get().token == "caller"
 
 
-def test_user_is_told_by_email(oem_client, oem_user, outbox):
+def test_user_is_notified_by_email(oem_client, oem_user, outbox):
     post_change(oem_client)
 
     assert [(message.to, message.subject) for message in outbox] == [

@@ -7,7 +7,12 @@ from auditlog.models import LogEntry
 from rest_framework.test import APIClient
 
 from sootline.accounts.tests.clients import create_api_client, post_invitation
-from sootline.accounts.tests.factories import AdminFactory, OrganisationFactory, build_registration
+from sootline.accounts.tests.factories import (
+    PASSWORD,
+    AdminFactory,
+    OrganisationFactory,
+    build_registration,
+)
 from sootline.centres.tests.factories import CentreFactory
 from sootline.core.tests.concurrency import run_concurrently
 
@@ -54,6 +59,18 @@ class TestContent:
 
         fields = [change["field"] for change in list_entries()[0]["changes"]]
         assert fields == ["name", "city", "capacity", "is_active", "is_accepting_jobs"]
+
+    def test_new_employee_has_no_owner_or_password_change(self, list_entries, technician):
+        fields = [
+            change["field"] for change in list_entries(subject_id=technician.id)[0]["changes"]
+        ]
+
+        assert fields == ["name", "email", "phone", "role", "centre", "is_active"]
+
+    def test_account_deletion_is_named(self, list_entries, oem_client):
+        oem_client.post("/api/me/delete", {"password": PASSWORD})
+
+        assert get_changes(list_entries()[0])[-1][0] == "Account deleted"
 
     def test_withdrawn_invitation_is_a_deletion(
         self, oem_user, oem_client, organisation, list_entries
