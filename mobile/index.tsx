@@ -12,6 +12,7 @@ import { deviceLocalFiles } from '@/services/device/local-files';
 import { createDeviceNetwork } from '@/services/device/network';
 import { DevicePdfView } from '@/services/device/pdf-view';
 import { devicePhotos } from '@/services/device/photos';
+import { deviceScanner } from '@/services/device/scanner';
 import { deviceSharing } from '@/services/device/sharing';
 import type { Services } from '@/services/services';
 
@@ -28,6 +29,7 @@ const services: Services = {
   linking: deviceLinking,
   localFiles: deviceLocalFiles,
   photos: devicePhotos,
+  scanner: deviceScanner,
   documents: deviceDocuments,
   sharing: deviceSharing,
   PdfView: DevicePdfView,

@@ -14,6 +14,7 @@ import { browserLocalFiles, restoreBrowserLocalFiles } from './browser/local-fil
 import { browserNetwork } from './browser/network';
 import { BrowserPdfView } from './browser/pdf-view';
 import { browserPhotos } from './browser/photos';
+import { browserScanner } from './browser/scanner';
 import { browserSharing } from './browser/sharing';
 
 const services: Services = {
@@ -26,6 +27,7 @@ const services: Services = {
   linking: { openUrl: async (url) => void window.open(url), async openSettings() {} },
   localFiles: browserLocalFiles,
   photos: browserPhotos,
+  scanner: browserScanner,
   documents: browserDocuments,
   sharing: browserSharing,
   PdfView: BrowserPdfView,

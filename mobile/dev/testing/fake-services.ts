@@ -9,6 +9,7 @@ import { createFakeLocalFiles } from '../fakes/local-files';
 import { createFakeNetwork } from '../fakes/network';
 import { FakePdfView } from '../fakes/pdf-view';
 import { createFakePhotos } from '../fakes/photos';
+import { createFakeScanner } from '../fakes/scanner';
 import { createFakeSharing } from '../fakes/sharing';
 import { createFakeStorage } from '../fakes/storage';
 
@@ -16,6 +17,7 @@ import { createFakeStorage } from '../fakes/storage';
 export function createFakeServices(api?: { adapter: AxiosAdapter }) {
   const network = createFakeNetwork();
   const localFiles = createFakeLocalFiles();
+  const photos = createFakePhotos(localFiles);
   return {
     apiUrl: api ? '' : process.env.TEST_SERVER_URL!,
     httpAdapter: network.wrapAdapter(api?.adapter ?? getAdapter('http')),
@@ -25,7 +27,8 @@ export function createFakeServices(api?: { adapter: AxiosAdapter }) {
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
     linking: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     localFiles,
-    photos: createFakePhotos(localFiles),
+    photos,
+    scanner: createFakeScanner(photos),
     documents: createFakeDocuments(localFiles),
     sharing: createFakeSharing(),
     PdfView: FakePdfView,

@@ -4,7 +4,15 @@ import type { ReactElement } from 'react';
 import { ToastHost } from '@/components/ui';
 import { useSession } from '@/stores/session-context';
 
+import { listRouteNames } from './route-access';
+import { routeContext } from './route-context';
 import { stackOptions } from './stack-options';
+
+const SIGN_IN_ROUTE_NAME = '(auth)/sign-in';
+
+const otherAuthRouteNames = listRouteNames(routeContext.keys(), '(auth)')
+  .map((name) => `(auth)/${name}`)
+  .filter((name) => name !== SIGN_IN_ROUTE_NAME);
 
 export function RootNavigator(): ReactElement {
   const isSignedIn = useSession((state) => state.session !== null);
@@ -16,8 +24,10 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="(account)" options={{ animation: 'fade' }} />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="(auth)/sign-in" options={{ animation: 'fade' }} />
-          <Stack.Screen name="(auth)/register" />
+          <Stack.Screen name={SIGN_IN_ROUTE_NAME} options={{ animation: 'fade' }} />
+          {otherAuthRouteNames.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
         </Stack.Protected>
       </Stack>
       <ToastHost />

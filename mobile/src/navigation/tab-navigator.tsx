@@ -5,8 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from '@/components/ui';
 import { isAwaitingApproval, useCurrentUser } from '@/hooks/use-current-user';
 
+const TAB_ICONS = {
+  index: 'jobs',
+  filters: 'history',
+  updates: 'notifications',
+  profile: 'profile',
+} as const;
+
 export function TabNavigator(): ReactElement {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation();
   const user = useCurrentUser();
   const hasTabs = !isAwaitingApproval(user);
   const homeTab = user.role === 'oem' ? 'jobs' : 'queue';
@@ -14,13 +21,13 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      tabBar={(props) =>
-        hasTabs && <TabBar {...props} icons={{ index: 'jobs', profile: 'profile' }} />
-      }
+      tabBar={(props) => hasTabs && <TabBar {...props} icons={TAB_ICONS} />}
     >
       <Tabs.Screen name="index" options={{ title: t(`tabs.${homeTab}`) }} />
       <Tabs.Protected guard={hasTabs}>
-        <Tabs.Screen name="profile" options={{ title: t('title') }} />
+        <Tabs.Screen name="filters" options={{ title: t('tabs.filters') }} />
+        <Tabs.Screen name="updates" options={{ title: t('tabs.updates') }} />
+        <Tabs.Screen name="profile" options={{ title: t('tabs.profile') }} />
       </Tabs.Protected>
     </Tabs>
   );

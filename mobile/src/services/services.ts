@@ -8,6 +8,7 @@ import type { LocalFileService } from './local-files';
 import type { NetworkService } from './network';
 import type { PdfViewProps } from './pdf-view';
 import type { PhotoService } from './photos';
+import type { ScannerService } from './scanner';
 import type { SharingService } from './sharing';
 import type { KeyValueStorage } from './storage';
 
@@ -24,6 +25,7 @@ export interface Services {
   linking: LinkingService;
   localFiles: LocalFileService;
   photos: PhotoService;
+  scanner: ScannerService;
   documents: DocumentService;
   sharing: SharingService;
   PdfView: ComponentType<PdfViewProps>;

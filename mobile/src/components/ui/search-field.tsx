@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -15,9 +15,16 @@ type SearchFieldProps = {
   onChangeText: (text: string) => void;
   /** Also the accessible label. */
   placeholder: string;
+  /** Shown in place of the clear button while the field is empty. */
+  accessory?: ReactNode;
 };
 
-export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps): ReactElement {
+export function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+  accessory,
+}: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -42,7 +49,9 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
         returnKeyType="search"
         style={inputTextStyle}
       />
-      {value !== '' && (
+      {value === '' ? (
+        accessory
+      ) : (
         <IconButton
           variant="plain"
           icon="close"

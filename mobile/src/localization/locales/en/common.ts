@@ -11,6 +11,13 @@ export const common = {
     retry: 'Retry',
     save: 'Save',
   },
+  tabs: {
+    jobs: 'Jobs',
+    queue: 'Queue',
+    filters: 'Filters',
+    updates: 'Updates',
+    profile: 'Profile',
+  },
   field: {
     choose: 'Choose',
     search: 'Search',
