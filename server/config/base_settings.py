@@ -52,6 +52,7 @@ INSTALLED_APPS = [
     "sootline.accounts",
     "sootline.notifications",
     "sootline.jobs",
+    "sootline.analytics",
     "sootline.audit",
 ]
 
@@ -145,6 +146,8 @@ SPECTACULAR_SETTINGS = {
         "NotificationKind": "sootline.notifications.models.NotificationKind",
         "PushPlatform": "sootline.notifications.models.PushPlatform",
         "OrganisationStatus": "sootline.accounts.models.OrganisationStatus",
+        "UsageUnit": "sootline.analytics.models.UsageUnit",
+        "EstimateBasis": "sootline.analytics.models.EstimateBasis",
         "Capability": "sootline.accounts.capabilities.Capability",
         "AuditAction": "sootline.audit.subjects.AuditAction",
         "AuditSubjectType": "sootline.audit.subjects.AuditSubjectType",
