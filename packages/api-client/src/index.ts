@@ -2,6 +2,7 @@ export * from './client';
 export { ApiError, hasErrorCode, hasErrorStatus } from './errors';
 export type * from './generated';
 export * from './input';
+export * from './live-updates';
 export * from './resources/accounts';
 export * from './resources/centres';
 export * from './resources/jobs';

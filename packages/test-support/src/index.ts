@@ -2,5 +2,6 @@ export * from './accounts';
 export * from './fixtures';
 export * from './identifiers';
 export * from './jobs';
+export * from './mailbox';
 export * from './processes';
 export * from './sessions';
