@@ -195,6 +195,7 @@ class EmailKind(models.TextChoices):
     APPROVAL_REVOKED = "approval_revoked"
     OWNERSHIP_RECEIVED = "ownership_received"
     COLLEAGUE_REMOVED = "colleague_removed"
+    APPROVAL_REMINDER = "approval_reminder"
 
 
 class OutgoingEmail(BaseModel):

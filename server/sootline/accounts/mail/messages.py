@@ -26,6 +26,7 @@ SUBJECTS: dict[str, str] = {
     EmailKind.APPROVAL_REVOKED: "Your Sootline account is no longer approved",
     EmailKind.OWNERSHIP_RECEIVED: "You now own your company's Sootline account",
     EmailKind.COLLEAGUE_REMOVED: "Your access to Sootline has ended",
+    EmailKind.APPROVAL_REMINDER: "Jobs are waiting for your approval",
 }
 
 

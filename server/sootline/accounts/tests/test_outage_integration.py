@@ -1,5 +1,6 @@
 """The production settings, with real uvicorn, Redis, a Celery worker and beat, and SMTP."""
 
+import socket
 from email import message_from_bytes, policy
 from types import SimpleNamespace
 
@@ -43,9 +44,16 @@ def user(settings):
 
 
 @pytest.fixture
-def redis_port():
-    """Nothing listens here until a test starts Redis."""
-    return find_free_port()
+def refusing_socket():
+    """Holds Redis's port without listening, so that every connection is refused."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind((HOST, 0))
+        yield bound_socket
+
+
+@pytest.fixture
+def redis_port(refusing_socket):
+    return refusing_socket.getsockname()[1]
 
 
 @pytest.fixture
@@ -89,11 +97,12 @@ def test_sign_in_is_throttled_without_redis(api, user):
 
 
 def test_code_requested_without_redis_is_mailed_when_it_returns(
-    api, user, environment, redis_port, smtp_server
+    api, user, environment, refusing_socket, redis_port, smtp_server
 ):
     messages = smtp_server.handler.messages
     api.post("/auth/request-password-reset", json={"email": user.email}).raise_for_status()
 
+    refusing_socket.close()
     with run_redis_server(redis_port), run_celery_worker(environment), run_celery_beat(environment):
         wait_until(lambda: messages, timeout_seconds=START_TIMEOUT_SECONDS)
 
