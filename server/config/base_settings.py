@@ -53,6 +53,7 @@ INSTALLED_APPS = [
     "sootline.notifications",
     "sootline.jobs",
     "sootline.analytics",
+    "sootline.reports",
     "sootline.audit",
 ]
 

@@ -7,6 +7,7 @@ urlpatterns = [
     path("api/", include("sootline.notifications.urls")),
     path("api/", include("sootline.jobs.urls")),
     path("api/", include("sootline.analytics.urls")),
+    path("api/", include("sootline.reports.urls")),
     path("api/", include("sootline.audit.urls")),
 ]
 
