@@ -3,6 +3,40 @@ info:
   title: Sootline API
   version: 1.0.0
 paths:
+  /api/analytics:
+    get:
+      operationId: getAnalytics
+      description: Dates are inclusive days in India. A centre manager gets their
+        own centre's figures.
+      parameters:
+      - in: query
+        name: centre_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+      tags:
+      - analytics
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Analytics'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/audit-entries:
     get:
       operationId: listAuditEntries
@@ -481,6 +515,42 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/cleaning-interval:
+    get:
+      operationId: getCleaningInterval
+      tags:
+      - cleaning-interval
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CleaningInterval'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateCleaningInterval
+      tags:
+      - cleaning-interval
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedCleaningIntervalRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CleaningInterval'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/employees:
     get:
       operationId: listEmployees
@@ -620,6 +690,317 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CreatedEmployee'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/exports/history-size:
+    get:
+      operationId: getHistoryExportSize
+      parameters:
+      - in: query
+        name: centre_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        description: The first day of submission, in India's time zone.
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        description: The last day of submission, in India's time zone.
+      - in: query
+        name: min_stage_hours
+        schema:
+          type: integer
+          maximum: 8760
+          minimum: 0
+        description: Selects the open jobs that have been in their status at least
+          this long.
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - Submitted
+            - Approved
+            - Rejected
+            - CentreSelected
+            - Accepted
+            - Logistics
+            - Processing
+            - QualityCheck
+            - Delivery
+            - Delivered
+            - Disputed
+            - Closed
+            - Cancelled
+            type: string
+      - in: query
+        name: tab
+        schema:
+          enum:
+          - all
+          - active
+          - closed
+          - incoming
+          - in_progress
+          - done
+          type: string
+          minLength: 1
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryExportSize'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/exports/history.csv:
+    get:
+      operationId: downloadHistoryCsv
+      description: Stream one row for each filter of the user's jobs that match.
+      parameters:
+      - in: query
+        name: centre_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        description: The first day of submission, in India's time zone.
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        description: The last day of submission, in India's time zone.
+      - in: query
+        name: min_stage_hours
+        schema:
+          type: integer
+          maximum: 8760
+          minimum: 0
+        description: Selects the open jobs that have been in their status at least
+          this long.
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - Submitted
+            - Approved
+            - Rejected
+            - CentreSelected
+            - Accepted
+            - Logistics
+            - Processing
+            - QualityCheck
+            - Delivery
+            - Delivered
+            - Disputed
+            - Closed
+            - Cancelled
+            type: string
+      - in: query
+        name: tab
+        schema:
+          enum:
+          - all
+          - active
+          - closed
+          - incoming
+          - in_progress
+          - done
+          type: string
+          minLength: 1
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/exports/history.xlsx:
+    get:
+      operationId: downloadHistoryXlsx
+      description: Stream one row for each filter of the user's jobs that match.
+      parameters:
+      - in: query
+        name: centre_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+        description: The first day of submission, in India's time zone.
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        description: The last day of submission, in India's time zone.
+      - in: query
+        name: min_stage_hours
+        schema:
+          type: integer
+          maximum: 8760
+          minimum: 0
+        description: Selects the open jobs that have been in their status at least
+          this long.
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - Submitted
+            - Approved
+            - Rejected
+            - CentreSelected
+            - Accepted
+            - Logistics
+            - Processing
+            - QualityCheck
+            - Delivery
+            - Delivered
+            - Disputed
+            - Closed
+            - Cancelled
+            type: string
+      - in: query
+        name: tab
+        schema:
+          enum:
+          - all
+          - active
+          - closed
+          - incoming
+          - in_progress
+          - done
+          type: string
+          minLength: 1
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/filters:
+    get:
+      operationId: listFilters
+      description: |-
+        List delivered filters by serial, or by due date. `search` matches a serial or the
+        latest vehicle.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: is_due_soon
+        schema:
+          type: boolean
+          default: false
+        description: Only filters that are due within 30 days or overdue, and have
+          not been sent in.
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - filters
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFilterSummaryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/filters/{serial}:
+    get:
+      operationId: getFilterHistory
+      parameters:
+      - in: path
+        name: serial
+        schema:
+          type: string
+        required: true
+      tags:
+      - filters
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FilterHistory'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1212,6 +1593,31 @@ paths:
             schema:
               $ref: '#/components/schemas/ReportUploadRequest'
         required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobReport'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/report/generate:
+    post:
+      operationId: generateReport
+      description: Make the report's next revision from the QC data. 422 names each
+        incomplete filter.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
       security:
       - jwtAuth: []
       responses:
@@ -2206,6 +2612,48 @@ components:
           maxLength: 2000
       required:
       - to_status
+    Analytics:
+      type: object
+      properties:
+        job_count:
+          type: integer
+          description: Jobs submitted in the range.
+        current_month_job_count:
+          type: integer
+          nullable: true
+          description: Null if the range lies outside the current month.
+        totals:
+          $ref: '#/components/schemas/Figures'
+        jobs_per_month:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthJobCount'
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/StageTime'
+        centres:
+          type: array
+          items:
+            $ref: '#/components/schemas/CentreFigures'
+        failure_reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/FailureCount'
+        vehicle_models:
+          type: array
+          items:
+            $ref: '#/components/schemas/VehicleModelFigures'
+          description: The 20 models with the most delivered jobs.
+      required:
+      - job_count
+      - current_month_job_count
+      - totals
+      - jobs_per_month
+      - stages
+      - centres
+      - failure_reasons
+      - vehicle_models
     ApprovalResult:
       type: object
       properties:
@@ -2388,6 +2836,59 @@ components:
       - capacity_status
       - open_job_count
       - distance_km
+    CentreFigures:
+      type: object
+      description: Figures of the jobs that were first delivered in the range. Null
+        means no data.
+      properties:
+        delivered_job_count:
+          type: integer
+        turnaround_days:
+          type: number
+          format: double
+          nullable: true
+          description: Mean time from Accepted to the first Delivered.
+        dispute_count:
+          type: integer
+        filter_count:
+          type: integer
+        passed_count:
+          type: integer
+        pass_rate_percent:
+          type: number
+          format: double
+          nullable: true
+          description: On each filter's latest finished round.
+        first_round_pass_rate_percent:
+          type: number
+          format: double
+          nullable: true
+          description: A rework counts as a failure.
+        back_pressure_reduction_percent:
+          type: number
+          format: double
+          nullable: true
+          description: Mean over the filters that were cleaned.
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        job_count:
+          type: integer
+          description: Jobs submitted in the range.
+      required:
+      - delivered_job_count
+      - turnaround_days
+      - dispute_count
+      - filter_count
+      - passed_count
+      - pass_rate_percent
+      - first_round_pass_rate_percent
+      - back_pressure_reduction_percent
+      - id
+      - name
+      - job_count
     CentreInputRequest:
       type: object
       description: Omitted coordinates are looked up by city name.
@@ -2506,6 +3007,24 @@ components:
       - state
       - latitude
       - longitude
+    CleaningInterval:
+      type: object
+      description: The organisation's estimate for filters that have no interval of
+        their own.
+      properties:
+        interval_km:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+        interval_hours:
+          type: integer
+          maximum: 50000
+          minimum: 1
+          nullable: true
+      required:
+      - interval_km
+      - interval_hours
     CleaningMethod:
       enum:
       - pneumatic
@@ -2712,6 +3231,21 @@ components:
       - centre_manager
       - technician
       type: string
+    EstimateBasis:
+      enum:
+      - own_intervals
+      - organisation_interval
+      type: string
+    FailureCount:
+      type: object
+      properties:
+        reason:
+          $ref: '#/components/schemas/FailureReason'
+        filter_count:
+          type: integer
+      required:
+      - reason
+      - filter_count
     FailureReason:
       enum:
       - cracked
@@ -2723,6 +3257,48 @@ components:
       - still_restricted
       - other
       type: string
+    Figures:
+      type: object
+      description: Figures of the jobs that were first delivered in the range. Null
+        means no data.
+      properties:
+        delivered_job_count:
+          type: integer
+        turnaround_days:
+          type: number
+          format: double
+          nullable: true
+          description: Mean time from Accepted to the first Delivered.
+        dispute_count:
+          type: integer
+        filter_count:
+          type: integer
+        passed_count:
+          type: integer
+        pass_rate_percent:
+          type: number
+          format: double
+          nullable: true
+          description: On each filter's latest finished round.
+        first_round_pass_rate_percent:
+          type: number
+          format: double
+          nullable: true
+          description: A rework counts as a failure.
+        back_pressure_reduction_percent:
+          type: number
+          format: double
+          nullable: true
+          description: Mean over the filters that were cleaned.
+      required:
+      - delivered_job_count
+      - turnaround_days
+      - dispute_count
+      - filter_count
+      - passed_count
+      - pass_rate_percent
+      - first_round_pass_rate_percent
+      - back_pressure_reduction_percent
     FilterActionRequest:
       type: object
       properties:
@@ -2749,6 +3325,134 @@ components:
           minItems: 1
       required:
       - reason
+    FilterCleaning:
+      type: object
+      description: Before values are the first visible round's, and the rest is the
+        last one's.
+      properties:
+        job_id:
+          type: string
+          format: uuid
+        ticket_number:
+          type: string
+        centre_name:
+          type: string
+        delivered_at:
+          type: string
+          format: date-time
+        vehicle_registration:
+          type: string
+        odometer_km:
+          type: integer
+        engine_hours:
+          type: integer
+          nullable: true
+        round_count:
+          type: integer
+        back_pressure_before_kpa:
+          type: number
+          format: double
+        back_pressure_after_kpa:
+          type: number
+          format: double
+        back_pressure_reduction_percent:
+          type: number
+          format: double
+          nullable: true
+        mass_removed_grams:
+          type: integer
+          nullable: true
+        cleaning_method:
+          allOf:
+          - $ref: '#/components/schemas/CleaningMethod'
+          nullable: true
+        qc_pass:
+          type: boolean
+        failure_reason:
+          allOf:
+          - $ref: '#/components/schemas/FailureReason'
+          nullable: true
+        is_not_cleaned:
+          type: boolean
+      required:
+      - job_id
+      - ticket_number
+      - centre_name
+      - delivered_at
+      - vehicle_registration
+      - odometer_km
+      - engine_hours
+      - round_count
+      - back_pressure_before_kpa
+      - back_pressure_after_kpa
+      - back_pressure_reduction_percent
+      - mass_removed_grams
+      - cleaning_method
+      - qc_pass
+      - failure_reason
+      - is_not_cleaned
+    FilterHistory:
+      type: object
+      properties:
+        serial:
+          type: string
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/FilterRecord'
+          description: One for each organisation.
+      required:
+      - serial
+      - records
+    FilterRecord:
+      type: object
+      description: One serial of one organisation, as of its latest delivered cleaning.
+      properties:
+        serial:
+          type: string
+        type:
+          $ref: '#/components/schemas/FilterType'
+        organisation_id:
+          type: string
+          format: uuid
+        organisation_name:
+          type: string
+        vehicle_registration:
+          type: string
+        cleaning_count:
+          type: integer
+        last_delivered_at:
+          type: string
+          format: date-time
+        qc_pass:
+          type: boolean
+        next_cleaning:
+          allOf:
+          - $ref: '#/components/schemas/NextCleaning'
+          nullable: true
+          description: Null after a failure, and without a basis.
+        vehicles:
+          type: array
+          items:
+            $ref: '#/components/schemas/FilterVehicle'
+          description: The latest first.
+        cleanings:
+          type: array
+          items:
+            $ref: '#/components/schemas/FilterCleaning'
+          description: The latest first.
+      required:
+      - serial
+      - type
+      - organisation_id
+      - organisation_name
+      - vehicle_registration
+      - cleaning_count
+      - last_delivered_at
+      - qc_pass
+      - next_cleaning
+      - vehicles
+      - cleanings
     FilterSubmissionRequest:
       type: object
       properties:
@@ -2771,6 +3475,43 @@ components:
       - id
       - serial
       - type
+    FilterSummary:
+      type: object
+      description: One serial of one organisation, as of its latest delivered cleaning.
+      properties:
+        serial:
+          type: string
+        type:
+          $ref: '#/components/schemas/FilterType'
+        organisation_id:
+          type: string
+          format: uuid
+        organisation_name:
+          type: string
+        vehicle_registration:
+          type: string
+        cleaning_count:
+          type: integer
+        last_delivered_at:
+          type: string
+          format: date-time
+        qc_pass:
+          type: boolean
+        next_cleaning:
+          allOf:
+          - $ref: '#/components/schemas/NextCleaning'
+          nullable: true
+          description: Null after a failure, and without a basis.
+      required:
+      - serial
+      - type
+      - organisation_id
+      - organisation_name
+      - vehicle_registration
+      - cleaning_count
+      - last_delivered_at
+      - qc_pass
+      - next_cleaning
     FilterType:
       enum:
       - DPF
@@ -2779,6 +3520,30 @@ components:
       - SCR
       - OTHER
       type: string
+    FilterVehicle:
+      type: object
+      properties:
+        vehicle_registration:
+          type: string
+        make:
+          type: string
+        model:
+          type: string
+        cleaning_count:
+          type: integer
+        first_delivered_at:
+          type: string
+          format: date-time
+        last_delivered_at:
+          type: string
+          format: date-time
+      required:
+      - vehicle_registration
+      - make
+      - model
+      - cleaning_count
+      - first_delivered_at
+      - last_delivered_at
     FirstPasswordRequest:
       type: object
       properties:
@@ -2806,6 +3571,21 @@ components:
           type: string
       required:
       - status
+    HistoryExportSize:
+      type: object
+      description: Exports are streamed without a Content-Length, so progress is measured
+        against this.
+      properties:
+        row_count:
+          type: integer
+        estimated_csv_bytes:
+          type: integer
+        estimated_xlsx_bytes:
+          type: integer
+      required:
+      - row_count
+      - estimated_csv_bytes
+      - estimated_xlsx_bytes
     ImageKind:
       enum:
       - intake
@@ -3319,7 +4099,7 @@ components:
         file_name:
           type: string
         source:
-          $ref: '#/components/schemas/Source'
+          $ref: '#/components/schemas/ReportSource'
         size_bytes:
           type: integer
         is_outdated:
@@ -3552,6 +4332,52 @@ components:
       - code
       - filter_id
       - serial
+    MonthJobCount:
+      type: object
+      properties:
+        month:
+          type: string
+          format: date
+          description: The month's first day.
+        job_count:
+          type: integer
+        is_current:
+          type: boolean
+      required:
+      - month
+      - job_count
+      - is_current
+    NextCleaning:
+      type: object
+      properties:
+        unit:
+          $ref: '#/components/schemas/UsageUnit'
+        due_reading:
+          type: integer
+          description: The odometer or engine hours when it is due.
+        interval:
+          type: integer
+        basis:
+          $ref: '#/components/schemas/EstimateBasis'
+        interval_count:
+          type: integer
+          description: How many of the filter's own intervals `interval` is the mean
+            of.
+        due_date:
+          type: string
+          format: date
+          nullable: true
+          description: Null until two cleanings show the current vehicle's usage.
+        is_due_soon:
+          type: boolean
+      required:
+      - unit
+      - due_reading
+      - interval
+      - basis
+      - interval_count
+      - due_date
+      - is_due_soon
     Notification:
       type: object
       properties:
@@ -3922,6 +4748,19 @@ components:
       required:
       - results
       - next
+    PaginatedFilterSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FilterSummary'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
     PaginatedInvitationList:
       type: object
       properties:
@@ -4088,6 +4927,21 @@ components:
           type: boolean
         is_accepting_jobs:
           type: boolean
+    PatchedCleaningIntervalRequest:
+      type: object
+      description: The organisation's estimate for filters that have no interval of
+        their own.
+      properties:
+        interval_km:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+        interval_hours:
+          type: integer
+          maximum: 50000
+          minimum: 1
+          nullable: true
     PatchedEmployeeInputRequest:
       type: object
       properties:
@@ -4372,6 +5226,11 @@ components:
       - password
       - phone
       - state_code
+    ReportSource:
+      enum:
+      - uploaded
+      - generated
+      type: string
     ReportUploadRequest:
       type: object
       properties:
@@ -4451,11 +5310,6 @@ components:
       - ticket_number
       - centre_name
       - serial
-    Source:
-      enum:
-      - uploaded
-      - generated
-      type: string
     StageEvent:
       type: object
       properties:
@@ -4496,6 +5350,23 @@ components:
       - note
       - filter_ids
       - occurred_at
+    StageTime:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        average_days:
+          type: number
+          format: double
+          nullable: true
+          description: A job's visits to the stage are added up.
+        job_count:
+          type: integer
+          description: Delivered jobs that have left the stage.
+      required:
+      - status
+      - average_days
+      - job_count
     TokenPair:
       type: object
       properties:
@@ -4553,6 +5424,11 @@ components:
       required:
       - centre_id
       - reason
+    UsageUnit:
+      enum:
+      - km
+      - hours
+      type: string
     Vehicle:
       type: object
       description: A vehicle as its latest job describes it. Rejected and cancelled
@@ -4601,6 +5477,54 @@ components:
       required:
       - serial
       - type
+    VehicleModelFigures:
+      type: object
+      description: Figures of the jobs that were first delivered in the range. Null
+        means no data.
+      properties:
+        delivered_job_count:
+          type: integer
+        turnaround_days:
+          type: number
+          format: double
+          nullable: true
+          description: Mean time from Accepted to the first Delivered.
+        dispute_count:
+          type: integer
+        filter_count:
+          type: integer
+        passed_count:
+          type: integer
+        pass_rate_percent:
+          type: number
+          format: double
+          nullable: true
+          description: On each filter's latest finished round.
+        first_round_pass_rate_percent:
+          type: number
+          format: double
+          nullable: true
+          description: A rework counts as a failure.
+        back_pressure_reduction_percent:
+          type: number
+          format: double
+          nullable: true
+          description: Mean over the filters that were cleaned.
+        make:
+          type: string
+        model:
+          type: string
+      required:
+      - delivered_job_count
+      - turnaround_days
+      - dispute_count
+      - filter_count
+      - passed_count
+      - pass_rate_percent
+      - first_round_pass_rate_percent
+      - back_pressure_reduction_percent
+      - make
+      - model
     ErrorItem:
       type: object
       properties:
