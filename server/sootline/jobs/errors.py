@@ -28,6 +28,10 @@ class QcLockedError(ConflictError):
     default_code = "qc_locked"
 
 
+class JobLockedError(ConflictError):
+    default_code = "job_locked"
+
+
 class RoundChangedError(ConflictError):
     default_code = "round_changed"
 

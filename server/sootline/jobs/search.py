@@ -2,8 +2,13 @@
 
 import unicodedata
 
+from django.db.models import Q, Value
+from django.db.models.functions import StrIndex
+from django.db.models.lookups import GreaterThan
+
 from sootline.core.text import normalize_identifier
 
+INDEXED_SUFFIX_LENGTH = 7
 MINUS_SIGN = "\u2212"
 
 
@@ -31,3 +36,13 @@ def build_search_key(*values: str) -> str:
 def is_searchable(character: str) -> bool:
     # Letters, numbers, and marks, which carry the vowels of Indic scripts.
     return unicodedata.category(character)[0] in "LNM"
+
+
+def build_search_condition(key: str) -> Q:
+    """Match the rows whose `search_key` column contains `key`."""
+    # `contains` uses the trigram index, which `icontains` would ignore. Tickets and serials share
+    # long prefixes whose trigrams match most rows, so only the key's suffix goes to the index.
+    return Q(
+        GreaterThan(StrIndex("search_key", Value(key)), 0),
+        search_key__contains=key[-INDEXED_SUFFIX_LENGTH:],
+    )

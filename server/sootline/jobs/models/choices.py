@@ -22,6 +22,9 @@ OPEN_STATUSES = tuple(status for status in JobStatus if status not in CLOSED_STA
 STATUSES_WITHOUT_CENTRE = (JobStatus.SUBMITTED, JobStatus.APPROVED, JobStatus.REJECTED)
 UNACCEPTED_STATUSES = (JobStatus.SUBMITTED, JobStatus.APPROVED, JobStatus.CENTRE_SELECTED)
 QC_STATUSES = (JobStatus.PROCESSING, JobStatus.QUALITY_CHECK)
+EDITABLE_STATUSES = (JobStatus.SUBMITTED, JobStatus.REJECTED)
+# The centre owes the filters, so a promised date applies.
+PROMISED_STATUSES = (JobStatus.ACCEPTED, JobStatus.LOGISTICS, *QC_STATUSES, JobStatus.DELIVERY)
 
 
 class JobAction(models.TextChoices):

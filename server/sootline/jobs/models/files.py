@@ -6,6 +6,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from sootline.jobs.models.choices import ImageKind, ReportSource
+from sootline.jobs.models.comment import Comment
 from sootline.jobs.models.filter import Filter, QcRound
 from sootline.jobs.models.history import StageEvent
 from sootline.jobs.models.job import Job
@@ -28,6 +29,7 @@ class JobImage(models.Model):
     event = models.ForeignKey(
         StageEvent, null=True, on_delete=models.CASCADE, related_name="images"
     )
+    comment = models.ForeignKey(Comment, null=True, on_delete=models.CASCADE, related_name="images")
     kind = models.CharField(max_length=10, choices=ImageKind)
     position = models.PositiveSmallIntegerField(default=0)
     file = models.FileField(upload_to="images/%Y/%m")

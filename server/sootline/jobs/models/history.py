@@ -31,6 +31,9 @@ class StageEvent(models.Model):
     note = models.TextField(blank=True)
     # The filters that a rework or a dispute names.
     filter_ids = ArrayField(models.UUIDField(), default=list)
+    # The fields of `shipments.EMPTY_SHIPMENT`. They are displayed and never queried.
+    shipment = models.JSONField(null=True)
+    shipment_corrected_at = models.DateTimeField(null=True)
     # The length of the visit to `from_status` that this event ends, and the job's centre during it.
     stage_duration = models.DurationField(null=True)
     stage_centre = models.ForeignKey(
@@ -78,3 +81,24 @@ class Transfer(models.Model):
 
     def __str__(self) -> str:
         return f"Transfer of job {self.job_id}"
+
+
+class PromisedDateChange(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    job = models.ForeignKey(Job, on_delete=models.CASCADE, related_name="promised_date_changes")
+    previous_date = models.DateField(null=True)
+    promised_date = models.DateField()
+    reason = models.TextField(blank=True)
+    actor = models.ForeignKey(settings.AUTH_USER_MODEL, on_delete=models.PROTECT, related_name="+")
+    occurred_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = (
+            models.CheckConstraint(
+                name="promised_date_change_has_reason",
+                condition=Q(previous_date__isnull=True) | ~Q(reason=""),
+            ),
+        )
+
+    def __str__(self) -> str:
+        return f"{self.previous_date} to {self.promised_date}"

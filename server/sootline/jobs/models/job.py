@@ -50,16 +50,33 @@ class Job(models.Model):
     odometer_km = models.PositiveIntegerField()
     engine_hours = models.PositiveIntegerField(null=True)
     notes = models.TextField(blank=True)
+    is_vehicle_off_road = models.BooleanField(default=False)
 
-    # Denormalised, so that a list page is one query without joins.
+    # Blank until a centre is selected. The contact is blank again if its user deletes the account.
+    pickup_address = models.TextField(blank=True)
+    pickup_contact_name = models.TextField(blank=True)
+    pickup_contact_phone = models.CharField(max_length=16, blank=True)
+    # The gazetteer's id of the city from which the user compared centres.
+    pickup_city_id = models.PositiveIntegerField(null=True)
+
+    promised_date = models.DateField(null=True)
+    # The first is reset by each transition, and the second by each new promised date.
+    is_stage_reminder_sent = models.BooleanField(default=False)
+    is_overdue_reminder_sent = models.BooleanField(default=False)
+
+    # Denormalised, so that a list page is one query and the detail skips empty relations.
     filter_count = models.PositiveSmallIntegerField()
     pending_qc_count = models.PositiveSmallIntegerField()
+    comment_count = models.PositiveIntegerField(default=0)
+    has_promised_date_changes = models.BooleanField(default=False)
     cover_image = models.ForeignKey("jobs.JobImage", on_delete=models.PROTECT, related_name="+")
     search_key = models.TextField()
     company_search_key = models.TextField()
 
     # SHA-256 of the submission, which tells a repeated request from a reused id.
     submission_digest = models.CharField(max_length=64)
+    # SHA-256 of the current content, which tells a repeated edit from a conflicting one.
+    content_digest = models.CharField(max_length=64, blank=True)
 
     created_at = models.DateTimeField(default=timezone.now)
     updated_at = models.DateTimeField(default=timezone.now)
@@ -77,6 +94,7 @@ class Job(models.Model):
             models.Index(
                 name="job_vehicle_created", fields=["organisation", "vehicle_key", "created_at"]
             ),
+            models.Index(name="job_centre_delivered", fields=["centre", "first_delivered_at"]),
             models.Index(
                 name="job_open", fields=["created_at"], condition=Q(status__in=OPEN_STATUSES)
             ),

@@ -4,18 +4,21 @@ from collections.abc import Collection
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
-from django.db.models import Q, QuerySet, Value
-from django.db.models.functions import StrIndex
-from django.db.models.lookups import GreaterThan
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from sootline.accounts.models import User
 from sootline.core.roles import Role
-from sootline.jobs.models import CLOSED_STATUSES, OPEN_STATUSES, Job, JobStatus, JobTab
-from sootline.jobs.search import build_search_key
+from sootline.jobs.models import (
+    CLOSED_STATUSES,
+    OPEN_STATUSES,
+    PROMISED_STATUSES,
+    Job,
+    JobStatus,
+    JobTab,
+)
+from sootline.jobs.search import build_search_condition, build_search_key
 from sootline.jobs.selectors.scope import get_visible_jobs
-
-INDEXED_SUFFIX_LENGTH = 7
 
 TAB_STATUSES: dict[str, tuple[JobStatus, ...]] = {
     JobTab.ACTIVE: OPEN_STATUSES,
@@ -43,6 +46,8 @@ def filter_jobs(
     date_from: date | None = None,
     date_to: date | None = None,
     min_stage_hours: int | None = None,
+    is_overdue: bool = False,
+    is_vehicle_off_road: bool = False,
 ) -> QuerySet[Job]:
     """Return the visible jobs that match every given criterion, unordered."""
     jobs = get_visible_jobs(actor=actor)
@@ -62,7 +67,24 @@ def filter_jobs(
     if min_stage_hours is not None:
         latest_start = timezone.now() - timedelta(hours=min_stage_hours)
         jobs = jobs.filter(status__in=OPEN_STATUSES, status_changed_at__lte=latest_start)
+    if is_overdue:
+        jobs = jobs.filter(build_overdue_condition())
+    if is_vehicle_off_road:
+        jobs = jobs.filter(status__in=OPEN_STATUSES, is_vehicle_off_road=True)
     return jobs
+
+
+def build_overdue_condition() -> Q:
+    return Q(status__in=PROMISED_STATUSES, promised_date__lt=timezone.localdate())
+
+
+def is_job_overdue(*, status: str, promised_date: date | None) -> bool:
+    """The rule of `build_overdue_condition`, for a job that is already loaded."""
+    return (
+        promised_date is not None
+        and status in PROMISED_STATUSES
+        and promised_date < timezone.localdate()
+    )
 
 
 def combine_local_time(day: date, time_of_day: time) -> datetime:
@@ -76,13 +98,3 @@ def search_jobs(*, jobs: QuerySet[Job], key: str, actor: User) -> QuerySet[Job]:
     if actor.role != Role.OEM:
         condition |= Q(company_search_key__contains=key)
     return jobs.filter(condition)
-
-
-def build_search_condition(key: str) -> Q:
-    """Match the jobs whose ticket, registration or serials contain `key`."""
-    # `contains` uses the trigram index, which `icontains` would ignore. Tickets and serials share
-    # long prefixes whose trigrams match most rows, so only the key's suffix goes to the index.
-    return Q(
-        GreaterThan(StrIndex("search_key", Value(key)), 0),
-        search_key__contains=key[-INDEXED_SUFFIX_LENGTH:],
-    )

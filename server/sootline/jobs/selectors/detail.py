@@ -3,18 +3,26 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, QuerySet
 from django.shortcuts import get_object_or_404
 
 from sootline.accounts.models import User
 from sootline.core.roles import Role
+from sootline.jobs.change_rules import CONTENT_RULE, PROMISED_DATE_RULE, VEHICLE_OFF_ROAD_RULE
 from sootline.jobs.image_urls import ImageUrlBuilder
-from sootline.jobs.models import QC_STATUSES, Job, JobAction, JobImage, StageEvent, Transfer
+from sootline.jobs.models import QC_STATUSES, Job, JobAction
 from sootline.jobs.requirements import find_missing_requirements
-from sootline.jobs.selectors.files import describe_image, describe_report, list_visible_reports
+from sootline.jobs.selectors.files import (
+    describe_image,
+    describe_report,
+    list_job_images,
+    list_visible_reports,
+)
 from sootline.jobs.selectors.filters import can_edit_qc, describe_filters, list_rounds
 from sootline.jobs.selectors.lists import SUMMARY_COLUMNS, build_job_summary
+from sootline.jobs.selectors.parties import describe_parties
+from sootline.jobs.selectors.performance import suggest_promised_date
 from sootline.jobs.selectors.scope import get_visible_jobs, is_job_visible, is_result_visible
+from sootline.jobs.selectors.timeline import describe_timeline
 from sootline.jobs.transition_table import get_transitions
 
 
@@ -34,31 +42,18 @@ def describe_job(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict[
         "engine_hours": job.engine_hours,
         "notes": job.notes,
         "closed_at": job.closed_at,
+        "comment_count": job.comment_count,
+        "suggested_promised_date": suggest_promised_date(job=job, actor=actor),
         **describe_parties(job),
         **describe_work(job=job, actor=actor, image_urls=image_urls),
-        **describe_history(job),
+        **describe_timeline(job=job, actor=actor),
         **describe_actions(job=job, actor=actor),
-    }
-
-
-def describe_parties(job: Job) -> dict[str, Any]:
-    centre = job.centre
-    return {
-        "organisation": {
-            "id": job.organisation_id,
-            "name": job.organisation_name,
-            "gstin": job.organisation_gstin,
-            "address": job.organisation_address,
-        },
-        "contact": {"name": job.created_by.name, "phone": job.created_by.phone},
-        "centre": centre
-        and {"id": centre.id, "name": centre.name, "city": centre.city, "phone": centre.phone},
     }
 
 
 def describe_work(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict[str, Any]:
     rounds = list_rounds(job=job)
-    images = list(JobImage.objects.filter(job_id=job.id).order_by("position", "created_at"))
+    images = list_job_images(job=job)
     reports = list_visible_reports(job=job, actor=actor) if job.accepted_at else []
     latest_report = reports[-1] if reports else None
 
@@ -86,39 +81,6 @@ def describe_work(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict
     }
 
 
-def describe_history(job: Job) -> dict[str, Any]:
-    events = list(list_event_rows(job))
-    has_transfers = any(event["action"] == JobAction.TRANSFER for event in events)
-    return {"events": events, "transfers": list(list_transfer_rows(job)) if has_transfers else []}
-
-
-def list_event_rows(job: Job) -> QuerySet[Any]:
-    events = StageEvent.objects.filter(job_id=job.id).order_by("sequence")
-    return events.values(
-        "id",
-        "action",
-        "from_status",
-        "to_status",
-        "note",
-        "filter_ids",
-        "occurred_at",
-        actor_name=F("actor__name"),
-        actor_role=F("actor__role"),
-    )
-
-
-def list_transfer_rows(job: Job) -> QuerySet[Any]:
-    transfers = Transfer.objects.filter(job_id=job.id).order_by("occurred_at")
-    return transfers.values(
-        "id",
-        "event_id",
-        "reason",
-        "occurred_at",
-        from_centre_name=F("from_centre__name"),
-        to_centre_name=F("to_centre__name"),
-    )
-
-
 def describe_actions(*, job: Job, actor: User) -> dict[str, Any]:
     # The response to a transfer or a rejection describes a job that its actor no longer sees.
     is_visible = is_job_visible(job=job, actor=actor)
@@ -128,4 +90,11 @@ def describe_actions(*, job: Job, actor: User) -> dict[str, Any]:
         "allowed_actions": list(transitions),
         "next_status": advance and advance.to_status,
         "can_edit_qc": can_edit_qc(job=job, actor=actor),
+        "can_edit": CONTENT_RULE.is_allowed(role=actor.role, status=job.status),
+        "can_change_promised_date": PROMISED_DATE_RULE.is_allowed(
+            role=actor.role, status=job.status
+        ),
+        "can_mark_vehicle_off_road": VEHICLE_OFF_ROAD_RULE.is_allowed(
+            role=actor.role, status=job.status
+        ),
     }

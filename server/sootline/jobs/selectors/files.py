@@ -6,7 +6,7 @@ from django.shortcuts import get_object_or_404
 from sootline.accounts.models import User
 from sootline.core.errors import NotFoundError
 from sootline.jobs.image_urls import ImageUrlBuilder, ImageVariant, decode_image_token
-from sootline.jobs.models import Job, JobImage, QcRound, Report
+from sootline.jobs.models import ImageKind, Job, JobImage, QcRound, Report
 from sootline.jobs.selectors.scope import is_result_visible
 
 
@@ -14,6 +14,14 @@ def get_signed_image_file(*, token: str) -> FieldFile:
     image_id, variant = decode_image_token(token)
     image = get_object_or_404(JobImage, id=image_id)
     return image.thumbnail if variant == ImageVariant.THUMBNAIL else image.file
+
+
+def list_job_images(*, job: Job) -> list[JobImage]:
+    """Return the job's images but those of its comments, with the intake images first."""
+    images = JobImage.objects.filter(job_id=job.id, comment_id=None).order_by(
+        "position", "created_at"
+    )
+    return sorted(images, key=lambda image: image.kind != ImageKind.INTAKE)
 
 
 def describe_image(

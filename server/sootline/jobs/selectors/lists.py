@@ -6,7 +6,7 @@ from sootline.accounts.models import User
 from sootline.core.roles import Role
 from sootline.jobs.image_urls import ImageUrlBuilder, ImageVariant
 from sootline.jobs.models import OPEN_STATUSES, QC_STATUSES, Job, JobStatus, JobTab
-from sootline.jobs.selectors.criteria import TAB_STATUSES, filter_jobs
+from sootline.jobs.selectors.criteria import TAB_STATUSES, filter_jobs, is_job_overdue
 from sootline.jobs.selectors.scope import get_visible_jobs
 
 COUNTED_STATUSES = {
@@ -28,6 +28,8 @@ SUMMARY_COLUMNS = (
     "filter_count",
     "pending_qc_count",
     "cover_image_id",
+    "is_vehicle_off_road",
+    "promised_date",
     "status_changed_at",
     "updated_at",
     "created_at",
@@ -50,6 +52,7 @@ def build_job_summary(
     shows_qc_progress = actor.role != Role.OEM and row["status"] in QC_STATUSES
     return row | {
         "pending_qc_count": row["pending_qc_count"] if shows_qc_progress else 0,
+        "is_overdue": is_job_overdue(status=row["status"], promised_date=row["promised_date"]),
         "thumbnail_url": image_urls.build_url(row["cover_image_id"], ImageVariant.THUMBNAIL),
     }
 

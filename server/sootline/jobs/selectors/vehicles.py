@@ -6,8 +6,7 @@ from django.db.models import F, OuterRef, QuerySet, Subquery
 
 from sootline.accounts.models import User
 from sootline.jobs.models import Filter, Job, JobStatus
-from sootline.jobs.search import build_search_key
-from sootline.jobs.selectors.criteria import build_search_condition
+from sootline.jobs.search import build_search_condition, build_search_key
 from sootline.jobs.selectors.scope import get_visible_jobs
 
 # A job is often rejected or cancelled because its details are wrong.

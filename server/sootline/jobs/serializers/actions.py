@@ -8,6 +8,7 @@ from sootline.core.serializers import LongTextField
 from sootline.jobs.limits import MAX_DISPUTE_IMAGES, MAX_FILTERS_PER_JOB
 from sootline.jobs.models import JobStatus
 from sootline.jobs.serializers.fields import IdListField
+from sootline.jobs.serializers.logistics import PickupInputSerializer, ShipmentInputSerializer
 
 
 class JobActionSerializer(serializers.Serializer[Any]):
@@ -44,6 +45,11 @@ class DisputeSerializer(FilterActionSerializer):
 
 class CentreSelectionSerializer(JobActionSerializer):
     centre_id = serializers.UUIDField()
+    pickup = PickupInputSerializer(required=False, help_text="Defaults to the pickup defaults.")
+
+
+class AcceptanceSerializer(JobActionSerializer):
+    promised_date = serializers.DateField(required=False, allow_null=True)
 
 
 class TransferActionSerializer(ReasonedActionSerializer):
@@ -53,3 +59,4 @@ class TransferActionSerializer(ReasonedActionSerializer):
 class AdvanceSerializer(JobActionSerializer):
     to_status = serializers.ChoiceField(JobStatus.choices)
     note = LongTextField(required=False, allow_blank=True)
+    shipment = ShipmentInputSerializer(required=False)

@@ -6,6 +6,11 @@ from sootline.core.roles import Role
 from sootline.jobs.models import JobAction, JobStatus, RequirementCode
 from sootline.jobs.serializers.files import JobImageSerializer, JobReportSerializer
 from sootline.jobs.serializers.lists import JobSummarySerializer
+from sootline.jobs.serializers.logistics import (
+    PickupSerializer,
+    PromisedDateChangeSerializer,
+    ShipmentSerializer,
+)
 from sootline.jobs.serializers.quality_check import JobFilterSerializer
 
 
@@ -27,6 +32,7 @@ class JobCentreSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     name = serializers.CharField()
     city = serializers.CharField()
+    address = serializers.CharField(allow_blank=True)
     phone = serializers.CharField(allow_blank=True)
 
 
@@ -41,6 +47,8 @@ class StageEventSerializer(serializers.Serializer[Any]):
     filter_ids = serializers.ListField(
         child=serializers.UUIDField(), help_text="The filters that a rework or a dispute names."
     )
+    shipment = ShipmentSerializer(allow_null=True)
+    can_edit_shipment = serializers.BooleanField()
     occurred_at = serializers.DateTimeField()
 
 
@@ -67,11 +75,18 @@ class JobDetailSerializer(JobSummarySerializer):
     closed_at = serializers.DateTimeField(allow_null=True)
     organisation = JobOrganisationSerializer()
     contact = JobContactSerializer()
+    pickup = PickupSerializer(allow_null=True, help_text="Set by the selection of a centre.")
     centre = JobCentreSerializer(allow_null=True)
     filters = JobFilterSerializer(many=True)
     images = JobImageSerializer(many=True)
     events = StageEventSerializer(many=True)
     transfers = TransferSerializer(many=True)
+    promised_date_changes = PromisedDateChangeSerializer(many=True)
+    suggested_promised_date = serializers.DateField(
+        allow_null=True,
+        help_text="For staff before acceptance, once their centre has a usual turnaround.",
+    )
+    comment_count = serializers.IntegerField()
     report = JobReportSerializer(allow_null=True)
     earlier_reports = JobReportSerializer(many=True)
     allowed_actions = serializers.ListField(child=serializers.ChoiceField(JobAction.choices))
@@ -81,6 +96,9 @@ class JobDetailSerializer(JobSummarySerializer):
     can_edit_qc = serializers.BooleanField(
         help_text="Whether the user may change QC values, after images and the report."
     )
+    can_edit = serializers.BooleanField(help_text="Whether the user may edit the job's content.")
+    can_change_promised_date = serializers.BooleanField()
+    can_mark_vehicle_off_road = serializers.BooleanField()
     missing_requirements = MissingRequirementSerializer(
         many=True, help_text="What Delivery still needs, during Processing and QualityCheck."
     )

@@ -10,25 +10,13 @@ from sootline.jobs.models import JobStatus, JobTab
 MAX_STAGE_HOURS = 24 * 365
 
 
-class JobCriteriaSerializer(SearchQuerySerializer):
-    """Its validated data are arguments of `filter_jobs`."""
-
-    tab = serializers.ChoiceField(JobTab.choices, required=False)
-    status = serializers.ListField(
-        child=serializers.ChoiceField(JobStatus.choices), source="statuses", required=False
-    )
+class JobPeriodSerializer(serializers.Serializer[Any]):
     centre_id = serializers.UUIDField(required=False)
     date_from = serializers.DateField(
         required=False, help_text="The first day of submission, in India's time zone."
     )
     date_to = serializers.DateField(
         required=False, help_text="The last day of submission, in India's time zone."
-    )
-    min_stage_hours = serializers.IntegerField(
-        required=False,
-        min_value=0,
-        max_value=MAX_STAGE_HOURS,
-        help_text="Selects the open jobs that have been in their status at least this long.",
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
@@ -37,6 +25,27 @@ class JobCriteriaSerializer(SearchQuerySerializer):
                 field="date_to", code="invalid_date_range", detail="date_to precedes date_from."
             )
         return attrs
+
+
+class JobCriteriaSerializer(SearchQuerySerializer, JobPeriodSerializer):
+    """Its validated data are arguments of `filter_jobs`."""
+
+    tab = serializers.ChoiceField(JobTab.choices, required=False)
+    status = serializers.ListField(
+        child=serializers.ChoiceField(JobStatus.choices), source="statuses", required=False
+    )
+    min_stage_hours = serializers.IntegerField(
+        required=False,
+        min_value=0,
+        max_value=MAX_STAGE_HOURS,
+        help_text="Selects the open jobs that have been in their status at least this long.",
+    )
+    is_overdue = serializers.BooleanField(
+        required=False, help_text="True selects the jobs that are past their promised date."
+    )
+    is_vehicle_off_road = serializers.BooleanField(
+        required=False, help_text="True selects the open jobs whose vehicle is off road."
+    )
 
 
 class JobListQuerySerializer(JobCriteriaSerializer):
@@ -60,6 +69,11 @@ class JobSummarySerializer(serializers.Serializer[Any]):
     )
     cover_image_id = serializers.UUIDField()
     thumbnail_url = serializers.CharField()
+    is_vehicle_off_road = serializers.BooleanField(help_text="Cleared by delivery or cancellation.")
+    promised_date = serializers.DateField(allow_null=True)
+    is_overdue = serializers.BooleanField(
+        help_text="Whether the promised date has passed, in India, before Delivered."
+    )
     status_changed_at = serializers.DateTimeField()
     updated_at = serializers.DateTimeField()
     created_at = serializers.DateTimeField()

@@ -27,8 +27,7 @@ class FilterSubmissionSerializer(serializers.Serializer[Any]):
     )
 
 
-class JobSubmissionSerializer(serializers.Serializer[Any]):
-    id = serializers.UUIDField()
+class JobContentSerializer(serializers.Serializer[Any]):
     vehicle_registration = serializers.CharField(max_length=40)
     make = serializers.CharField(max_length=60)
     model = serializers.CharField(max_length=60)
@@ -36,6 +35,7 @@ class JobSubmissionSerializer(serializers.Serializer[Any]):
     odometer_km = WholeNumberField(min_value=0, max_value=9_999_999)
     engine_hours = WholeNumberField(min_value=0, max_value=999_999, allow_null=True, default=None)
     notes = LongTextField(allow_blank=True, default="")
+    is_vehicle_off_road = serializers.BooleanField(required=False)
     filters = serializers.ListSerializer[Any](
         child=FilterSubmissionSerializer(), allow_empty=False, max_length=MAX_FILTERS_PER_JOB
     )
@@ -70,6 +70,16 @@ class JobSubmissionSerializer(serializers.Serializer[Any]):
                 )
             untied_image_ids -= image_ids
         return attrs
+
+
+class JobSubmissionSerializer(JobContentSerializer):
+    id = serializers.UUIDField()
+
+
+class JobEditSerializer(JobContentSerializer):
+    version = serializers.IntegerField(
+        required=False, help_text="The version that the client edited. 409 if it has changed."
+    )
 
 
 class SerialWarningQuerySerializer(serializers.Serializer[Any]):

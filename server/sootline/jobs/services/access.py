@@ -6,7 +6,13 @@ from sootline.accounts.errors import OrganisationNotApprovedError
 from sootline.accounts.models import Organisation, User
 from sootline.core.errors import ForbiddenError, NotFoundError
 from sootline.core.roles import STAFF_ROLES
-from sootline.jobs.errors import QcLockedError, RoundChangedError, VersionConflictError
+from sootline.jobs.change_rules import ChangeRule
+from sootline.jobs.errors import (
+    JobLockedError,
+    QcLockedError,
+    RoundChangedError,
+    VersionConflictError,
+)
 from sootline.jobs.models import QC_STATUSES, Job, QcRound
 from sootline.jobs.selectors.scope import lock_visible_job
 
@@ -29,6 +35,19 @@ def lock_job_for_staff(*, job_id: UUID, actor: User) -> Job:
 def require_qc_status(*, job: Job) -> None:
     if job.status not in QC_STATUSES:
         raise QcLockedError(f"QC data cannot change in status {job.status}.")
+
+
+def lock_job_for_change(*, job_id: UUID, actor: User, rule: ChangeRule) -> Job:
+    """Check the role only: a repeated request must succeed before `require_status` refuses it."""
+    job = lock_visible_job(job_id=job_id, actor=actor)
+    if actor.role not in rule.roles:
+        raise ForbiddenError(f"Role {actor.role} cannot change {rule.subject}.")
+    return job
+
+
+def require_status(*, job: Job, rule: ChangeRule) -> None:
+    if job.status not in rule.statuses:
+        raise JobLockedError(f"Status {job.status} does not allow a change to {rule.subject}.")
 
 
 def require_version(*, job: Job, version: int | None) -> None:

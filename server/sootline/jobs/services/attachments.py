@@ -11,14 +11,24 @@ from sootline.jobs.models import ImageKind, Job, JobImage
 
 
 def lock_images(
-    *, job_id: UUID, kind: ImageKind, image_ids: Sequence[UUID], actor: User
+    *,
+    job_id: UUID,
+    kind: ImageKind,
+    image_ids: Sequence[UUID],
+    actor: User,
+    field_template: str = "image_ids.{index}",
 ) -> list[JobImage]:
     """Return the images in the order of `image_ids`. Raise a 400 that names each missing one."""
-    is_held = Q(uploaded_by=actor, held_for_job_id=job_id)
-    images = JobImage.objects.filter(is_held, kind=kind)
+    condition = Q(uploaded_by=actor, held_for_job_id=job_id)
+    if kind == ImageKind.INTAKE:
+        # An edit also names the images that the job keeps.
+        condition |= Q(job_id=job_id)
+    images = JobImage.objects.filter(condition, kind=kind)
     images_by_id = images.select_for_update(no_key=True).in_bulk(image_ids)
     errors = {
-        f"image_ids.{index}": ErrorDetail(f"Image {image_id} is not uploaded.", "missing_image")
+        field_template.format(index=index): ErrorDetail(
+            f"Image {image_id} is not uploaded.", "missing_image"
+        )
         for index, image_id in enumerate(image_ids)
         if image_id not in images_by_id
     }

@@ -10,7 +10,8 @@ from django.utils import timezone
 from sootline.accounts.models import User
 from sootline.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from sootline.core.roles import STAFF_ROLES, Role
-from sootline.jobs.errors import IdConflictError, InvalidTransitionError, QcLockedError
+from sootline.jobs.change_rules import CONTENT_RULE
+from sootline.jobs.errors import IdConflictError, QcLockedError
 from sootline.jobs.image_processing import process_image
 from sootline.jobs.limits import (
     HELD_IMAGE_LIFETIME,
@@ -26,6 +27,7 @@ from sootline.jobs.services.access import (
     lock_job_for_staff,
     require_editable_round,
     require_qc_status,
+    require_status,
 )
 from sootline.jobs.services.quality_check import record_qc_change
 from sootline.jobs.services.uploads import read_upload
@@ -41,7 +43,7 @@ UPLOADER_ROLES: dict[str, tuple[Role, ...]] = {
 def upload_intake_image(
     *, job_id: UUID, image_id: UUID, file: "File[bytes]", actor: User
 ) -> tuple[JobImage, bool]:
-    """Hold an image until `actor` submits the job `job_id`. Return it and `is_created`."""
+    """Hold an image until `actor` submits or edits the job `job_id`. Return it and `is_created`."""
     lock_uploader(actor)
     content = read_upload(file=file, max_bytes=MAX_IMAGE_BYTES)
     image = JobImage(id=image_id, held_for_job_id=job_id, kind=ImageKind.INTAKE, uploaded_by=actor)
@@ -51,7 +53,7 @@ def upload_intake_image(
     get_approved_organisation(actor=actor)
     if Job.objects.filter(id=job_id).exists():
         job = get_visible_job(job_id=job_id, actor=actor)
-        raise InvalidTransitionError(f"Job {job.ticket_number} is already submitted.")
+        require_status(job=job, rule=CONTENT_RULE)
     store_held_image(image=image, content=content)
     return image, True
 

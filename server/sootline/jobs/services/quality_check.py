@@ -11,8 +11,8 @@ from sootline.core.errors import InvalidFieldError
 from sootline.jobs.errors import VersionConflictError
 from sootline.jobs.models import MEASUREMENT_FIELDS, MEASUREMENT_PAIRS, Job
 from sootline.jobs.services.access import get_round, lock_job_for_staff, require_editable_round
+from sootline.jobs.services.changes import save_job_changes
 from sootline.jobs.services.rounds import apply_qc_change
-from sootline.notifications.events import publish_job_change
 
 VALUE_FIELDS = (
     *MEASUREMENT_FIELDS,
@@ -70,9 +70,7 @@ def update_qc_values(
 def record_qc_change(*, job: Job) -> None:
     """Save and publish the effects of a change to the locked job's QC values or after images."""
     apply_qc_change(job=job)
-    job.updated_at = timezone.now()
-    job.save(update_fields=["pending_qc_count", "updated_at"])
-    publish_job_change(job=job)
+    save_job_changes(job, pending_qc_count=job.pending_qc_count)
 
 
 def merge_values(*, old_values: QcValues, changes: QcValues) -> dict[str, Any]:

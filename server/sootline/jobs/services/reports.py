@@ -12,8 +12,8 @@ from sootline.core.errors import InvalidFieldError
 from sootline.jobs.limits import MAX_REPORT_BYTES
 from sootline.jobs.models import Job, Report, ReportSource
 from sootline.jobs.services.access import lock_job_for_staff, require_qc_status
+from sootline.jobs.services.changes import save_job_changes
 from sootline.jobs.services.uploads import read_upload
-from sootline.notifications.events import publish_job_change
 
 
 @transaction.atomic
@@ -42,9 +42,7 @@ def store_report(*, job: Job, content: bytes, source: ReportSource, actor: User)
     )
     report.file = ContentFile(content, name=f"{report.id}.pdf")
     report.save()
-    job.updated_at = report.created_at
-    job.save(update_fields=["updated_at"])
-    publish_job_change(job=job)
+    save_job_changes(job)
     return report
 
 

@@ -1,28 +1,29 @@
-"""The only code that changes the status of a job."""
+"""The only entry points that change the status of a job."""
 
 from collections.abc import Collection, Sequence
+from datetime import date
 from uuid import UUID
 
 from django.db import transaction
-from django.utils import timezone
 
 from sootline.accounts.models import User
 from sootline.centres.models import Centre
 from sootline.core.errors import ForbiddenError, InvalidFieldError
 from sootline.jobs.errors import CentreUnavailableError, InvalidTransitionError
-from sootline.jobs.models import ImageKind, Job, JobAction, JobStatus, StageEvent, Transfer
-from sootline.jobs.selectors.quality_check import list_failed_serials
+from sootline.jobs.models import ImageKind, Job, JobAction, JobStatus
+from sootline.jobs.selectors.parties import Pickup, get_pickup_defaults
 from sootline.jobs.selectors.scope import lock_visible_job
 from sootline.jobs.services.access import get_approved_organisation, require_version
 from sootline.jobs.services.attachments import attach_images, lock_images
-from sootline.jobs.services.rounds import release_rounds, start_rounds
+from sootline.jobs.services.promised_dates import validate_promised_date
+from sootline.jobs.services.shipments import ShipmentValues, write_shipment
+from sootline.jobs.services.stage_effects import apply_transition
 from sootline.jobs.transition_table import (
     CENTRE_DEACTIVATION,
     Transition,
     get_transitions,
     has_action,
 )
-from sootline.notifications.services import notify_job_transition
 
 
 @transaction.atomic
@@ -38,12 +39,16 @@ def transition_job(
     centre_id: UUID | None = None,
     filter_ids: Collection[UUID] | None = None,
     image_ids: Sequence[UUID] = (),
+    pickup: Pickup | None = None,
+    promised_date: date | None = None,
+    shipment: ShipmentValues | None = None,
 ) -> Job:
     """Apply `action` as the transition table allows.
 
     `from_status`, `to_status` and `version`, if given, must match. `note` holds the reason of an
     action that needs one, `centre_id` the target of a selection or a transfer, `filter_ids` the
     filters of a rework or a dispute (all by default), and `image_ids` a dispute's held images.
+    `pickup` belongs to a selection, `promised_date` to an acceptance and `shipment` to an advance.
     """
     # A deactivation locks the centre and then its jobs; the same order here prevents a deadlock.
     centre = lock_centre(centre_id) if centre_id else None
@@ -57,6 +62,11 @@ def transition_job(
         get_approved_organisation(actor=actor)
     if transition.to_status == JobStatus.CENTRE_SELECTED:
         validate_target_centre(job=job, centre=centre)
+    if action == JobAction.SELECT_CENTRE:
+        set_pickup(job=job, pickup=pickup or get_pickup_defaults(job=job, actor=actor))
+    if promised_date:
+        validate_promised_date(promised_date)
+        job.promised_date = promised_date
     names_filters = action in (JobAction.REWORK, JobAction.DISPUTE)
     named_ids = resolve_filter_ids(job=job, filter_ids=filter_ids) if names_filters else []
 
@@ -68,6 +78,8 @@ def transition_job(
             job_id=job.id, kind=ImageKind.DISPUTE, image_ids=image_ids, actor=actor
         )
         attach_images(job=job, images=images, event=event)
+    if shipment:
+        write_shipment(job=job, event=event, values=shipment, actor=actor)
     return job
 
 
@@ -108,6 +120,13 @@ def validate_target_centre(*, job: Job, centre: Centre | None) -> None:
         raise CentreUnavailableError("centre_id is already the job's centre.")
 
 
+def set_pickup(*, job: Job, pickup: Pickup) -> None:
+    job.pickup_address = pickup["address"]
+    job.pickup_contact_name = pickup["contact_name"]
+    job.pickup_contact_phone = pickup["contact_phone"]
+    job.pickup_city_id = pickup.get("city_id")
+
+
 def resolve_filter_ids(*, job: Job, filter_ids: Collection[UUID] | None) -> list[UUID]:
     job_filter_ids = list(job.filters.order_by("position").values_list("id", flat=True))
     if not filter_ids:
@@ -119,67 +138,3 @@ def resolve_filter_ids(*, job: Job, filter_ids: Collection[UUID] | None) -> list
             detail=f"Filter {min(unknown_ids)} does not belong to the job.",
         )
     return [filter_id for filter_id in job_filter_ids if filter_id in filter_ids]
-
-
-def apply_transition(
-    *,
-    job: Job,
-    actor: User,
-    transition: Transition,
-    note: str = "",
-    centre: Centre | None = None,
-    filter_ids: Collection[UUID] = (),
-) -> StageEvent:
-    now = timezone.now()
-    former_centre_id = job.centre_id
-    previous_event = job.events.latest("sequence")
-    event = StageEvent.objects.create(
-        job=job,
-        sequence=previous_event.sequence + 1,
-        action=transition.action,
-        from_status=transition.from_status,
-        to_status=transition.to_status,
-        actor=actor,
-        note=note,
-        filter_ids=list(filter_ids),
-        stage_duration=now - job.status_changed_at,
-        stage_centre_id=former_centre_id,
-        occurred_at=now,
-    )
-
-    match transition.from_status, transition.to_status:
-        case _, JobStatus.APPROVED | JobStatus.CENTRE_SELECTED:
-            job.centre = centre
-        case _, JobStatus.ACCEPTED:
-            job.accepted_at = now
-        case JobStatus.QUALITY_CHECK, JobStatus.PROCESSING:
-            start_rounds(job=job, filter_ids=filter_ids, now=now)
-        # A dispute's rounds start only here, because an admin may still decline the dispute.
-        case JobStatus.DISPUTED, JobStatus.PROCESSING:
-            start_rounds(job=job, filter_ids=previous_event.filter_ids, now=now)
-        case _, JobStatus.DELIVERY:
-            release_rounds(job=job, now=now)
-        case _, JobStatus.DELIVERED:
-            job.first_delivered_at = job.first_delivered_at or now
-        case _, JobStatus.CLOSED:
-            job.closed_at = now
-
-    if former_centre_id and centre:
-        Transfer.objects.create(
-            job=job,
-            event=event,
-            from_centre_id=former_centre_id,
-            to_centre=centre,
-            reason=note,
-            occurred_at=now,
-        )
-    job.status = transition.to_status
-    job.status_changed_at = job.updated_at = now
-    job.save()
-    notify_job_transition(
-        job=job,
-        event=event,
-        former_centre_id=former_centre_id,
-        failed_serials=list_failed_serials(job=job) if job.status == JobStatus.DELIVERY else (),
-    )
-    return event

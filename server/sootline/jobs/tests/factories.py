@@ -1,7 +1,10 @@
 """Builds jobs through the real services, so that every record is one that the API can produce."""
 
+from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
+
+from django.utils import timezone
 
 from sootline.accounts.tests.factories import AdminFactory, OemUserFactory, TechnicianFactory
 from sootline.jobs.models import JobAction, JobStatus
@@ -59,6 +62,21 @@ def build_submission(oem_user, serials=SERIALS, image_count=1, **fields):
         "image_ids": image_ids,
         **fields,
     }
+
+
+def build_edit(job, **fields):
+    """Return a body for `PUT /jobs/{id}` that changes only `fields`."""
+    content_fields = ("version", "vehicle_registration", "make", "model", "year", "odometer_km")
+    return {
+        **{field: getattr(job, field) for field in content_fields},
+        "filters": list(job.filters.order_by("position").values("id", "serial", "type")),
+        "image_ids": list(job.images.order_by("position").values_list("id", flat=True)),
+        **fields,
+    }
+
+
+def get_future_date(days):
+    return (timezone.localdate() + timedelta(days=days)).isoformat()
 
 
 def create_job(

@@ -4,8 +4,10 @@ from sootline.core.tests.permission_table import PermissionRow, RouteRequest, bu
 from sootline.jobs.image_urls import ImageUrlBuilder, ImageVariant
 from sootline.jobs.tests.factories import (
     add_after_image,
+    build_edit,
     build_submission,
     create_job,
+    get_future_date,
     list_filters,
 )
 from sootline.jobs.tests.files import build_image_file, build_pdf_file
@@ -74,6 +76,12 @@ def build_attachment_row(kind, **statuses):
     )
 
 
+def build_shipment_update(records):
+    job = create_own_job(records, "Logistics")
+    event = job.events.latest("sequence")
+    return RouteRequest(f"/api/jobs/{job.id}/events/{event.id}/shipment", {"carrier": "Gati"})
+
+
 def build_signed_image_request(records):
     image_id = create_own_job(records, "Submitted").cover_image_id
     return RouteRequest(ImageUrlBuilder("/api/images/").build_url(image_id, ImageVariant.FULL))
@@ -112,6 +120,48 @@ ROWS = [
         "POST", "/api/jobs/approve", build_bulk_approval, build_statuses(default=403, admin=200)
     ),
     build_job_row("GET", "", "Accepted", oem=200, admin=200, staff=200, **OUTSIDERS),
+    build_job_row(
+        "PUT",
+        "",
+        "Submitted",
+        lambda records, job: build_edit(job, make="Tata"),
+        oem=200,
+        **BEFORE_SELECTION,
+    ),
+    build_job_row("GET", "/pickup-defaults", "Approved", oem=200, other_oem=404),
+    build_job_row(
+        "PUT",
+        "/vehicle-off-road",
+        "Accepted",
+        lambda records, job: {"is_vehicle_off_road": True},
+        oem=200,
+        **OUTSIDERS,
+    ),
+    build_job_row(
+        "PUT",
+        "/promised-date",
+        "Accepted",
+        lambda records, job: {"promised_date": get_future_date(3)},
+        staff=200,
+        **OUTSIDERS,
+    ),
+    PermissionRow(
+        "PATCH",
+        "/api/jobs/{job_id}/events/{event_id}/shipment",
+        build_shipment_update,
+        build_statuses(default=403, staff=200, **OUTSIDERS),
+    ),
+    build_job_row("GET", "/comments", "Accepted", oem=200, admin=200, staff=200, **OUTSIDERS),
+    build_job_row(
+        "POST",
+        "/comments",
+        "Accepted",
+        lambda records, job: {"id": uuid4(), "text": "Any news?"},
+        oem=201,
+        admin=201,
+        staff=201,
+        **OUTSIDERS,
+    ),
     build_action_row("approve", "Submitted", admin=200, **BEFORE_SELECTION),
     build_action_row("reject", "Submitted", REASON, admin=200, **BEFORE_SELECTION),
     build_action_row("reject", "CentreSelected", REASON, staff=200, admin=409, **OUTSIDERS),

@@ -10,6 +10,7 @@ from sootline.core.permissions import IsAdmin
 from sootline.core.serializers import validate_input
 from sootline.jobs.models import JobAction
 from sootline.jobs.serializers.actions import (
+    AcceptanceSerializer,
     AdvanceSerializer,
     CentreSelectionSerializer,
     DisputeSerializer,
@@ -29,7 +30,7 @@ ACTION_SERIALIZERS: dict[JobAction, type[JobActionSerializer]] = {
     JobAction.REJECT: ReasonedActionSerializer,
     JobAction.RESUBMIT: JobActionSerializer,
     JobAction.SELECT_CENTRE: CentreSelectionSerializer,
-    JobAction.ACCEPT: JobActionSerializer,
+    JobAction.ACCEPT: AcceptanceSerializer,
     JobAction.TRANSFER: TransferActionSerializer,
     JobAction.ADVANCE: AdvanceSerializer,
     JobAction.REWORK: FilterActionSerializer,

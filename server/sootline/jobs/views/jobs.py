@@ -18,7 +18,9 @@ from sootline.jobs.serializers.lists import (
     JobListQuerySerializer,
     JobSummarySerializer,
 )
-from sootline.jobs.serializers.submission import JobSubmissionSerializer
+from sootline.jobs.serializers.submission import JobEditSerializer, JobSubmissionSerializer
+from sootline.jobs.services.content import JobContent
+from sootline.jobs.services.editing import edit_job
 from sootline.jobs.services.submission import JobSubmission, submit_job
 from sootline.jobs.views.responses import build_job_response, create_image_url_builder
 
@@ -65,3 +67,13 @@ class JobViewSet(ApiViewSet):
         submission = cast(JobSubmission, validate_input(JobSubmissionSerializer, request.data))
         job, is_created = submit_job(submission=submission, actor=get_actor(request))
         return build_job_response(request, job, is_created=is_created)
+
+    @extend_schema(operation_id="editJob", request=JobEditSerializer, responses=JobDetailSerializer)
+    def update(self, request: Request, job_id: UUID) -> Response:
+        """Replace the content of a Submitted or Rejected job. A repeated request succeeds."""
+        data = validate_input(JobEditSerializer, request.data)
+        version = data.pop("version", None)
+        job = edit_job(
+            job_id=job_id, content=cast(JobContent, data), version=version, actor=get_actor(request)
+        )
+        return build_job_response(request, job)

@@ -1,5 +1,6 @@
 import type { ApiClient } from '../../client';
 import type {
+  AcceptanceRequest,
   AdvanceRequest,
   ApprovalResult,
   BulkApprovalRequest,
@@ -33,7 +34,7 @@ export const approveJob = createJobAction('approve');
 export const rejectJob = createJobAction<ReasonedActionRequest>('reject');
 export const resubmitJob = createJobAction('resubmit');
 export const selectJobCentre = createJobAction<CentreSelectionRequest>('select-centre');
-export const acceptJob = createJobAction('accept');
+export const acceptJob = createJobAction<AcceptanceRequest>('accept');
 export const transferJob = createJobAction<TransferActionRequest>('transfer');
 export const advanceJob = createJobAction<AdvanceRequest>('advance');
 export const reworkJob = createJobAction<FilterActionRequest>('rework');

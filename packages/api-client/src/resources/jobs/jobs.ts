@@ -2,6 +2,7 @@ import type { ApiClient } from '../../client';
 import type {
   JobCounts,
   JobDetail,
+  JobEditRequest,
   JobSubmissionRequest,
   ListJobsData,
   PaginatedJobSummaryList,
@@ -30,5 +31,14 @@ export async function getJob(client: ApiClient, jobId: string): Promise<JobDetai
 /** Create the job and attach its uploaded images. Repeating the call returns the same job. */
 export async function submitJob(client: ApiClient, body: JobSubmissionRequest): Promise<JobDetail> {
   const { data } = await client.post<JobDetail>('/jobs', body);
+  return data;
+}
+
+/** `version` is required of our clients, so that a concurrent edit gets 409. */
+export type JobEdit = JobEditRequest & Pick<JobDetail, 'version'>;
+
+/** Replace the content of a Submitted or Rejected job. Repeating the call changes nothing. */
+export async function editJob(client: ApiClient, jobId: string, body: JobEdit): Promise<JobDetail> {
+  const { data } = await client.put<JobDetail>(`/jobs/${jobId}`, body);
   return data;
 }

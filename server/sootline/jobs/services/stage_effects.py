@@ -1,0 +1,89 @@
+"""What a transition does to a job and its records, once `transition_job` has allowed it."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from django.utils import timezone
+
+from sootline.accounts.models import User
+from sootline.analytics.services.stored_figures import update_stored_figures
+from sootline.centres.models import Centre
+from sootline.jobs.models import Job, JobStatus, StageEvent, Transfer
+from sootline.jobs.selectors.quality_check import list_failed_serials
+from sootline.jobs.services.performance import refresh_performance
+from sootline.jobs.services.rounds import release_rounds, start_rounds
+from sootline.jobs.transition_table import Transition
+from sootline.notifications.services import notify_job_transition
+
+
+def apply_transition(
+    *,
+    job: Job,
+    actor: User,
+    transition: Transition,
+    note: str = "",
+    centre: Centre | None = None,
+    filter_ids: Collection[UUID] = (),
+) -> StageEvent:
+    now = timezone.now()
+    former_centre_id = job.centre_id
+    previous_event = job.events.latest("sequence")
+    event = StageEvent.objects.create(
+        job=job,
+        sequence=previous_event.sequence + 1,
+        action=transition.action,
+        from_status=transition.from_status,
+        to_status=transition.to_status,
+        actor=actor,
+        note=note,
+        filter_ids=list(filter_ids),
+        stage_duration=now - job.status_changed_at,
+        stage_centre_id=former_centre_id,
+        occurred_at=now,
+    )
+
+    match transition.from_status, transition.to_status:
+        case _, JobStatus.APPROVED | JobStatus.CENTRE_SELECTED:
+            job.centre = centre
+        case _, JobStatus.ACCEPTED:
+            job.accepted_at = now
+        case JobStatus.QUALITY_CHECK, JobStatus.PROCESSING:
+            start_rounds(job=job, filter_ids=filter_ids, now=now)
+        # A dispute's rounds start only here, because an admin may still decline the dispute.
+        case JobStatus.DISPUTED, JobStatus.PROCESSING:
+            start_rounds(job=job, filter_ids=previous_event.filter_ids, now=now)
+            # The promise was about the delivery that has taken place.
+            job.promised_date, job.is_overdue_reminder_sent = None, False
+        case _, JobStatus.DELIVERY:
+            release_rounds(job=job, now=now)
+        case _, JobStatus.DELIVERED:
+            job.first_delivered_at = job.first_delivered_at or now
+            job.is_vehicle_off_road = False
+        case _, JobStatus.CANCELLED:
+            job.is_vehicle_off_road = False
+        case _, JobStatus.CLOSED:
+            job.closed_at = now
+
+    if former_centre_id and centre:
+        Transfer.objects.create(
+            job=job,
+            event=event,
+            from_centre_id=former_centre_id,
+            to_centre=centre,
+            reason=note,
+            occurred_at=now,
+        )
+    job.status = transition.to_status
+    job.status_changed_at = job.updated_at = now
+    job.is_stage_reminder_sent = False
+    job.save()
+    update_stored_figures(job=job)
+    if job.status == JobStatus.DELIVERED and job.centre_id:
+        refresh_performance(centre_id=job.centre_id)
+    notify_job_transition(
+        job=job,
+        event=event,
+        former_centre_id=former_centre_id,
+        failed_serials=list_failed_serials(job=job) if job.status == JobStatus.DELIVERY else (),
+    )
+    return event
