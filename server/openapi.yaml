@@ -715,6 +715,16 @@ paths:
           format: date
         description: The last day of submission, in India's time zone.
       - in: query
+        name: is_overdue
+        schema:
+          type: boolean
+        description: True selects the jobs that are past their promised date.
+      - in: query
+        name: is_vehicle_off_road
+        schema:
+          type: boolean
+        description: True selects the open jobs whose vehicle is off road.
+      - in: query
         name: min_stage_hours
         schema:
           type: integer
@@ -795,6 +805,16 @@ paths:
           type: string
           format: date
         description: The last day of submission, in India's time zone.
+      - in: query
+        name: is_overdue
+        schema:
+          type: boolean
+        description: True selects the jobs that are past their promised date.
+      - in: query
+        name: is_vehicle_off_road
+        schema:
+          type: boolean
+        description: True selects the open jobs whose vehicle is off road.
       - in: query
         name: min_stage_hours
         schema:
@@ -877,6 +897,16 @@ paths:
           type: string
           format: date
         description: The last day of submission, in India's time zone.
+      - in: query
+        name: is_overdue
+        schema:
+          type: boolean
+        description: True selects the jobs that are past their promised date.
+      - in: query
+        name: is_vehicle_off_road
+        schema:
+          type: boolean
+        description: True selects the open jobs whose vehicle is off road.
       - in: query
         name: min_stage_hours
         schema:
@@ -1072,6 +1102,16 @@ paths:
           format: date
         description: The last day of submission, in India's time zone.
       - in: query
+        name: is_overdue
+        schema:
+          type: boolean
+        description: True selects the jobs that are past their promised date.
+      - in: query
+        name: is_vehicle_off_road
+        schema:
+          type: boolean
+        description: True selects the open jobs whose vehicle is off road.
+      - in: query
         name: min_stage_hours
         schema:
           type: integer
@@ -1198,6 +1238,36 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+    put:
+      operationId: editJob
+      description: Replace the content of a Submitted or Rejected job. A repeated
+        request succeeds.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobEditRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/jobs/{job_id}/accept:
     post:
       operationId: jobs_accept_create
@@ -1216,7 +1286,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/JobActionRequest'
+              $ref: '#/components/schemas/AcceptanceRequest'
       security:
       - jwtAuth: []
       responses:
@@ -1350,6 +1420,78 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/comments:
+    get:
+      operationId: listComments
+      description: List the job's comments, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCommentList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createComment
+      description: Add a comment whose images are uploaded. A repeated request returns
+        it with 200.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/jobs/{job_id}/decline-dispute:
     post:
       operationId: jobs_decline_dispute_create
@@ -1401,6 +1543,42 @@ paths:
             schema:
               $ref: '#/components/schemas/DisputeRequest'
         required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/events/{event_id}/shipment:
+    patch:
+      operationId: updateShipment
+      description: Add or correct the shipment details of a move to Logistics, Delivery
+        or Delivered.
+      parameters:
+      - in: path
+        name: event_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedShipmentInputRequest'
       security:
       - jwtAuth: []
       responses:
@@ -1513,6 +1691,60 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/pickup-defaults:
+    get:
+      operationId: getPickupDefaults
+      description: Return the pickup and the city with which the selection of a centre
+        starts.
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PickupDefaults'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/promised-date:
+    put:
+      operationId: changePromisedDate
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PromisedDateInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /api/jobs/{job_id}/reject:
@@ -1740,6 +1972,35 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/TransferActionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/jobs/{job_id}/vehicle-off-road:
+    put:
+      operationId: setVehicleOffRoad
+      parameters:
+      - in: path
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VehicleOffRoadRequest'
         required: true
       security:
       - jwtAuth: []
@@ -2577,6 +2838,22 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    AcceptanceRequest:
+      type: object
+      properties:
+        from_status:
+          allOf:
+          - $ref: '#/components/schemas/JobStatus'
+          description: The status that the client last saw. The answer is 409 if it
+            has changed.
+        version:
+          type: integer
+          description: The job's version that the client last saw. The answer is 409
+            after an edit.
+        promised_date:
+          type: string
+          format: date
+          nullable: true
     AccessToken:
       type: object
       properties:
@@ -2610,6 +2887,8 @@ components:
         note:
           type: string
           maxLength: 2000
+        shipment:
+          $ref: '#/components/schemas/ShipmentInputRequest'
       required:
       - to_status
     Analytics:
@@ -2954,6 +3233,10 @@ components:
         centre_id:
           type: string
           format: uuid
+        pickup:
+          allOf:
+          - $ref: '#/components/schemas/PickupInputRequest'
+          description: Defaults to the pickup defaults.
       required:
       - centre_id
     CentreSummary:
@@ -3032,6 +3315,55 @@ components:
       - aqueous
       - ultrasonic
       type: string
+    Comment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        author_id:
+          type: string
+          format: uuid
+        author_name:
+          type: string
+        author_role:
+          $ref: '#/components/schemas/Role'
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobImage'
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - text
+      - author_id
+      - author_name
+      - author_role
+      - images
+      - created_at
+    CommentInputRequest:
+      type: object
+      description: Its validated data are arguments of `create_comment`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 2000
+        image_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Uploaded with kind `comment`.
+          maxItems: 4
+      required:
+      - id
     CreatedEmployee:
       type: object
       properties:
@@ -3748,12 +4080,15 @@ components:
           type: string
         city:
           type: string
+        address:
+          type: string
         phone:
           type: string
       required:
       - id
       - name
       - city
+      - address
       - phone
     JobContact:
       type: object
@@ -3816,6 +4151,16 @@ components:
           format: uuid
         thumbnail_url:
           type: string
+        is_vehicle_off_road:
+          type: boolean
+          description: Cleared by delivery or cancellation.
+        promised_date:
+          type: string
+          format: date
+          nullable: true
+        is_overdue:
+          type: boolean
+          description: Whether the promised date has passed, in India, before Delivered.
         status_changed_at:
           type: string
           format: date-time
@@ -3842,6 +4187,11 @@ components:
           $ref: '#/components/schemas/JobOrganisation'
         contact:
           $ref: '#/components/schemas/JobContact'
+        pickup:
+          allOf:
+          - $ref: '#/components/schemas/Pickup'
+          nullable: true
+          description: Set by the selection of a centre.
         centre:
           allOf:
           - $ref: '#/components/schemas/JobCentre'
@@ -3862,6 +4212,18 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Transfer'
+        promised_date_changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/PromisedDateChange'
+        suggested_promised_date:
+          type: string
+          format: date
+          nullable: true
+          description: For staff before acceptance, once their centre has a usual
+            turnaround.
+        comment_count:
+          type: integer
         report:
           allOf:
           - $ref: '#/components/schemas/JobReport'
@@ -3883,6 +4245,13 @@ components:
           type: boolean
           description: Whether the user may change QC values, after images and the
             report.
+        can_edit:
+          type: boolean
+          description: Whether the user may edit the job's content.
+        can_change_promised_date:
+          type: boolean
+        can_mark_vehicle_off_road:
+          type: boolean
         missing_requirements:
           type: array
           items:
@@ -3902,6 +4271,9 @@ components:
       - pending_qc_count
       - cover_image_id
       - thumbnail_url
+      - is_vehicle_off_road
+      - promised_date
+      - is_overdue
       - status_changed_at
       - updated_at
       - created_at
@@ -3912,17 +4284,79 @@ components:
       - closed_at
       - organisation
       - contact
+      - pickup
       - centre
       - filters
       - images
       - events
       - transfers
+      - promised_date_changes
+      - suggested_promised_date
+      - comment_count
       - report
       - earlier_reports
       - allowed_actions
       - next_status
       - can_edit_qc
+      - can_edit
+      - can_change_promised_date
+      - can_mark_vehicle_off_road
       - missing_requirements
+    JobEditRequest:
+      type: object
+      properties:
+        vehicle_registration:
+          type: string
+          minLength: 1
+          maxLength: 40
+        make:
+          type: string
+          minLength: 1
+          maxLength: 60
+        model:
+          type: string
+          minLength: 1
+          maxLength: 60
+        year:
+          type: integer
+          minimum: 1950
+        odometer_km:
+          type: integer
+          maximum: 9999999
+          minimum: 0
+        engine_hours:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          nullable: true
+        notes:
+          type: string
+          default: ''
+          maxLength: 2000
+        is_vehicle_off_road:
+          type: boolean
+        filters:
+          type: array
+          items:
+            $ref: '#/components/schemas/FilterSubmissionRequest'
+        image_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+          minItems: 1
+        version:
+          type: integer
+          description: The version that the client edited. 409 if it has changed.
+      required:
+      - filters
+      - image_ids
+      - make
+      - model
+      - odometer_km
+      - vehicle_registration
+      - year
     JobFilter:
       type: object
       description: A filter with the values of the latest round that the user may
@@ -4135,9 +4569,6 @@ components:
     JobSubmissionRequest:
       type: object
       properties:
-        id:
-          type: string
-          format: uuid
         vehicle_registration:
           type: string
           minLength: 1
@@ -4166,6 +4597,8 @@ components:
           type: string
           default: ''
           maxLength: 2000
+        is_vehicle_off_road:
+          type: boolean
         filters:
           type: array
           items:
@@ -4177,6 +4610,9 @@ components:
             format: uuid
           maxItems: 10
           minItems: 1
+        id:
+          type: string
+          format: uuid
       required:
       - filters
       - id
@@ -4221,6 +4657,16 @@ components:
           format: uuid
         thumbnail_url:
           type: string
+        is_vehicle_off_road:
+          type: boolean
+          description: Cleared by delivery or cancellation.
+        promised_date:
+          type: string
+          format: date
+          nullable: true
+        is_overdue:
+          type: boolean
+          description: Whether the promised date has passed, in India, before Delivered.
         status_changed_at:
           type: string
           format: date-time
@@ -4244,6 +4690,9 @@ components:
       - pending_qc_count
       - cover_image_id
       - thumbnail_url
+      - is_vehicle_off_road
+      - promised_date
+      - is_overdue
       - status_changed_at
       - updated_at
       - created_at
@@ -4735,6 +5184,19 @@ components:
       required:
       - results
       - next
+    PaginatedCommentList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
     PaginatedEmployeeList:
       type: object
       properties:
@@ -5056,6 +5518,126 @@ components:
         round_number:
           type: integer
           description: The round of the values. 409 if a later one has started.
+    PatchedShipmentInputRequest:
+      type: object
+      description: '`receiver_name` applies to Delivered, and the other fields to
+        Logistics and Delivery.'
+      properties:
+        carrier:
+          type: string
+          maxLength: 100
+        docket_number:
+          type: string
+          maxLength: 40
+        challan_number:
+          type: string
+          maxLength: 40
+        eway_bill_number:
+          type: string
+        receiver_name:
+          type: string
+          maxLength: 120
+        receiver_image_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Uploaded with kind `receipt`. Null removes it.
+    Pickup:
+      type: object
+      properties:
+        address:
+          type: string
+          maxLength: 500
+        contact_name:
+          type: string
+          maxLength: 120
+        contact_phone:
+          type: string
+      required:
+      - address
+      - contact_name
+      - contact_phone
+    PickupDefaults:
+      type: object
+      properties:
+        address:
+          type: string
+          maxLength: 500
+        contact_name:
+          type: string
+          maxLength: 120
+        contact_phone:
+          type: string
+        city:
+          allOf:
+          - $ref: '#/components/schemas/City'
+          nullable: true
+      required:
+      - address
+      - contact_name
+      - contact_phone
+      - city
+    PickupInputRequest:
+      type: object
+      properties:
+        address:
+          type: string
+          minLength: 1
+          maxLength: 500
+        contact_name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        contact_phone:
+          type: string
+          minLength: 1
+        city_id:
+          type: integer
+          nullable: true
+          description: Remembered for the next job.
+      required:
+      - address
+      - contact_name
+      - contact_phone
+    PromisedDateChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        previous_date:
+          type: string
+          format: date
+          nullable: true
+        promised_date:
+          type: string
+          format: date
+        reason:
+          type: string
+        actor_name:
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+      required:
+      - id
+      - previous_date
+      - promised_date
+      - reason
+      - actor_name
+      - occurred_at
+    PromisedDateInputRequest:
+      type: object
+      properties:
+        promised_date:
+          type: string
+          format: date
+        reason:
+          type: string
+          description: Required if the job has a promised date.
+          maxLength: 2000
+      required:
+      - promised_date
     PushPlatform:
       enum:
       - android
@@ -5310,6 +5892,60 @@ components:
       - ticket_number
       - centre_name
       - serial
+    Shipment:
+      type: object
+      description: A detail that was not recorded is an empty string.
+      properties:
+        carrier:
+          type: string
+          maxLength: 100
+        docket_number:
+          type: string
+          maxLength: 40
+        challan_number:
+          type: string
+          maxLength: 40
+        eway_bill_number:
+          type: string
+        receiver_name:
+          type: string
+          maxLength: 120
+        corrected_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last change after the event itself.
+      required:
+      - carrier
+      - docket_number
+      - challan_number
+      - eway_bill_number
+      - receiver_name
+      - corrected_at
+    ShipmentInputRequest:
+      type: object
+      description: '`receiver_name` applies to Delivered, and the other fields to
+        Logistics and Delivery.'
+      properties:
+        carrier:
+          type: string
+          maxLength: 100
+        docket_number:
+          type: string
+          maxLength: 40
+        challan_number:
+          type: string
+          maxLength: 40
+        eway_bill_number:
+          type: string
+        receiver_name:
+          type: string
+          maxLength: 120
+        receiver_image_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Uploaded with kind `receipt`. Null removes it.
     StageEvent:
       type: object
       properties:
@@ -5337,6 +5973,12 @@ components:
             type: string
             format: uuid
           description: The filters that a rework or a dispute names.
+        shipment:
+          allOf:
+          - $ref: '#/components/schemas/Shipment'
+          nullable: true
+        can_edit_shipment:
+          type: boolean
         occurred_at:
           type: string
           format: date-time
@@ -5349,6 +5991,8 @@ components:
       - actor_role
       - note
       - filter_ids
+      - shipment
+      - can_edit_shipment
       - occurred_at
     StageTime:
       type: object
@@ -5525,6 +6169,13 @@ components:
       - back_pressure_reduction_percent
       - make
       - model
+    VehicleOffRoadRequest:
+      type: object
+      properties:
+        is_vehicle_off_road:
+          type: boolean
+      required:
+      - is_vehicle_off_road
     ErrorItem:
       type: object
       properties:
