@@ -1,0 +1,3 @@
+export * from './analytics';
+export * from './filters';
+export * from './history-export';

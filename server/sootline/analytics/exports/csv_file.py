@@ -1,0 +1,32 @@
+import csv
+from codecs import BOM_UTF8
+from collections.abc import Iterable, Iterator
+from io import StringIO
+
+from sootline.analytics.exports.columns import COLUMNS, Cell, CellType, Row
+
+# A spreadsheet evaluates a cell that starts with one of these, or with its full-width form.
+FORMULA_PREFIXES = tuple("=+-@\t\r\n\uff1d\uff0b\uff0d\uff20")
+TEXT_INDEXES = [index for index, column in enumerate(COLUMNS) if column.cell_type is CellType.TEXT]
+
+
+def encode_csv(batches: Iterable[list[Row]]) -> Iterator[bytes]:
+    # Without the byte order mark, Excel reads the file in the system's code page.
+    yield BOM_UTF8 + encode_rows([[column.heading for column in COLUMNS]])
+    for rows in batches:
+        yield encode_rows(map(escape_formulas, rows))
+
+
+def encode_rows(rows: Iterable[Row]) -> bytes:
+    output = StringIO()
+    csv.writer(output).writerows(rows)
+    return output.getvalue().encode()
+
+
+def escape_formulas(row: Row) -> list[Cell]:
+    cells = list(row)
+    for index in TEXT_INDEXES:
+        text = cells[index]
+        if isinstance(text, str) and text.startswith(FORMULA_PREFIXES):
+            cells[index] = f"'{text}"
+    return cells

@@ -1,0 +1,14 @@
+from django.core.management.base import BaseCommand
+
+from sootline.analytics.services.stored_figures import (
+    rebuild_filter_summaries,
+    rebuild_job_figures,
+)
+
+
+class Command(BaseCommand):
+    help = "Recompute the stored figures and filter summaries, after a change to their rules."
+
+    def handle(self, *args: object, **options: object) -> None:
+        rebuild_job_figures()
+        rebuild_filter_summaries()

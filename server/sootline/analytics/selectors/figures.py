@@ -1,0 +1,184 @@
+"""The Analytics response. Job counts go by submission, and the rest by first delivery."""
+
+from collections import Counter
+from collections.abc import Iterator
+from datetime import date, time, timedelta
+from operator import itemgetter
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Count, Q, QuerySet, Sum
+from django.db.models.functions import TruncDate
+from django.utils import timezone
+
+from sootline.accounts.models import User
+from sootline.analytics.grouping import group_items
+from sootline.analytics.models import STAGE_FIELDS, JobFigures
+from sootline.centres.models import Centre
+from sootline.core.errors import NotFoundError
+from sootline.core.roles import Role
+from sootline.jobs.search import build_search_key
+from sootline.jobs.selectors.criteria import combine_local_time, filter_jobs
+
+MAX_VEHICLE_MODELS = 20
+
+# Sums, unlike means, can be added up across groups.
+SUMS = {
+    "jobs": Count("*"),
+    "turnaround": Sum("turnaround_days"),
+    "disputes": Sum("dispute_count"),
+    "filters": Sum("filter_count"),
+    "passed": Sum("passed_count"),
+    "first_round_passed": Sum("first_round_passed_count"),
+    "cleaned": Sum("cleaned_count"),
+    "reduction": Sum("reduction_percent_sum"),
+}
+STAGE_SUMS = {
+    **{f"{field}_sum": Sum(field, default=0) for field in STAGE_FIELDS.values()},
+    **{f"{field}_count": Count(field) for field in STAGE_FIELDS.values()},
+}
+
+Row = dict[str, Any]
+
+
+def get_analytics(
+    *,
+    actor: User,
+    date_from: date | None = None,
+    date_to: date | None = None,
+    centre_id: UUID | None = None,
+) -> dict[str, Any]:
+    if actor.role != Role.ADMIN:
+        if centre_id not in (None, actor.centre_id):
+            raise NotFoundError("centre_id is not the user's centre.")
+        centre_id = actor.centre_id
+
+    jobs = filter_jobs(actor=actor, date_from=date_from, date_to=date_to, centre_id=centre_id)
+    count_by_day = dict(jobs.values_list(TruncDate("created_at")).annotate(Count("created_at")))
+    count_by_centre = dict(jobs.values_list("centre_id").annotate(Count("created_at")))
+    months = describe_months(count_by_day, date_from, date_to)
+
+    figures = filter_figures(date_from, date_to, centre_id)
+    centre_rows: list[Any] = list(figures.values("centre_id").annotate(**SUMS, **STAGE_SUMS))
+    return {
+        "job_count": sum(count_by_day.values()),
+        "current_month_job_count": next(
+            (month["job_count"] for month in months if month["is_current"]), None
+        ),
+        "totals": describe_figures(centre_rows),
+        "jobs_per_month": months,
+        "stages": describe_stages(centre_rows),
+        "centres": describe_centres(centre_rows, count_by_centre, centre_id),
+        "failure_reasons": describe_failure_reasons(figures),
+        "vehicle_models": describe_vehicle_models(figures),
+    }
+
+
+def filter_figures(
+    date_from: date | None, date_to: date | None, centre_id: UUID | None
+) -> QuerySet[JobFigures]:
+    figures = JobFigures.objects.all()
+    if date_from:
+        figures = figures.filter(first_delivered_at__gte=combine_local_time(date_from, time.min))
+    if date_to:
+        figures = figures.filter(first_delivered_at__lte=combine_local_time(date_to, time.max))
+    return figures.filter(centre_id=centre_id) if centre_id else figures
+
+
+def add_up(rows: list[Row], column: str) -> Any:
+    return sum(row[column] for row in rows)
+
+
+def compute_mean(total: float, count: int, digits: int) -> float | None:
+    return round(total / count, digits) if count else None
+
+
+def describe_figures(rows: list[Row]) -> Row:
+    sums = {column: add_up(rows, column) for column in SUMS}
+    return {
+        "delivered_job_count": sums["jobs"],
+        "turnaround_days": compute_mean(sums["turnaround"], sums["jobs"], 3),
+        "dispute_count": sums["disputes"],
+        "filter_count": sums["filters"],
+        "passed_count": sums["passed"],
+        "pass_rate_percent": compute_mean(100 * sums["passed"], sums["filters"], 1),
+        "first_round_pass_rate_percent": compute_mean(
+            100 * sums["first_round_passed"], sums["filters"], 1
+        ),
+        "back_pressure_reduction_percent": compute_mean(sums["reduction"], sums["cleaned"], 1),
+    }
+
+
+def iterate_months(first_day: date, last_day: date) -> Iterator[date]:
+    month = first_day.replace(day=1)
+    while month <= last_day:
+        yield month
+        month = (month + timedelta(days=31)).replace(day=1)
+
+
+def describe_months(
+    count_by_day: dict[date, int], date_from: date | None, date_to: date | None
+) -> list[Row]:
+    """List each month of the range up to today, including those without a job."""
+    today = timezone.localdate()
+    count_by_month: Counter[date] = Counter()
+    for day, job_count in count_by_day.items():
+        count_by_month[day.replace(day=1)] += job_count
+    first_day = date_from or min(count_by_day, default=today)
+    return [
+        {
+            "month": month,
+            "job_count": count_by_month[month],
+            "is_current": month == today.replace(day=1),
+        }
+        for month in iterate_months(first_day, min(date_to or today, today))
+    ]
+
+
+def describe_stages(centre_rows: list[Row]) -> list[Row]:
+    stages = []
+    for status, field in STAGE_FIELDS.items():
+        job_count = add_up(centre_rows, f"{field}_count")
+        average_days = compute_mean(add_up(centre_rows, f"{field}_sum"), job_count, 3)
+        stages.append({"status": status, "average_days": average_days, "job_count": job_count})
+    return stages
+
+
+def describe_centres(
+    centre_rows: list[Row], count_by_centre: dict[UUID | None, int], centre_id: UUID | None
+) -> list[Row]:
+    """List the busiest first. A deactivated centre appears only where it has data."""
+    rows_by_centre = group_items(centre_rows, itemgetter("centre_id"))
+    is_relevant = Q(is_active=True) | Q(id__in=[*rows_by_centre, *count_by_centre])
+    centres = Centre.objects.filter(Q(id=centre_id) if centre_id else is_relevant).order_by("name")
+    descriptions = [
+        {
+            "id": centre.id,
+            "name": centre.name,
+            "job_count": count_by_centre.get(centre.id, 0),
+            **describe_figures(rows_by_centre.get(centre.id, [])),
+        }
+        for centre in centres
+    ]
+    return sorted(descriptions, key=itemgetter("job_count"), reverse=True)
+
+
+def describe_failure_reasons(figures: QuerySet[JobFigures]) -> list[Row]:
+    failures = figures.exclude(failure_reasons=[]).values_list("failure_reasons")
+    count_by_reason: Counter[str] = Counter()
+    for reasons, job_count in failures.annotate(job_count=Count("*")):
+        count_by_reason.update(reasons * job_count)
+    ranking = sorted(count_by_reason.items(), key=lambda item: (-item[1], item[0]))
+    return [{"reason": reason, "filter_count": count} for reason, count in ranking]
+
+
+def describe_vehicle_models(figures: QuerySet[JobFigures]) -> list[Row]:
+    """Count "Tata Signa 4825" and "TATA signa-4825" as one, under the commonest spelling."""
+    rows: Any = figures.values("make", "model").annotate(**SUMS).order_by("-jobs", "make", "model")
+    groups = group_items(rows, lambda row: build_search_key(row["make"], row["model"]))
+    descriptions = [
+        {"make": group[0]["make"], "model": group[0]["model"], **describe_figures(group)}
+        for group in groups.values()
+    ]
+    descriptions.sort(key=itemgetter("delivered_job_count"), reverse=True)
+    return descriptions[:MAX_VEHICLE_MODELS]

@@ -1,0 +1,87 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Q
+
+from sootline.accounts.models import User
+from sootline.analytics.estimates import get_due_soon_cutoff, summarise_cleanings
+from sootline.analytics.grouping import group_items
+from sootline.analytics.models import CleaningInterval
+from sootline.analytics.selectors.cleanings import Cleaning, iterate_cleanings
+from sootline.analytics.selectors.filter_list import describe_summary
+from sootline.analytics.selectors.rounds import get_visible_result_condition
+from sootline.core.errors import NotFoundError
+from sootline.jobs.models import Job
+from sootline.jobs.selectors.scope import is_job_visible
+
+
+def get_cleaning_interval(*, organisation_id: UUID | None) -> dict[str, int | None]:
+    intervals = CleaningInterval.objects.filter(pk=organisation_id)
+    row = intervals.values("interval_km", "interval_hours").first()
+    return dict(row) if row else {"interval_km": None, "interval_hours": None}
+
+
+def get_filter_history(*, serial: str, actor: User) -> dict[str, Any]:
+    """Return the cleanings that `actor` may see, in a separate record for each organisation."""
+    condition = get_visible_result_condition(actor=actor) & Q(filter__serial=serial)
+    cleanings = [
+        cleaning
+        for cleaning in iterate_cleanings(condition)
+        if is_job_visible(
+            job=Job(organisation_id=cleaning.organisation_id, centre_id=cleaning.centre_id),
+            actor=actor,
+        )
+    ]
+    if not cleanings:
+        raise NotFoundError(f"Serial {serial} has no delivered cleaning.")
+    groups = group_items(cleanings, lambda cleaning: cleaning.organisation_id)
+    return {"serial": serial, "records": [describe_record(group) for group in groups.values()]}
+
+
+def describe_record(cleanings: list[Cleaning]) -> dict[str, Any]:
+    summary = summarise_cleanings(cleanings)
+    summary |= get_cleaning_interval(organisation_id=summary["organisation_id"])
+    latest_first = cleanings[::-1]
+    vehicle_groups = group_items(latest_first, lambda cleaning: cleaning.vehicle_key)
+    return {
+        **describe_summary(summary, get_due_soon_cutoff()),
+        "vehicles": [describe_vehicle(group) for group in vehicle_groups.values()],
+        "cleanings": [describe_cleaning(cleaning) for cleaning in latest_first],
+    }
+
+
+def describe_vehicle(latest_first: list[Cleaning]) -> dict[str, Any]:
+    latest = latest_first[0]
+    return {
+        "vehicle_registration": latest.vehicle_registration,
+        "make": latest.make,
+        "model": latest.model,
+        "cleaning_count": len(latest_first),
+        "first_delivered_at": latest_first[-1].delivered_at,
+        "last_delivered_at": latest.delivered_at,
+    }
+
+
+def describe_cleaning(cleaning: Cleaning) -> dict[str, Any]:
+    result = cleaning.result
+    reduction = result.back_pressure_reduction_percent
+    return {
+        "job_id": cleaning.job_id,
+        "ticket_number": cleaning.ticket_number,
+        "centre_name": cleaning.centre_name,
+        "delivered_at": cleaning.delivered_at,
+        "vehicle_registration": cleaning.vehicle_registration,
+        "odometer_km": cleaning.odometer_km,
+        "engine_hours": cleaning.engine_hours,
+        "round_count": result.round_count,
+        "back_pressure_before_kpa": float(result.back_pressure_before_kpa),
+        "back_pressure_after_kpa": float(result.back_pressure_after_kpa),
+        "back_pressure_reduction_percent": None
+        if reduction is None
+        else float(round(reduction, 1)),
+        "mass_removed_grams": result.mass_removed_grams,
+        "cleaning_method": result.cleaning_method,
+        "qc_pass": result.qc_pass,
+        "failure_reason": result.failure_reason,
+        "is_not_cleaned": result.is_not_cleaned,
+    }

@@ -1,0 +1,61 @@
+from datetime import date
+from typing import Any
+
+from django.db.models import Exists, F, OuterRef, QuerySet
+
+from sootline.accounts.models import User
+from sootline.analytics.estimates import describe_next_cleaning, get_due_soon_cutoff
+from sootline.analytics.models import FilterSummary
+from sootline.core.roles import Role
+from sootline.jobs.models import OPEN_STATUSES, Filter
+from sootline.jobs.search import build_search_key
+from sootline.jobs.selectors.criteria import build_search_condition
+
+RESPONSE_COLUMNS = (
+    "serial",
+    "type",
+    "organisation_id",
+    "organisation_name",
+    "vehicle_registration",
+    "cleaning_count",
+    "last_delivered_at",
+    "qc_pass",
+)
+ESTIMATE_COLUMNS = ("odometer_km", "engine_hours", "unit", "interval", "interval_count", "due_date")
+
+
+def get_visible_summaries(*, actor: User) -> QuerySet[FilterSummary]:
+    if actor.role == Role.ADMIN:
+        return FilterSummary.objects.filter(centre=None)
+    if actor.role == Role.OEM:
+        return FilterSummary.objects.filter(centre=None, organisation=actor.organisation)
+    return FilterSummary.objects.filter(centre=actor.centre)
+
+
+def list_summary_rows(*, actor: User, search: str, is_due_soon: bool) -> QuerySet[Any]:
+    summaries = get_visible_summaries(actor=actor)
+    if search:
+        key = build_search_key(search)
+        summaries = summaries.filter(build_search_condition(key)) if key else summaries.none()
+    if is_due_soon:
+        sent_filters = Filter.objects.filter(
+            serial=OuterRef("serial"),
+            job__organisation=OuterRef("organisation"),
+            job__status__in=OPEN_STATUSES,
+            job__first_delivered_at=None,
+        )
+        summaries = summaries.filter(~Exists(sent_filters), due_date__lte=get_due_soon_cutoff())
+    return summaries.order_by("due_date" if is_due_soon else "serial", "id").values(
+        *RESPONSE_COLUMNS,
+        *ESTIMATE_COLUMNS,
+        interval_km=F("organisation__cleaning_interval__interval_km"),
+        interval_hours=F("organisation__cleaning_interval__interval_hours"),
+    )
+
+
+def describe_summary(row: dict[str, Any], due_soon_cutoff: date) -> dict[str, Any]:
+    """Convert a row of `list_summary_rows` to a FilterSummary response."""
+    return {
+        **{column: row[column] for column in RESPONSE_COLUMNS},
+        "next_cleaning": describe_next_cleaning(row, due_soon_cutoff),
+    }

@@ -1,0 +1,24 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from sootline.accounts.authentication import get_actor
+from sootline.analytics.selectors.figures import get_analytics
+from sootline.analytics.serializers.figures import AnalyticsQuerySerializer, AnalyticsSerializer
+from sootline.core.permissions import IsAdmin, IsCentreManager
+from sootline.core.serializers import validate_input
+
+
+class AnalyticsView(APIView):
+    permission_classes = [IsAdmin | IsCentreManager]
+
+    @extend_schema(
+        operation_id="getAnalytics",
+        parameters=[AnalyticsQuerySerializer],
+        responses=AnalyticsSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        """Dates are inclusive days in India. A centre manager gets their own centre's figures."""
+        query = validate_input(AnalyticsQuerySerializer, request.query_params)
+        return Response(get_analytics(actor=get_actor(request), **query))

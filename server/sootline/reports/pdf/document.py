@@ -1,0 +1,106 @@
+"""The page, fonts and colours of a report. Lengths are in millimetres."""
+
+from pathlib import Path
+from typing import NamedTuple
+
+from fpdf import FPDF, Align, XPos, YPos
+
+FONT_DIRECTORY = Path(__file__).parent.parent / "fonts"
+FONT_FAMILIES = ("Inter", "NotoSansDevanagari")
+FONT_WEIGHTS = {"": "400Regular", "B": "700Bold"}
+
+MARGIN = 16
+FOOTER_HEIGHT = 20
+CORNER_RADIUS = 2
+LINE_HEIGHT_PER_POINT = 0.5
+
+TEXT = "#111827"
+SECONDARY_TEXT = "#5B6472"
+SURFACE = "#F3F4F6"
+BORDER = "#E1E4E9"
+ACCENT = "#F1B900"
+
+
+class Tone(NamedTuple):
+    text: str
+    background: str
+
+
+SUCCESS = Tone("#166534", "#EAF6F0")
+DANGER = Tone("#B52D3A", "#FFF0F1")
+
+
+class TextStyle(NamedTuple):
+    size: float
+    emphasis: str = ""
+    colour: str = TEXT
+
+
+TITLE = TextStyle(21, "B")
+HEADING = TextStyle(11.5, "B")
+STRONG = TextStyle(9.5, "B")
+BODY = TextStyle(9)
+DETAIL = TextStyle(8.5, colour=SECONDARY_TEXT)
+LABEL = TextStyle(7.5, colour=SECONDARY_TEXT)
+
+
+class Document(FPDF):
+    def __init__(self, *, footer_text: str) -> None:
+        super().__init__(format="A4")
+        self.footer_text = footer_text
+        for family in FONT_FAMILIES:
+            for emphasis, weight in FONT_WEIGHTS.items():
+                self.add_font(family, emphasis, FONT_DIRECTORY / f"{family}_{weight}.ttf")
+        self.set_fallback_fonts(FONT_FAMILIES[1:])
+        # Devanagari needs shaping for its conjuncts and vowel signs. Inter's contextual
+        # alternates would change the hyphens and brackets that a search of the PDF looks for.
+        self.set_text_shaping(True, features={"calt": False})
+        self.set_margins(MARGIN, MARGIN)
+        self.set_auto_page_break(True, FOOTER_HEIGHT)
+        self.c_margin = 0
+
+    def footer(self) -> None:
+        self.set_y(-FOOTER_HEIGHT + 5)
+        self.draw_rule()
+        self.ln(2)
+        self.set_style(LABEL)
+        self.cell(text=self.footer_text)
+        self.cell(0, text=f"Page {self.page_no()} of {{nb}}", align=Align.R)
+
+    def set_style(self, style: TextStyle) -> None:
+        self.set_font(FONT_FAMILIES[0], style.emphasis, style.size)
+        self.set_text_color(style.colour)
+
+    def write_text(
+        self,
+        text: str,
+        style: TextStyle,
+        *,
+        left: float = MARGIN,
+        width: float = 0,
+        align: Align = Align.L,
+    ) -> None:
+        """Write `text` as one wrapped paragraph, and move below it."""
+        self.set_style(style)
+        self.set_x(left)
+        self.multi_cell(
+            width,
+            style.size * LINE_HEIGHT_PER_POINT,
+            " ".join(text.split()),
+            align=align,
+            new_x=XPos.LMARGIN,
+            new_y=YPos.NEXT,
+        )
+
+    def draw_rule(self, *, left: float = MARGIN, width: float | None = None) -> None:
+        self.set_draw_color(BORDER)
+        self.line(left, self.y, left + (width or self.epw), self.y)
+
+    def draw_panel(self, colour: str, left: float, top: float, width: float, height: float) -> None:
+        self.set_fill_color(colour)
+        self.rect(left, top, width, height, "F", round_corners=True, corner_radius=CORNER_RADIUS)
+
+    def reserve_height(self, height: float) -> None:
+        """Start a new page unless `height` fits on this one."""
+        if self.will_page_break(height):
+            self.add_page()

@@ -1,0 +1,90 @@
+"""Values as the report prints them."""
+
+import re
+from datetime import datetime
+from decimal import Decimal
+
+from django.utils import dateformat, timezone
+
+from sootline.jobs.models import QcRound
+
+NO_VALUE = "\u2013"
+SEPARATOR = " \u00b7 "
+MINUS_SIGN = "\u2212"
+# A digit that is followed by the last three digits, or by pairs and then those.
+GROUP_END = re.compile(r"(\d)(?=(\d\d)*\d{3}$)")
+
+
+def format_whole_number(number: int) -> str:
+    """Group the digits the Indian way: 1,84,200."""
+    return GROUP_END.sub(r"\1,", str(number)).replace("-", MINUS_SIGN)
+
+
+def format_time(time: datetime) -> str:
+    return dateformat.format(timezone.localtime(time), "j M Y, g:i a").replace(".", "")
+
+
+def format_pressure(kpa: Decimal | None) -> str:
+    return NO_VALUE if kpa is None else f"{kpa.normalize():f} kPa"
+
+
+def format_weight(kg: Decimal | None) -> str:
+    return NO_VALUE if kg is None else f"{kg} kg"
+
+
+def format_reduction(qc_round: QcRound) -> str:
+    percent = qc_round.back_pressure_reduction_percent
+    return NO_VALUE if percent is None else f"{percent}%".replace("-", MINUS_SIGN)
+
+
+def format_mass_removed(qc_round: QcRound) -> str:
+    grams = qc_round.mass_removed_grams
+    return NO_VALUE if grams is None else f"{format_whole_number(grams)} g"
+
+
+def format_pressures(qc_round: QcRound) -> tuple[str, str]:
+    """The after value of a filter that was not cleaned is a copy, and is not printed."""
+    after = None if qc_round.is_not_cleaned else qc_round.back_pressure_after_kpa
+    return format_pressure(qc_round.back_pressure_before_kpa), format_pressure(after)
+
+
+def format_weights(qc_round: QcRound) -> tuple[str, str]:
+    after = None if qc_round.is_not_cleaned else qc_round.weight_after_kg
+    return format_weight(qc_round.weight_before_kg), format_weight(after)
+
+
+def format_verdict(qc_round: QcRound) -> str:
+    if qc_round.is_not_cleaned:
+        return "Not cleaned"
+    return "Passed" if qc_round.qc_pass else "Failed"
+
+
+def format_method(qc_round: QcRound) -> str:
+    if qc_round.is_not_cleaned:
+        return "None"
+    return qc_round.get_cleaning_method_display() or "Not recorded"
+
+
+def format_failure_reason(qc_round: QcRound) -> str:
+    return (qc_round.get_failure_reason_display() or "").capitalize()
+
+
+def format_check(qc_round: QcRound) -> str:
+    assert qc_round.checked_by
+    assert qc_round.checked_at
+    return f"{qc_round.checked_by.name}, {format_time(qc_round.checked_at)}"
+
+
+def format_earlier_round(qc_round: QcRound) -> str:
+    facts = [format_verdict(qc_round), format_failure_reason(qc_round)]
+    if not qc_round.is_not_cleaned:
+        facts += [" to ".join(format_pressures(qc_round)), " to ".join(format_weights(qc_round))]
+    return SEPARATOR.join(filter(None, [*facts, format_check(qc_round)]))
+
+
+def format_outcome(*, passed_count: int, filter_count: int) -> str:
+    if filter_count == 1:
+        return f"The filter {'passed' if passed_count else 'did not pass'} the quality check"
+    if passed_count == filter_count:
+        return f"All {filter_count} filters passed the quality check"
+    return f"{passed_count} of {filter_count} filters passed the quality check"

@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from sootline.accounts.models import User
+from sootline.jobs.errors import MissingRequirementsError
+from sootline.jobs.models import Report, ReportSource
+from sootline.jobs.selectors.quality_check import get_missing_requirements
+from sootline.jobs.services.access import lock_job_for_staff, require_qc_status
+from sootline.jobs.services.reports import get_next_revision, store_report
+from sootline.reports.pdf.certificate import render_certificate
+from sootline.reports.selectors import get_certificate
+
+
+@transaction.atomic
+def generate_report(*, job_id: UUID, actor: User) -> Report:
+    """Render the job's QC data as the report's next revision.
+
+    The job stays locked meanwhile, so a concurrent QC change waits and then outdates the report.
+    """
+    job = lock_job_for_staff(job_id=job_id, actor=actor)
+    require_qc_status(job=job)
+    if requirements := [row for row in get_missing_requirements(job=job) if row["filter_id"]]:
+        raise MissingRequirementsError(requirements)
+    certificate = get_certificate(job=job, revision=get_next_revision(job=job), issuer=actor)
+    content = render_certificate(certificate)
+    return store_report(job=job, content=content, source=ReportSource.GENERATED, actor=actor)
