@@ -186,6 +186,11 @@ CELERY_BEAT_SCHEDULE = {
         "task": "sootline.accounts.tasks.delete_expired_records",
         "schedule": crontab(minute=30),
     },
+    "send-reminders": {
+        "task": "sootline.jobs.tasks.send_reminders",
+        # Working hours only, so that no reminder arrives at night.
+        "schedule": crontab(minute=0, hour="9-19"),
+    },
     "delete-expired-images": {
         "task": "sootline.jobs.tasks.delete_expired_images",
         "schedule": crontab(hour=3, minute=0),

@@ -31,5 +31,5 @@ if REDIS_URL := env.str("REDIS_URL", default=""):
 else:
     CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
     CELERY_TASK_ALWAYS_EAGER = True
-    # Without a broker address, kombu prints a warning on the first eager task.
-    CELERY_BROKER_URL = "memory://"
+    # Without a broker host, kombu prints a warning on the first eager task.
+    CELERY_BROKER_URL = "memory://localhost"

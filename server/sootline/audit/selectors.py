@@ -4,6 +4,7 @@ from uuid import UUID
 from auditlog.models import LogEntry
 from django.db.models import Q, QuerySet
 
+from sootline.accounts.models import User
 from sootline.audit.subjects import SUBJECT_TYPE
 
 
@@ -36,3 +37,10 @@ def list_audit_entries(
             | Q(actor__email__icontains=search)
         )
     return entries.select_related("actor", "content_type").order_by("-id")
+
+
+def get_known_phones(*, user: User) -> set[str]:
+    """Return the user's current phone number and every former one."""
+    changes = LogEntry.objects.get_for_object(user).values_list("changes__phone", flat=True)
+    phones = {phone for change in changes if change for phone in change}
+    return {phone for phone in (*phones, user.phone) if phone}

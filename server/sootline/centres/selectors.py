@@ -44,7 +44,7 @@ def filter_centres(
         centres = centres.filter(Q(name__icontains=search) | Q(city__icontains=search))
     if is_active is not None:
         centres = centres.filter(is_active=is_active)
-    return centres.order_by("-created_at", "id")
+    return centres.select_related("performance").order_by("-created_at", "id")
 
 
 def rank_centres(

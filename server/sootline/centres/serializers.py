@@ -41,6 +41,14 @@ class CentreSerializer(serializers.Serializer[CentreListing]):
         allow_null=True, help_text="Null except for admins and the centre's manager."
     )
     distance_km = serializers.FloatField(allow_null=True, help_text="Straight line from city_id.")
+    usual_turnaround_days = serializers.IntegerField(
+        source="centre.performance.usual_turnaround_days",
+        allow_null=True,
+        help_text="Null until the centre has delivered enough jobs.",
+    )
+    pass_rate_percent = serializers.FloatField(
+        source="centre.performance.pass_rate_percent", allow_null=True
+    )
 
 
 class CentreQuerySerializer(SearchQuerySerializer):

@@ -16,6 +16,7 @@ from sootline.accounts.services.users import confirm_password, lock_user
 from sootline.audit.services import anonymise_user_entries
 from sootline.core.models import apply_changes
 from sootline.jobs.models import JobImage
+from sootline.jobs.services.erasure import erase_personal_details
 from sootline.jobs.services.images import delete_image
 from sootline.notifications.events import publish_organisation_change
 from sootline.notifications.models import NotificationPreferences
@@ -63,6 +64,7 @@ def close_organisation(organisation: Organisation) -> None:
 
 
 def delete_personal_records(user: User) -> None:
+    erase_personal_details(user=user, anonymous_name=DELETED_USER_NAME)
     revoke_sessions(user=user)
     user.notifications.all().delete()
     NotificationPreferences.objects.filter(user=user).delete()

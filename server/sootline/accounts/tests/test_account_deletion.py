@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from django.apps import apps
 from rest_framework.test import APIClient
 
@@ -32,7 +34,9 @@ def test_no_table_keeps_the_users_current_or_former_details(oem_user, outbox):
     post_invitation(oem_user, email)
     post_acceptance(email, get_mailed_code(outbox[-1]))
     user = User.objects.get(email=email)
-    create_job(JobStatus.CLOSED, oem_user=user)
+    job = create_job(JobStatus.DELIVERED, oem_user=user)
+    comment = {"id": uuid4(), "text": "Received, thank you"}
+    create_api_client(user).post(f"/api/jobs/{job.id}/comments", comment)
     create_api_client(user).patch("/api/me", {"name": "Nisha Iyer", "phone": "9123456780"})
     post_reset_request(email)
     details = [email, "Nisha", "9876501234", "9123456780"]

@@ -3,7 +3,7 @@ import pytest
 from sootline.accounts.tests.factories import TechnicianFactory
 from sootline.centres.gazetteer import find_city_by_name
 from sootline.centres.tests.factories import CentreFactory
-from sootline.jobs.models import JobStatus
+from sootline.jobs.models import CentrePerformance, JobStatus
 from sootline.jobs.tests.factories import create_job
 
 
@@ -93,3 +93,14 @@ def test_ranked_list_is_never_split_into_pages(oem_client):
     CentreFactory.create_batch(30)
 
     assert len(list_centres(oem_client)) == 30
+
+
+def test_figures_are_null_until_the_centre_has_a_performance_row(oem_client, centre, other_centre):
+    CentrePerformance.objects.create(centre=centre, usual_turnaround_days=4, pass_rate_percent=92.5)
+
+    figures = {
+        row["name"]: (row["usual_turnaround_days"], row["pass_rate_percent"])
+        for row in list_centres(oem_client)
+    }
+
+    assert figures == {centre.name: (4, 92.5), other_centre.name: (None, None)}
