@@ -3100,6 +3100,14 @@ components:
           format: double
           nullable: true
           description: Straight line from city_id.
+        usual_turnaround_days:
+          type: integer
+          nullable: true
+          description: Null until the centre has delivered enough jobs.
+        pass_rate_percent:
+          type: number
+          format: double
+          nullable: true
       required:
       - id
       - name
@@ -3115,6 +3123,8 @@ components:
       - capacity_status
       - open_job_count
       - distance_km
+      - usual_turnaround_days
+      - pass_rate_percent
     CentreFigures:
       type: object
       description: Figures of the jobs that were first delivered in the range. Null
