@@ -1,16 +1,14 @@
-import { createApiClient, getJob, listJobs } from '@sootline/api-client';
+import { getJob, listJobs } from '@sootline/api-client';
 import { createApprovedOem } from '@sootline/test-support';
 import type { OemAccount } from '@sootline/test-support';
-import { QueryClient } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/testing/fake-services';
 import { createNetworkFaults, isSubmission, isUpload } from '@/dev/testing/network-faults';
+import { endProcessAfterStep, pauseStartedStores, startStores } from '@/dev/testing/queue-harness';
+import type { FakeServices } from '@/dev/testing/queue-harness';
 import { createSampleDraft } from '@/dev/testing/sample-draft';
-import { createSubmissionStores } from '@/stores/submission-stores';
 import type { SubmissionStores } from '@/stores/submission-stores';
-
-type FakeServices = ReturnType<typeof createFakeServices>;
 
 const PHOTO_COUNT = 2;
 
@@ -23,7 +21,7 @@ const SUBMISSION_STEPS = [
   'upload photo',
   'write submission-queue/v1',
   'write submission-queue/v1',
-  'post job',
+  'post request',
   'delete file',
   'delete file',
   'write job-drafts/v1',
@@ -31,66 +29,12 @@ const SUBMISSION_STEPS = [
 ];
 
 let oem: OemAccount;
-let startedStores: SubmissionStores[] = [];
 
 beforeAll(async () => {
   oem = await createApprovedOem();
 });
 
-afterEach(() => {
-  startedStores.forEach(({ queue }) => queue.pause());
-  startedStores = [];
-});
-
-function startStores(services: FakeServices) {
-  const session = { getTokens: () => oem.tokens, setAccessToken() {}, onExpired() {} };
-  const client = createApiClient({
-    baseUrl: services.apiUrl,
-    adapter: services.httpAdapter,
-    session,
-  });
-  const stores = createSubmissionStores({
-    ...services,
-    accountId: oem.user.id,
-    client,
-    queryClient: new QueryClient(),
-  });
-  startedStores.push(stores);
-  stores.queue.resume();
-  return stores;
-}
-
-/** Record each effect. Step `lastStepIndex` takes effect but never returns, and no later one runs. */
-function endProcessAfterStep(services: FakeServices, lastStepIndex: number) {
-  const steps: string[] = [];
-  const appProcess = { steps, hasEnded: false };
-  const createPendingPromise = () => new Promise<never>(() => {});
-
-  async function runStep<Result>(name: string, effect: () => Promise<Result>) {
-    const stepIndex = steps.push(name) - 1;
-    if (stepIndex > lastStepIndex) return createPendingPromise();
-    const result = await effect();
-    if (stepIndex < lastStepIndex) return result;
-    appProcess.hasEnded = true;
-    return createPendingPromise();
-  }
-
-  const { storage, localFiles, httpAdapter } = services;
-  const processServices: FakeServices = {
-    ...services,
-    storage: {
-      ...storage,
-      setItem: (key, value) => runStep(`write ${key}`, () => storage.setItem(key, value)),
-    },
-    localFiles: {
-      ...localFiles,
-      deleteFile: (path) => runStep('delete file', () => localFiles.deleteFile(path)),
-    },
-    httpAdapter: (config) =>
-      runStep(isUpload(config) ? 'upload photo' : 'post job', () => httpAdapter(config)),
-  };
-  return { appProcess, processServices };
-}
+afterEach(pauseStartedStores);
 
 async function countJobs() {
   return (await listJobs(oem.client)).results.length;
@@ -112,7 +56,7 @@ test('SUBMISSION_STEPS lists every effect of a submission', async () => {
   const services = createFakeServices();
   const { appProcess, processServices } = endProcessAfterStep(services, Infinity);
   const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
-  const stores = startStores(processServices);
+  const stores = startStores(oem, processServices);
 
   await stores.submitDraft(...draft);
 
@@ -124,10 +68,10 @@ test('a restart before the job is queued leaves the draft', async () => {
   const services = createFakeServices();
   const { appProcess, processServices } = endProcessAfterStep(services, 0);
   const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
-  void startStores(processServices).submitDraft(...draft);
+  void startStores(oem, processServices).submitDraft(...draft);
   await waitFor(() => expect(appProcess.hasEnded).toBe(true));
 
-  const { drafts } = startStores(services);
+  const { drafts } = startStores(oem, services);
 
   expect(await drafts.load()).toMatchObject([{ localId: draft[0], payload: draft[1] }]);
 });
@@ -139,10 +83,10 @@ test.each([...SUBMISSION_STEPS.entries()].slice(1))(
     const services = createFakeServices();
     const { appProcess, processServices } = endProcessAfterStep(services, stepIndex);
     const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
-    void startStores(processServices).submitDraft(...draft);
+    void startStores(oem, processServices).submitDraft(...draft);
     await waitFor(() => expect(appProcess.hasEnded).toBe(true));
 
-    const stores = startStores(services);
+    const stores = startStores(oem, services);
 
     await expectJobConfirmed(stores, services, draft[0]);
     expect(await countJobs()).toBe(initialJobCount + 1);
@@ -157,7 +101,7 @@ test.each([
   const services = createFakeServices();
   const faults = createNetworkFaults(services.httpAdapter);
   faults.droppedResponses = isAffected;
-  const stores = startStores({ ...services, httpAdapter: faults.adapter });
+  const stores = startStores(oem, { ...services, httpAdapter: faults.adapter });
   const draft = await createSampleDraft(services.localFiles, PHOTO_COUNT);
   await stores.submitDraft(...draft);
   await waitFor(() => expect(stores.queue.activity.getState().failedItemId).toBe(draft[0]));
@@ -171,7 +115,7 @@ test.each([
 
 test('photos that are marked as sent but absent from the server are sent again', async () => {
   const services = createFakeServices();
-  const stores = startStores(services);
+  const stores = startStores(oem, services);
   const [id, values, payload] = await createSampleDraft(services.localFiles, PHOTO_COUNT);
   const photos = values.photos.map((photo) => ({ ...photo, status: 'sent' as const }));
   await stores.drafts.saveDraft(id, values);

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -29,10 +29,12 @@ interface PhotoPickerProps {
   /** Called after the user has confirmed. */
   onRemove: (photoId: string) => void;
   error?: string;
+  /** Controls shown under the opened photo. */
+  renderPhotoOptions?: (photoId: string) => ReactNode;
 }
 
 export function PhotoPicker(props: PhotoPickerProps): ReactElement {
-  const { targetKey, photos, maxCount, onAdd, onRemove, error } = props;
+  const { targetKey, photos, maxCount, onAdd, onRemove, error, renderPhotoOptions } = props;
   const { t } = useTranslation(['new-job', 'common']);
   const { linking } = useServices();
   const { photoImports } = useSubmissionStores();
@@ -141,6 +143,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
           }
         >
           <Image source={openPhoto.uri} contentFit="contain" style={styles.preview} />
+          {renderPhotoOptions?.(openPhoto.id)}
         </Sheet>
       )}
     </Column>
@@ -153,5 +156,5 @@ const styles = StyleSheet.create({
   pendingTile: { backgroundColor: colors.disabled },
   addTile: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inputBorder },
   invalidTile: { borderWidth: 2, borderColor: colors.danger },
-  preview: { aspectRatio: 1, borderRadius: radii.md, backgroundColor: colors.viewerBackground },
+  preview: { aspectRatio: 4 / 3, borderRadius: radii.md, backgroundColor: colors.viewerBackground },
 });

@@ -14,12 +14,14 @@ export interface PhotoUpload {
   photo: LocalPhoto;
   kind: JobImage['kind'];
   filterId?: string;
+  /** The QC round in which an after photo was taken. */
+  roundNumber?: number;
 }
 
 export async function uploadLocalPhoto(
   client: ApiClient,
   localFiles: LocalFileService,
-  { jobId, photo, kind, filterId }: PhotoUpload,
+  { jobId, photo, kind, filterId, roundNumber }: PhotoUpload,
   options?: UploadOptions,
 ): Promise<JobImage> {
   const file = await localFiles.createUploadPart({
@@ -27,5 +29,6 @@ export async function uploadLocalPhoto(
     name: `${photo.id}.jpg`,
     mimeType: 'image/jpeg',
   });
-  return uploadJobImage(client, jobId, { id: photo.id, kind, filter_id: filterId, file }, options);
+  const fields = { id: photo.id, kind, filter_id: filterId, round_number: roundNumber, file };
+  return uploadJobImage(client, jobId, fields, options);
 }

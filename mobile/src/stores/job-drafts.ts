@@ -1,28 +1,14 @@
-import type { ErrorItem, FilterType } from '@sootline/api-client';
+import type { ErrorItem } from '@sootline/api-client';
 
 import type { LocalFileService } from '@/services/local-files';
-import type { LocalPhoto } from '@/services/local-photos';
 import type { KeyValueStorage } from '@/services/storage';
 
+import type { JobFormValues } from './job-form-values';
 import { createPersistedStore } from './persisted-store';
 import type { PersistedStore } from './persisted-store';
 
 // Change the version with the shape of JobDraft, and migrate the earlier key.
 const DRAFTS_KEY = 'job-drafts/v1';
-
-/** The New Job form's fields, exactly as typed. */
-export interface JobFormValues {
-  vehicleRegistration: string;
-  make: string;
-  model: string;
-  year: string;
-  hasNoOdometer: boolean;
-  odometerKm: string;
-  engineHours: string;
-  filters: { filterId: string; serial: string; type: FilterType }[];
-  photos: LocalPhoto[];
-  notes: string;
-}
 
 /** Why a job came back from the queue. Both lists are empty when the user took it back. */
 export interface DraftReturn {

@@ -37,6 +37,8 @@ export interface PhotoImports {
   /** Import the selection that was open when the app ended. Call it at launch. */
   recoverPhotos(): Promise<void>;
   claimPhoto(photoId: string): Promise<void>;
+  /** Call before opening the camera for another purpose, so that no form recovers that photo. */
+  clearTarget(): Promise<void>;
 }
 
 interface Dependencies extends Pick<Services, 'createId' | 'localFiles' | 'photos'> {
@@ -109,5 +111,7 @@ export function createPhotoImports(dependencies: Dependencies): PhotoImports {
 
     claimPhoto: (photoId) =>
       unclaimedPhotos.update((current) => current.filter((photo) => photo.id !== photoId)),
+
+    clearTarget: () => storage.removeItem(LAST_TARGET_KEY),
   };
 }

@@ -25,9 +25,10 @@ export function SubmissionQueueProvider({ children }: PropsWithChildren): ReactE
   );
 
   useEffect(() => {
-    const { queue, drafts, photoImports } = stores;
+    const { queue, drafts, qcDrafts, photoImports } = stores;
     void queue.load();
     void drafts.load();
+    void qcDrafts.load();
     void photoImports.recoverPhotos();
 
     const followConnection = (): void =>
@@ -77,4 +78,10 @@ export function useIsImportingPhotos(): boolean {
 /** Count the jobs that exist only on this phone. A queued job keeps its draft, so it is counted. */
 export function useUnsentJobCount(): number {
   return useStore(useSubmissionStores().drafts.state, (state) => state.value.length);
+}
+
+/** Count the jobs, QC entries and comments that exist only on this phone. */
+export function useUnsentWorkCount(): number {
+  const qcCount = useStore(useSubmissionStores().qcDrafts.state, (state) => state.value.length);
+  return useUnsentJobCount() + qcCount;
 }

@@ -5,18 +5,26 @@ import type { Services } from '@/services/services';
 import type { KeyValueStorage } from '@/services/storage';
 
 import { createJobDrafts } from './job-drafts';
-import type { JobDrafts, JobFormValues } from './job-drafts';
+import type { JobDrafts } from './job-drafts';
+import type { JobFormValues } from './job-form-values';
 import { createPhotoImports } from './photo-imports';
 import type { PhotoImports } from './photo-imports';
+import { createQcDrafts } from './qc-drafts';
+import type { QcDrafts } from './qc-drafts';
+import { createQcSubmissions } from './qc-submissions';
+import type { QcSubmissions } from './qc-submissions';
 import { createJobHandler } from './submission-queue/job-handler';
+import { createQcHandler } from './submission-queue/qc-handler';
+import { toQueuedPhotos } from './submission-queue/queue-item';
 import type { QueuePayloads } from './submission-queue/queue-item';
 import { createSubmissionQueue } from './submission-queue/submission-queue';
 import type { SubmissionQueue } from './submission-queue/submission-queue';
 
 /** One account's work that is not yet on the server. */
-export interface SubmissionStores {
+export interface SubmissionStores extends QcSubmissions {
   queue: SubmissionQueue;
   drafts: JobDrafts;
+  qcDrafts: QcDrafts;
   photoImports: PhotoImports;
   /** Queue the draft's job. `payload` is the parsed form of `values`. */
   submitDraft(localId: string, values: JobFormValues, payload: QueuePayloads['job']): Promise<void>;
@@ -33,18 +41,24 @@ interface Dependencies extends Pick<Services, 'createId' | 'localFiles' | 'photo
 }
 
 export function createSubmissionStores(dependencies: Dependencies): SubmissionStores {
-  const { client, localFiles, queryClient, storage } = dependencies;
+  const { client, createId, localFiles, queryClient, storage } = dependencies;
   const drafts = createJobDrafts(storage, localFiles);
-  const handlers = { job: createJobHandler(drafts, queryClient) };
+  const qcDrafts = createQcDrafts(storage, localFiles);
+  const handlers = {
+    job: createJobHandler(drafts, queryClient),
+    qc: createQcHandler(qcDrafts, client, queryClient),
+  };
   const queue = createSubmissionQueue({ storage, client, localFiles, handlers });
 
   return {
     queue,
     drafts,
+    qcDrafts,
     photoImports: createPhotoImports(dependencies),
+    ...createQcSubmissions(qcDrafts, queue, createId),
 
     async submitDraft(localId, values, payload) {
-      const photos = values.photos.map((photo) => ({ ...photo, status: 'pending' as const }));
+      const photos = toQueuedPhotos(values.photos);
       await drafts.saveDraft(localId, values);
       await queue.enqueueItem({ id: localId, kind: 'job', jobId: localId, payload, photos });
     },

@@ -4,69 +4,56 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Column, Row, Sheet, Text } from '@/components/ui';
-import { formatTimestamp, joinDetails } from '@/lib/format';
-import { formatMeasurement, getVerdictLabel } from '@/lib/qc-result-text';
+import { formatTimestamp } from '@/lib/format';
+import type { QcInput } from '@/lib/qc-values';
 import { colors, radii, spacing } from '@/theme';
 
-import { MEASUREMENTS, type QcValues } from './qc-form';
+import { toQcInput } from './qc-form';
+import { listSummaryRows } from './qc-summary';
 
 interface ConflictSheetProps {
-  values: QcValues;
+  input: QcInput;
   savedFilter: JobFilter;
+  /** True when `input` was entered for an earlier round than that of `savedFilter`. */
+  isNewRound: boolean;
   onKeepMine: () => void;
   onKeepSaved: () => void;
   onClose: () => void;
 }
 
-interface ComparedValue {
-  label: string;
-  /** Return an empty string when there is no value. */
-  formatValue: (values: QcValues) => string;
-}
-
 export function ConflictSheet({
-  values,
+  input,
   savedFilter,
+  isNewRound,
   onKeepMine,
   onKeepSaved,
   onClose,
 }: ConflictSheetProps): ReactNode {
-  const { t } = useTranslation(['qc-entry', 'job']);
+  const { t } = useTranslation('qc-entry');
   const { checked_by_name: name, checked_at: savedAt } = savedFilter;
+  const savedRows = listSummaryRows(toQcInput(savedFilter, input.pressureUnit));
 
-  const comparedValues: ComparedValue[] = [
-    ...MEASUREMENTS.flatMap((measurement) =>
-      (['before', 'after'] as const).map((side) => ({
-        label: t(`${measurement.name}.${side}`),
-        formatValue: ({ [measurement[`${side}Field`]]: value }: QcValues) =>
-          value === null ? '' : `${formatMeasurement(value)} ${t(`${measurement.name}.unit`)}`,
-      })),
-    ),
-    {
-      label: t('result.title'),
-      formatValue: (source) =>
-        joinDetails(
-          source.qc_pass !== null && getVerdictLabel(source),
-          source.failure_reason && t(`job:failureReason.${source.failure_reason}`),
-          source.failure_note,
-        ),
-    },
-  ];
+  function getDescription() {
+    if (isNewRound) return t('conflict.newRound', { number: savedFilter.round_number });
+    return name && savedAt
+      ? t('conflict.savedBy', { name, time: formatTimestamp(savedAt) })
+      : t('refusal.version_conflict');
+  }
 
   return (
     <Sheet
       isOpen
       onClose={onClose}
       title={t('conflict.title')}
-      description={
-        name && savedAt
-          ? t('conflict.savedBy', { name, time: formatTimestamp(savedAt) })
-          : t('conflict.newRound')
-      }
+      description={getDescription()}
       footer={
         <>
           <Button label={t('conflict.keepMine')} onPress={onKeepMine} />
-          <Button label={t('conflict.keepSaved')} variant="secondary" onPress={onKeepSaved} />
+          <Button
+            label={t(isNewRound ? 'discard.action' : 'conflict.keepSaved')}
+            variant="secondary"
+            onPress={onKeepSaved}
+          />
         </>
       }
     >
@@ -80,9 +67,8 @@ export function ConflictSheet({
             {t('conflict.saved')}
           </Text>
         </Row>
-        {comparedValues.map(({ label, formatValue }) => {
-          const mine = formatValue(values) || t('conflict.empty');
-          const saved = formatValue(savedFilter) || t('conflict.empty');
+        {listSummaryRows(input).map(({ label, text: mine }, index) => {
+          const saved = savedRows[index]?.text ?? '';
           const variant = mine === saved ? 'detail' : 'label';
           return (
             <Row

@@ -2,30 +2,30 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui';
-import { formatMeasurement } from '@/lib/qc-result-text';
+import type { QcInput } from '@/lib/qc-values';
 
-import type { Measurement, QcValues } from './qc-form';
+import { getUnit, type Measurement } from './qc-form';
 
 interface IncreaseDialogProps {
-  values: QcValues;
+  input: QcInput;
   measurements: Measurement[];
   onConfirm: () => void;
   onCancel: () => void;
 }
 
 export function IncreaseDialog({
-  values,
+  input,
   measurements,
   onConfirm,
   onCancel,
 }: IncreaseDialogProps): ReactNode {
   const { t } = useTranslation('qc-entry');
-  const sentences = measurements.map(({ name, beforeField, afterField }) =>
+  const sentences = measurements.map((measurement) =>
     t('increase.line', {
-      title: t(`${name}.title`),
-      before: formatMeasurement(values[beforeField]),
-      after: formatMeasurement(values[afterField]),
-      unit: t(`${name}.unit`),
+      title: t(`${measurement.name}.title`),
+      before: input[measurement.beforeField],
+      after: input[measurement.afterField],
+      unit: t(`unit.${getUnit(measurement, input.pressureUnit)}`),
     }),
   );
 

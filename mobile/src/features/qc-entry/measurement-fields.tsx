@@ -1,3 +1,4 @@
+import { parseMeasurement } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Chip, Column, FormTextField, Row, Text, TextField } from '@/components/ui';
 import { formatNumber } from '@/lib/format';
 
-import { parseOptionalMeasurement, type Measurement, type QcForm } from './qc-form';
+import { getUnit, type Measurement, type QcForm } from './qc-form';
 
 const GRAMS_PER_KILOGRAM = 1000;
 
@@ -16,13 +17,15 @@ interface MeasurementFieldsProps {
   /** The field that the after field's return key focuses. */
   nextField?: Measurement['beforeField'];
   isReadOnly: boolean;
+  /** Shown under the inputs. */
+  children?: ReactNode;
 }
 
 /** Return the decrease in percent for back-pressure and in grams for weight, or null if unknown. */
 function getDecrease(name: Measurement['name'], beforeInput: string, afterInput: string) {
-  const before = parseOptionalMeasurement(beforeInput);
-  const after = parseOptionalMeasurement(afterInput);
-  if (!before.ok || !after.ok || before.value === null || after.value === null) return null;
+  const before = parseMeasurement(beforeInput);
+  const after = parseMeasurement(afterInput);
+  if (!before.ok || !after.ok) return null;
   const difference = Number(before.value) - Number(after.value);
   return name === 'weight'
     ? difference * GRAMS_PER_KILOGRAM
@@ -34,17 +37,18 @@ export function MeasurementFields({
   measurement,
   nextField,
   isReadOnly,
+  children,
 }: MeasurementFieldsProps): ReactNode {
   const { t } = useTranslation('qc-entry');
   const { name, beforeField, afterField } = measurement;
-  const [before, after, qcPass, isNotCleaned] = useWatch({
+  const [before, after, qcPass, isNotCleaned, pressureUnit] = useWatch({
     control: form.control,
-    name: [beforeField, afterField, 'qc_pass', 'is_not_cleaned'],
+    name: [beforeField, afterField, 'qc_pass', 'is_not_cleaned', 'pressureUnit'],
   });
   const isAfterCopied = qcPass === false && isNotCleaned;
   const decrease = isAfterCopied ? null : getDecrease(name, before, after);
   const fieldProps = {
-    suffix: t(`${name}.unit`),
+    suffix: t(`unit.${getUnit(measurement, pressureUnit)}`),
     keyboardType: 'decimal-pad',
     autoComplete: 'off',
     style: styles.field,
@@ -88,6 +92,7 @@ export function MeasurementFields({
           />
         )}
       </Row>
+      {children}
     </Column>
   );
 }

@@ -1,77 +1,100 @@
 import type { JobDetail, JobFilter } from '@sootline/api-client';
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
-import { PhotoGrid } from '@/components/photo-grid';
-import { PhotoPicker } from '@/components/photo-picker';
-import { Button, Card, Divider, Notice, Screen, Text, useGoBack } from '@/components/ui';
-import { useGoBackWhen } from '@/hooks/use-go-back-when';
+import { Button, Card, Divider, Notice, Row, Screen, useGoBack } from '@/components/ui';
 import { joinDetails } from '@/lib/format';
-import { getAfterImages } from '@/lib/job-images';
+import type { PressureUnit } from '@/lib/pressure-units';
 import { useIsImportingPhotos } from '@/stores/submission-queue-context';
+import { spacing } from '@/theme';
 
+import { AfterPhotosCard } from './after-photos-card';
+import { CleaningMethodCard } from './cleaning-method-card';
 import { ConflictSheet } from './conflict-sheet';
+import { DiscardQcButton } from './discard-qc-button';
+import { EarlierRoundsCard } from './earlier-rounds-card';
 import { IncreaseDialog } from './increase-dialog';
 import { MeasurementFields } from './measurement-fields';
-import { MEASUREMENTS } from './qc-form';
+import { PressureUnitTabs } from './pressure-unit-tabs';
+import { MEASUREMENTS, toQcInput } from './qc-form';
+import { FilterNotice, QueueNotice } from './qc-notices';
 import { ResultCard } from './result-card';
-import { useQcEditor } from './use-qc-editor';
-
-const MAX_AFTER_PHOTO_COUNT = 10;
+import { useQcDraft } from './use-qc-draft';
+import { useSaveQc } from './use-save-qc';
 
 interface QcEntryFormProps {
   job: JobDetail;
   filter: JobFilter;
+  pressureUnit: PressureUnit;
+  onPressureUnitChange: (unit: PressureUnit) => void;
 }
 
-export function QcEntryForm({ job, filter }: QcEntryFormProps): ReactNode {
+export function QcEntryForm(props: QcEntryFormProps): ReactNode {
+  const { job, filter, pressureUnit, onPressureUnitChange } = props;
   const { t } = useTranslation(['qc-entry', 'job', 'common']);
+  const router = useRouter();
   const goBack = useGoBack();
-  const editor = useQcEditor(job, filter);
-  const { form, afterPhotos, prompt } = editor;
+  const draftForm = useQcDraft(job, filter, pressureUnit);
+  const saving = useSaveQc(filter, draftForm);
   const isImportingPhotos = useIsImportingPhotos();
-  const isReadOnly = !filter.is_editable || editor.isSaving;
+  const { form, pendingQc } = draftForm;
+  const isReadOnly = !filter.is_editable;
   const [backPressure, weight] = MEASUREMENTS;
-  useGoBackWhen(editor.isSaved);
+  const filterIndex = job.filters.findIndex(({ id }) => id === filter.id);
+  const nextFilter = job.filters.slice(filterIndex + 1).find(({ is_editable }) => is_editable);
 
-  function renderNotice() {
-    if (filter.is_editable) {
-      if (!job.report || job.report.is_outdated) return null;
-      return (
-        <Notice
-          tone="warning"
-          title={t('reportWarning.title')}
-          message={t('reportWarning.message')}
-        />
-      );
-    }
-    if (editor.hasChanges) {
-      return (
-        <Notice tone="danger" icon="lock" title={t('locked.title')} message={t('locked.unsaved')} />
-      );
-    }
-    const message = t(filter.qc_pass === null ? 'locked.notOpen' : 'locked.finished');
-    return <Notice icon="lock" title={t('locked.title')} message={message} />;
+  function renderFooter() {
+    return (
+      <>
+        {(saving.hasFailed || draftForm.hasStorageFailed) && (
+          <Notice tone="danger" message={t('notStored')} />
+        )}
+        <Row wrap style={styles.actions}>
+          {nextFilter && (
+            <Button
+              label={t('saveAndNext')}
+              variant="secondary"
+              isDisabled={isImportingPhotos || saving.isSaving}
+              onPress={() =>
+                saving.saveForm(() => router.replace(`/jobs/${job.id}/filters/${nextFilter.id}`))
+              }
+              style={styles.action}
+            />
+          )}
+          <Button
+            label={t('save')}
+            isBusy={saving.isSaving}
+            isDisabled={isImportingPhotos}
+            onPress={() => saving.saveForm(goBack)}
+            style={styles.action}
+          />
+        </Row>
+      </>
+    );
   }
 
-  function renderPhotos() {
-    if (filter.is_editable) {
-      return (
-        <PhotoPicker
-          targetKey={`qc:${filter.id}`}
-          photos={afterPhotos.photos}
-          maxCount={MAX_AFTER_PHOTO_COUNT}
-          onAdd={afterPhotos.addPhoto}
-          onRemove={afterPhotos.removePhoto}
-        />
-      );
-    }
-    const images = getAfterImages(job, filter);
-    return images.length > 0 ? (
-      <PhotoGrid jobId={job.id} images={images} />
+  function renderPrompt() {
+    const { prompt } = saving;
+    if (!prompt) return null;
+    const input = toQcInput(prompt.values, form.getValues('pressureUnit'));
+    return prompt.kind === 'increase' ? (
+      <IncreaseDialog
+        input={input}
+        measurements={prompt.measurements}
+        onConfirm={saving.confirmPrompt}
+        onCancel={saving.dismissPrompt}
+      />
     ) : (
-      <Text color="textSecondary">{t('photos.none')}</Text>
+      <ConflictSheet
+        input={input}
+        savedFilter={filter}
+        isNewRound={prompt.isNewRound}
+        onKeepMine={saving.confirmPrompt}
+        onKeepSaved={saving.adoptSavedValues}
+        onClose={saving.dismissPrompt}
+      />
     );
   }
 
@@ -79,62 +102,39 @@ export function QcEntryForm({ job, filter }: QcEntryFormProps): ReactNode {
     <Screen
       title={filter.serial}
       subtitle={joinDetails(
-        t('position', { position: job.filters.indexOf(filter) + 1, count: job.filters.length }),
+        t('position', { position: filterIndex + 1, count: job.filters.length }),
         t(`common:filterType.${filter.type}`),
         filter.round_number > 1 && t('job:round', { number: filter.round_number }),
       )}
       onBack={goBack}
       footerHint={isImportingPhotos ? t('photos.preparing') : undefined}
-      footer={
-        filter.is_editable && (
-          <>
-            {editor.errorMessage !== undefined && (
-              <Notice tone="danger" title={t('saveFailed')} message={editor.errorMessage} />
-            )}
-            <Button
-              label={t('save')}
-              isBusy={editor.isSaving}
-              isDisabled={isImportingPhotos}
-              onPress={editor.submitForm}
-            />
-          </>
-        )
-      }
+      footer={filter.is_editable && renderFooter()}
     >
-      {renderNotice()}
+      {pendingQc && <QueueNotice pendingQc={pendingQc} onCompare={() => saving.saveForm(goBack)} />}
+      <FilterNotice job={job} filter={filter} />
       <Card>
         <MeasurementFields
           form={form}
           measurement={backPressure}
           nextField={weight.beforeField}
           isReadOnly={isReadOnly}
-        />
+        >
+          <PressureUnitTabs form={form} onChange={onPressureUnitChange} />
+        </MeasurementFields>
         <Divider />
         <MeasurementFields form={form} measurement={weight} isReadOnly={isReadOnly} />
       </Card>
       <ResultCard form={form} isReadOnly={isReadOnly} />
-      {/* A photo added during a save would not be part of it. */}
-      <Card title={t('photos.title')} style={{ pointerEvents: editor.isSaving ? 'none' : 'auto' }}>
-        {renderPhotos()}
-      </Card>
-      {prompt?.kind === 'increase' && (
-        <IncreaseDialog
-          values={prompt.values}
-          measurements={prompt.measurements}
-          onConfirm={editor.confirmPrompt}
-          onCancel={editor.dismissPrompt}
-        />
-      )}
-      {prompt?.kind === 'conflict' && (
-        <ConflictSheet
-          values={prompt.values}
-          savedFilter={filter}
-          onKeepMine={editor.confirmPrompt}
-          onKeepSaved={editor.adoptSavedValues}
-          onClose={editor.dismissPrompt}
-        />
-      )}
-      <DiscardChangesDialog hasChanges={editor.hasChanges && !editor.isSaved} />
+      <AfterPhotosCard job={job} filter={filter} draftForm={draftForm} />
+      <CleaningMethodCard form={form} isReadOnly={isReadOnly} />
+      <EarlierRoundsCard job={job} filter={filter} pressureUnit={pressureUnit} />
+      {pendingQc && <DiscardQcButton filterId={filter.id} />}
+      {renderPrompt()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { rowGap: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

@@ -9,6 +9,7 @@ import {
   buildPassedFilter,
   renderJob,
 } from '@/dev/testing/job-screens';
+import { addAfterPhoto, openFilter, waitUntilSent } from '@/dev/testing/qc-actions';
 
 const VALUES_ROUTE = 'PATCH /jobs/:id/filters/:filterId';
 const UPLOAD_ROUTE = 'POST /jobs/:id/images';
@@ -28,33 +29,27 @@ async function openQcEntry(
   api.stubResponse(VALUES_ROUTE, ({ body }) =>
     Object.assign(filter, body, { version: filter.version + 1 }),
   );
-  fireEvent.press(await screen.findByRole('button', { name: new RegExp(`^${filter.serial}`) }));
-  await screen.findByLabelText('Weight before');
+  await openFilter(filter);
   const listSentValues = () => api.listRequests(VALUES_ROUTE).map(({ body }) => body);
   return { api, services, filter, listSentValues };
 }
 
-async function addPhoto() {
-  pressButton('Add a photo');
-  pressButton('Take photo');
-  await screen.findByRole('button', { name: 'View or remove photo 1' });
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Save QC' })).toBeEnabled());
-}
-
-function waitForChecklist() {
-  return screen.findByText('Before delivery');
-}
-
 describe('values', () => {
-  it('saves a part of the values with the version that was loaded', async () => {
+  it('saves a part of the values with the version and round that were loaded', async () => {
     const { listSentValues } = await openQcEntry();
     fillFields({ 'Weight before': '12,5' });
 
     pressButton('Save QC');
 
-    await waitForChecklist();
+    await waitUntilSent();
     expect(listSentValues()).toMatchObject([
-      { weight_before_kg: '12.500', weight_after_kg: null, qc_pass: null, version: 1 },
+      {
+        weight_before_kg: '12.500',
+        weight_after_kg: null,
+        qc_pass: null,
+        version: 1,
+        round_number: 1,
+      },
     ]);
   });
 
@@ -80,7 +75,7 @@ describe('values', () => {
 
     pressButton('Save these values');
 
-    await waitForChecklist();
+    await waitUntilSent();
     expect(listSentValues()).toMatchObject([{ is_increase_confirmed: true }]);
   });
 
@@ -107,38 +102,90 @@ describe('values', () => {
   });
 });
 
-describe('typed values', () => {
-  it('stay when saving fails', async () => {
+describe('bench habits', () => {
+  it('converts the readings when the unit changes', async () => {
+    await openQcEntry(buildPassedFilter({ is_editable: true }));
+
+    fireEvent.press(screen.getByRole('tab', { name: 'mbar' }));
+
+    expect(screen.getByLabelText('Back-pressure before')).toHaveDisplayValue('184');
+  });
+
+  it('stores inches of water in kPa, and reopens them as typed', async () => {
+    const { filter } = await openQcEntry();
+    fireEvent.press(screen.getByRole('tab', { name: 'inH₂O' }));
+    fillFields({ 'Back-pressure before': '65.25' });
+    pressButton('Save QC');
+    await waitUntilSent();
+
+    await openFilter(filter);
+
+    expect(filter.back_pressure_before_kpa).toBe('16.253');
+    expect(screen.getByLabelText('Back-pressure before')).toHaveDisplayValue('65.25');
+  });
+
+  it('saves and opens the next editable filter in one tap', async () => {
+    const filters = [true, false, true].map((is_editable) => buildJobFilter({ is_editable }));
+    const { listSentValues } = await openQcEntry(filters[0], { filters });
+    fireEvent.press(screen.getByRole('radio', { name: 'Thermal' }));
+
+    pressButton('Save and next');
+
+    await screen.findByText(/^Filter 3 of 3/);
+    await waitFor(() => expect(listSentValues()).toMatchObject([{ cleaning_method: 'thermal' }]));
+  });
+});
+
+describe('unsaved values', () => {
+  it('are kept as typed when the user leaves', async () => {
+    const { filter } = await openQcEntry();
+    fillFields({ 'Weight before': '14,8.' });
+    pressButton('Back');
+    await screen.findByText('Not saved yet');
+
+    await openFilter(filter);
+
+    expect(screen.getByLabelText('Weight before')).toHaveDisplayValue('14,8.');
+  });
+
+  it('are discarded with their photos after a question', async () => {
     const { services } = await openQcEntry();
     fillFields({ 'Weight before': '14.82' });
-    services.network.setOnline(false);
+    await addAfterPhoto();
+
+    pressButton('Discard my changes');
+    pressButton('Discard');
+
+    await waitFor(() => expect(screen.getByLabelText('Weight before')).toHaveDisplayValue(''));
+    expect(services.localFiles.listSavedPaths()).toEqual([]);
+  });
+
+  it('stay in the form when the phone cannot store them', async () => {
+    const { services } = await openQcEntry();
+    services.storage.setItem = () => Promise.reject(new Error('The disk is full.'));
+    fillFields({ 'Weight before': '14.82' });
 
     pressButton('Save QC');
 
-    await screen.findByText('Not everything was saved');
+    await screen.findByText(/Could not keep your changes/);
     expect(screen.getByLabelText('Weight before')).toHaveDisplayValue('14.82');
   });
+});
 
-  it('stay when the filter was locked meanwhile', async () => {
-    const { api, filter } = await openQcEntry();
+describe('queued values', () => {
+  it('hold up the next stage until they are sent', async () => {
+    const { api, filter } = await openQcEntry(undefined, {
+      status: 'Processing',
+      allowed_actions: ['advance'],
+      next_status: 'QualityCheck',
+    });
+    api.stubError(VALUES_ROUTE, 503, 'error');
     fillFields({ 'Weight before': '14.82' });
-    filter.is_editable = false;
-    api.stubError(VALUES_ROUTE, 409, 'qc_locked');
 
     pressButton('Save QC');
 
-    await screen.findByText(/locked while you were editing/);
-    expect(screen.getByLabelText('Weight before')).toHaveDisplayValue('14.82');
-  });
-
-  it('are discarded only after a question', async () => {
-    await openQcEntry();
-    fillFields({ 'Weight before': '14.82' });
-
-    pressButton('Back');
-    fireEvent.press(await screen.findByRole('button', { name: /^Discard/ }));
-
-    expect(await waitForChecklist()).toBeVisible();
+    await screen.findAllByText(`QC for ${filter.serial} has to be sent first.`);
+    expect(screen.getByRole('button', { name: /^Advance to/ })).toBeDisabled();
   });
 });
 
@@ -149,15 +196,18 @@ describe('a version conflict', () => {
     Object.assign(app.filter, { weight_before_kg: '14.900', version: 2 });
     const removeStub = app.api.stubError(VALUES_ROUTE, 409, 'version_conflict');
     pressButton('Save QC');
-    await screen.findByText('This filter has changed');
+    await screen.findAllByText('Not sent · A colleague has saved other values.');
     removeStub();
+    await openFilter(app.filter);
+    pressButton('Compare values');
+    await screen.findByText('This filter has changed');
     return app;
   }
 
   it('shows both sets of values', async () => {
     await causeConflict();
 
-    expect(screen.getByLabelText('Weight before: yours 14.82 kg, saved 14.9 kg')).toBeVisible();
+    expect(screen.getByLabelText('Weight before: yours 14.820 kg, saved 14.900 kg')).toBeVisible();
   });
 
   it('can end with the typed values, sent with the new version', async () => {
@@ -165,47 +215,33 @@ describe('a version conflict', () => {
 
     pressButton('Save my values');
 
-    await waitForChecklist();
+    await waitUntilSent();
     expect(listSentValues()[1]).toMatchObject({ weight_before_kg: '14.820', version: 2 });
   });
 
   it('can end with the saved values in the form', async () => {
-    await causeConflict();
+    const { listSentValues } = await causeConflict();
 
     pressButton('Keep the saved values');
 
-    expect(await screen.findByDisplayValue('14.900')).toBeVisible();
+    await waitFor(() => expect(screen.queryByText('Discard my changes')).toBeNull());
+    expect(screen.getByLabelText('Weight before')).toHaveDisplayValue('14.900');
+    expect(listSentValues()).toHaveLength(1);
   });
 });
 
 describe('after photos', () => {
-  it('are uploaded for the filter, without a write of unchanged values', async () => {
+  it('are uploaded for the filter and round, without a write of unchanged values', async () => {
     const { api, filter, listSentValues } = await openQcEntry();
-    await addPhoto();
+    await addAfterPhoto();
 
     pressButton('Save QC');
 
-    await waitForChecklist();
+    await waitUntilSent();
     expect(api.listRequests(UPLOAD_ROUTE)).toMatchObject([
-      { body: { kind: 'after', filter_id: filter.id } },
+      { body: { kind: 'after', filter_id: filter.id, round_number: '1' } },
     ]);
     expect(listSentValues()).toEqual([]);
-  });
-
-  it('are sent again after a failed upload, without the saved values', async () => {
-    const { api, listSentValues } = await openQcEntry();
-    fillFields({ 'Weight before': '14.82' });
-    await addPhoto();
-    const removeStub = api.stubError(UPLOAD_ROUTE, 500, 'error');
-    pressButton('Save QC');
-    await screen.findByText('Not everything was saved');
-    removeStub();
-
-    pressButton('Save QC');
-
-    await waitForChecklist();
-    expect(api.listRequests(UPLOAD_ROUTE)).toHaveLength(2);
-    expect(listSentValues()).toHaveLength(1);
   });
 
   it('are deleted on the server when the removal is saved', async () => {
@@ -214,10 +250,11 @@ describe('after photos', () => {
     api.stubResponse(DELETE_ROUTE, () => null);
     pressButton('View or remove photo 1');
     pressButton('Remove photo');
+    await screen.findByText('Discard my changes');
 
     pressButton('Save QC');
 
-    await waitForChecklist();
+    await waitUntilSent();
     expect(api.listRequests(DELETE_ROUTE)).toHaveLength(1);
   });
 });

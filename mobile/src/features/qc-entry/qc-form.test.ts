@@ -1,9 +1,14 @@
 import { buildJobFilter } from '@/dev/in-memory-api';
+import type { QcInput } from '@/lib/qc-values';
 
-import { createQcSchema, findNewIncreases, toQcInput, type QcInput } from './qc-form';
+import { createQcSchema, findNewIncreases, toQcInput } from './qc-form';
 
 function parseInput(input: Partial<QcInput>) {
-  return createQcSchema().safeParse({ ...toQcInput(buildJobFilter()), ...input });
+  const { pressureUnit = 'kpa' } = input;
+  return createQcSchema(pressureUnit).safeParse({
+    ...toQcInput(buildJobFilter(), pressureUnit),
+    ...input,
+  });
 }
 
 it.each([
@@ -23,6 +28,15 @@ it.each([
   ['back_pressure_after_kpa', '4.2001', 'Use at most 3 decimals.'],
 ])('refuses %s %j', (field, text, message) => {
   expect(parseInput({ [field]: text }).error?.issues).toMatchObject([{ path: [field], message }]);
+});
+
+it.each([
+  ['0.004', 'Must be above zero.'],
+  ['100000', 'Must be below 1,00,000.'],
+])('checks %s mbar against the limits in kPa', (text, message) => {
+  const { error } = parseInput({ pressureUnit: 'mbar', back_pressure_before_kpa: text });
+
+  expect(error?.issues).toMatchObject([{ message }]);
 });
 
 it('reports a missing failure reason together with an invalid value', () => {
@@ -57,7 +71,7 @@ it('uses the before value as the after value of a filter that was not cleaned', 
 it('does not load the copied after value of a filter that was not cleaned', () => {
   const filter = buildJobFilter({ is_not_cleaned: true, weight_after_kg: '14.600' });
 
-  expect(toQcInput(filter).weight_after_kg).toBe('');
+  expect(toQcInput(filter, 'kpa').weight_after_kg).toBe('');
 });
 
 describe('findNewIncreases', () => {

@@ -1,17 +1,22 @@
 import { parseMeasurement, toZodTransform } from '@sootline/api-client';
 import type {
+  CleaningMethod,
   FailureReason,
-  JobFilter,
   MeasurementErrorCode,
   ParseResult,
 } from '@sootline/api-client';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { formatNumber } from '@/lib/format';
 import { createNoteSchema } from '@/lib/note-schema';
+import { convertFromKpa, convertToKpa, KPA_PER_UNIT } from '@/lib/pressure-units';
+import type { PressureUnit } from '@/lib/pressure-units';
+import type { QcInput, QcValues } from '@/lib/qc-values';
 import { i18n } from '@/localization';
 
-const MAX_MEASUREMENT = 9999.999;
+/** The server stores values in kPa and kg below this. */
+const MEASUREMENT_LIMIT = 10_000;
 
 export const MEASUREMENTS = [
   {
@@ -24,23 +29,37 @@ export const MEASUREMENTS = [
 
 export type Measurement = (typeof MEASUREMENTS)[number];
 
-type MeasurementField = Measurement['beforeField' | 'afterField'];
-type ResultField = 'qc_pass' | 'failure_reason' | 'failure_note' | 'is_not_cleaned';
-
-/** Values as the server stores them. */
-export type QcValues = Pick<JobFilter, MeasurementField | ResultField>;
-
-/** Values as the user types them. */
-export type QcInput = Record<MeasurementField, string> & Pick<JobFilter, ResultField>;
-
 export type QcForm = UseFormReturn<QcInput, unknown, QcValues>;
 
-/** Empty input is null, since values may be saved in part. */
-export function parseOptionalMeasurement(
-  input: string,
-): ParseResult<string | null, MeasurementErrorCode> {
-  const result = parseMeasurement(input, { max: MAX_MEASUREMENT });
-  return !result.ok && result.error === 'required' ? { ok: true, value: null } : result;
+type Unit = PressureUnit | 'kg';
+
+export function getUnit({ name }: Measurement, pressureUnit: PressureUnit): Unit {
+  return name === 'weight' ? 'kg' : pressureUnit;
+}
+
+/** Parse a reading in `unit` to kPa or kg. Empty input is null, since values may be saved in part. */
+function parseReading(text: string, unit: Unit): ParseResult<string | null, MeasurementErrorCode> {
+  const result = parseMeasurement(text);
+  if (!result.ok) return result.error === 'required' ? { ok: true, value: null } : result;
+  const value = unit === 'kg' ? result.value : convertToKpa(result.value, unit);
+  if (Number(value) === 0) return { ok: false, error: 'not_positive' };
+  if (Number(value) >= MEASUREMENT_LIMIT) return { ok: false, error: 'too_large' };
+  return { ok: true, value };
+}
+
+function getReadingErrorMessage(code: MeasurementErrorCode, unit: Unit): string {
+  const limit = MEASUREMENT_LIMIT / (unit === 'kg' ? 1 : KPA_PER_UNIT[unit]);
+  return i18n.t(`qc-entry:measurementError.${code}`, { limit: formatNumber(limit) });
+}
+
+/** Return the same pressure as `text` in `toUnit`. Text that is not a valid reading is unchanged. */
+export function convertPressureText(
+  text: string,
+  fromUnit: PressureUnit,
+  toUnit: PressureUnit,
+): string {
+  const kpa = parseReading(text, fromUnit);
+  return kpa.ok && kpa.value !== null ? convertFromKpa(kpa.value, toUnit) : text;
 }
 
 /** Apply the result to the fields that depend on it. The form keeps what was typed in them. */
@@ -53,23 +72,25 @@ export function applyResult(input: QcInput): QcInput {
     ...input,
     back_pressure_after_kpa: input.back_pressure_before_kpa,
     weight_after_kg: input.weight_before_kg,
+    cleaning_method: null,
   };
 }
 
-export function createQcSchema(): z.ZodType<QcValues, QcInput> {
-  const measurement = z
-    .string()
-    .transform(
-      toZodTransform(parseOptionalMeasurement, (code) =>
-        i18n.t(`qc-entry:measurementError.${code}`),
+function createValuesSchema(pressureUnit: PressureUnit) {
+  const createReadingSchema = (unit: Unit) =>
+    z.string().transform(
+      toZodTransform(
+        (text) => parseReading(text, unit),
+        (code) => getReadingErrorMessage(code, unit),
       ),
     );
-  const values = z
+  return z
     .object({
-      back_pressure_before_kpa: measurement,
-      back_pressure_after_kpa: measurement,
-      weight_before_kg: measurement,
-      weight_after_kg: measurement,
+      back_pressure_before_kpa: createReadingSchema(pressureUnit),
+      back_pressure_after_kpa: createReadingSchema(pressureUnit),
+      weight_before_kg: createReadingSchema('kg'),
+      weight_after_kg: createReadingSchema('kg'),
+      cleaning_method: z.custom<CleaningMethod | null>(),
       qc_pass: z.boolean().nullable(),
       failure_reason: z.custom<FailureReason | null>(),
       failure_note: createNoteSchema(),
@@ -81,19 +102,28 @@ export function createQcSchema(): z.ZodType<QcValues, QcInput> {
       when: () => true,
       message: i18n.t('qc-entry:result.reasonRequired'),
     });
-  return z.custom<QcInput>().transform(applyResult).pipe(values);
 }
 
-export function toQcInput(values: QcValues): QcInput {
-  // Benches show kPa with one decimal and kg with three, so only the pressure loses its zeros.
-  const formatPressure = (value: string | null) => (value === null ? '' : String(Number(value)));
+export function createQcSchema(pressureUnit: PressureUnit): z.ZodType<QcValues, QcInput> {
+  const valuesSchema = createValuesSchema(pressureUnit);
+  return z
+    .custom<QcInput>()
+    .transform((input): z.input<typeof valuesSchema> => applyResult(input))
+    .pipe(valuesSchema);
+}
+
+export function toQcInput(values: QcValues, pressureUnit: PressureUnit): QcInput {
+  const formatPressure = (kpa: string | null) =>
+    kpa === null ? '' : convertFromKpa(kpa, pressureUnit);
   // The after values of a filter that was not cleaned are copies, not measurements.
   const isMeasured = !values.is_not_cleaned;
   return {
+    pressureUnit,
     back_pressure_before_kpa: formatPressure(values.back_pressure_before_kpa),
     back_pressure_after_kpa: isMeasured ? formatPressure(values.back_pressure_after_kpa) : '',
     weight_before_kg: values.weight_before_kg ?? '',
     weight_after_kg: isMeasured ? (values.weight_after_kg ?? '') : '',
+    cleaning_method: values.cleaning_method,
     qc_pass: values.qc_pass,
     failure_reason: values.failure_reason,
     failure_note: values.failure_note,

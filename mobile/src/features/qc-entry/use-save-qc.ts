@@ -1,46 +1,105 @@
-import { deleteJobImage, updateQcValues } from '@sootline/api-client';
-import type { JobFilter, QcValuesUpdate } from '@sootline/api-client';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import type { JobFilter } from '@sootline/api-client';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { refreshJob } from '@/hooks/job-queries';
-import { uploadLocalPhoto, type LocalPhoto } from '@/services/local-photos';
-import { useServices } from '@/services/services-context';
-import { useApiClient } from '@/stores/account-context';
+import { showToast } from '@/components/ui';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { areQcValuesEqual, type QcValues } from '@/lib/qc-values';
+import { useSubmissionStores } from '@/stores/submission-queue-context';
 
-export interface QcChanges {
-  /** Undefined when only photos changed. */
-  values: QcValuesUpdate | undefined;
-  photosToUpload: LocalPhoto[];
-  imageIdsToDelete: string[];
+import { createQcSchema, findNewIncreases, toQcInput, type Measurement } from './qc-form';
+import type { QcDraftForm } from './use-qc-draft';
+
+interface SaveRequest {
+  values: QcValues;
+  onSaved: () => void;
 }
 
-interface SaveQcOptions {
-  jobId: string;
-  filterId: string;
-  /** Called before the photos are sent, with the filter at its new version. */
-  onValuesSaved: (filter: JobFilter) => void;
+/** A question that the user answers before the request's values are saved. */
+type QcPrompt = SaveRequest &
+  ({ kind: 'increase'; measurements: Measurement[] } | { kind: 'conflict'; isNewRound: boolean });
+
+export interface QcSaving {
+  isSaving: boolean;
+  hasFailed: boolean;
+  prompt: QcPrompt | null;
+  /** Validate the form and queue its changes. `onSaved` runs once they are stored on the phone. */
+  saveForm: (onSaved: () => void) => void;
+  /** Save the prompt's values: after a conflict, over the other user's. */
+  confirmPrompt: () => void;
+  dismissPrompt: () => void;
+  /** End a conflict in favour of the server's values. Photos of the same round are still sent. */
+  adoptSavedValues: () => void;
 }
 
-/** Every write of QC Entry. The job is refetched before the mutation settles, also on failure. */
-export function useSaveQc({
-  jobId,
-  filterId,
-  onValuesSaved,
-}: SaveQcOptions): UseMutationResult<void, Error, QcChanges> {
-  const client = useApiClient();
-  const queryClient = useQueryClient();
-  const { localFiles } = useServices();
+export function useSaveQc(filter: JobFilter, draftForm: QcDraftForm): QcSaving {
+  const { form, initialDraft, draft, pendingQc } = draftForm;
+  const { t } = useTranslation('qc-entry');
+  const { submitQc, discardQc } = useSubmissionStores();
+  const isOnline = useIsOnline();
+  const [prompt, setPrompt] = useState<QcPrompt | null>(null);
+  const { baseFilter } = draft;
+  const isNewRound = filter.round_number !== baseFilter.round_number;
 
-  return useMutation({
-    mutationFn: async ({ values, photosToUpload, imageIdsToDelete }: QcChanges) => {
-      // Values go first: they are small, and a version conflict then changes nothing.
-      if (values) onValuesSaved(await updateQcValues(client, jobId, filterId, values));
-      // Deletions precede uploads, which keeps the round within its image limit.
-      for (const imageId of imageIdsToDelete) await deleteJobImage(client, jobId, imageId);
-      for (const photo of photosToUpload) {
-        await uploadLocalPhoto(client, localFiles, { jobId, photo, kind: 'after', filterId });
-      }
-    },
-    onSettled: () => refreshJob(queryClient, jobId),
+  const save = useMutation({
+    mutationFn: ({ values, isRebased }: { values: QcValues; isRebased: boolean }) =>
+      submitQc(initialDraft, values, {
+        input: { ...form.getValues() },
+        ...(isRebased && { baseFilter: filter }),
+      }),
   });
+
+  function queueValues({ values, onSaved }: SaveRequest, { isRebased = false } = {}) {
+    setPrompt(null);
+    const onSuccess = () => {
+      showToast(isOnline ? t('saved', { serial: filter.serial }) : t('savedOffline'));
+      onSaved();
+    };
+    save.mutate({ values, isRebased }, { onSuccess });
+  }
+
+  function hasConflict(values: QcValues): boolean {
+    // While a write is queued, the newer version may be that write's own.
+    if (pendingQc?.status === 'queued' || filter.version <= baseFilter.version) return false;
+    return (
+      isNewRound || !(areQcValuesEqual(values, baseFilter) || areQcValuesEqual(values, filter))
+    );
+  }
+
+  function saveUnlessConflicting(request: SaveRequest) {
+    if (hasConflict(request.values)) setPrompt({ ...request, kind: 'conflict', isNewRound });
+    else queueValues(request);
+  }
+
+  function saveUnlessIncreased(request: SaveRequest) {
+    if (!pendingQc && areQcValuesEqual(request.values, filter)) return request.onSaved();
+    const measurements = findNewIncreases(request.values, pendingQc?.queuedValues ?? baseFilter);
+    if (measurements.length > 0) setPrompt({ ...request, kind: 'increase', measurements });
+    else saveUnlessConflicting(request);
+  }
+
+  function confirmPrompt() {
+    if (prompt?.kind === 'increase') saveUnlessConflicting(prompt);
+    else if (prompt) queueValues(prompt, { isRebased: true });
+  }
+
+  function adoptSavedValues() {
+    setPrompt(null);
+    if (isNewRound) return void discardQc(filter.id);
+    const input = toQcInput(filter, form.getValues('pressureUnit'));
+    form.reset(input);
+    save.mutate({ values: createQcSchema(input.pressureUnit).parse(input), isRebased: true });
+  }
+
+  return {
+    isSaving: save.isPending,
+    hasFailed: save.isError,
+    prompt,
+    saveForm: (onSaved) =>
+      void form.handleSubmit((values) => saveUnlessIncreased({ values, onSaved }))(),
+    confirmPrompt,
+    dismissPrompt: () => setPrompt(null),
+    adoptSavedValues,
+  };
 }

@@ -8,7 +8,7 @@ import type { QueueItem, QueueItemKind } from './queue-item';
 export interface SendContext {
   client: ApiClient;
   /** Upload the item's unsent photos. Reject unless all of them are then on the server. */
-  uploadPhotos(target: Pick<PhotoUpload, 'kind' | 'filterId'>): Promise<void>;
+  uploadPhotos(target: Omit<PhotoUpload, 'jobId' | 'photo'>): Promise<void>;
   markPhotosUnsent(photoIds: string[]): Promise<void>;
   markMayHaveArrived(): Promise<void>;
 }
@@ -16,8 +16,8 @@ export interface SendContext {
 /** The app can end at any `await`, and the next launch repeats `send` and `complete`. */
 export interface ItemHandler<Kind extends QueueItemKind> {
   send(item: QueueItem<Kind>, context: SendContext): Promise<void>;
-  /** Ask the server whether an earlier `send` took effect. */
-  hasArrived(item: QueueItem<Kind>, client: ApiClient): Promise<boolean>;
+  /** Ask the server whether an earlier `send` took effect. Needed with `markMayHaveArrived`. */
+  hasArrived?(item: QueueItem<Kind>, client: ApiClient): Promise<boolean>;
   /** Delete the item's local data and refresh what the write changed. */
   complete(item: QueueItem<Kind>): Promise<void>;
 }

@@ -3,6 +3,7 @@ import type { ErrorItem } from '@sootline/api-client';
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { JobDrafts } from '../job-drafts';
+import { jobKeys } from '../job-keys';
 import type { ItemHandler, SendContext } from './item-handler';
 import type { QueueItem } from './queue-item';
 
@@ -49,7 +50,7 @@ export function createJobHandler(drafts: JobDrafts, queryClient: QueryClient): I
 
     async complete(item) {
       // Awaited, so that the job is in the list before its queued card leaves.
-      await queryClient.invalidateQueries({ queryKey: ['jobs'] });
+      await queryClient.invalidateQueries({ queryKey: jobKeys.all });
       await drafts.deleteDraft(item.jobId);
     },
   };

@@ -1,10 +1,12 @@
 import type { ErrorItem, JobSubmissionRequest } from '@sootline/api-client';
 
+import type { QcValues } from '@/lib/qc-values';
 import type { LocalPhoto } from '@/services/local-photos';
 
 /** The payload of each kind of item. A new kind adds a row here, and a handler file. */
 export interface QueuePayloads {
   job: Omit<JobSubmissionRequest, 'id' | 'image_ids'>;
+  qc: { filterId: string; roundNumber: number; values: QcValues; removedImageIds: string[] };
 }
 
 export type QueueItemKind = keyof QueuePayloads;
@@ -21,9 +23,18 @@ export type QueueItem<Kind extends QueueItemKind = QueueItemKind> = {
     jobId: string;
     payload: QueuePayloads[EachKind];
     photos: QueuedPhoto[];
+    /** An item waits while an earlier one with the same key is refused. */
+    sequenceKey?: string;
     /** Set before the final request: from then on, the server may have applied the write. */
     mayHaveArrived?: boolean;
     /** Why the server refused the item. The queue skips it until the user retries or edits it. */
     refusal?: ErrorItem[];
   };
 }[Kind];
+
+/** The fields that change while an item is queued. */
+export type QueueItemProgress = Partial<Pick<QueueItem, 'photos' | 'mayHaveArrived' | 'refusal'>>;
+
+export function toQueuedPhotos(photos: LocalPhoto[]): QueuedPhoto[] {
+  return photos.map((photo) => ({ ...photo, status: 'pending' }));
+}

@@ -6,7 +6,7 @@ import { uploadLocalPhoto } from '@/services/local-photos';
 import type { PhotoUpload } from '@/services/local-photos';
 
 import type { SendContext } from './item-handler';
-import type { QueuedPhoto, QueueItem } from './queue-item';
+import type { QueuedPhoto, QueueItem, QueueItemProgress } from './queue-item';
 
 export interface UploadProgress {
   photoId: string;
@@ -18,7 +18,7 @@ interface Dependencies {
   client: ApiClient;
   localFiles: LocalFileService;
   signal: AbortSignal;
-  updateItem(changes: Partial<QueueItem>): Promise<void>;
+  updateItem(changes: QueueItemProgress): Promise<void>;
   setUploadProgress(progress: UploadProgress | null): void;
 }
 

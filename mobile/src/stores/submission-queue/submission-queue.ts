@@ -11,7 +11,7 @@ import { createPersistedStore } from '../persisted-store';
 import type { PersistedStore } from '../persisted-store';
 import { getHandler } from './item-handler';
 import type { ItemHandlers } from './item-handler';
-import type { QueueItem } from './queue-item';
+import type { QueueItem, QueueItemProgress } from './queue-item';
 import { createSendContext } from './send-context';
 import type { UploadProgress } from './send-context';
 
@@ -37,7 +37,7 @@ export interface SubmissionQueue extends Pick<PersistedStore<QueueItem[]>, 'stat
    * Take the item out of the queue, after `onWithdraw` has saved what it needs. Return false when
    * the write has already arrived. Reject, keeping the item, when the server cannot confirm which.
    */
-  withdrawItem(itemId: string, onWithdraw: (item: QueueItem) => Promise<void>): Promise<boolean>;
+  withdrawItem(itemId: string, onWithdraw?: (item: QueueItem) => Promise<void>): Promise<boolean>;
   /** Send now, with the backoff reset. The queue starts paused. */
   resume(): void;
   /** Abort the current upload and send nothing more. */
@@ -58,6 +58,13 @@ function isRefusal(error: unknown): error is ApiError {
   return error.status === 413 || (error.status !== 401 && error.code !== 'unexpected_response');
 }
 
+function findNextItem(items: QueueItem[]): QueueItem | undefined {
+  const refusedKeys = items.flatMap(({ refusal, sequenceKey }) => (refusal && sequenceKey) ?? []);
+  return items.find(
+    ({ refusal, sequenceKey }) => !refusal && !(sequenceKey && refusedKeys.includes(sequenceKey)),
+  );
+}
+
 export function createSubmissionQueue(dependencies: Dependencies): SubmissionQueue {
   const { storage, client, localFiles, handlers } = dependencies;
   const store = createPersistedStore<QueueItem[]>(storage, QUEUE_KEY, []);
@@ -72,7 +79,7 @@ export function createSubmissionQueue(dependencies: Dependencies): SubmissionQue
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let isPaused = true;
 
-  function updateItem(itemId: string, changes: Partial<QueueItem>): Promise<void> {
+  function updateItem(itemId: string, changes: QueueItemProgress): Promise<void> {
     return store.update((items) =>
       items.map((item) => (item.id === itemId ? { ...item, ...changes } : item)),
     );
@@ -114,7 +121,7 @@ export function createSubmissionQueue(dependencies: Dependencies): SubmissionQue
     clearTimeout(retryTimer);
     try {
       for (;;) {
-        const item = (await store.load()).find(({ refusal }) => !refusal);
+        const item = findNextItem(await store.load());
         if (!item || signal.aborted) return;
         await sendItem(item, signal);
         retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -159,11 +166,11 @@ export function createSubmissionQueue(dependencies: Dependencies): SubmissionQue
       return runSerially(async () => {
         const item = (await store.load()).find(({ id }) => id === itemId);
         if (!item) return false;
-        if (item.mayHaveArrived && (await getHandler(handlers, item).hasArrived(item, client))) {
+        if (item.mayHaveArrived && (await getHandler(handlers, item).hasArrived?.(item, client))) {
           await completeItem(item);
           return false;
         }
-        await onWithdraw(item);
+        await onWithdraw?.(item);
         await removeItem(itemId);
         return true;
       }).finally(scheduleSending);
