@@ -3,7 +3,7 @@ import { AxiosError } from 'axios';
 import type { AxiosAdapter } from 'axios';
 
 /** A method and a path under `/api`. `:id` matches one segment: `POST /jobs/:id/close`. */
-export type Route = `${'GET' | 'POST' | 'PATCH' | 'DELETE'} /${string}`;
+export type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
 export interface ApiRequest<Body = unknown> {
   method: string;
