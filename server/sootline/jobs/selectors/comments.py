@@ -39,7 +39,7 @@ def describe_comments(
     *, rows: list[dict[str, Any]], image_urls: ImageUrlBuilder
 ) -> list[dict[str, Any]]:
     """Replace `image_count` with the images in each row of `list_comment_rows`."""
-    comments = {row["id"]: row | {"images": []} for row in rows}
+    comments: dict[UUID | None, dict[str, Any]] = {row["id"]: row | {"images": []} for row in rows}
     ids_with_images = [row["id"] for row in comments.values() if row.pop("image_count")]
     if ids_with_images:
         for image in JobImage.objects.filter(comment_id__in=ids_with_images).order_by("position"):

@@ -18,7 +18,7 @@ def get_signed_image_file(*, token: str) -> FieldFile:
 
 def list_job_images(*, job: Job) -> list[JobImage]:
     """Return the job's images but those of its comments, with the intake images first."""
-    images = JobImage.objects.filter(job_id=job.id, comment_id=None).order_by(
+    images = JobImage.objects.filter(job_id=job.id, comment__isnull=True).order_by(
         "position", "created_at"
     )
     return sorted(images, key=lambda image: image.kind != ImageKind.INTAKE)

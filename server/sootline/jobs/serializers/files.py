@@ -50,7 +50,8 @@ class JobReportSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     revision = serializers.IntegerField()
     file_name = serializers.CharField()
-    source = serializers.ChoiceField(ReportSource.choices)
+    # The metaclass removes declared fields from the class, so this does not shadow `Field.source`.
+    source = serializers.ChoiceField(ReportSource.choices)  # type: ignore[assignment]
     size_bytes = serializers.IntegerField()
     is_outdated = serializers.BooleanField(help_text="True after a QC change or a newer revision.")
     created_at = serializers.DateTimeField()

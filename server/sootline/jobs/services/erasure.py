@@ -1,11 +1,13 @@
 from sootline.accounts.models import User
+from sootline.audit.selectors import get_known_phones
 from sootline.jobs.models import Job
 from sootline.notifications.models import Notification, NotificationKind
 
 
 def erase_personal_details(*, user: User, anonymous_name: str) -> None:
     """Remove the copies of the user's name and phone. Call it before the user's row changes."""
-    jobs = Job.objects.filter(organisation=user.organisation, pickup_contact_phone=user.phone)
+    phones = get_known_phones(user=user)
+    jobs = Job.objects.filter(organisation=user.organisation, pickup_contact_phone__in=phones)
     jobs.update(pickup_contact_name="", pickup_contact_phone="")
 
     notifications = list(

@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+from sootline.jobs.tests.factories import build_edit, get_future_date
 from sootline.jobs.tests.files import build_image_file, build_pdf_file
 
 
@@ -48,3 +49,16 @@ def upload_image(client, job, kind):
     response = post_image(client, job.id, kind=kind)
     assert response.status_code == 201, response.content
     return response.json()["id"]
+
+
+def put_promised_date(client, job, *, days, **body):
+    body["promised_date"] = get_future_date(days)
+    return client.put(f"/api/jobs/{job.id}/promised-date", body)
+
+
+def put_edit(client, job, **fields):
+    return client.put(f"/api/jobs/{job.id}", build_edit(job, **fields))
+
+
+def post_comment(client, job, **fields):
+    return client.post(f"/api/jobs/{job.id}/comments", {"id": uuid4(), "text": "Hello", **fields})

@@ -7,7 +7,7 @@ from uuid import uuid4
 from django.utils import timezone
 
 from sootline.accounts.tests.factories import AdminFactory, OemUserFactory, TechnicianFactory
-from sootline.jobs.models import JobAction, JobStatus
+from sootline.jobs.models import Job, JobAction, JobStatus
 from sootline.jobs.selectors.quality_check import get_open_rounds
 from sootline.jobs.services.images import upload_after_image, upload_intake_image
 from sootline.jobs.services.quality_check import update_qc_values
@@ -109,6 +109,13 @@ def move_job(job, status, actors):
         else "",
         centre_id=actors["staff"].centre_id if action == JobAction.SELECT_CENTRE else None,
     )
+
+
+def update_job(job, **fields):
+    """Set fields that no request can, such as a time in the past."""
+    Job.objects.filter(id=job.id).update(**fields)
+    job.refresh_from_db()
+    return job
 
 
 def list_filters(job):

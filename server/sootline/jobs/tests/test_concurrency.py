@@ -1,3 +1,4 @@
+from datetime import timedelta
 from functools import partial
 from uuid import uuid4
 
@@ -7,8 +8,10 @@ from sootline.accounts.tests.clients import create_api_client
 from sootline.accounts.tests.factories import OemUserFactory
 from sootline.core.tests.concurrency import run_concurrently
 from sootline.jobs.models import Job
-from sootline.jobs.tests.api import patch_filter, post_action, post_image
-from sootline.jobs.tests.factories import build_submission
+from sootline.jobs.tasks import send_reminders
+from sootline.jobs.tests.api import patch_filter, post_action, post_comment, post_image, put_edit
+from sootline.jobs.tests.factories import build_submission, update_job
+from sootline.notifications.models import Notification
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -96,3 +99,33 @@ def test_opposite_transfers_do_not_deadlock(
     )
 
     assert [response.status_code for response in responses] == [200, 200]
+
+
+def test_simultaneous_repeats_of_a_comment_make_one_comment(create_job, oem_user):
+    send_comment = partial(post_comment, job=create_job(), id=uuid4())
+
+    assert send_concurrently(oem_user, [send_comment] * 3) == [200, 200, 201]
+
+
+def test_either_an_edit_or_the_approval_of_its_old_version_gets_409(
+    create_job, oem_client, admin_client
+):
+    job = create_job()
+
+    responses = run_concurrently(
+        [
+            partial(put_edit, oem_client, job, make="Tata"),
+            partial(post_action, admin_client, job, "approve", version=1),
+        ]
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+def test_simultaneous_reminder_runs_send_one_reminder(create_job):
+    job = create_job("CentreSelected")
+    update_job(job, status_changed_at=job.status_changed_at - timedelta(days=2))
+
+    run_concurrently([send_reminders] * 3)
+
+    assert Notification.objects.filter(kind="acceptance_reminder").count() == 1

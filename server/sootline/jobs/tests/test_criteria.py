@@ -4,12 +4,8 @@ import pytest
 from django.utils import timezone
 
 from sootline.core.tests.assertions import assert_error
-from sootline.jobs.models import Job
 from sootline.jobs.tests.api import list_job_ids
-
-
-def update_job(job, **fields):
-    Job.objects.filter(id=job.id).update(**fields)
+from sootline.jobs.tests.factories import update_job
 
 
 def test_row_has_the_name_of_its_centre(create_job, admin_client, centre):

@@ -3,6 +3,7 @@
 import pytest
 
 from sootline.jobs.tests.api import get_detail, post_action
+from sootline.jobs.tests.factories import get_future_date, update_job
 
 MAX_PAGE_BYTES = 20_000
 
@@ -46,7 +47,7 @@ def test_advance_takes_a_fixed_number_of_queries(
 
 def test_full_page_is_at_most_20_kb(create_job, oem_client):
     for _ in range(26):
-        create_job()
+        update_job(create_job("Accepted"), promised_date=get_future_date(3))
 
     response = oem_client.get("/api/jobs")
 

@@ -5,10 +5,18 @@ from datetime import UTC
 import pytest
 from django.utils import timezone
 
+from sootline.jobs.serializers.comments import CommentSerializer
 from sootline.jobs.serializers.detail import JobDetailSerializer
 from sootline.jobs.serializers.lists import JobCountsSerializer, JobSummarySerializer
 from sootline.jobs.serializers.vehicles import VehicleSerializer
-from sootline.jobs.tests.api import advance_job, get_detail, post_action
+from sootline.jobs.tests.api import (
+    advance_job,
+    get_detail,
+    post_action,
+    post_comment,
+    put_promised_date,
+    upload_image,
+)
 from sootline.jobs.tests.factories import complete_qc
 
 
@@ -59,3 +67,20 @@ def test_vehicle_matches_its_serializer(qc_job, oem_client):
     [vehicle] = oem_client.get("/api/vehicles").json()["results"]
 
     assert_matches_serializer(vehicle, VehicleSerializer)
+
+
+def test_detail_with_logistics_matches_its_serializer(create_job, technician_client):
+    job = create_job("Accepted")
+    post_action(technician_client, job, "advance", to_status="Logistics", shipment={"carrier": "x"})
+
+    response = put_promised_date(technician_client, job, days=2)
+
+    assert_matches_serializer(response.json(), JobDetailSerializer)
+
+
+def test_comment_matches_its_serializer(qc_job, oem_client):
+    image_ids = [upload_image(oem_client, qc_job, "comment")]
+
+    response = post_comment(oem_client, qc_job, image_ids=image_ids)
+
+    assert_matches_serializer(response.json(), CommentSerializer)
