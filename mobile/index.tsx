@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { AppRoot } from '@/app-root';
 import { getApiUrl } from '@/config/api-url';
+import { expoPushAdapter } from '@/notifications/expo-push-adapter';
 import { deviceDocuments } from '@/services/device/documents';
 import { deviceHaptics } from '@/services/device/haptics';
 import { deviceLinking } from '@/services/device/linking';
@@ -22,6 +23,8 @@ const services: Services = {
   apiUrl,
   // Expo's `fetch` rejects the `{ uri }` parts of a multipart upload.
   httpAdapter: getAdapter('xhr'),
+  WebSocket,
+  push: expoPushAdapter,
   storage: AsyncStorage,
   network: createDeviceNetwork(apiUrl),
   createId: randomUUID,

@@ -2,8 +2,8 @@ function createProject(displayName, platform, options) {
   return {
     displayName,
     preset: `jest-expo/${platform}`,
-    // axios's React Native build has no adapter that works in Node.
-    moduleNameMapper: { '^axios$': require.resolve('axios') },
+    // The builds that the preset would select for React Native cannot connect from Node.
+    moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
     ...options,
   };

@@ -10,21 +10,29 @@ import { getApiUrl } from '@/config/api-url';
 import type { Services } from '@/services/services';
 
 import { browserDocuments } from './browser/documents';
+import { browserLinking } from './browser/linking';
 import { browserLocalFiles, restoreBrowserLocalFiles } from './browser/local-files';
 import { browserNetwork } from './browser/network';
 import { BrowserPdfView } from './browser/pdf-view';
 import { browserPhotos } from './browser/photos';
 import { browserScanner } from './browser/scanner';
 import { browserSharing } from './browser/sharing';
+import { createFakePush } from './fakes/push';
+
+const push = createFakePush('android', randomUUID);
+// Set `localStorage.isPushDenied = true` to preview a refused permission.
+push.isPermitted = localStorage.getItem('isPushDenied') === null;
 
 const services: Services = {
   apiUrl: getApiUrl(),
   httpAdapter: getAdapter('xhr'),
+  WebSocket,
+  push,
   storage: AsyncStorage,
   network: browserNetwork,
   createId: randomUUID,
   haptics: { notifySuccess() {}, notifyError() {}, notifySelection() {} },
-  linking: { openUrl: async (url) => void window.open(url), async openSettings() {} },
+  linking: browserLinking,
   localFiles: browserLocalFiles,
   photos: browserPhotos,
   scanner: browserScanner,

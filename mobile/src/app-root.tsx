@@ -15,6 +15,7 @@ import { useStore } from 'zustand';
 import { routeContext } from '@/navigation/route-context';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/services-context';
+import { PushProvider } from '@/stores/push-context';
 import { SessionStoreContext } from '@/stores/session-context';
 import { createSessionStore } from '@/stores/session-store';
 import { fontAssets } from '@/theme';
@@ -59,7 +60,9 @@ export function AppRoot({ services, initialUrl }: AppRootProps): ReactElement | 
         <GestureHandlerRootView>
           <KeyboardProvider>
             <StatusBar style="dark" />
-            <ExpoRoot context={routeContext} location={initialUrl} />
+            <PushProvider>
+              <ExpoRoot context={routeContext} location={initialUrl} />
+            </PushProvider>
           </KeyboardProvider>
         </GestureHandlerRootView>
       </SessionStoreContext>

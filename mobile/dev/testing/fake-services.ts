@@ -1,6 +1,7 @@
 import { getAdapter } from 'axios';
 import type { AxiosAdapter } from 'axios';
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 
 import type { Services } from '@/services/services';
 
@@ -9,23 +10,30 @@ import { createFakeLocalFiles } from '../fakes/local-files';
 import { createFakeNetwork } from '../fakes/network';
 import { FakePdfView } from '../fakes/pdf-view';
 import { createFakePhotos } from '../fakes/photos';
+import { createFakePush } from '../fakes/push';
 import { createFakeScanner } from '../fakes/scanner';
 import { createFakeSharing } from '../fakes/sharing';
+import { createFakeSocketServer } from '../fakes/socket';
 import { createFakeStorage } from '../fakes/storage';
+import { createFakeLinking } from './fake-linking';
+import { createNodeSocketClass } from './node-socket';
 
 /** Create one phone's fakes. Without `api`, requests go to the acceptance tests' real server. */
 export function createFakeServices(api?: { adapter: AxiosAdapter }) {
   const network = createFakeNetwork();
   const localFiles = createFakeLocalFiles();
   const photos = createFakePhotos(localFiles);
-  return {
+  const socketServer = createFakeSocketServer();
+  const services = {
     apiUrl: api ? '' : process.env.TEST_SERVER_URL!,
     httpAdapter: network.wrapAdapter(api?.adapter ?? getAdapter('http')),
+    WebSocket: api ? socketServer.WebSocket : createNodeSocketClass(network),
+    push: createFakePush(Platform.OS === 'ios' ? 'ios' : 'android', randomUUID),
     storage: createFakeStorage(),
     network,
     createId: randomUUID,
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
-    linking: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    linking: createFakeLinking(),
     localFiles,
     photos,
     scanner: createFakeScanner(photos),
@@ -33,4 +41,5 @@ export function createFakeServices(api?: { adapter: AxiosAdapter }) {
     sharing: createFakeSharing(),
     PdfView: FakePdfView,
   } satisfies Services;
+  return { ...services, socketServer };
 }

@@ -26,6 +26,7 @@ export async function renderApp({
   if (credentials) await createSessionStore(services).getState().signIn(credentials);
 
   async function startApp(initialUrl: string) {
+    services.linking.launchUrl = initialUrl;
     render(<AppRoot services={services} initialUrl={initialUrl} />);
     // Restoring the session and loading the fonts take only microtasks. `act` rethrows a render error.
     await act(() => new Promise((resolve) => setTimeout(resolve)));

@@ -4,14 +4,16 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '@/stores/account-context';
+import { usePollInterval } from '@/stores/live-updates-context';
 import { useSession } from '@/stores/session-context';
 
 const USER_QUERY_KEY = ['me'];
 
-/** Refresh the session's user on mount, on reconnect and on return to the foreground. */
-export function useUserQuery(): UseQueryResult<Me> {
+/** Refresh the session's user on mount, reconnect and foreground, and on an account event. */
+export function useUserQuery({ isPolling = false } = {}): UseQueryResult<Me> {
   const client = useApiClient();
   const updateUser = useSession((state) => state.updateUser);
+  const pollInterval = usePollInterval();
   return useQuery({
     queryKey: USER_QUERY_KEY,
     async queryFn({ signal }) {
@@ -19,6 +21,9 @@ export function useUserQuery(): UseQueryResult<Me> {
       if (!signal.aborted) updateUser(user);
       return user;
     },
+    refetchInterval: isPolling && pollInterval,
+    // The session has its own copy of the user.
+    meta: { isPersisted: false },
   });
 }
 

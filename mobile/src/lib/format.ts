@@ -12,10 +12,16 @@ const BYTES_PER_KILOBYTE = 1024;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MAX_RELATIVE_DAY_COUNT = 6;
+const MAX_BADGE_COUNT = 99;
+const TIME_FORMAT = 'h:mm aaa';
 
 /** Groups digits the Indian way: 184200 is "1,84,200". */
 export function formatNumber(value: number, maxFractionDigits = 0): string {
   return value.toLocaleString('en-IN', { maximumFractionDigits: maxFractionDigits });
+}
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 export function formatFileSize(byteCount: number): string {
@@ -33,7 +39,14 @@ export function formatDate(timestamp: string, now = new Date()): string {
 /** Returns "8 Jan, 10:02 am" or "Today, 7:40 am", in the device's time zone. */
 export function formatTimestamp(timestamp: string, now = new Date()): string {
   const day = isSameDay(timestamp, now) ? i18n.t('time.today') : formatDate(timestamp, now);
-  return `${day}, ${format(timestamp, 'h:mm aaa')}`;
+  return `${day}, ${format(timestamp, TIME_FORMAT)}`;
+}
+
+/** Returns "9:12 am" for a time today, and "8 Jan, 9:12 am" for another day. */
+export function formatRecentTime(timestamp: string, now = new Date()): string {
+  return isSameDay(timestamp, now)
+    ? format(timestamp, TIME_FORMAT)
+    : formatTimestamp(timestamp, now);
 }
 
 /** Returns the time since `timestamp` in its largest whole unit, and at least "1 min". */

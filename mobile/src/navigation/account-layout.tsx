@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { AccountProvider } from '@/stores/account-context';
+import { LiveUpdatesProvider } from '@/stores/live-updates-context';
+import { getCacheScope } from '@/stores/query-persistence';
 import { useSession } from '@/stores/session-context';
 import { SubmissionQueueProvider } from '@/stores/submission-queue-context';
 
@@ -12,10 +14,12 @@ export function AccountLayout(): ReactElement | null {
 
   // A move to another centre starts with an empty cache, as another account does.
   return (
-    <AccountProvider key={`${session.user.id}/${session.user.centre?.id}`} session={session}>
-      <SubmissionQueueProvider>
-        <AccountNavigator />
-      </SubmissionQueueProvider>
+    <AccountProvider key={getCacheScope(session.user)} session={session}>
+      <LiveUpdatesProvider>
+        <SubmissionQueueProvider>
+          <AccountNavigator />
+        </SubmissionQueueProvider>
+      </LiveUpdatesProvider>
     </AccountProvider>
   );
 }

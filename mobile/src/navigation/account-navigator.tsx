@@ -1,12 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useCurrentUser } from '@/hooks/use-current-user';
+import { isAwaitingApproval, useCurrentUser } from '@/hooks/use-current-user';
+import { usePushPermissionPrompt } from '@/hooks/use-push-permission';
 import { useUserQuery } from '@/hooks/use-user-query';
 
 import { canOpenRoute, listRouteNames } from './route-access';
 import { routeContext } from './route-context';
 import { stackOptions } from './stack-options';
+import { usePushMessages } from './use-push-messages';
 
 // The tabs have a navigator and guards of their own.
 const routeNames = listRouteNames(routeContext.keys(), '(account)').filter(
@@ -14,8 +16,10 @@ const routeNames = listRouteNames(routeContext.keys(), '(account)').filter(
 );
 
 export function AccountNavigator(): ReactElement {
-  useUserQuery();
   const user = useCurrentUser();
+  useUserQuery({ isPolling: isAwaitingApproval(user) });
+  usePushPermissionPrompt();
+  usePushMessages();
   const forbiddenRouteNames = routeNames.filter((name) => !canOpenRoute(user, name));
 
   return (

@@ -7,6 +7,7 @@ import { useSession } from '@/stores/session-context';
 import { listRouteNames } from './route-access';
 import { routeContext } from './route-context';
 import { stackOptions } from './stack-options';
+import { useLinkAfterSignIn } from './use-link-after-sign-in';
 
 const SIGN_IN_ROUTE_NAME = '(auth)/sign-in';
 
@@ -16,6 +17,7 @@ const otherAuthRouteNames = listRouteNames(routeContext.keys(), '(auth)')
 
 export function RootNavigator(): ReactElement {
   const isSignedIn = useSession((state) => state.session !== null);
+  useLinkAfterSignIn();
 
   return (
     <>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/ui';
+import { useUnreadCount } from '@/hooks/notification-queries';
 import { isAwaitingApproval, useCurrentUser } from '@/hooks/use-current-user';
 
 const TAB_ICONS = {
@@ -15,6 +16,7 @@ const TAB_ICONS = {
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const unreadCount = useUnreadCount();
   const hasTabs = !isAwaitingApproval(user);
   const homeTab = user.role === 'oem' ? 'jobs' : 'queue';
 
@@ -26,7 +28,10 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="index" options={{ title: t(`tabs.${homeTab}`) }} />
       <Tabs.Protected guard={hasTabs}>
         <Tabs.Screen name="filters" options={{ title: t('tabs.filters') }} />
-        <Tabs.Screen name="updates" options={{ title: t('tabs.updates') }} />
+        <Tabs.Screen
+          name="updates"
+          options={{ title: t('tabs.updates'), tabBarBadge: unreadCount }}
+        />
         <Tabs.Screen name="profile" options={{ title: t('tabs.profile') }} />
       </Tabs.Protected>
     </Tabs>

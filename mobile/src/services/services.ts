@@ -1,5 +1,8 @@
+import type { LiveSocketConstructor } from '@sootline/api-client';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+
+import type { PushAdapter } from '@/notifications/push-adapter';
 
 import type { DocumentService } from './documents';
 import type { HapticsService } from './haptics';
@@ -17,6 +20,8 @@ export interface Services {
   /** The server's origin, without `/api`. */
   apiUrl: string;
   httpAdapter: AxiosAdapter;
+  WebSocket: LiveSocketConstructor;
+  push: PushAdapter;
   storage: KeyValueStorage;
   network: NetworkService;
   /** Return a random UUID. */

@@ -1,5 +1,4 @@
-import type { ApiClient, Me } from '@sootline/api-client';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { createContext, useEffect, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 
@@ -9,31 +8,41 @@ import { createAccountStorage } from '@/services/storage';
 import type { KeyValueStorage } from '@/services/storage';
 
 import { createQueryClient } from './query-client';
+import { createPersistOptions } from './query-persistence';
+import { SessionStoreContext } from './session-context';
 import type { Session } from './session-store';
 
-interface Account {
-  user: Me;
-  client: ApiClient;
+interface Account extends Pick<Session, 'user' | 'client' | 'getAccessToken'> {
   storage: KeyValueStorage;
 }
 
 const AccountContext = createContext<Account | null>(null);
 AccountContext.displayName = 'AccountContext';
 
-/** Provide what belongs to one account. Give it the user's id as `key`. */
+/** Provide what belongs to one account. Give it the user's cache scope as `key`. */
 export function AccountProvider({
-  session: { user, client },
+  session: { user, client, getAccessToken },
   children,
 }: PropsWithChildren<{ session: Session }>): ReactElement {
   const services = useServices();
+  const sessionStore = useRequiredContext(SessionStoreContext);
   const [storage] = useState(() => createAccountStorage(services.storage, user.id));
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => createPersistOptions(storage, user));
 
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  // The stored cache ends with the session. Unsent work has keys of its own, and stays.
+  useEffect(
+    () => () => {
+      if (!sessionStore.getState().session) void persistOptions.persister.removeClient();
+    },
+    [sessionStore, persistOptions],
+  );
 
   return (
-    <AccountContext value={{ user, client, storage }}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    <AccountContext value={{ user, client, getAccessToken, storage }}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        {children}
+      </PersistQueryClientProvider>
     </AccountContext>
   );
 }
@@ -42,7 +51,7 @@ export function useAccount(): Account {
   return useRequiredContext(AccountContext);
 }
 
-export function useApiClient(): ApiClient {
+export function useApiClient(): Account['client'] {
   return useAccount().client;
 }
 

@@ -10,10 +10,12 @@ export function createQueryClient(): QueryClient {
       queries: {
         networkMode: 'always',
         refetchOnReconnect: true,
+        // A collected query would leave the stored cache too, which has its own size limit.
+        gcTime: Infinity,
         retry: (failureCount, error) =>
           failureCount < MAX_RETRY_COUNT && error instanceof ApiError && error.isTransient,
       },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -5,13 +5,12 @@ import type { StoreApi } from 'zustand';
 
 import type { Services } from '@/services/services';
 
+import { createSessionClient } from './session-client';
+import type { SessionClient, TokenRequest } from './session-client';
 import { createSessionStorage } from './session-storage';
 import type { StoredSession } from './session-storage';
 
-export interface Session extends StoredSession {
-  /** Sends this session's tokens and no other's, even after the session has ended. */
-  client: ApiClient;
-}
+export type Session = StoredSession & SessionClient;
 
 /** Why the app returned to Sign-in without being asked to. */
 export type SessionEndReason = 'expired' | 'admin';
@@ -26,6 +25,8 @@ export interface SessionState {
   signIn(credentials: LoginRequest): Promise<void>;
   /** Fetch the user that `tokens` belong to, and sign that user in. */
   startSession(tokens: SessionTokens): Promise<void>;
+  /** Continue the session with the tokens that `requestTokens` returns. */
+  replaceTokens(requestTokens: TokenRequest): Promise<void>;
   /** Store the server's latest copy of the signed-in user. */
   updateUser(user: Me): void;
   signOut(reason?: SessionEndReason): Promise<void>;
@@ -41,21 +42,16 @@ export function createSessionStore(
   const sessionStorage = createSessionStorage(services.storage);
 
   return createStore<SessionState>((set, get) => {
-    function createSessionClient(initialTokens: SessionTokens): ApiClient {
-      let tokens = initialTokens;
-      const client = createApiClient({
+    function connectSession(tokens: SessionTokens): SessionClient {
+      const sessionClient = createSessionClient({
         ...clientOptions,
-        session: {
-          getTokens: () => tokens,
-          // A renewed access token is not stored: it lasts 15 minutes, and a launch renews it.
-          setAccessToken: (access) => (tokens = { ...tokens, access }),
-          onExpired() {
-            // A late response to an earlier session must not end the current one.
-            if (get().session?.client === client) void get().signOut('expired');
-          },
+        tokens,
+        onExpired() {
+          // A late response to an earlier session must not end the current one.
+          if (get().session?.client === sessionClient.client) void get().signOut('expired');
         },
       });
-      return client;
+      return sessionClient;
     }
 
     function revokeTokens({ refresh }: SessionTokens): void {
@@ -72,7 +68,7 @@ export function createSessionStore(
       async restoreSession() {
         // Unreadable storage leads to Sign-in, where the next save replaces it.
         const stored = await sessionStorage.load().catch(() => null);
-        const session = stored && { ...stored, client: createSessionClient(stored.tokens) };
+        const session = stored && { ...stored, ...connectSession(stored.tokens) };
         set({ isRestored: true, session });
       },
 
@@ -82,15 +78,25 @@ export function createSessionStore(
       },
 
       async startSession(tokens) {
-        const client = createSessionClient(tokens);
-        const user = await getMe(client);
+        const sessionClient = connectSession(tokens);
+        const user = await getMe(sessionClient.client);
         if (user.role === 'admin') {
           revokeTokens(tokens);
           set({ endReason: 'admin' });
           return;
         }
         await sessionStorage.save({ tokens, user });
-        set({ session: { tokens, user, client }, endReason: null });
+        set({ session: { tokens, user, ...sessionClient }, endReason: null });
+      },
+
+      async replaceTokens(requestTokens) {
+        const earlierSession = get().session;
+        if (!earlierSession) throw new Error('replaceTokens requires a session.');
+        const tokens = await earlierSession.exchangeTokens(requestTokens);
+        const { session } = get();
+        if (session?.client !== earlierSession.client) return revokeTokens(tokens);
+        set({ session: { ...session, tokens } });
+        await sessionStorage.save({ tokens, user: session.user });
       },
 
       updateUser(user) {

@@ -7,8 +7,10 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '@/hooks/use-is-online';
 import { colors, componentStyles, spacing } from '@/theme';
 
+import { OfflineBanner } from './offline-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ScrollIntoViewContext } from './scroll-into-view';
 import { Text } from './text';
@@ -46,6 +48,7 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const ownScrollRef = useRef<ScreenScrollView>(null);
@@ -72,6 +75,7 @@ export function Screen({
         paddingRight: insets.right,
       }}
     >
+      {!isOnline && <OfflineBanner />}
       {(headerProps.title !== undefined || headerProps.onBack) && <ScreenHeader {...headerProps} />}
       {isScrollable ? (
         <KeyboardAwareScrollView

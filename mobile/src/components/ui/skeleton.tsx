@@ -9,11 +9,7 @@ import { Column, Row } from './layout';
 
 type SkeletonProps = { height: number; width?: DimensionValue; radius?: number };
 
-function Skeleton({
-  height,
-  width = '100%',
-  radius = radii.sm,
-}: SkeletonProps): ReactElement {
+function Skeleton({ height, width = '100%', radius = radii.sm }: SkeletonProps): ReactElement {
   return <View style={{ height, width, borderRadius: radius, backgroundColor: colors.disabled }} />;
 }
 

@@ -5,6 +5,9 @@ import { colors } from '@/theme';
 
 import { ListRow } from './list-row';
 
+// React Native uses `thumbColor` in both positions; react-native-web has a second prop for "on".
+const THUMB_COLORS = { thumbColor: colors.surface, activeThumbColor: colors.surface };
+
 type SwitchFieldProps = {
   label: string;
   description?: string;
@@ -32,7 +35,7 @@ export function SwitchField({
           onValueChange={onChange}
           disabled={isDisabled}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}
-          thumbColor={colors.surface}
+          {...THUMB_COLORS}
         />
       }
     />

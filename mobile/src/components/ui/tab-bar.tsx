@@ -1,7 +1,9 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatBadgeCount } from '@/lib/format';
 import { colors, MAX_FIXED_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { Icon } from './icon';
@@ -21,6 +23,8 @@ export function TabBar({
   insets,
   icons,
 }: TabBarProps): ReactElement {
+  const { t } = useTranslation();
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -28,7 +32,8 @@ export function TabBar({
         if (!icon) {
           return null;
         }
-        const label = descriptors[route.key]?.options.title;
+        const { title: label, tabBarBadge } = descriptors[route.key]?.options ?? {};
+        const badge = tabBarBadge ? formatBadgeCount(Number(tabBarBadge)) : null;
         const isSelected = index === state.index;
         const color = isSelected ? 'text' : 'textSecondary';
 
@@ -43,7 +48,7 @@ export function TabBar({
           <Touchable
             key={route.key}
             role="tab"
-            aria-label={label}
+            aria-label={badge ? t('tabs.withUnread', { label, unreadCount: badge }) : label}
             aria-selected={isSelected}
             onPress={selectTab}
             style={styles.tab}
@@ -54,6 +59,13 @@ export function TabBar({
             <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
               {label}
             </Text>
+            {badge !== null && (
+              <View style={styles.badge}>
+                <Text variant="badge" color="onPrimary" allowFontScaling={false}>
+                  {badge}
+                </Text>
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -76,6 +88,17 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.full,
     overflow: 'hidden',
+  },
+  badge: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: '50%',
+    minWidth: 18,
+    alignItems: 'center',
+    marginLeft: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.danger,
   },
   selectedIndicator: { backgroundColor: colors.accentSoft },
 });

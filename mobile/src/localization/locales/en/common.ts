@@ -17,6 +17,7 @@ export const common = {
     filters: 'Filters',
     updates: 'Updates',
     profile: 'Profile',
+    withUnread: '{{label}}, {{unreadCount}} unread',
   },
   field: {
     choose: 'Choose',
@@ -27,6 +28,13 @@ export const common = {
     hidePassword: 'Hide password',
     reasonRequired: 'Write a short reason.',
     tooLong: 'Use at most {{maxLength}} characters.',
+  },
+  offline: { title: 'You are offline', lastSync: 'Last synced {{time}}' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown. Your drafts and unsent work are still on this phone.',
+    retry: 'Try again',
+    back: 'Go back',
   },
   state: { loading: 'Loading', failed: 'This did not load' },
   status: {

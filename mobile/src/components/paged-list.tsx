@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FailedState, Notice, SkeletonCards, useRefreshControl } from '@/components/ui';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { getErrorMessage } from '@/localization';
+import { componentStyles, spacing } from '@/theme';
+
+interface PagedListProps<Row> {
+  /** Its `data` holds the rows of every loaded page. */
+  query: UseInfiniteQueryResult<Row[]>;
+  getKey: (row: Row) => string;
+  renderRow: (row: Row) => ReactElement;
+  onRefresh: () => Promise<unknown>;
+  failureTitles: { load: string; refresh: string; nextPage: string };
+  emptyState: ReactElement | null;
+  /** Shown above the first row. */
+  header?: ReactNode;
+  bottomPadding?: number;
+}
+
+/** A list of cards with paging, pull to refresh, and its loading, empty and failed states. */
+export function PagedList<Row>({
+  query,
+  getKey,
+  renderRow,
+  onRefresh,
+  failureTitles,
+  emptyState,
+  header,
+  bottomPadding = spacing.sm,
+}: PagedListProps<Row>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  function renderPlaceholder() {
+    if (query.isLoadingError) {
+      return <FailedState title={failureTitles.load} error={query.error} onRetry={onRefresh} />;
+    }
+    return query.isPending ? <SkeletonCards /> : emptyState;
+  }
+
+  function renderFailure(title: string, onRetry: () => void) {
+    return (
+      <View style={styles.row}>
+        <Notice
+          tone="warning"
+          title={title}
+          message={getErrorMessage(query.error)}
+          action={{ label: t('actions.retry'), isBusy: query.isFetching, onPress: onRetry }}
+        />
+      </View>
+    );
+  }
+
+  function renderFooter() {
+    if (query.isFetchNextPageError) {
+      return renderFailure(failureTitles.nextPage, query.fetchNextPage);
+    }
+    return query.hasNextPage ? <SkeletonCards count={1} /> : null;
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={getKey}
+      renderItem={({ item }) => (
+        <View style={[componentStyles.content, styles.row]}>{renderRow(item)}</View>
+      )}
+      ListHeaderComponent={
+        <>
+          {/* Offline, the banner already says how old the rows are. */}
+          {query.isRefetchError && isOnline && renderFailure(failureTitles.refresh, onRefresh)}
+          {header}
+        </>
+      }
+      ListHeaderComponentStyle={componentStyles.content}
+      ListEmptyComponent={<View style={componentStyles.content}>{renderPlaceholder()}</View>}
+      ListFooterComponent={renderFooter()}
+      ListFooterComponentStyle={componentStyles.content}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      // By default the list would keep the old first row in view, and so hide a new row above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottomPadding }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.md },
+});
