@@ -68,11 +68,17 @@ def run_redis_server(port: int) -> Iterator[Process]:
 def run_api_server(environment: Environment) -> Iterator[int]:
     """Yield the port of one uvicorn process."""
     port = find_free_port()
+    with run_api_process(environment, port):
+        yield port
+
+
+@contextmanager
+def run_api_process(environment: Environment, port: int) -> Iterator[Process]:
     options = ["--host", HOST, "--port", str(port), "--lifespan", "off", "--log-level", "warning"]
     command = [sys.executable, "-m", "uvicorn", "config.asgi:application", *options]
     with _run_process(command, environment) as process:
         _wait_for_listener(process, port)
-        yield port
+        yield process
 
 
 @contextmanager

@@ -1,7 +1,7 @@
 """Takes one planned job through the real services, each step at its own time."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 from random import Random
 from typing import Any, Literal
@@ -16,16 +16,20 @@ from dev.demo.filter_images import FilterCondition, draw_filter_photo
 from dev.demo.plans import JobPlan, Outcome, Step
 from dev.demo.report_pdf import ReportRow, render_report
 from sootline.accounts.models import User
-from sootline.jobs.models import FilterType, JobAction, JobStatus
+from sootline.jobs.models import CleaningMethod, FilterType, JobAction, JobStatus
 from sootline.jobs.services.images import upload_after_image, upload_intake_image
 from sootline.jobs.services.quality_check import update_qc_values
 from sootline.jobs.services.reports import upload_report
 from sootline.jobs.services.submission import JobSubmission, submit_job
 from sootline.jobs.services.transitions import transition_job
+from sootline.reports.services import generate_report
 
 PHOTO_VARIANT_COUNT = 5
 KM_PER_DAY = 310
 ENGINE_HOURS_PER_DAY = 8
+# Older jobs get an uploaded report, which is much quicker to make.
+GENERATED_REPORT_MAX_AGE = timedelta(days=30)
+CLEANING_METHODS = (CleaningMethod.THERMAL, CleaningMethod.PNEUMATIC, CleaningMethod.AQUEOUS)
 
 Actor = Literal["owner", "admin", "manager", "technician", "busy_centre_manager"]
 
@@ -103,7 +107,10 @@ class JobRunner:
         elif step is Step.CHECK_FILTERS:
             while self.unchecked_serials:
                 self._check_next_filter()
-            self._upload_report()
+            if self.plan.time_since_last_step < GENERATED_REPORT_MAX_AGE:
+                generate_report(job_id=self.job_id, actor=self.actors["technician"])
+            else:
+                self._upload_report()
         else:
             self._apply_transition(step)
 
@@ -126,7 +133,12 @@ class JobRunner:
             and vehicle.engine_hours - days_ago * ENGINE_HOURS_PER_DAY,
             "notes": self.plan.notes,
             "filters": [
-                {"id": filter_id, "serial": serial, "type": get_filter_type(index)}
+                {
+                    "id": filter_id,
+                    "serial": serial,
+                    "type": get_filter_type(index),
+                    "image_ids": image_ids[index : index + 1],
+                }
                 for index, (serial, filter_id) in enumerate(self.filter_ids.items())
             ],
             "image_ids": image_ids,
@@ -183,6 +195,8 @@ class JobRunner:
             "failure_reason": outcome.failure_reason,
             "is_not_cleaned": outcome.is_not_cleaned,
         }
+        if not outcome.is_not_cleaned:
+            values["cleaning_method"] = Random(serial).choice(CLEANING_METHODS)
         update_qc_values(**target, values=values)
 
     def _upload_report(self) -> None:
@@ -203,7 +217,7 @@ class JobRunner:
     def _create_photos(self, condition: FilterCondition, count: int) -> list["ContentFile[bytes]"]:
         return [
             ContentFile(draw_filter_photo(condition, variant), name="photo.jpg")
-            for variant in self.random.sample(range(PHOTO_VARIANT_COUNT), count)
+            for variant in self.random.sample(range(max(PHOTO_VARIANT_COUNT, count)), count)
         ]
 
 

@@ -44,7 +44,12 @@ IRREGULAR_HISTORIES = (
 
 def build_job_plans(random: Random) -> list[JobPlan]:
     recent_plans = [replace(plan, photo_count=3) for plan in _build_recent_plans(random)]
-    return [*_build_history_plans(random), *_build_returning_filter_plans(), *recent_plans]
+    return [
+        *_build_history_plans(random),
+        *_build_due_filter_plans(random),
+        *_build_returning_filter_plans(),
+        *recent_plans,
+    ]
 
 
 def _build_recent_plans(random: Random) -> list[JobPlan]:
@@ -93,6 +98,17 @@ def _build_returning_filter_plans() -> list[JobPlan]:
         JobPlan(vehicle, plans.CLOSED, 432 * DAY, HOSUR, Outcome(15.1, 3.4, 240), 59_300),
         JobPlan(vehicle, plans.CLOSED, 203 * DAY, CHAKAN, Outcome(16.9, 3.8, 285), 122_700),
         JobPlan(vehicle, plans.DELIVERED, DAY, CHAKAN, Outcome(18.4, 4.2, 310), 185_100, 3),
+    ]
+
+
+def _build_due_filter_plans(random: Random) -> list[JobPlan]:
+    """Two cleanings each of a vehicle that is due in two weeks, and of one that is overdue."""
+    due_vehicle, overdue_vehicle = (generate_vehicle(DECCAN, random) for _ in range(2))
+    return [
+        JobPlan(due_vehicle, plans.CLOSED, 350 * DAY),
+        JobPlan(due_vehicle, plans.CLOSED, 165 * DAY),
+        JobPlan(overdue_vehicle, plans.CLOSED, 340 * DAY),
+        JobPlan(overdue_vehicle, plans.CLOSED, 176 * DAY),
     ]
 
 

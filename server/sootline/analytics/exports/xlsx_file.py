@@ -97,7 +97,7 @@ def build_number_cell(number: float) -> str:
 
 
 def build_time_cell(time: datetime) -> str:
-    return f'<c s="{TIME_STYLE}"><v>{(time - EXCEL_EPOCH) / DAY:.7f}</v></c>'
+    return f'<c s="{TIME_STYLE}"><v>{(time - EXCEL_EPOCH) / DAY}</v></c>'
 
 
 BUILDERS_BY_TYPE: dict[CellType, Callable[[Any], str]] = {

@@ -8,8 +8,7 @@ from sootline.analytics.estimates import describe_next_cleaning, get_due_soon_cu
 from sootline.analytics.models import FilterSummary
 from sootline.core.roles import Role
 from sootline.jobs.models import OPEN_STATUSES, Filter
-from sootline.jobs.search import build_search_key
-from sootline.jobs.selectors.criteria import build_search_condition
+from sootline.jobs.search import build_search_condition, build_search_key
 
 RESPONSE_COLUMNS = (
     "serial",

@@ -5,15 +5,14 @@ from django.core.validators import MinValueValidator
 from rest_framework import serializers
 
 from sootline.jobs.models import FailureReason, JobStatus
+from sootline.jobs.serializers.lists import JobPeriodSerializer
 
 # Bounds the length of `jobs_per_month`.
 MIN_DATE = date(2000, 1, 1)
 
 
-class AnalyticsQuerySerializer(serializers.Serializer[Any]):
+class AnalyticsQuerySerializer(JobPeriodSerializer):
     date_from = serializers.DateField(required=False, validators=[MinValueValidator(MIN_DATE)])
-    date_to = serializers.DateField(required=False)
-    centre_id = serializers.UUIDField(required=False)
 
 
 class FiguresSerializer(serializers.Serializer[Any]):

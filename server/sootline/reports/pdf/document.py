@@ -13,6 +13,8 @@ MARGIN = 16
 FOOTER_HEIGHT = 20
 CORNER_RADIUS = 2
 LINE_HEIGHT_PER_POINT = 0.5
+# fpdf2 replaces this in all text. `write_text` removes no-break spaces, so no user's text has it.
+PAGE_COUNT_ALIAS = "{\u00a0}"
 
 TEXT = "#111827"
 SECONDARY_TEXT = "#5B6472"
@@ -57,6 +59,7 @@ class Document(FPDF):
         self.set_text_shaping(True, features={"calt": False})
         self.set_margins(MARGIN, MARGIN)
         self.set_auto_page_break(True, FOOTER_HEIGHT)
+        self.alias_nb_pages(PAGE_COUNT_ALIAS)
         self.c_margin = 0
 
     def footer(self) -> None:
@@ -65,7 +68,7 @@ class Document(FPDF):
         self.ln(2)
         self.set_style(LABEL)
         self.cell(text=self.footer_text)
-        self.cell(0, text=f"Page {self.page_no()} of {{nb}}", align=Align.R)
+        self.cell(0, text=f"Page {self.page_no()} of {PAGE_COUNT_ALIAS}", align=Align.R)
 
     def set_style(self, style: TextStyle) -> None:
         self.set_font(FONT_FAMILIES[0], style.emphasis, style.size)

@@ -1,0 +1,223 @@
+from concurrent.futures import ThreadPoolExecutor, wait
+from io import BytesIO
+from random import Random
+from uuid import uuid4
+
+import pytest
+from django.db import connection
+from PIL import Image
+from pypdf import PdfReader
+
+from sootline.accounts.tests.factories import OemUserFactory
+from sootline.analytics.tests.scenarios import NOT_CLEANED, TimedJob, build_values
+from sootline.core.tests.assertions import assert_error, get_errors
+from sootline.jobs.models import JobImage
+from sootline.jobs.services.images import upload_after_image
+from sootline.jobs.services.quality_check import update_qc_values
+from sootline.jobs.tests.api import post_action
+from sootline.jobs.tests.files import build_image_file, encode_image
+from sootline.reports import services
+from sootline.reports.pdf.photos import MAX_PHOTO_BYTES, read_photo
+from sootline.reports.pdf.wording import format_whole_number
+
+# Long enough for a write that is not blocked to commit.
+BLOCKED_WRITE_TIMEOUT_SECONDS = 0.5
+
+
+@pytest.fixture
+def create_checked_job(oem_user, admin_user, technician):
+    """Create a job in QualityCheck whose filters have the given values and an after image."""
+
+    def create(values_by_serial=None, **fields):
+        values_by_serial = values_by_serial or {"AB-1001": build_values()}
+        actors = {"oem_user": oem_user, "admin_user": admin_user, "staff_user": technician}
+        job = TimedJob("2026-06-01 10:00", serials=list(values_by_serial), **(actors | fields))
+        job.start_quality_check()
+        job.record_values(values_by_serial)
+        return job
+
+    return create
+
+
+def post_generation(client, job):
+    return client.post(f"/api/jobs/{job.job.id}/report/generate")
+
+
+def generate_pdf(client, job):
+    assert post_generation(client, job).status_code == 201
+    return PdfReader(BytesIO(client.get(f"/api/jobs/{job.job.id}/report").content))
+
+
+def generate_text(client, job):
+    pages = generate_pdf(client, job).pages
+    return " ".join(word for page in pages for word in page.extract_text().split())
+
+
+def find_missing_phrases(text, phrases):
+    return [phrase for phrase in phrases if phrase not in text]
+
+
+def test_report_names_the_parties_and_the_vehicle(create_checked_job, technician_client, centre):
+    centre.gstin = "27AAACC1206D1ZG"
+    centre.save()
+    job = create_checked_job(engine_hours=5120)
+
+    phrases = [
+        job.job.ticket_number,
+        centre.name,
+        "GSTIN 27AAACC1206D1ZG",
+        job.job.organisation_name,
+        f"GSTIN {job.job.organisation_gstin}",
+        "MH 14 HG 0937",
+        "Eicher Pro 6028, 2023",
+        "Odometer 1,84,200 km",
+        "Engine hours 5,120",
+    ]
+    assert find_missing_phrases(generate_text(technician_client, job), phrases) == []
+
+
+def test_report_states_the_filters_result(create_checked_job, technician_client, technician):
+    job = create_checked_job({"AB-1001": build_values("18.4", "4.2", cleaning_method="thermal")})
+
+    phrases = [
+        "The filter passed the quality check",
+        "AB-1001",
+        "Before 18.4 kPa 14.820 kg",
+        "After 4.2 kPa 14.550 kg",
+        "Reduced by 77.2% 270 g",
+        "Cleaning method Thermal",
+        f"Checked by {technician.name}, 4 Jun 2026, 10:00 pm",
+    ]
+    assert find_missing_phrases(generate_text(technician_client, job), phrases) == []
+
+
+def test_failure_has_its_reason_and_note(create_checked_job, technician_client):
+    note = "**Replace** it: ₹48,000 <b>{nb}</b>"
+    failure = build_values(20, 15, "oil_or_coolant", failure_note=note)
+    job = create_checked_job({"AB-1001": build_values(), "AB-1002": failure})
+
+    phrases = ["1 of 2 filters passed", "Failed", "Reason Oil or coolant", note]
+    assert find_missing_phrases(generate_text(technician_client, job), phrases) == []
+
+
+def test_filter_that_was_not_cleaned_has_no_after_values(create_checked_job, technician_client):
+    text = generate_text(technician_client, create_checked_job({"AB-1001": NOT_CLEANED}))
+
+    assert find_missing_phrases(text, ["Not cleaned", "Reason Cracked"]) == []
+    assert text.count("8 kPa") == text.count("14.820 kg") == 1
+
+
+def test_hindi_is_drawn_with_the_devanagari_font(create_checked_job, technician_client):
+    job = create_checked_job(oem_user=OemUserFactory(organisation__name="मालवा Transport"))
+
+    [page] = generate_pdf(technician_client, job).pages
+
+    assert "मालवा" in page.extract_text()
+    assert any("Devanagari" in font["/BaseFont"] for font in page["/Resources"]["/Font"].values())
+
+
+def test_second_round_after_a_dispute_keeps_the_first(create_checked_job, technician_client):
+    job = create_checked_job()
+    job.deliver({})
+    job.dispute()
+    job.record_values({"AB-1001": build_values(9, 3)})
+
+    phrases = ["Revision 2", "Round 2", "Before 9 kPa", "Round 1 Passed · 20 kPa to 5 kPa"]
+    assert find_missing_phrases(generate_text(technician_client, job), phrases) == []
+
+
+def test_reworked_round_is_left_out(create_checked_job, technician_client):
+    job = create_checked_job({"AB-1001": build_values("19.6", "11.8")})
+    job.rework()
+    job.record_values({"AB-1001": build_values(9, 3)})
+
+    assert "19.6" not in generate_text(technician_client, job)
+
+
+def test_every_page_of_ten_filters_is_numbered(create_checked_job, technician_client):
+    serials = [f"AB-10{index:02}" for index in range(10)]
+    job = create_checked_job(dict.fromkeys(serials, build_values()))
+
+    pages = [page.extract_text() for page in generate_pdf(technician_client, job).pages]
+
+    assert find_missing_phrases("".join(pages), serials) == []
+    assert all(f"Page {number} of" in text for number, text in enumerate(pages, start=1))
+
+
+def test_photo_of_noise_stays_within_its_share_of_the_size_limit(create_checked_job, technician):
+    job_filter = create_checked_job().job.filters.get()
+    noise = Image.frombytes("RGB", (720, 720), Random(1).randbytes(720 * 720 * 3))
+    image, _ = upload_after_image(
+        job_id=job_filter.job_id,
+        filter_id=job_filter.id,
+        image_id=uuid4(),
+        file=build_image_file(encode_image(noise)),
+        actor=technician,
+    )
+
+    assert len(read_photo(JobImage.objects.get(id=image.id)).getvalue()) <= MAX_PHOTO_BYTES
+
+
+def test_generated_report_allows_delivery(create_checked_job, technician_client):
+    job = create_checked_job()
+
+    assert post_generation(technician_client, job).json()["source"] == "generated"
+    assert (
+        post_action(technician_client, job.job, "advance", to_status="Delivery").status_code == 200
+    )
+
+
+def test_incomplete_filter_is_named(create_checked_job, technician_client):
+    job = create_checked_job()
+    job.rework()
+
+    response = post_generation(technician_client, job)
+
+    assert response.status_code == 422
+    assert get_errors(response) == [
+        ("filters.AB-1001", "missing_qc_values"),
+        ("filters.AB-1001", "missing_after_image"),
+    ]
+
+
+def test_generation_is_refused_after_delivery(create_checked_job, technician_client):
+    job = create_checked_job()
+    job.deliver({})
+
+    assert_error(post_generation(technician_client, job), 409, "qc_locked")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_qc_change_during_rendering_outdates_the_report(
+    create_checked_job, technician, monkeypatch
+):
+    job_filter = create_checked_job().job.filters.get()
+
+    def change_values():
+        update_qc_values(
+            job_id=job_filter.job_id,
+            filter_id=job_filter.id,
+            values=build_values(20, 6),
+            actor=technician,
+        )
+        connection.close()
+
+    with ThreadPoolExecutor(1) as executor:
+
+        def render_during_change(certificate):
+            wait([executor.submit(change_values)], BLOCKED_WRITE_TIMEOUT_SECONDS)
+            return b"%PDF-"
+
+        monkeypatch.setattr(services, "render_certificate", render_during_change)
+        report = services.generate_report(job_id=job_filter.job_id, actor=technician)
+
+    report.refresh_from_db()
+    assert report.is_outdated
+
+
+@pytest.mark.parametrize(
+    ("number", "expected"),
+    [(999, "999"), (1000, "1,000"), (12_345_678, "1,23,45,678"), (-1200, "\u22121,200")],
+)
+def test_numbers_are_grouped_the_indian_way(number, expected):
+    assert format_whole_number(number) == expected
