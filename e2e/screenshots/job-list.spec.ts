@@ -1,5 +1,13 @@
 import type { Page } from '@playwright/test';
-import { createApprovedOem, createStaffedCentre, getDemoAccount } from '@sootline/test-support';
+import { getMe, revokeOrganisationApproval } from '@sootline/api-client';
+import type { PaginatedJobSummaryList } from '@sootline/api-client';
+import {
+  createApprovedOem,
+  createJobScenario,
+  createStaffedCentre,
+  createSubmittedJob,
+  getDemoAccount,
+} from '@sootline/test-support';
 
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
@@ -13,6 +21,17 @@ async function waitForCards(page: Page) {
 
 async function selectTab(page: Page, name: RegExp) {
   await page.getByRole('tab', { name }).click();
+}
+
+async function changeJobList(
+  page: Page,
+  url: RegExp,
+  change: (list: PaginatedJobSummaryList) => PaginatedJobSummaryList,
+) {
+  await page.route(url, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: change(await response.json()) });
+  });
 }
 
 test('Jobs', async ({ openApp }) => {
@@ -64,6 +83,74 @@ test('Jobs while loading and after failures', async ({ openApp }) => {
   await selectTab(page, /All/);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await saveScreenshot(page, 'app/jobs-loading');
+});
+
+test('Jobs offline', async ({ openApp }) => {
+  const page = await openApp({ account: await getDemoAccount('oem') });
+  await waitForCards(page);
+  await page.context().setOffline(true);
+  await expect(page.getByText('You are offline')).toBeVisible();
+  await saveScreenshot(page, 'app/jobs-offline');
+
+  await selectTab(page, /Closed/);
+  await expect(page.getByText('This list is not on your phone yet')).toBeVisible();
+  await saveScreenshot(page, 'app/jobs-offline-not-loaded');
+
+  await page.getByRole('searchbox').fill('ka51');
+  await expect(page.getByText(/were searched/)).toBeVisible();
+  await saveScreenshot(page, 'app/jobs-offline-search');
+
+  await page.getByRole('searchbox').fill('ZZ 99');
+  await expect(page.getByText('No matching jobs')).toBeVisible();
+  await saveScreenshot(page, 'app/jobs-offline-no-match');
+});
+
+test('Jobs with an empty Active tab', async ({ openApp }) => {
+  const page = await openApp({ account: (await createJobScenario('Cancelled')).oem });
+  await expect(page.getByText('No active jobs')).toBeVisible();
+  await saveScreenshot(page, 'app/jobs-active-empty');
+});
+
+test('Jobs with a failed next page, and an empty Closed tab', async ({ openApp }) => {
+  const account = await createApprovedOem();
+  await createSubmittedJob(account);
+  const page = await openApp({
+    account,
+    prepare: async (page) => {
+      await changeJobList(page, /tab=active/, (list) => ({ ...list, next: 'second-page' }));
+      await failRequests(page, /cursor=second-page/);
+    },
+  });
+  await expect(page.getByText('More jobs did not load')).toBeVisible();
+  await saveScreenshot(page, 'app/jobs-next-page-failed');
+
+  await selectTab(page, /Closed/);
+  await expect(page.getByText('No closed jobs')).toBeVisible();
+  await saveScreenshot(page, 'app/jobs-closed-empty');
+});
+
+test('Existing Jobs', async ({ openApp }) => {
+  const { oem } = await createJobScenario('Processing');
+  const admin = await getDemoAccount('admin');
+  const reason = 'The GSTIN was cancelled.';
+  await revokeOrganisationApproval(admin.client, oem.user.organisation!.id, { reason });
+  const user = await getMe(oem.client);
+  const page = await openApp({ account: { ...oem, user }, path: '/existing-jobs' });
+  await waitForCards(page);
+  await saveScreenshot(page, 'app/existing-jobs');
+});
+
+test('Queue with an off-road vehicle and an overdue job', async ({ openApp }) => {
+  const promised_date = new Date(Date.now() - 2 * 86_400_000).toISOString().slice(0, 10);
+  const changes = [{ is_vehicle_off_road: true }, { is_overdue: true, promised_date }];
+  const page = await openApp({ account: await getDemoAccount('technician') });
+  await changeJobList(page, /tab=in_progress/, (list) => ({
+    ...list,
+    results: list.results.map((job, index) => ({ ...job, ...changes[index] })),
+  }));
+  await selectTab(page, /In progress/);
+  await expect(page.getByText(/days overdue/).first()).toBeVisible();
+  await saveScreenshot(page, 'app/queue-urgent');
 });
 
 test('Queue', async ({ openApp }) => {

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { createApprovedOem, createSubmittedJob, getFixturePath } from '@sootline/test-support';
+import { createApprovedOem, createSubmittedJob } from '@sootline/test-support';
 import type { FixtureName } from '@sootline/test-support';
 
+import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
@@ -9,35 +10,26 @@ import { saveScreenshot } from '../support/screenshots';
 const PHOTO_NAMES: FixtureName[] = ['filter-before.jpg', 'filter-before-2.jpg', 'filter-after.jpg'];
 const UPLOAD_URL = '**/api/jobs/*/images';
 
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-async function fillVehicle(page: Page) {
-  await fillField(page, 'Registration', 'MH 12 RT 2204');
-  await fillField(page, 'Make', 'Tata');
-  await fillField(page, 'Model', 'Signa 4825');
-  await fillField(page, 'Year', '2023');
-  await fillField(page, 'Odometer', '1,84,200');
+function fillVehicle(page: Page) {
+  return fillFields(page, {
+    Registration: 'MH 12 RT 2204',
+    Make: 'Tata',
+    Model: 'Signa 4825',
+    Year: '2023',
+    Odometer: '1,84,200',
+  });
 }
 
 async function fillJob(page: Page) {
   await fillVehicle(page);
-  await clickButton(page, 'Done');
-  await fillField(page, 'Filter 1 serial', 'A0014907492-21B');
-  await clickButton(page, 'Add a photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Choose from gallery');
-  await (await fileChooser).setFiles(PHOTO_NAMES.map(getFixturePath));
+  await pressButton(page, 'Done');
+  await fillFields(page, { 'Filter 1 serial': 'A0014907492-21B' });
+  await addPhotos(page, PHOTO_NAMES);
   await expect(page.getByText('3 of 10')).toBeVisible();
 }
 
 async function submitJob(page: Page) {
-  await clickButton(page, 'Submit');
+  await pressButton(page, 'Submit');
   await expect(page.getByText(/^Job saved/)).toBeVisible();
   await expect(page.getByText(/^Job saved/)).toBeHidden();
 }
@@ -47,15 +39,15 @@ test('New Job, empty and with errors', async ({ openApp }) => {
   await expect(page.getByText('Registration', { exact: true })).toBeVisible();
   await saveScreenshot(page, 'app/new-job-empty');
 
-  await clickButton(page, 'Submit');
+  await pressButton(page, 'Submit');
   await expect(page.getByText('Add at least one photo.')).toBeVisible();
   await saveScreenshot(page, 'app/new-job-errors', { height: 1500 });
 
   await page.evaluate(() => localStorage.setItem('deniedPhotoSource', 'camera'));
-  await clickButton(page, 'Add a photo');
+  await pressButton(page, 'Add a photo');
   await saveScreenshot(page, 'app/new-job-photo-source');
 
-  await clickButton(page, 'Take photo');
+  await pressButton(page, 'Take photo');
   await page.getByRole('button', { name: 'Open Settings' }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'app/new-job-camera-denied');
 });
@@ -65,20 +57,21 @@ test('New Job, filled in', async ({ openApp }) => {
   await fillJob(page);
   await saveScreenshot(page, 'app/new-job-filled');
 
-  await clickButton(page, 'View or remove photo 1');
+  await pressButton(page, 'View or remove photo 1');
+  await page.getByRole('radio', { name: 'A0014907492-21B' }).click();
   await saveScreenshot(page, 'app/new-job-photo');
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
 
-  await clickButton(page, 'Add a filter');
-  await fillField(page, 'Filter 2 serial', 'A0014907492-21B');
+  await pressButton(page, 'Add a filter');
+  await fillFields(page, { 'Filter 2 serial': 'A0014907492-21B' });
   await page.getByRole('button', { name: 'Edit vehicle' }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'app/new-job-duplicate-serial');
 
-  await clickButton(page, 'Discard draft');
+  await pressButton(page, 'Discard draft');
   await saveScreenshot(page, 'app/new-job-discard');
-  await clickButton(page, 'Keep draft');
+  await pressButton(page, 'Keep draft');
 
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(page.getByText('Continue this draft')).toBeVisible();
   await saveScreenshot(page, 'app/jobs-draft');
 });
@@ -87,7 +80,7 @@ test('New Job, without an odometer on a small phone', async ({ openApp }) => {
   const page = await openApp({ account: await createApprovedOem(), path: '/jobs/new', width: 320 });
   await fillVehicle(page);
   await page.getByRole('switch', { name: 'No odometer' }).click();
-  await fillField(page, 'Engine hours', '6400');
+  await fillFields(page, { 'Engine hours': '6400' });
   await saveScreenshot(page, 'app/new-job-no-odometer');
 });
 
@@ -95,7 +88,7 @@ test('a queued job, from offline to sent', async ({ openApp }) => {
   const account = await createApprovedOem();
   await createSubmittedJob(account);
   const page = await openApp({ account });
-  await clickButton(page, 'New Job');
+  await pressButton(page, 'New Job');
   await fillJob(page);
   await page.context().setOffline(true);
   await submitJob(page);
@@ -133,7 +126,7 @@ test('a refused job', async ({ openApp }) => {
   await expect(page.getByText('This job was not accepted')).toBeVisible();
   await saveScreenshot(page, 'app/jobs-queued-refused');
 
-  await clickButton(page, 'Edit job MH 12 RT 2204');
+  await pressButton(page, 'Edit job MH 12 RT 2204');
   await expect(page.getByText('3 of 10')).toBeVisible();
   await saveScreenshot(page, 'app/new-job-refused');
 });

@@ -6,6 +6,8 @@ import type {
   JobSubmissionRequest,
 } from '@sootline/api-client';
 
+import { matchesSearch } from '@/lib/search-key';
+
 import { getActor, getVisibleJob, listVisibleJobs } from './database';
 import type { Database } from './database';
 import { HttpError } from './http';
@@ -32,10 +34,9 @@ function isInTab({ status }: JobDetail, tab: unknown): boolean {
   }
 }
 
-function matchesSearch(job: JobDetail, search: unknown): boolean {
-  const toSearchKey = (text: unknown = ''): string => String(text).toUpperCase().replace(/\W/g, '');
+function isSearchResult(job: JobDetail, search: unknown = ''): boolean {
   const texts = [job.ticket_number, job.vehicle_registration, ...job.filters.map((f) => f.serial)];
-  return texts.some((text) => toSearchKey(text).includes(toSearchKey(search)));
+  return texts.some((text) => matchesSearch(text, String(search)));
 }
 
 export function createJobRoutes(database: Database): RouteTable {
@@ -44,7 +45,7 @@ export function createJobRoutes(database: Database): RouteTable {
   return {
     'GET /jobs': (request) => {
       const results = listVisibleJobs(database, request).filter(
-        (job) => isInTab(job, request.query.tab) && matchesSearch(job, request.query.search),
+        (job) => isInTab(job, request.query.tab) && isSearchResult(job, request.query.search),
       );
       return { status: 200, body: { results, next: null } };
     },
@@ -83,7 +84,7 @@ export function createJobRoutes(database: Database): RouteTable {
         ...fields,
         organisation,
         status: 'Submitted',
-        filters: filters.map((filter) => buildJobFilter(filter)),
+        filters: filters.map(({ id, serial, type }) => buildJobFilter({ id, serial, type })),
         images: image_ids.flatMap((id) => database.imagesById.get(id) ?? []),
       });
       submissionJsonByJobId.set(job.id, submissionJson);

@@ -56,6 +56,8 @@ export function buildCentre(overrides: Partial<Centre> = {}): Centre {
     capacity_status: 'has_space',
     distance_km: null,
     open_job_count: null,
+    usual_turnaround_days: null,
+    pass_rate_percent: null,
     gstin: '',
     is_active: true,
     is_accepting_jobs: true,

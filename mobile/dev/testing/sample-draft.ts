@@ -1,19 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import type { FakeLocalFiles } from '@/dev/fakes/local-files';
-import { createJpegBytes } from '@/dev/fakes/photos';
 import type { SubmissionStores } from '@/stores/submission-stores';
+
+import { saveSamplePhotos } from './sample-photos';
 
 /** Save `photoCount` photos, and return the arguments of `submitDraft` for a job with them. */
 export async function createSampleDraft(
   localFiles: FakeLocalFiles,
   photoCount = 1,
 ): Promise<Parameters<SubmissionStores['submitDraft']>> {
-  const photoIds = Array.from({ length: photoCount }, () => randomUUID());
-  const photos = photoIds.map((id) => ({ id, path: `photos/${id}.jpg` }));
-  for (const { path } of photos) {
-    await localFiles.saveFile(localFiles.writeTemporaryFile(createJpegBytes()), path);
-  }
+  const photos = await saveSamplePhotos(localFiles, photoCount);
   const filterId = randomUUID();
   const filter = { serial: 'AB-1234', type: 'DPF' } as const;
   const vehicle = { make: 'Tata', model: 'Signa 4825' };
@@ -27,7 +24,10 @@ export async function createSampleDraft(
       odometerKm: '184200',
       engineHours: '',
       filters: [{ ...filter, filterId }],
+      isVehicleOffRoad: false,
+      uploadedImageIds: [],
       photos,
+      filterIdsByPhotoId: {},
       notes: '',
     },
     {

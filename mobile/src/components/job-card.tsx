@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider, Icon, RemoteImage, Row, Text, Touchable } from '@/components/ui';
+import { Chip, Divider, Icon, RemoteImage, Row, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/format';
-import { componentStyles, radii, spacing } from '@/theme';
+import { countOverdueDays } from '@/lib/promised-date';
+import { colors, componentStyles, radii, spacing } from '@/theme';
 
 import { JobStatusChip } from './job-status-chip';
 import { StageProgress } from './stage-progress';
@@ -14,6 +15,8 @@ import { StageProgress } from './stage-progress';
 export type JobCardText = {
   description: string;
   time: string;
+  /** Set when `time` is something else. */
+  timeInStage?: string;
   /** Set when the job waits for the reader. */
   nextAction?: string;
 };
@@ -24,13 +27,25 @@ export function JobCard({
   job,
   description,
   time,
+  timeInStage,
   nextAction,
   onPress,
 }: JobCardProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'job-list']);
 
   return (
-    <Touchable onPress={onPress} style={componentStyles.card}>
+    <Touchable
+      onPress={onPress}
+      style={[componentStyles.card, job.is_vehicle_off_road && styles.offRoadCard]}
+    >
+      {job.is_vehicle_off_road && (
+        <Row>
+          <Icon name="offRoad" size={20} color="danger" />
+          <Text variant="label" color="danger">
+            {t('job-list:card.offRoad')}
+          </Text>
+        </Row>
+      )}
       <Row gap="md" style={styles.summary}>
         {job.cover_image_id !== null && job.thumbnail_url !== null && (
           <RemoteImage
@@ -58,6 +73,17 @@ export function JobCard({
           {time}
         </Text>
       </Row>
+      {(job.is_overdue || timeInStage !== undefined) && (
+        <Row wrap>
+          {job.is_overdue && job.promised_date && (
+            <Chip
+              tone="danger"
+              label={t('job-list:card.overdue', { count: countOverdueDays(job.promised_date) })}
+            />
+          )}
+          {timeInStage !== undefined && <Chip label={timeInStage} />}
+        </Row>
+      )}
       {nextAction !== undefined && (
         <>
           <Divider />
@@ -74,6 +100,7 @@ export function JobCard({
 }
 
 const styles = StyleSheet.create({
+  offRoadCard: { borderColor: colors.danger },
   summary: { alignItems: 'flex-start' },
   thumbnail: { width: 50, height: 50, borderRadius: radii.md },
   titles: { flex: 1, gap: spacing.xs / 2 },

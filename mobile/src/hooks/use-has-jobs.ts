@@ -1,8 +1,8 @@
 import { listJobs } from '@sootline/api-client';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { jobKeys } from '@/hooks/job-queries';
 import { useApiClient } from '@/stores/account-context';
+import { jobKeys } from '@/stores/job-keys';
 
 /** Whether the user can see any job, in any status. */
 export function useHasJobs({ isEnabled }: { isEnabled: boolean }): UseQueryResult<boolean> {

@@ -1,10 +1,15 @@
-import type { JobSummary } from '@sootline/api-client';
+import type { JobStatus, JobSummary } from '@sootline/api-client';
+import { differenceInHours } from 'date-fns';
 import type { TFunction } from 'i18next';
 
 import type { JobCardText } from '@/components/job-card';
 import { formatElapsedTime, formatRelativeTime } from '@/lib/format';
 
 type Translate = TFunction<'job-list'>;
+
+const FINISHED_STATUSES: JobStatus[] = ['Delivered', 'Closed', 'Cancelled', 'Rejected'];
+/** Below this, the time of the last update tells an OEM as much. */
+const NOTABLE_STAGE_HOURS = 24;
 
 function getOemNextAction(job: JobSummary, t: Translate): string | undefined {
   switch (job.status) {
@@ -34,21 +39,25 @@ function getStaffNextAction(job: JobSummary, t: Translate): string | undefined {
   }
 }
 
+function getTimeInStage(job: JobSummary, t: Translate): string | undefined {
+  if (FINISHED_STATUSES.includes(job.status)) return undefined;
+  return t('card.timeInStage', { duration: formatElapsedTime(job.status_changed_at) });
+}
+
 export function getOemCardText(job: JobSummary, t: Translate): JobCardText {
+  const hoursInStage = differenceInHours(new Date(), job.status_changed_at);
   return {
     description: `${job.make} ${job.model}`,
     time: formatRelativeTime(job.updated_at),
+    timeInStage: hoursInStage >= NOTABLE_STAGE_HOURS ? getTimeInStage(job, t) : undefined,
     nextAction: getOemNextAction(job, t),
   };
 }
 
 export function getStaffCardText(job: JobSummary, t: Translate): JobCardText {
-  const isFinished = ['Delivered', 'Closed', 'Cancelled'].includes(job.status);
   return {
     description: job.organisation_name,
-    time: isFinished
-      ? formatRelativeTime(job.status_changed_at)
-      : t('queue.timeInStage', { duration: formatElapsedTime(job.status_changed_at) }),
+    time: getTimeInStage(job, t) ?? formatRelativeTime(job.status_changed_at),
     nextAction: getStaffNextAction(job, t),
   };
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, SearchField, SegmentedTabs } from '@/components/ui';
+import { ScanSearchField } from '@/components/scanning/scan-search-field';
+import { Column, SegmentedTabs } from '@/components/ui';
 import { componentStyles, spacing } from '@/theme';
 
 import type { JobListState, JobTab } from './use-job-list-state';
@@ -24,7 +25,7 @@ export function JobListControls({
   return (
     <Column style={styles.controls}>
       {searchPlaceholder !== undefined && (
-        <SearchField
+        <ScanSearchField
           value={state.searchText}
           onChangeText={state.setSearchText}
           placeholder={searchPlaceholder}

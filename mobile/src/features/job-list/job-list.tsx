@@ -6,7 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { JobCard, type JobCardText } from '@/components/job-card';
-import { EmptyState, FailedState, Notice, SkeletonCards, useRefreshControl } from '@/components/ui';
+import { PendingWriteCards } from '@/components/pending-write-cards';
+import {
+  EmptyState,
+  FailedState,
+  Notice,
+  SkeletonCards,
+  Text,
+  useRefreshControl,
+} from '@/components/ui';
+import { formatTimestamp } from '@/lib/format';
 import { getErrorMessage } from '@/localization';
 import { componentStyles, spacing } from '@/theme';
 
@@ -32,15 +41,24 @@ export function JobList({
   const { t } = useTranslation(['job-list', 'common']);
   const router = useRouter();
   const refreshControl = useRefreshControl(state.refreshLists);
-  const { query, search } = state;
+  const { query, search, jobs, isOnline } = state;
 
   function renderPlaceholder() {
-    if (query.isLoadingError) {
+    if (!jobs && !isOnline) {
+      return (
+        <EmptyState
+          icon="offline"
+          title={t('offline.notSavedTitle')}
+          message={t('offline.notSaved')}
+        />
+      );
+    }
+    if (!jobs && query.isLoadingError) {
       return (
         <FailedState title={t('loadFailed')} error={query.error} onRetry={state.refreshLists} />
       );
     }
-    if (query.isPending) {
+    if (!jobs) {
       return <SkeletonCards />;
     }
     if (search !== '') {
@@ -48,7 +66,7 @@ export function JobList({
         <EmptyState
           icon="search"
           title={t('noMatch.title')}
-          message={t('noMatch.message', { search })}
+          message={t(isOnline ? 'noMatch.message' : 'offline.noMatch', { search })}
           action={{
             label: t('noMatch.action'),
             variant: 'secondary',
@@ -73,7 +91,28 @@ export function JobList({
     );
   }
 
+  function renderCaption(text: string) {
+    return (
+      <Text variant="caption" color="textSecondary" align="center" style={styles.row}>
+        {text}
+      </Text>
+    );
+  }
+
+  function renderFreshness() {
+    if (isOnline) {
+      return query.isRefetchError && renderFailure(t('refreshFailed'), state.refreshLists);
+    }
+    if (!jobs?.length) return null;
+    if (search !== '') return renderCaption(t('offline.search'));
+    const time = formatTimestamp(new Date(query.dataUpdatedAt).toISOString());
+    return renderCaption(t('offline.savedAt', { time }));
+  }
+
   function renderFooter() {
+    if (!isOnline) {
+      return search === '' && query.hasNextPage ? renderCaption(t('offline.nextPage')) : null;
+    }
     if (query.isFetchNextPageError) {
       return renderFailure(t('nextPageFailed'), query.fetchNextPage);
     }
@@ -81,7 +120,7 @@ export function JobList({
   }
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+    if (isOnline && query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
       void query.fetchNextPage();
     }
   }
@@ -90,7 +129,7 @@ export function JobList({
     <FlashList
       // Another tab or search starts at its top.
       key={`${state.tab}:${search}`}
-      data={query.data}
+      data={jobs}
       keyExtractor={(job) => job.id}
       renderItem={({ item: job }) => (
         <View style={[componentStyles.content, styles.row]}>
@@ -99,7 +138,8 @@ export function JobList({
       )}
       ListHeaderComponent={
         <>
-          {query.isRefetchError && renderFailure(t('refreshFailed'), state.refreshLists)}
+          {renderFreshness()}
+          <PendingWriteCards />
           {header}
         </>
       }

@@ -1,5 +1,6 @@
 import type { JobDetail, PaginatedJobSummaryList } from '@sootline/api-client';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
 import { RefreshControl } from 'react-native';
 
 import {
@@ -71,6 +72,13 @@ test.each([
   await openJobs();
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a card shows the time in a stage that has lasted over a day', async () => {
+  addJob({ status_changed_at: subDays(new Date(), 3).toISOString() });
+  await openJobs();
+
+  expect(await screen.findByText('3 days in this stage')).toBeOnTheScreen();
 });
 
 test('the Active tab counts open jobs', async () => {

@@ -42,6 +42,23 @@ test('a job in progress shows its time in the stage', async () => {
   expect(await screen.findByText('4 hr in this stage')).toBeOnTheScreen();
 });
 
+test('a card marks a vehicle that is off road', async () => {
+  await openQueue({ status: 'CentreSelected', is_vehicle_off_road: true });
+
+  expect(await screen.findByText('Vehicle off road')).toBeOnTheScreen();
+});
+
+test('a card counts the days since the promised date', async () => {
+  const promisedDate = new Date(Date.now() - 48 * 3_600_000).toLocaleDateString('sv', {
+    timeZone: 'Asia/Kolkata',
+  });
+  await openQueue({ status: 'Processing', promised_date: promisedDate, is_overdue: true });
+
+  await selectTab(/In progress/);
+
+  expect(await screen.findByText('2 days overdue')).toBeOnTheScreen();
+});
+
 test.each([
   [2, 'Enter QC for 2 filters'],
   [0, 'Get it ready for delivery'],

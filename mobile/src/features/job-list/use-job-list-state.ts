@@ -1,10 +1,14 @@
-import type { JobListQuery } from '@sootline/api-client';
+import type { JobListQuery, JobSummary } from '@sootline/api-client';
 import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { jobKeys, useJobList } from '@/hooks/job-queries';
+import { useJobList } from '@/hooks/job-queries';
 import { useDebouncedSearch } from '@/hooks/use-debounced-search';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { jobKeys } from '@/stores/job-keys';
+
+import { searchSavedJobs } from './saved-jobs';
 
 export type JobTab = NonNullable<JobListQuery['tab']>;
 
@@ -16,6 +20,9 @@ export type JobListState = {
   /** The debounced search that `query` answers. */
   search: string;
   query: ReturnType<typeof useJobList>;
+  /** The rows of `query`, or of the cache for an offline search. Undefined until loaded. */
+  jobs: JobSummary[] | undefined;
+  isOnline: boolean;
   /** Refetches the rows and the tab counts. */
   refreshLists: () => Promise<void>;
 };
@@ -27,6 +34,8 @@ export function useJobListState(initialTab: JobTab): JobListState {
   const search = useDebouncedSearch(searchText);
   // A search covers every tab: someone who holds a ticket number may not know the job's status.
   const query = useJobList(search === '' ? { tab } : { tab: 'all', search });
+  const isOnline = useIsOnline();
+  const jobs = isOnline || search === '' ? query.data : searchSavedJobs(queryClient, search);
 
   const refreshLists = useCallback(
     () => queryClient.invalidateQueries({ queryKey: jobKeys.lists }, { cancelRefetch: false }),
@@ -34,5 +43,5 @@ export function useJobListState(initialTab: JobTab): JobListState {
   );
   useFocusEffect(useCallback(() => void refreshLists(), [refreshLists]));
 
-  return { tab, setTab, searchText, setSearchText, search, query, refreshLists };
+  return { tab, setTab, searchText, setSearchText, search, query, jobs, isOnline, refreshLists };
 }

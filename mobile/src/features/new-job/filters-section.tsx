@@ -16,16 +16,22 @@ import {
 import { useServices } from '@/services/services-context';
 import { sizes } from '@/theme';
 
-import { createFilterValues, FILTER_TYPES, MAX_FILTER_COUNT } from './job-form';
+import { createFilterValues } from './form-values';
+import { FILTER_TYPES, MAX_FILTER_COUNT } from './job-form';
 import type { JobForm } from './job-form';
+import { ScanSerialButton } from './scan-serial-button';
+import { SerialNotes } from './serial-notes';
 
 interface FiltersSectionProps {
   form: JobForm;
   /** The result of `findDuplicateSerials`. */
   duplicateOfIndexes: (number | null)[];
+  /** The job being edited. */
+  jobId?: string;
 }
 
-export function FiltersSection({ form, duplicateOfIndexes }: FiltersSectionProps): ReactElement {
+export function FiltersSection(props: FiltersSectionProps): ReactElement {
+  const { form, duplicateOfIndexes, jobId } = props;
   const { t } = useTranslation(['new-job', 'common']);
   const { createId } = useServices();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'filters' });
@@ -62,7 +68,9 @@ export function FiltersSection({ form, duplicateOfIndexes }: FiltersSectionProps
             isInvalid={duplicateOfIndexes.includes(index)}
             autoCapitalize="characters"
             autoCorrect={false}
+            accessory={<ScanSerialButton form={form} index={index} />}
           />
+          {!getDuplicateError(index) && <SerialNotes form={form} index={index} jobId={jobId} />}
           <Row style={styles.typeRow}>
             <View style={styles.typeField}>
               <FormSelectField

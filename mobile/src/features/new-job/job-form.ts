@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import {
   MAX_SERIAL_LENGTH,
   MIN_SERIAL_LENGTH,
@@ -6,14 +7,17 @@ import {
   toZodTransform,
 } from '@sootline/api-client';
 import type { FilterType } from '@sootline/api-client';
+import { useForm } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { formatNumber } from '@/lib/format';
 import { createNoteSchema } from '@/lib/note-schema';
 import { i18n } from '@/localization';
-import type { JobFormValues } from '@/stores/job-drafts';
+import type { JobFormValues } from '@/stores/job-form-values';
 import type { QueuePayloads } from '@/stores/submission-queue/queue-item';
+
+import { listPhotoIds } from './form-values';
 
 // The server's limits, repeated so that the form can be checked offline.
 export const MAX_FILTER_COUNT = 10;
@@ -21,7 +25,7 @@ export const MAX_PHOTO_COUNT = 10;
 const MAX_REGISTRATION_LENGTH = 40;
 const MAX_MAKE_OR_MODEL_LENGTH = 60;
 const MIN_YEAR = 1950;
-const MAX_ODOMETER_KM = 9_999_999;
+export const MAX_ODOMETER_KM = 9_999_999;
 const MAX_ENGINE_HOURS = 999_999;
 
 export const FILTER_TYPES = ['DPF', 'DOC', 'DOC_DPF', 'SCR', 'OTHER'] satisfies FilterType[];
@@ -39,25 +43,6 @@ export type JobPayload = QueuePayloads['job'];
 export type JobForm = UseFormReturn<JobFormValues, unknown, JobPayload>;
 
 const t = i18n.getFixedT(null, ['new-job', 'common']);
-
-export function createFilterValues(filterId: string): JobFormValues['filters'][number] {
-  return { filterId, serial: '', type: 'DPF' };
-}
-
-export function createJobFormValues(firstFilterId: string): JobFormValues {
-  return {
-    vehicleRegistration: '',
-    make: '',
-    model: '',
-    year: '',
-    hasNoOdometer: false,
-    odometerKm: '',
-    engineHours: '',
-    filters: [createFilterValues(firstFilterId)],
-    photos: [],
-    notes: '',
-  };
-}
 
 function createTextSchema(maxLength: number) {
   return z.string().trim().max(maxLength, t('common:field.tooLong', { maxLength }));
@@ -110,14 +95,14 @@ function createVehicleSchema(hasNoOdometer: boolean) {
   });
 }
 
-export type Vehicle = z.output<ReturnType<typeof createVehicleSchema>>;
+type ParsedVehicle = z.output<ReturnType<typeof createVehicleSchema>>;
 
 /** Return the parsed vehicle fields, or undefined while one of them is invalid. */
-export function parseVehicle(values: JobFormValues): Vehicle | undefined {
+export function parseVehicle(values: JobFormValues): ParsedVehicle | undefined {
   return createVehicleSchema(values.hasNoOdometer).safeParse(values).data;
 }
 
-export function createJobSchema(hasNoOdometer: boolean): z.ZodType<JobPayload, JobFormValues> {
+function createJobSchema(values: JobFormValues): z.ZodType<JobPayload, JobFormValues> {
   const serialSchema = z
     .string()
     .transform(
@@ -125,14 +110,17 @@ export function createJobSchema(hasNoOdometer: boolean): z.ZodType<JobPayload, J
         t(`errors.serial.${code}`, { min: MIN_SERIAL_LENGTH, max: MAX_SERIAL_LENGTH }),
       ),
     );
-  return createVehicleSchema(hasNoOdometer)
+  return createVehicleSchema(values.hasNoOdometer)
     .extend({
+      isVehicleOffRoad: z.boolean(),
       filters: z.array(
         z.object({ filterId: z.string(), serial: serialSchema, type: z.enum(FILTER_TYPES) }),
       ),
+      uploadedImageIds: z.array(z.string()),
       photos: z
         .array(z.object({ id: z.string(), path: z.string() }))
-        .min(1, t('errors.photoRequired')),
+        .min(values.uploadedImageIds.length > 0 ? 0 : 1, t('errors.photoRequired')),
+      filterIdsByPhotoId: z.record(z.string(), z.string()),
       notes: createNoteSchema(),
     })
     .transform((job) => ({
@@ -142,9 +130,24 @@ export function createJobSchema(hasNoOdometer: boolean): z.ZodType<JobPayload, J
       year: job.year,
       odometer_km: job.odometerKm ?? 0,
       engine_hours: job.engineHours,
+      is_vehicle_off_road: job.isVehicleOffRoad,
       notes: job.notes,
-      filters: job.filters.map(({ filterId, serial, type }) => ({ id: filterId, serial, type })),
+      filters: job.filters.map(({ filterId, serial, type }) => ({
+        id: filterId,
+        serial,
+        type,
+        image_ids: listPhotoIds(job).filter((id) => job.filterIdsByPhotoId[id] === filterId),
+      })),
     }));
+}
+
+export function useJobForm(defaultValues: JobFormValues): JobForm {
+  return useForm<JobFormValues, unknown, JobPayload>({
+    defaultValues,
+    resolver: (values, context, options) =>
+      zodResolver(createJobSchema(values))(values, context, options),
+    mode: 'onTouched',
+  });
 }
 
 /** For each filter, return the index of an earlier filter with the same serial, or null. */

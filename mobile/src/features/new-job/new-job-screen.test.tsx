@@ -44,6 +44,15 @@ describe('submitting', () => {
     });
   });
 
+  it('sends the Vehicle off road switch', async () => {
+    const { submitAndGetBody } = await openNewJob();
+    await fillJob();
+
+    fireEvent(screen.getByLabelText('Vehicle off road'), 'valueChange', true);
+
+    expect(await submitAndGetBody()).toMatchObject({ is_vehicle_off_road: true });
+  });
+
   it('shows an error for each missing value', async () => {
     await openNewJob();
 

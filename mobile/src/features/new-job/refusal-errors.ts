@@ -2,7 +2,9 @@ import type { ErrorItem } from '@sootline/api-client';
 import type { FieldPath } from 'react-hook-form';
 
 import { getErrorCodeMessage } from '@/localization';
-import type { JobFormValues } from '@/stores/job-drafts';
+import type { JobFormValues } from '@/stores/job-form-values';
+
+import type { JobForm } from './job-form';
 
 type FieldName = FieldPath<JobFormValues>;
 
@@ -21,10 +23,10 @@ function getFieldName(attr: string): FieldName | undefined {
   return serialMatch ? `filters.${Number(serialMatch[1])}.serial` : FIELD_NAMES_BY_ATTR[attr];
 }
 
-/** Return the form's errors for the items of a refusal that name one of its inputs. */
-export function listFieldErrors(errors: ErrorItem[]): { name: FieldName; message: string }[] {
-  return errors.flatMap(({ attr, code }) => {
+/** Show each item of the server's refusal that names an input under that input. */
+export function showFieldErrors(form: JobForm, errors: ErrorItem[]): void {
+  for (const { attr, code } of errors) {
     const name = attr ? getFieldName(attr) : undefined;
-    return name ? { name, message: getErrorCodeMessage(code) } : [];
-  });
+    if (name) form.setError(name, { message: getErrorCodeMessage(code) });
+  }
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,16 +9,20 @@ import { formatNumber, joinDetails } from '@/lib/format';
 import { spacing } from '@/theme';
 
 import { parseVehicle, VEHICLE_FIELDS } from './job-form';
-import type { JobForm, Vehicle } from './job-form';
+import type { JobForm } from './job-form';
+import type { KnownVehicles } from './use-known-vehicles';
+import { VehicleSuggestions } from './vehicle-suggestions';
 
-function VehicleSummary({
-  vehicle,
-  onEdit,
-}: {
-  vehicle: Vehicle;
-  onEdit: () => void;
-}): ReactElement {
+interface VehicleSectionProps {
+  form: JobForm;
+  knownVehicles: KnownVehicles;
+}
+
+function VehicleSummary(props: { form: JobForm; onEdit: () => void }): ReactElement | null {
+  const { form, onEdit } = props;
   const { t } = useTranslation(['new-job', 'common']);
+  const vehicle = useWatch({ control: form.control, compute: parseVehicle });
+  if (!vehicle) return null;
   const { odometerKm, engineHours } = vehicle;
 
   return (
@@ -49,13 +53,18 @@ function VehicleSummary({
   );
 }
 
-function VehicleFields({ form, onDone }: { form: JobForm; onDone: () => void }): ReactElement {
+function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): ReactElement {
+  const { form, knownVehicles, onDone } = props;
   const { t } = useTranslation(['new-job', 'common']);
   const { field: noOdometerField } = useController({
     control: form.control,
     name: 'hasNoOdometer',
   });
   const hasNoOdometer = noOdometerField.value;
+
+  function getReadingHint(lastReading?: number | null): string | undefined {
+    return lastReading ? t('vehicle.lastReading', { value: formatNumber(lastReading) }) : undefined;
+  }
 
   function setHasNoOdometer(value: boolean): void {
     noOdometerField.onChange(value);
@@ -83,6 +92,7 @@ function VehicleFields({ form, onDone }: { form: JobForm; onDone: () => void }):
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <VehicleSuggestions form={form} knownVehicles={knownVehicles} />
       <Row wrap gap="md" style={styles.fieldRow}>
         <FormTextField
           form={form}
@@ -119,6 +129,7 @@ function VehicleFields({ form, onDone }: { form: JobForm; onDone: () => void }):
             nextField="engineHours"
             label={t('vehicle.odometer')}
             suffix={t('vehicle.odometerUnit')}
+            hint={getReadingHint(knownVehicles.current?.odometer_km)}
             inputMode="numeric"
             style={styles.halfField}
           />
@@ -135,6 +146,7 @@ function VehicleFields({ form, onDone }: { form: JobForm; onDone: () => void }):
         name="engineHours"
         label={t(hasNoOdometer ? 'vehicle.engineHours' : 'vehicle.engineHoursOptional')}
         suffix={t('vehicle.engineHoursUnit')}
+        hint={getReadingHint(knownVehicles.current?.engine_hours)}
         inputMode="numeric"
         returnKeyType="done"
         onSubmitEditing={onDone}
@@ -143,26 +155,20 @@ function VehicleFields({ form, onDone }: { form: JobForm; onDone: () => void }):
   );
 }
 
-interface VehicleSectionProps {
-  form: JobForm;
-  /** When false, a vehicle that is already valid starts as a summary. */
-  startsExpanded: boolean;
-}
-
-export function VehicleSection({ form, startsExpanded }: VehicleSectionProps): ReactElement {
-  const [summary, setSummary] = useState(() =>
-    startsExpanded ? undefined : parseVehicle(form.getValues()),
-  );
+/** A vehicle that is already valid starts as a summary. An error in it opens the fields. */
+export function VehicleSection({ form, knownVehicles }: VehicleSectionProps): ReactElement {
+  const [isCollapsed, setIsCollapsed] = useState(() => Boolean(parseVehicle(form.getValues())));
+  const { errors } = useFormState({ control: form.control, name: VEHICLE_FIELDS });
+  if (isCollapsed && VEHICLE_FIELDS.some((name) => errors[name])) setIsCollapsed(false);
 
   async function collapseIfValid(): Promise<void> {
-    await form.trigger(VEHICLE_FIELDS, { shouldFocus: true });
-    setSummary(parseVehicle(form.getValues()));
+    setIsCollapsed(await form.trigger(VEHICLE_FIELDS, { shouldFocus: true }));
   }
 
-  return summary ? (
-    <VehicleSummary vehicle={summary} onEdit={() => setSummary(undefined)} />
+  return isCollapsed ? (
+    <VehicleSummary form={form} onEdit={() => setIsCollapsed(false)} />
   ) : (
-    <VehicleFields form={form} onDone={collapseIfValid} />
+    <VehicleFields form={form} knownVehicles={knownVehicles} onDone={collapseIfValid} />
   );
 }
 

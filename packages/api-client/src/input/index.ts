@@ -1,5 +1,6 @@
 export * from './email';
 export * from './gstin';
+export * from './normalize-input';
 export * from './numbers';
 export * from './parse-result';
 export * from './phone';

@@ -9,6 +9,25 @@ export const newJob = {
   blocked: {
     duplicateSerial: 'Fix the repeated serial to submit.',
     importingPhotos: 'Adding photos…',
+    notEditable: 'This job can no longer be edited.',
+    offlineEdit: 'Connect to the internet to save your changes.',
+  },
+  edit: {
+    title: 'Edit job',
+    save: 'Save changes',
+    saved: 'Changes saved',
+    resubmit: 'Save and resubmit',
+    resubmitted: 'Job sent for approval again',
+    rejectionTitle: 'Why it was rejected',
+    conflict: 'Not saved: this job changed while you were editing.',
+    notSaved: 'Your changes were not saved',
+    tooLate:
+      'This job became “{{status}}” while you were editing, with its earlier details. Your changes are still below, to pass on in a comment or use in a new job.',
+    locked: 'This job is “{{status}}”, so its details can no longer be changed.',
+    otherEditTitle: 'This job has newer details',
+    otherEditMessage: 'It was edited after this form was filled in. Saving replaces that edit.',
+    loadLatest: 'Load the newer details',
+    overwrite: 'Replace with my version',
   },
   draft: {
     status: 'Draft',
@@ -41,6 +60,28 @@ export const newJob = {
     engineHoursOptional: 'Engine hours (optional)',
     engineHoursUnit: 'hr',
     engineHoursValue: '{{value}} hr',
+    suggestions: 'Sent before? Tap to fill in the details.',
+    lastReading: 'Last time: {{value}}',
+  },
+  lowReading: {
+    title: 'Lower than last time',
+    odometerKm:
+      'You entered {{value}} km, but this vehicle’s last job had {{lastValue}} km. Is the new reading right?',
+    engineHours:
+      'You entered {{value}} engine hours, but this vehicle’s last job had {{lastValue}}. Is the new reading right?',
+    confirm: 'Yes, submit',
+    correct: 'Correct it',
+    fieldError: 'Lower than last time.',
+  },
+  offRoad: {
+    label: 'Vehicle off road',
+    description: 'It cannot work until the filters are back',
+  },
+  photoFilter: {
+    label: 'Which filter does it show?',
+    filter: 'Filter {{number}}',
+    none: 'None or several',
+    hint: 'Tap a photo to say which filter it shows.',
   },
   filters: {
     title: 'Filters',
@@ -48,6 +89,13 @@ export const newJob = {
     type: 'Filter {{number}} type',
     add: 'Add a filter',
     remove: 'Remove filter {{number}}',
+    scan: 'Scan serial of filter {{number}}',
+    openJob: 'This serial is already in your open job {{ticket}}. Check it before you submit.',
+    openJobElsewhere: 'This serial has an open job elsewhere. Check it before you submit.',
+    cleanedDistance_one: 'Cleaned once, {{distance}} km ago',
+    cleanedDistance_other: 'Cleaned {{count}} times, last {{distance}} km ago',
+    cleanedDate_one: 'Cleaned once, on {{date}}',
+    cleanedDate_other: 'Cleaned {{count}} times, last on {{date}}',
   },
   countOfLimit: '{{current}} of {{limit}}',
   notes: { label: 'Notes (optional)', placeholder: 'Warning lights, fault codes, earlier repairs' },

@@ -1,11 +1,10 @@
 export const scan = {
   photo: {
     title: 'Scan serial',
-    open: 'Scan serial of filter {{number}}',
     hint: 'Fill the photo with the serial plate or its barcode. It is read on this phone.',
     camera: 'Take photo',
     gallery: 'Choose from gallery',
-    reading: 'Reading the photo…',
+    again: 'Scan another photo',
     type: 'Type it instead',
   },
   candidates: {
@@ -22,7 +21,8 @@ export const scan = {
   errors: {
     camera_denied: {
       title: 'Camera access is off',
-      message: 'Sootline needs the camera to read a serial. Allow it in Settings, or type the serial.',
+      message:
+        'Sootline needs the camera to read a serial. Allow it in Settings, or type the serial.',
     },
     gallery_denied: {
       title: 'Photo access is off',

@@ -1,0 +1,56 @@
+import { createJobScenario, createSubmittedJob, moveJobToStatus } from '@sootline/test-support';
+
+import { addPhotos, fillFields, pressButton } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { saveScreenshot } from '../support/screenshots';
+
+test('New Job for a known vehicle', async ({ openApp }) => {
+  const { oem } = await createJobScenario('Closed');
+  await createSubmittedJob(oem, {
+    submission: { vehicle_registration: 'KA 51 AF 7710', make: 'BharatBenz', model: '3528C' },
+  });
+  const page = await openApp({ account: oem, path: '/jobs/new' });
+  await expect(page.getByText('MH 14 HG 0937')).toBeVisible();
+  await saveScreenshot(page, 'app/new-job-suggestions');
+
+  await pressButton(page, /MH 14 HG 0937/);
+  await expect(page.getByRole('textbox', { name: 'Odometer' })).toBeFocused();
+  await fillFields(page, { Odometer: '2,46,600' });
+  await expect(page.getByText('Cleaned once, 62,400 km ago')).toHaveCount(2);
+  await saveScreenshot(page, 'app/new-job-known-vehicle', { height: 1800 });
+
+  await fillFields(page, { Odometer: '24,660' });
+  await addPhotos(page, ['filter-before.jpg']);
+  await expect(page.getByText('1 of 10')).toBeVisible();
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Lower than last time')).toBeVisible();
+  await saveScreenshot(page, 'app/new-job-low-reading');
+});
+
+test('editing a rejected job', async ({ openApp }) => {
+  const { oem, job } = await createJobScenario('Rejected');
+  const page = await openApp({ account: oem, path: `/jobs/${job.id}/edit` });
+  await pressButton(page, 'View or remove photo 1');
+  await page.getByRole('radio').first().click();
+  await pressButton(page, 'Close');
+  await saveScreenshot(page, 'app/edit-job-rejected', { height: 1400 });
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/Connect to the internet to save/)).toBeVisible();
+  await saveScreenshot(page, 'app/edit-job-offline');
+});
+
+test('a job that changes while it is edited', async ({ openApp }) => {
+  const scenario = await createJobScenario('Submitted');
+  const options = { account: scenario.oem, path: `/jobs/${scenario.job.id}/edit` };
+  const [page, otherPage] = await Promise.all([openApp(options), openApp(options)]);
+  await fillFields(page, { 'Notes (optional)': 'The warning lamp stays on.' });
+  await fillFields(otherPage, { 'Notes (optional)': 'Fault code P2463.' });
+  await pressButton(otherPage, 'Save changes');
+  await page.getByText('This job has newer details').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'app/edit-job-other-edit');
+
+  await moveJobToStatus(scenario, 'Approved');
+  await page.getByText('Your changes were not saved').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'app/edit-job-approved');
+});

@@ -1,0 +1,75 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildJobDetail, buildJobFilter, createInMemoryApi } from '@/dev/in-memory-api';
+import { findAndPressButton } from '@/dev/testing/new-job-actions';
+import { renderApp } from '@/dev/testing/render-app';
+
+async function openJobs() {
+  const api = createInMemoryApi();
+  const job = buildJobDetail({ filters: [buildJobFilter({ serial: 'AB-1234' })] });
+  api.jobs.push(job, buildJobDetail({ vehicle_registration: 'KA 51 AF 7710' }));
+  const { services } = await renderApp({ api, credentials: api.addUser() });
+  await screen.findByText(job.ticket_number);
+  const setOnline = (isOnline: boolean) => act(async () => services.network.setOnline(isOnline));
+  return { api, job, setOnline };
+}
+
+async function searchOffline(text: string) {
+  fireEvent.changeText(await screen.findByRole('searchbox'), text);
+  await screen.findByText(/saved on this phone/);
+}
+
+test('going offline replaces the failed refresh notice, and keeps the rows', async () => {
+  const { api, job, setOnline } = await openJobs();
+  api.stubError('GET /jobs', 400, 'invalid');
+  await setOnline(false);
+  await setOnline(true);
+  await screen.findByText('This list may be out of date');
+
+  await setOnline(false);
+
+  expect(screen.queryByText('This list may be out of date')).toBeNull();
+  expect(screen.getByText(job.ticket_number)).toBeOnTheScreen();
+});
+
+test('a list that was never loaded waits for the connection', async () => {
+  const { job, setOnline } = await openJobs();
+  await setOnline(false);
+  fireEvent.press(screen.getByRole('tab', { name: 'All' }));
+  await screen.findByText('This list is not on your phone yet');
+
+  await setOnline(true);
+
+  expect(await screen.findByText(job.ticket_number)).toBeOnTheScreen();
+});
+
+test('an offline search finds a saved job by its registration', async () => {
+  const { job, setOnline } = await openJobs();
+  await setOnline(false);
+
+  await searchOffline('ka-51af');
+
+  expect(screen.getByText('KA 51 AF 7710')).toBeOnTheScreen();
+  expect(screen.queryByText(job.ticket_number)).toBeNull();
+});
+
+test('an offline search finds a job that was opened by its serial', async () => {
+  const { job, setOnline } = await openJobs();
+  await findAndPressButton(/MH 12 QW 4821/);
+  await screen.findAllByText(/AB-1234/);
+  await findAndPressButton('Back');
+  await setOnline(false);
+
+  await searchOffline('ab1234');
+
+  expect(screen.getByText(job.ticket_number)).toBeOnTheScreen();
+});
+
+test('an offline search without a match says that it covered saved jobs only', async () => {
+  const { setOnline } = await openJobs();
+  await setOnline(false);
+
+  await searchOffline('ZZ 99');
+
+  expect(screen.getByText(/Connect to search all jobs/)).toBeOnTheScreen();
+});

@@ -1,0 +1,82 @@
+import type { JobDetail } from '@sootline/api-client';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
+import { JobLoader } from '@/components/job-loader';
+import { Notice } from '@/components/ui';
+import { useGoBackWhen } from '@/hooks/use-go-back-when';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+import { JobFormScreen } from './job-form-screen';
+import { useJobEditor } from './use-job-editor';
+import type { JobEditor } from './use-job-editor';
+
+function EditNotices({ job, editor }: { job: JobDetail; editor: JobEditor }): ReactElement {
+  const { t } = useTranslation(['new-job', 'common']);
+  const rejection = job.events.findLast(({ to_status }) => to_status === 'Rejected');
+
+  if (!job.can_edit) {
+    const status = t(`common:status.${job.status}`);
+    return editor.hasChanges ? (
+      <Notice tone="danger" title={t('edit.notSaved')} message={t('edit.tooLate', { status })} />
+    ) : (
+      <Notice message={t('edit.locked', { status })} />
+    );
+  }
+  return (
+    <>
+      {editor.hasOtherEdit && (
+        <Notice
+          tone="warning"
+          title={t('edit.otherEditTitle')}
+          message={t('edit.otherEditMessage')}
+          action={{ label: t('edit.loadLatest'), onPress: editor.loadLatestValues }}
+        />
+      )}
+      {job.status === 'Rejected' && rejection && (
+        <Notice tone="danger" title={t('edit.rejectionTitle')} message={rejection.note} />
+      )}
+    </>
+  );
+}
+
+function EditJobForm({ job }: { job: JobDetail }): ReactElement {
+  const { t } = useTranslation('new-job');
+  const isOnline = useIsOnline();
+  const editor = useJobEditor(job);
+  useGoBackWhen(editor.isDone);
+
+  function getBlockedReason(): string | undefined {
+    if (!job.can_edit) return t('blocked.notEditable');
+    return isOnline ? undefined : t('blocked.offlineEdit');
+  }
+
+  function getSubmitLabel(): string {
+    if (editor.hasOtherEdit) return t('edit.overwrite');
+    return t(job.status === 'Rejected' ? 'edit.resubmit' : 'edit.save');
+  }
+
+  return (
+    <>
+      <JobFormScreen
+        form={editor.form}
+        editedJob={job}
+        title={t('edit.title')}
+        subtitle={job.ticket_number}
+        notice={<EditNotices job={job} editor={editor} />}
+        photoTargetKey={`edit:${job.id}`}
+        submitLabel={getSubmitLabel()}
+        blockedReason={getBlockedReason()}
+        isBusy={editor.isSaving || editor.isDone}
+        onSubmit={editor.saveJob}
+      />
+      <DiscardChangesDialog hasChanges={editor.hasChanges && !editor.isDone} />
+    </>
+  );
+}
+
+export function EditJobScreen(): ReactElement {
+  const { t } = useTranslation('new-job');
+  return <JobLoader title={t('edit.title')}>{(job) => <EditJobForm job={job} />}</JobLoader>;
+}

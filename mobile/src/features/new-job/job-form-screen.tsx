@@ -1,0 +1,133 @@
+import type { JobDetail } from '@sootline/api-client';
+import { useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmDialog, Screen, useGoBack } from '@/components/ui';
+import type { ScreenScrollView } from '@/components/ui';
+import { formatNumber } from '@/lib/format';
+import type { JobFormValues } from '@/stores/job-form-values';
+import { useIsImportingPhotos } from '@/stores/submission-queue-context';
+
+import { FiltersSection } from './filters-section';
+import { findDuplicateSerials } from './job-form';
+import type { JobForm, JobPayload } from './job-form';
+import { findLowReading } from './low-reading';
+import type { LowReading } from './low-reading';
+import { NotesSection } from './notes-section';
+import { PhotosSection } from './photos-section';
+import { useKnownVehicles } from './use-known-vehicles';
+import { VehicleSection } from './vehicle-section';
+
+interface JobFormScreenProps {
+  form: JobForm;
+  /** Absent for a new job. */
+  editedJob?: JobDetail;
+  title: string;
+  subtitle: string;
+  headerAccessory?: ReactNode;
+  /** Stands above the fields. */
+  notice?: ReactNode;
+  /** See PhotoPicker's `targetKey`. */
+  photoTargetKey: string;
+  failedPhotoIds?: string[];
+  submitLabel: string;
+  /** Disables the submit button. */
+  blockedReason?: string;
+  isBusy: boolean;
+  onSubmit: (payload: JobPayload) => void;
+}
+
+/** The form that both creates and edits a job. */
+export function JobFormScreen(props: JobFormScreenProps): ReactElement {
+  const { form, editedJob, onSubmit } = props;
+  const { t } = useTranslation('new-job');
+  const goBack = useGoBack();
+  const scrollRef = useRef<ScreenScrollView>(null);
+  const isImportingPhotos = useIsImportingPhotos();
+  // An edited job is its vehicle's last job, and a correction may well lower its reading.
+  const knownVehicles = useKnownVehicles(form, !editedJob);
+  const [unconfirmed, setUnconfirmed] = useState<LowReading & { payload: JobPayload }>();
+  // With `compute`, a keystroke renders this component only when the result changes.
+  const duplicateOfIndexes = useWatch({
+    control: form.control,
+    name: 'filters',
+    compute: findDuplicateSerials,
+  });
+
+  // The form scrolls to an invalid input by focusing it, and the photos have no input.
+  function revealPhotoError(errors: FieldErrors<JobFormValues>): void {
+    if (errors.photos && Object.keys(errors).length === 1) scrollRef.current?.scrollToEnd();
+  }
+
+  function submitUnlessReadingIsLow(payload: JobPayload): void {
+    const vehicle = knownVehicles.current;
+    const lowReading = vehicle && findLowReading(payload, form.getValues('hasNoOdometer'), vehicle);
+    if (lowReading) setUnconfirmed({ ...lowReading, payload });
+    else onSubmit(payload);
+  }
+
+  function confirmReading(payload: JobPayload): void {
+    setUnconfirmed(undefined);
+    onSubmit(payload);
+  }
+
+  function correctReading({ field }: LowReading): void {
+    setUnconfirmed(undefined);
+    form.setError(field, { message: t('lowReading.fieldError') }, { shouldFocus: true });
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  function getBlockedReason(): string | undefined {
+    if (props.blockedReason) return props.blockedReason;
+    if (duplicateOfIndexes.some((index) => index !== null)) return t('blocked.duplicateSerial');
+    return isImportingPhotos ? t('blocked.importingPhotos') : undefined;
+  }
+
+  const blockedReason = getBlockedReason();
+  return (
+    <Screen
+      title={props.title}
+      subtitle={props.subtitle}
+      onBack={goBack}
+      headerAccessory={props.headerAccessory}
+      scrollRef={scrollRef}
+      footerHint={blockedReason}
+      footer={
+        <Button
+          label={props.submitLabel}
+          isDisabled={blockedReason !== undefined}
+          isBusy={props.isBusy}
+          onPress={() => form.handleSubmit(submitUnlessReadingIsLow, revealPhotoError)()}
+        />
+      }
+    >
+      {props.notice}
+      <VehicleSection form={form} knownVehicles={knownVehicles} />
+      <FiltersSection form={form} duplicateOfIndexes={duplicateOfIndexes} jobId={editedJob?.id} />
+      <PhotosSection
+        form={form}
+        targetKey={props.photoTargetKey}
+        uploadedImages={editedJob?.images}
+        failedPhotoIds={props.failedPhotoIds}
+      />
+      <NotesSection form={form} />
+      {unconfirmed && (
+        <ConfirmDialog
+          isOpen
+          title={t('lowReading.title')}
+          message={t(`lowReading.${unconfirmed.field}`, {
+            value: formatNumber(unconfirmed.value),
+            lastValue: formatNumber(unconfirmed.lastValue),
+          })}
+          confirmLabel={t('lowReading.confirm')}
+          cancelLabel={t('lowReading.correct')}
+          onConfirm={() => confirmReading(unconfirmed.payload)}
+          onCancel={() => correctReading(unconfirmed)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { PhotoScanSheet } from '@/components/scanning/photo-scan-sheet';
+import { IconButton } from '@/components/ui';
+import { useServices } from '@/services/services-context';
+import { sizes } from '@/theme';
+
+import type { JobForm } from './job-form';
+
+export function ScanSerialButton({ form, index }: { form: JobForm; index: number }): ReactElement {
+  const { t } = useTranslation('new-job');
+  const { haptics } = useServices();
+  const [isScanning, setIsScanning] = useState(false);
+
+  function startScanning(): void {
+    Keyboard.dismiss();
+    setIsScanning(true);
+  }
+
+  function fillSerial(serial: string): void {
+    setIsScanning(false);
+    haptics.notifySelection();
+    form.setValue(`filters.${index}.serial`, serial, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="scan"
+        size={sizes.control}
+        label={t('filters.scan', { number: index + 1 })}
+        onPress={startScanning}
+      />
+      {isScanning && <PhotoScanSheet onSelect={fillSerial} onClose={() => setIsScanning(false)} />}
+    </>
+  );
+}
