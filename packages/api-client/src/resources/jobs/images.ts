@@ -12,7 +12,9 @@ export function uploadJobImage(
   upload: JobImageUpload,
   options?: UploadOptions,
 ): Promise<JobImage> {
-  return postMultipart<JobImage>(client, `/jobs/${jobId}/images`, upload, options);
+  // React Native's FormData declares only strings and file references as values.
+  const fields = { ...upload, round_number: upload.round_number?.toString() };
+  return postMultipart<JobImage>(client, `/jobs/${jobId}/images`, fields, options);
 }
 
 /** Delete an after image whose round has not reached Delivery. */
