@@ -1,4 +1,5 @@
 import { getJob, reworkJob, transferJob } from '@sootline/api-client';
+import type { JobStatus } from '@sootline/api-client';
 import { createJobScenario, createStaffedCentre, moveJobToStatus } from '@sootline/test-support';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -7,8 +8,8 @@ import { addAfterPhoto, openFilter } from '@/dev/testing/qc-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 /** Save a weight and a photo without a connection, then restart the app on the Queue. */
-async function saveQcOffline() {
-  const scenario = await createJobScenario('QualityCheck');
+async function saveQcOffline(status: JobStatus = 'Processing') {
+  const scenario = await createJobScenario(status);
   const { job, technician } = scenario;
   const filter = job.filters[0]!;
   const app = await renderApp({ credentials: technician.credentials, url: `/jobs/${job.id}` });
@@ -43,7 +44,7 @@ test('QC saved offline is sent after a restart, once the phone reconnects', asyn
 test('the technician still sees what they typed after the job was transferred', async () => {
   const { scenario, reconnect } = await saveQcOffline();
   await transferJob(scenario.technician.client, scenario.job.id, {
-    from_status: 'QualityCheck',
+    from_status: 'Processing',
     centre_id: (await createStaffedCentre()).centre.id,
     reason: 'The kiln is out of order.',
   });
@@ -66,7 +67,7 @@ test('the technician still sees what they typed after the job moved on', async (
 });
 
 test('values of an earlier round reach a new round only when the technician says so', async () => {
-  const { scenario, reconnect } = await saveQcOffline();
+  const { scenario, reconnect } = await saveQcOffline('QualityCheck');
   const { client } = scenario.technician;
   await reworkJob(client, scenario.job.id, { from_status: 'QualityCheck', reason: 'Bake again.' });
   reconnect();

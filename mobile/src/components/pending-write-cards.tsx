@@ -1,42 +1,73 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPendingQcRow, usePendingQcList } from '@/hooks/use-pending-qc';
 import { joinDetails } from '@/lib/format';
+import { getErrorCodeMessage } from '@/localization';
+import { useQueuedComments } from '@/stores/submission-queue-context';
 import { spacing } from '@/theme';
 
 import { Card, Column, ListRow, Text } from './ui';
 
 /**
- * The QC entries and comments that exist only on this phone. They show even when their job has left
- * the user's lists. With `jobId`, only that job's refused writes show.
+ * The QC entries that exist only on this phone, and the comments that the server refused. They show
+ * even when their job has left the user's lists. With `jobId`, only that job's refused writes show.
  */
 export function PendingWriteCards({ jobId }: { jobId?: string }): ReactElement | null {
-  const { t } = useTranslation('qc-entry');
+  const { t } = useTranslation(['qc-entry', 'comments']);
   const router = useRouter();
+  const isForAllJobs = jobId === undefined;
   const pendingQcList = usePendingQcList().filter(
-    ({ draft, status }) => jobId === undefined || (draft.jobId === jobId && status === 'refused'),
+    ({ draft, status }) => isForAllJobs || (draft.jobId === jobId && status === 'refused'),
   );
-  if (pendingQcList.length === 0) return null;
+  const refusedComments = useQueuedComments().filter(
+    (item) => item.refusal && (isForAllJobs || item.jobId === jobId),
+  );
+  if (pendingQcList.length + refusedComments.length === 0) return null;
+
+  function renderCard(key: string, jobName: string, row: ReactNode) {
+    return (
+      <Card key={key} variant="dashed">
+        {isForAllJobs && (
+          <Text variant="caption" color="textSecondary">
+            {jobName}
+          </Text>
+        )}
+        {row}
+      </Card>
+    );
+  }
 
   return (
-    <Column style={jobId === undefined && { paddingBottom: spacing.md }}>
+    <Column style={isForAllJobs && { paddingBottom: spacing.md }}>
       {pendingQcList.map((pendingQc) => {
-        const { baseFilter, ...job } = pendingQc.draft;
-        return (
-          <Card key={baseFilter.id} variant="dashed">
-            <Text variant="caption" color="textSecondary">
-              {joinDetails(job.vehicleRegistration, job.ticketNumber)}
-            </Text>
-            <ListRow
-              title={t('pending.cardTitle', { serial: baseFilter.serial })}
-              {...getPendingQcRow(pendingQc)}
-              onPress={() => router.push(`/jobs/${job.jobId}/filters/${baseFilter.id}`)}
-            />
-          </Card>
+        const { draft } = pendingQc;
+        const { id, serial } = draft.baseFilter;
+        return renderCard(
+          id,
+          joinDetails(draft.vehicleRegistration, draft.ticketNumber),
+          <ListRow
+            title={t('pending.cardTitle', { serial })}
+            {...getPendingQcRow(pendingQc)}
+            onPress={() => router.push(`/jobs/${draft.jobId}/filters/${id}`)}
+          />,
         );
       })}
+      {refusedComments.map((item) =>
+        renderCard(
+          item.id,
+          item.payload.ticketNumber,
+          <ListRow
+            icon="error"
+            iconColor="danger"
+            title={t('comments:refusedCard')}
+            subtitle={item.refusal?.[0] && getErrorCodeMessage(item.refusal[0].code)}
+            subtitleColor="danger"
+            onPress={() => router.push(`/jobs/${item.jobId}/comments`)}
+          />,
+        ),
+      )}
     </Column>
   );
 }

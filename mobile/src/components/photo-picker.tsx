@@ -31,10 +31,13 @@ interface PhotoPickerProps {
   error?: string;
   /** Controls shown under the opened photo. */
   renderPhotoOptions?: (photoId: string) => ReactNode;
+  /** Replaces the Add tile, and stands under the photos. */
+  renderAddControl?: (addPhoto: () => void, canAdd: boolean) => ReactNode;
 }
 
 export function PhotoPicker(props: PhotoPickerProps): ReactElement {
-  const { targetKey, photos, maxCount, onAdd, onRemove, error, renderPhotoOptions } = props;
+  const { targetKey, photos, maxCount, onAdd, onRemove, error } = props;
+  const { renderPhotoOptions, renderAddControl } = props;
   const { t } = useTranslation(['new-job', 'common']);
   const { linking } = useServices();
   const { photoImports } = useSubmissionStores();
@@ -45,6 +48,8 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const openPhotoIndex = photos.findIndex((photo) => photo.id === openPhotoId);
   const openPhoto = photos[openPhotoIndex];
+  const canAdd = pendingCount === 0 && photos.length < maxCount;
+  const hasTiles = !renderAddControl || photos.length + pendingCount > 0;
 
   useImportedPhotos(targetKey, (photo) => {
     if (!photos.some(({ id }) => id === photo.id)) onAdd(photo);
@@ -71,7 +76,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
 
   return (
     <Column gap="sm">
-      <Row wrap style={styles.grid}>
+      <Row wrap style={hasTiles ? styles.grid : styles.emptyGrid}>
         {photos.map(({ id, ...tileProps }, index) => (
           <PhotoTile
             key={id}
@@ -86,7 +91,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
             <ActivityIndicator aria-label={t('photos.adding')} color={colors.textSecondary} />
           </View>
         ))}
-        {pendingCount === 0 && photos.length < maxCount && (
+        {canAdd && !renderAddControl && (
           <Touchable
             aria-label={t('photos.addPhoto')}
             onPress={openSourceSheet}
@@ -111,6 +116,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
           }
         />
       )}
+      {renderAddControl?.(openSourceSheet, canAdd)}
       <Sheet
         isOpen={isSourceSheetOpen && pendingCount === 0}
         onClose={() => setIsSourceSheetOpen(false)}
@@ -152,6 +158,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { rowGap: spacing.sm },
+  emptyGrid: { display: 'none' },
   tile: { ...photoTileStyle, alignItems: 'center', justifyContent: 'center' },
   pendingTile: { backgroundColor: colors.disabled },
   addTile: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inputBorder },

@@ -32,3 +32,10 @@ export async function uploadLocalPhoto(
   const fields = { id: photo.id, kind, filter_id: filterId, round_number: roundNumber, file };
   return uploadJobImage(client, jobId, fields, options);
 }
+
+export async function deleteLocalPhotos(
+  localFiles: LocalFileService,
+  photos: LocalPhoto[],
+): Promise<void> {
+  await Promise.all(photos.map(({ path }) => localFiles.deleteFile(path)));
+}

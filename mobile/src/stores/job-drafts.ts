@@ -1,6 +1,7 @@
 import type { ErrorItem } from '@sootline/api-client';
 
 import type { LocalFileService } from '@/services/local-files';
+import { deleteLocalPhotos } from '@/services/local-photos';
 import type { KeyValueStorage } from '@/services/storage';
 
 import type { JobFormValues } from './job-form-values';
@@ -69,7 +70,7 @@ export function createJobDrafts(storage: KeyValueStorage, localFiles: LocalFileS
       const deletedDraft = (await store.load()).find((draft) => draft.localId === localId);
       if (!deletedDraft) return;
       // Files first: after an interruption the draft still lists them, and a repeat deletes the rest.
-      await Promise.all(deletedDraft.payload.photos.map(({ path }) => localFiles.deleteFile(path)));
+      await deleteLocalPhotos(localFiles, deletedDraft.payload.photos);
       await store.update((drafts) => drafts.filter((draft) => draft.localId !== localId));
     },
   };

@@ -2,6 +2,7 @@ import type { JobFilter } from '@sootline/api-client';
 
 import type { QcInput } from '@/lib/qc-values';
 import type { LocalFileService } from '@/services/local-files';
+import { deleteLocalPhotos } from '@/services/local-photos';
 import type { LocalPhoto } from '@/services/local-photos';
 import type { KeyValueStorage } from '@/services/storage';
 
@@ -70,7 +71,7 @@ export function createQcDrafts(storage: KeyValueStorage, localFiles: LocalFileSe
   // Called before the draft changes: after an interruption it still lists the files for a repeat.
   async function deleteFiles(filterId: string, isUnneeded: (photo: LocalPhoto) => boolean) {
     const photos = (await findDraft(filterId))?.addedPhotos ?? [];
-    await Promise.all(photos.filter(isUnneeded).map(({ path }) => localFiles.deleteFile(path)));
+    await deleteLocalPhotos(localFiles, photos.filter(isUnneeded));
   }
 
   return {

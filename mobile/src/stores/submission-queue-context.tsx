@@ -57,6 +57,11 @@ export function useQueuedJobs(): QueueItem<'job'>[] {
   return items.filter((item) => item.kind === 'job');
 }
 
+export function useQueuedComments(): QueueItem<'comment'>[] {
+  const items = useStore(useSubmissionStores().queue.state, (state) => state.value);
+  return items.filter((item) => item.kind === 'comment');
+}
+
 /** Return the ids of the drafts whose jobs are not queued, newest first, or null until loaded. */
 export function useEditableDraftIds(): string[] | null {
   const stores = useSubmissionStores();
@@ -83,5 +88,5 @@ export function useUnsentJobCount(): number {
 /** Count the jobs, QC entries and comments that exist only on this phone. */
 export function useUnsentWorkCount(): number {
   const qcCount = useStore(useSubmissionStores().qcDrafts.state, (state) => state.value.length);
-  return useUnsentJobCount() + qcCount;
+  return useUnsentJobCount() + qcCount + useQueuedComments().length;
 }

@@ -1,6 +1,7 @@
 import type { ApiClient } from '@sootline/api-client';
 import type { QueryClient } from '@tanstack/react-query';
 
+import { deleteLocalPhotos } from '@/services/local-photos';
 import type { Services } from '@/services/services';
 import type { KeyValueStorage } from '@/services/storage';
 
@@ -13,6 +14,7 @@ import { createQcDrafts } from './qc-drafts';
 import type { QcDrafts } from './qc-drafts';
 import { createQcSubmissions } from './qc-submissions';
 import type { QcSubmissions } from './qc-submissions';
+import { createCommentHandler } from './submission-queue/comment-handler';
 import { createJobHandler } from './submission-queue/job-handler';
 import { createQcHandler } from './submission-queue/qc-handler';
 import { toQueuedPhotos } from './submission-queue/queue-item';
@@ -30,6 +32,8 @@ export interface SubmissionStores extends QcSubmissions {
   submitDraft(localId: string, values: JobFormValues, payload: QueuePayloads['job']): Promise<void>;
   /** Make a queued job an editable draft again. Return false when the job has already arrived. */
   returnToDraft(localId: string): Promise<boolean>;
+  /** Delete a queued comment and its photo files. Return false when it has already arrived. */
+  discardComment(commentId: string): Promise<boolean>;
 }
 
 interface Dependencies extends Pick<Services, 'createId' | 'localFiles' | 'photos'> {
@@ -47,6 +51,7 @@ export function createSubmissionStores(dependencies: Dependencies): SubmissionSt
   const handlers = {
     job: createJobHandler(drafts, queryClient),
     qc: createQcHandler(qcDrafts, client, queryClient),
+    comment: createCommentHandler(localFiles, queryClient),
   };
   const queue = createSubmissionQueue({ storage, client, localFiles, handlers });
 
@@ -71,5 +76,8 @@ export function createSubmissionStores(dependencies: Dependencies): SubmissionSt
           failedPhotoIds: failedPhotos.map((photo) => photo.id),
         });
       }),
+
+    discardComment: (commentId) =>
+      queue.withdrawItem(commentId, ({ photos }) => deleteLocalPhotos(localFiles, photos)),
   };
 }

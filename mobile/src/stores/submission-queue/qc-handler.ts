@@ -6,13 +6,9 @@ import { areQcValuesEqual } from '@/lib/qc-values';
 
 import { jobKeys } from '../job-keys';
 import type { QcDrafts } from '../qc-drafts';
+import { ignoreNotFound, requireResponseId } from './handler-steps';
 import type { ItemHandler, SendContext } from './item-handler';
 import type { QueueItem } from './queue-item';
-
-function ignoreNotFound(error: unknown): null {
-  if (!hasErrorStatus(error, 404)) throw error;
-  return null;
-}
 
 export function createQcHandler(
   drafts: QcDrafts,
@@ -32,8 +28,7 @@ export function createQcHandler(
         // The form asks about an increase before it queues the values.
         is_increase_confirmed: true,
       });
-      // A captive portal answers 200 to any request.
-      if (savedFilter.id !== filterId) throw new Error(`PATCH did not return filter ${filterId}.`);
+      requireResponseId(savedFilter, filterId);
       // A repeat after a rework succeeds too, and returns the next round, which is not the draft's.
       if (savedFilter.round_number === roundNumber) await drafts.rebaseDraft(savedFilter);
     }
@@ -61,7 +56,7 @@ export function createQcHandler(
       // The cache must hold the result before the draft goes, also when no screen shows the job.
       // Otherwise the next edit offline would start from the old values and version.
       const job = await getJob(client, jobId).catch(ignoreNotFound);
-      if (job && job.id !== jobId) throw new Error(`GET did not return job ${jobId}.`);
+      if (job !== null) requireResponseId(job, jobId);
       await queryClient.cancelQueries({ queryKey: jobKeys.getDetail(jobId), exact: true });
       queryClient.setQueryData(jobKeys.getDetail(jobId), job);
       void queryClient.invalidateQueries({ queryKey: jobKeys.lists });

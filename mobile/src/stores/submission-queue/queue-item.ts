@@ -7,6 +7,8 @@ import type { LocalPhoto } from '@/services/local-photos';
 export interface QueuePayloads {
   job: Omit<JobSubmissionRequest, 'id' | 'image_ids'>;
   qc: { filterId: string; roundNumber: number; values: QcValues; removedImageIds: string[] };
+  /** `ticketNumber` names the job after the user has lost access to it. */
+  comment: { text: string; ticketNumber: string };
 }
 
 export type QueueItemKind = keyof QueuePayloads;

@@ -8,12 +8,11 @@ export const comments = {
     message: 'Ask a question or share a photo. The customer, the centre and Sootline all see it.',
   },
   party: { oem: 'Customer', centre: 'Centre', admin: 'Sootline admin' },
-  you: 'You',
-  photo: 'Photo {{position}} of {{count}}',
   composer: {
     label: 'Comment',
     placeholder: 'Write a comment',
     send: 'Send',
+    addPhoto: 'Add a photo',
     notSaved: 'Could not keep this on the phone. Free some space and try again.',
   },
   state: {

@@ -1,0 +1,94 @@
+import { createComment, transferJob, uploadJobImage } from '@sootline/api-client';
+import {
+  createJobScenario,
+  createStaffedCentre,
+  getDemoAccount,
+  readFixture,
+} from '@sootline/test-support';
+import type { Account, FixtureName } from '@sootline/test-support';
+import { randomUUID } from 'node:crypto';
+
+import { addPhotos, fillFields, pressButton } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
+import { saveScreenshot } from '../support/screenshots';
+
+const COMMENTS_URL = /\/api\/jobs\/.*\/comments/;
+
+async function addComment(author: Account, jobId: string, text: string, names: FixtureName[] = []) {
+  const images = await Promise.all(
+    names.map((name) =>
+      uploadJobImage(author.client, jobId, {
+        id: randomUUID(),
+        kind: 'comment',
+        file: readFixture(name),
+      }),
+    ),
+  );
+  const image_ids = images.map(({ id }) => id);
+  await createComment(author.client, jobId, { id: randomUUID(), text, image_ids });
+}
+
+test('a conversation that arrives live, then offline', async ({ openApp }) => {
+  const { oem, technician, job } = await createJobScenario('Processing');
+  const page = await openApp({ account: oem, path: `/jobs/${job.id}/comments` });
+  await expect(page.getByText('No comments yet')).toBeVisible();
+  await saveScreenshot(page, 'app/comments-empty');
+
+  await addComment(oem, job.id, 'The truck is needed on Friday. Can both filters be back by then?');
+  await addComment(technician, job.id, 'One has heavy ash, so it needs the kiln overnight.', [
+    'filter-before.jpg',
+    'filter-before-2.jpg',
+  ]);
+  await addComment(technician, job.id, 'गुरुवार शाम तक भेज देंगे।');
+  await addComment(await getDemoAccount('admin'), job.id, 'The return pickup is booked.');
+  await expect(page.getByText('The return pickup is booked.')).toBeVisible();
+  await saveScreenshot(page, 'app/comments');
+
+  await page.context().setOffline(true);
+  await addPhotos(page, ['filter-after.jpg']);
+  await fillFields(page, { Comment: 'Thank you. Please use gate 2.' });
+  await saveScreenshot(page, 'app/comments-composing');
+  await pressButton(page, 'Send');
+  await saveScreenshot(page, 'app/comments-queued');
+  await pressButton(page, 'Discard');
+  await saveScreenshot(page, 'app/comments-discard');
+});
+
+test('unsent and refused, at 320 pt', async ({ openApp }) => {
+  const { oem, technician, job } = await createJobScenario('Processing');
+  await addComment(oem, job.id, 'This is how it came off.', ['filter-before.jpg']);
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}/comments`, width: 320 });
+  await expect(page.getByText('This is how it came off.')).toBeVisible();
+  await failRequests(page, COMMENTS_URL);
+  await fillFields(page, { Comment: 'Was the engine burning oil?' });
+  await pressButton(page, 'Send');
+  await expect(page.getByText(/^Not sent yet/)).toBeVisible();
+  await fillFields(page, { Comment: 'A long comment. '.repeat(130) });
+  await saveScreenshot(page, 'app/comments-unsent');
+
+  await transferJob(technician.client, job.id, {
+    from_status: job.status,
+    centre_id: (await createStaffedCentre()).centre.id,
+    reason: 'The kiln is out of order.',
+  });
+  await page.unroute(COMMENTS_URL);
+  await expect(page.getByText(/^Not sent\. /)).toBeVisible({ timeout: 20_000 });
+  await saveScreenshot(page, 'app/comments-refused');
+});
+
+test('loading and failed', async ({ openApp }) => {
+  const { oem, job } = await createJobScenario('Submitted');
+  const page = await openApp({
+    account: oem,
+    path: `/jobs/${job.id}/comments`,
+    prepare: (page) => stallRequests(page, COMMENTS_URL),
+  });
+  await expect(page.getByRole('button', { name: 'Send' })).toBeVisible();
+  await saveScreenshot(page, 'app/comments-loading');
+
+  await failRequests(page, COMMENTS_URL);
+  await page.reload();
+  await expect(page.getByText('Could not load the comments')).toBeVisible();
+  await saveScreenshot(page, 'app/comments-failed');
+});

@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+import { transferJob, updateQcValues } from '@sootline/api-client';
+import { createJobScenario, createStaffedCentre, moveJobToStatus } from '@sootline/test-support';
+
+import { addPhotos, fillFields, pressButton } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { saveScreenshot } from '../support/screenshots';
+
+const serials = ['A0014907492-21B', '5295609-0417'];
+
+async function fillPassingValues(page: Page) {
+  await fillFields(page, {
+    'Back-pressure before': '16.2',
+    'Back-pressure after': '4.2',
+    'Weight before': '14.820',
+    'Weight after': '14.550',
+  });
+  await page.getByRole('radio', { name: 'Pass' }).click();
+  await page.getByRole('radio', { name: 'Thermal' }).click();
+}
+
+test('errors and a conflict, at 320 pt', async ({ openApp }) => {
+  const { technician, job } = await createJobScenario('Processing', { serials });
+  const filter = job.filters[0]!;
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}`, width: 320 });
+  await pressButton(page, /^A0014907492-21B/);
+
+  await fillFields(page, { 'Back-pressure before': '18.4', 'Weight before': '14.6.2' });
+  await page.getByRole('radio', { name: 'Fail' }).click();
+  await pressButton(page, 'Save QC');
+  await saveScreenshot(page, 'app/qc-entry-errors', { height: 1400 });
+
+  await fillFields(page, { 'Weight before': '14.62' });
+  await page.getByLabel('Why did it fail?').click();
+  await page.getByText('Cracked').click();
+  await page.getByRole('switch', { name: 'Not cleaned' }).click();
+  await saveScreenshot(page, 'app/qc-entry-not-cleaned', { height: 1400 });
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Save QC');
+  await updateQcValues(technician.client, job.id, filter.id, {
+    version: filter.version,
+    back_pressure_before_kpa: '18.4',
+    weight_before_kg: '14.9',
+  });
+  await page.context().setOffline(false);
+  await expect(page.getByText(/^Not sent/).first()).toBeVisible();
+  await saveScreenshot(page, 'app/checklist-refused');
+  await pressButton(page, /^A0014907492-21B/);
+  await saveScreenshot(page, 'app/qc-entry-refused');
+  await pressButton(page, 'Compare values');
+  await saveScreenshot(page, 'app/qc-entry-conflict');
+});
+
+test('queued offline, then transferred', async ({ openApp }) => {
+  const { technician, job } = await createJobScenario('Processing', { serials });
+  const page = await openApp({ account: technician });
+  await page.getByRole('tab', { name: /^In progress/ }).click();
+  await page.getByText(job.ticket_number).click();
+  await pressButton(page, /^A0014907492-21B/);
+  await page.context().setOffline(true);
+  await fillPassingValues(page);
+  await addPhotos(page, ['filter-after.jpg']);
+  await expect(page.getByRole('button', { name: 'View or remove photo 1' })).toBeVisible();
+  await pressButton(page, 'Save and next');
+  await expect(page.getByText(/^Filter 2 of 2/)).toBeVisible();
+  await fillFields(page, { 'Weight before': '13.9' });
+  await pressButton(page, 'Back');
+  await saveScreenshot(page, 'app/checklist-queued');
+  await pressButton(page, /^A0014907492-21B/);
+  await saveScreenshot(page, 'app/qc-entry-queued', { height: 1250 });
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await transferJob(technician.client, job.id, {
+    from_status: job.status,
+    centre_id: (await createStaffedCentre()).centre.id,
+    reason: 'The kiln is out of order.',
+  });
+  await page.context().setOffline(false);
+  await expect(page.getByText(/no longer with your centre/)).toBeVisible();
+  await saveScreenshot(page, 'app/queue-unsent-qc');
+  await pressButton(page, /^QC for A0014907492-21B/);
+  await saveScreenshot(page, 'app/qc-entry-transferred');
+  await pressButton(page, 'Discard my changes');
+  await saveScreenshot(page, 'app/qc-entry-discard');
+});
+
+test('a second round in inches of water', async ({ openApp }) => {
+  const disputed = await createJobScenario('Disputed', { serials });
+  const { technician, job } = await moveJobToStatus(disputed, 'Processing');
+  const path = `/jobs/${job.id}/filters/${job.filters[0]!.id}`;
+  const page = await openApp({ account: technician, path });
+  await page.getByRole('tab', { name: 'inH₂O' }).click();
+  await fillPassingValues(page);
+  await saveScreenshot(page, 'app/qc-entry-second-round', { height: 1400 });
+});
+
+test('locked', async ({ openApp }) => {
+  const { technician, job } = await createJobScenario('Delivery', { serials });
+  const path = `/jobs/${job.id}/filters/${job.filters[0]!.id}`;
+  const page = await openApp({ account: technician, path });
+  await expect(page.getByText('Read only')).toBeVisible();
+  await saveScreenshot(page, 'app/qc-entry-locked');
+});

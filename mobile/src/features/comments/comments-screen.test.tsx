@@ -1,0 +1,146 @@
+import type { Comment, CommentInputRequest } from '@sootline/api-client';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildJobImage, createInMemoryApi, createSampleId } from '@/dev/in-memory-api';
+import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { buildCentreJob, renderJob } from '@/dev/testing/job-screens';
+
+const LIST_ROUTE = 'GET /jobs/:id/comments';
+const CREATE_ROUTE = 'POST /jobs/:id/comments';
+
+function buildComment(overrides: Partial<Comment> = {}): Comment {
+  return {
+    id: createSampleId(),
+    text: 'The filters are packed.',
+    author_id: createSampleId(),
+    author_name: 'Imran Shaikh',
+    author_role: 'technician',
+    images: [],
+    created_at: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
+async function openComments(comments: Comment[] = [], api = createInMemoryApi()) {
+  const job = buildCentreJob({ status: 'Processing' });
+  api.stubResponse(LIST_ROUTE, () => ({ results: comments, next: null }));
+  api.stubResponse(CREATE_ROUTE, ({ body }) => {
+    const { id, text } = body as CommentInputRequest;
+    comments.unshift(buildComment({ id, text }));
+    return comments[0];
+  });
+  const { services } = await renderJob('oem', job, { path: '/comments', api });
+  await screen.findByLabelText('Comment');
+  return { api, services, job };
+}
+
+function sendText(text: string) {
+  fillFields({ Comment: text });
+  pressButton('Send');
+}
+
+describe('the list', () => {
+  it('tells the customer, the centre and the admin apart', async () => {
+    const roles = ['oem', 'centre_manager', 'admin'] as const;
+
+    await openComments(roles.map((author_role) => buildComment({ author_role })));
+
+    expect(await screen.findAllByText(/^(Customer|Centre|Sootline admin)$/)).toHaveLength(3);
+  });
+
+  it('shows a new comment when the server reports a change', async () => {
+    const comments: Comment[] = [];
+    const { services, job } = await openComments(comments);
+    await screen.findByText('No comments yet');
+    comments.push(buildComment());
+
+    act(() => services.socketServer.sendEvent({ type: 'job.changed', job_id: job.id }));
+
+    expect(await screen.findByText('The filters are packed.', {}, { timeout: 5000 })).toBeVisible();
+  });
+
+  it('loads earlier comments at its end', async () => {
+    const { api, services, job } = await openComments();
+    api.stubResponse(LIST_ROUTE, ({ query }) =>
+      query.cursor
+        ? { results: [buildComment({ text: 'The first comment' })], next: null }
+        : { results: [buildComment()], next: 'second-page' },
+    );
+    act(() => services.socketServer.sendEvent({ type: 'job.changed', job_id: job.id }));
+
+    fireEvent(await screen.findByTestId('comment-list'), 'endReached');
+
+    expect(await screen.findByText('The first comment')).toBeVisible();
+  });
+
+  it('opens a photo in the viewer', async () => {
+    await openComments([buildComment({ images: [buildJobImage({ kind: 'comment' })] })]);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Comment photo 1 of 1' }));
+
+    expect(await screen.findByRole('button', { name: 'Save to device' })).toBeVisible();
+  });
+});
+
+describe('the composer', () => {
+  it('sends one comment for a double tap', async () => {
+    const { api } = await openComments();
+
+    sendText(' When can we collect? ');
+    pressButton('Send');
+
+    await screen.findByText('Imran Shaikh');
+    expect(api.listRequests(CREATE_ROUTE)).toMatchObject([
+      { body: { text: 'When can we collect?' } },
+    ]);
+  });
+
+  it.each([
+    ['blank', ' \n '],
+    ['too long', 'a'.repeat(2001)],
+  ])('does not send text that is %s', async (_, text) => {
+    await openComments();
+
+    fillFields({ Comment: text });
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('asks before typed text is lost', async () => {
+    await openComments();
+    fillFields({ Comment: 'When can' });
+
+    pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^Discard/ })).toBeVisible();
+  });
+});
+
+describe('a queued comment', () => {
+  it('can be retried after a refusal', async () => {
+    const { api } = await openComments();
+    const removeStub = api.stubError(CREATE_ROUTE, 403, 'permission_denied');
+    sendText('When can we collect?');
+    await screen.findByText('Not sent. Your account is not allowed to do this.');
+    removeStub();
+
+    pressButton('Retry');
+
+    expect(await screen.findByText('Imran Shaikh')).toBeVisible();
+  });
+
+  it('can be discarded offline, with its photo', async () => {
+    const { services } = await openComments();
+    act(() => services.network.setOnline(false));
+    pressButton('Add a photo');
+    pressButton('Take photo');
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
+    pressButton('Send');
+    fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+
+    pressButton('Discard comment');
+
+    await screen.findByText('No comments yet');
+    expect(services.localFiles.listSavedPaths()).toEqual([]);
+  });
+});

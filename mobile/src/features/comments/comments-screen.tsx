@@ -1,0 +1,95 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState, FailedState, Notice, Screen, SkeletonCards, useGoBack } from '@/components/ui';
+import { useComments } from '@/hooks/comment-queries';
+import { useJob } from '@/hooks/job-queries';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { joinDetails } from '@/lib/format';
+import { getErrorMessage } from '@/localization';
+import { useQueuedComments } from '@/stores/submission-queue-context';
+import { componentStyles } from '@/theme';
+
+import { CommentComposer } from './comment-composer';
+import { CommentList } from './comment-list';
+
+export function CommentsScreen(): ReactNode {
+  const { t } = useTranslation(['comments', 'job', 'common']);
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const goBack = useGoBack();
+  const isOnline = useIsOnline();
+  const { data: job, refetch: refetchJob } = useJob(jobId);
+  const query = useComments(jobId);
+  const isJobUnavailable = job === null;
+  const comments = isJobUnavailable ? [] : (query.data ?? []);
+  // After a lost response, the server lists a comment that is still queued.
+  const queuedComments = useQueuedComments().filter(
+    (item) => item.jobId === jobId && !comments.some(({ id }) => id === item.id),
+  );
+  const isEmpty = comments.length + queuedComments.length === 0;
+
+  function refetchAll() {
+    void refetchJob();
+    void query.refetch();
+  }
+
+  function renderPlaceholder() {
+    if (isJobUnavailable) {
+      const text = { title: t('job:unavailable.title'), message: t('job:unavailable.message') };
+      return <EmptyState icon="search" {...text} />;
+    }
+    if (query.isLoadingError) {
+      return <FailedState title={t('loadFailed')} error={query.error} onRetry={refetchAll} />;
+    }
+    if (query.isPending) return <SkeletonCards />;
+    return <EmptyState icon="message" title={t('empty.title')} message={t('empty.message')} />;
+  }
+
+  function renderNotice() {
+    if (isJobUnavailable) return <Notice tone="warning" message={t('jobUnavailable')} />;
+    // Offline, the banner already says that the comments may be out of date.
+    if (!query.isError || !isOnline) return null;
+    const { isFetchNextPageError } = query;
+    return (
+      <Notice
+        tone="warning"
+        title={t(isFetchNextPageError ? 'earlierFailed' : 'refreshFailed')}
+        message={getErrorMessage(query.error)}
+        action={{
+          label: t('common:actions.retry'),
+          isBusy: query.isFetching,
+          onPress: isFetchNextPageError ? query.fetchNextPage : refetchAll,
+        }}
+      />
+    );
+  }
+
+  function loadEarlierComments() {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={job ? joinDetails(job.vehicle_registration, job.ticket_number) : undefined}
+      onBack={goBack}
+      isScrollable={false}
+      footer={job && <CommentComposer job={job} />}
+    >
+      <View style={componentStyles.content}>{isEmpty ? renderPlaceholder() : renderNotice()}</View>
+      {!isEmpty && (
+        <CommentList
+          jobId={jobId}
+          comments={comments}
+          queuedComments={queuedComments}
+          isLoadingEarlier={query.isFetchingNextPage}
+          onEarliestReached={loadEarlierComments}
+        />
+      )}
+    </Screen>
+  );
+}

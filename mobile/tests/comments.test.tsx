@@ -1,0 +1,83 @@
+import { listComments, transferJob } from '@sootline/api-client';
+import { createJobScenario, createStaffedCentre } from '@sootline/test-support';
+import type { JobScenario } from '@sootline/test-support';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeServices } from '@/dev/testing/fake-services';
+import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { createNetworkFaults } from '@/dev/testing/network-faults';
+import { renderApp } from '@/dev/testing/render-app';
+
+const TEXT = 'The core has a crack.';
+
+let scenario: JobScenario;
+
+beforeEach(async () => {
+  scenario = await createJobScenario('Processing');
+});
+
+/** Write a comment with a photo as the technician, without sending it. */
+async function writeComment() {
+  const baseServices = createFakeServices();
+  const faults = createNetworkFaults(baseServices.httpAdapter);
+  const app = await renderApp({
+    services: { ...baseServices, httpAdapter: faults.adapter },
+    credentials: scenario.technician.credentials,
+    url: `/jobs/${scenario.job.id}/comments`,
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Add a photo' }));
+  pressButton('Take photo');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
+  fillFields({ Comment: TEXT });
+  const setOnline = (isOnline: boolean) => act(() => app.services.network.setOnline(isOnline));
+  return { ...app, faults, setOnline };
+}
+
+async function expectCommentStoredOnce({ localFiles }: ReturnType<typeof createFakeServices>) {
+  await waitFor(() => expect(localFiles.listSavedPaths()).toEqual([]));
+  const { results } = await listComments(scenario.oem.client, scenario.job.id);
+  expect(results).toMatchObject([{ text: TEXT, images: [{ kind: 'comment' }] }]);
+}
+
+test('a comment written offline arrives once after a restart', async () => {
+  const { services, restartApp, setOnline } = await writeComment();
+  setOnline(false);
+  pressButton('Send');
+  await screen.findByText('Will be sent when you are online');
+  await restartApp();
+
+  setOnline(true);
+
+  await expectCommentStoredOnce(services);
+});
+
+test('a lost response makes one comment', async () => {
+  const { services, faults } = await writeComment();
+  faults.droppedResponses = ({ url }) => Boolean(url?.endsWith('/comments'));
+  pressButton('Send');
+  await screen.findByText('Not sent yet. Trying again soon.');
+
+  faults.droppedResponses = null;
+  pressButton('Retry');
+
+  await expectCommentStoredOnce(services);
+});
+
+test('a comment on a job that was transferred meanwhile stays readable', async () => {
+  const { restartApp, setOnline } = await writeComment();
+  setOnline(false);
+  pressButton('Send');
+  await screen.findByText('Will be sent when you are online');
+  await transferJob(scenario.technician.client, scenario.job.id, {
+    from_status: 'Processing',
+    centre_id: (await createStaffedCentre()).centre.id,
+    reason: 'The kiln is out of order.',
+  });
+  await restartApp();
+
+  setOnline(true);
+
+  fireEvent.press(await screen.findByText('Comment not sent'));
+  await screen.findByText(/no more comments can be sent/);
+  expect(screen.getByText(TEXT)).toBeVisible();
+});
