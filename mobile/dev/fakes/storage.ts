@@ -1,6 +1,6 @@
-import type { KeyValueStorage } from '@/services/storage';
+import type { DeviceStorage } from '@/services/storage';
 
-export interface FakeStorage extends KeyValueStorage {
+export interface FakeStorage extends DeviceStorage {
   items: Map<string, string>;
 }
 
@@ -8,6 +8,7 @@ export function createFakeStorage(): FakeStorage {
   const items = new Map<string, string>();
   return {
     items,
+    getAllKeys: async () => [...items.keys()],
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
     removeItem: async (key) => void items.delete(key),

@@ -4,7 +4,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FailedState, Notice, SkeletonCards, useRefreshControl } from '@/components/ui';
+import {
+  EmptyState,
+  FailedState,
+  Notice,
+  SkeletonCards,
+  Text,
+  useRefreshControl,
+} from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorMessage } from '@/localization';
 import { componentStyles, spacing } from '@/theme';
@@ -12,6 +19,8 @@ import { componentStyles, spacing } from '@/theme';
 interface PagedListProps<Row> {
   /** Its `data` holds the rows of every loaded page. */
   query: UseInfiniteQueryResult<Row[]>;
+  /** Shown offline in place of the query's rows, such as the result of a local search. */
+  offlineRows?: Row[];
   getKey: (row: Row) => string;
   renderRow: (row: Row) => ReactElement;
   onRefresh: () => Promise<unknown>;
@@ -25,6 +34,7 @@ interface PagedListProps<Row> {
 /** A list of cards with paging, pull to refresh, and its loading, empty and failed states. */
 export function PagedList<Row>({
   query,
+  offlineRows,
   getKey,
   renderRow,
   onRefresh,
@@ -36,12 +46,23 @@ export function PagedList<Row>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
+  const rows = (isOnline ? undefined : offlineRows) ?? query.data;
 
   function renderPlaceholder() {
+    if (rows) return emptyState;
+    if (!isOnline) {
+      return (
+        <EmptyState
+          icon="offline"
+          title={t('offline.notSavedTitle')}
+          message={t('offline.notSaved')}
+        />
+      );
+    }
     if (query.isLoadingError) {
       return <FailedState title={failureTitles.load} error={query.error} onRetry={onRefresh} />;
     }
-    return query.isPending ? <SkeletonCards /> : emptyState;
+    return <SkeletonCards />;
   }
 
   function renderFailure(title: string, onRetry: () => void) {
@@ -58,21 +79,29 @@ export function PagedList<Row>({
   }
 
   function renderFooter() {
+    if (!query.hasNextPage) return null;
+    if (!isOnline) {
+      return (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('offline.nextPage')}
+        </Text>
+      );
+    }
     if (query.isFetchNextPageError) {
       return renderFailure(failureTitles.nextPage, query.fetchNextPage);
     }
-    return query.hasNextPage ? <SkeletonCards count={1} /> : null;
+    return <SkeletonCards count={1} />;
   }
 
   function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+    if (isOnline && query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
       void query.fetchNextPage();
     }
   }
 
   return (
     <FlashList
-      data={query.data}
+      data={rows}
       keyExtractor={getKey}
       renderItem={({ item }) => (
         <View style={[componentStyles.content, styles.row]}>{renderRow(item)}</View>

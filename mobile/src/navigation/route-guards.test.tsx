@@ -7,7 +7,7 @@ import {
   buildStaffMe,
   createInMemoryApi,
 } from '@/dev/in-memory-api';
-import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { signOutFromProfile, submitSignIn } from '@/dev/testing/account-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function openUrl(user, url, api = createInMemoryApi()) {
@@ -67,15 +67,10 @@ it("shows the next person none of the earlier account's cached jobs", async () =
   api.jobs.push(job);
   await openUrl(buildMe(), '/', api);
   await screen.findByText(job.vehicle_registration);
-  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
-  pressButton('Sign out');
-  pressButton('Yes, sign out');
-  await screen.findByRole('button', { name: 'Sign in' });
+  await signOutFromProfile();
   api.stubResponse('GET /jobs', () => new Promise(() => {}));
 
-  const { email, password } = api.addUser(buildMe({ email: 'next@narmada.example' }));
-  fillFields({ 'E-mail': email, Password: password });
-  pressButton('Sign in');
+  await submitSignIn(api.addUser(buildMe({ email: 'next@narmada.example' })));
 
   await screen.findByRole('tab', { name: 'Jobs', selected: true });
   expect(screen.queryByText(job.vehicle_registration)).toBeNull();

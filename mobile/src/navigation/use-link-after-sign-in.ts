@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useRequiredContext } from '@/lib/use-required-context';
 import { useServices } from '@/services/services-context';
-import { SessionStoreContext } from '@/stores/session-context';
+import { SessionStoreContext, useSession } from '@/stores/session-context';
 
 const JOB_LINK_PATTERN = /\/jobs\/([0-9a-f-]{36})/i;
 
@@ -12,7 +12,9 @@ export function useLinkAfterSignIn(): void {
   const { linking } = useServices();
   const sessionStore = useRequiredContext(SessionStoreContext);
   const router = useRouter();
-  const isAccountShown = useSegments()[0] === '(account)';
+  const isSignedIn = useSession((state) => state.session !== null);
+  // At launch the segments are the link's, until the guard replaces them.
+  const isAccountShown = useSegments()[0] === '(account)' && isSignedIn;
   const linkedJobId = useRef<string>(undefined);
 
   useEffect(

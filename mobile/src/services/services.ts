@@ -13,7 +13,7 @@ import type { PdfViewProps } from './pdf-view';
 import type { PhotoService } from './photos';
 import type { ScannerService } from './scanner';
 import type { SharingService } from './sharing';
-import type { KeyValueStorage } from './storage';
+import type { DeviceStorage } from './storage';
 
 /** Everything that the app takes from the device. An entry point passes one set to AppRoot. */
 export interface Services {
@@ -22,7 +22,7 @@ export interface Services {
   httpAdapter: AxiosAdapter;
   WebSocket: LiveSocketConstructor;
   push: PushAdapter;
-  storage: KeyValueStorage;
+  storage: DeviceStorage;
   network: NetworkService;
   /** Return a random UUID. */
   createId(): string;

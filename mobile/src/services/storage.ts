@@ -4,12 +4,29 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export interface DeviceStorage extends KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export interface AccountStorage extends KeyValueStorage {
+  /** Remove all of the account's items, and ignore later writes, such as a pending autosave. */
+  erase(): Promise<void>;
+}
+
 /** Return a view of `storage` whose keys belong to `accountId` alone. */
-export function createAccountStorage(storage: KeyValueStorage, accountId: string): KeyValueStorage {
-  const getScopedKey = (key: string): string => `account/${accountId}/${key}`;
+export function createAccountStorage(storage: DeviceStorage, accountId: string): AccountStorage {
+  const prefix = `account/${accountId}/`;
+  let isErased = false;
   return {
-    getItem: (key) => storage.getItem(getScopedKey(key)),
-    setItem: (key, value) => storage.setItem(getScopedKey(key), value),
-    removeItem: (key) => storage.removeItem(getScopedKey(key)),
+    getItem: (key) => storage.getItem(prefix + key),
+    async setItem(key, value) {
+      if (!isErased) await storage.setItem(prefix + key, value);
+    },
+    removeItem: (key) => storage.removeItem(prefix + key),
+    async erase() {
+      isErased = true;
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+      await Promise.all(keys.map((key) => storage.removeItem(key)));
+    },
   };
 }

@@ -5,7 +5,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useRequiredContext } from '@/lib/use-required-context';
 import { useServices } from '@/services/services-context';
 import { createAccountStorage } from '@/services/storage';
-import type { KeyValueStorage } from '@/services/storage';
+import type { AccountStorage } from '@/services/storage';
 
 import { createQueryClient } from './query-client';
 import { createPersistOptions } from './query-persistence';
@@ -13,7 +13,7 @@ import { SessionStoreContext } from './session-context';
 import type { Session } from './session-store';
 
 interface Account extends Pick<Session, 'user' | 'client' | 'getAccessToken'> {
-  storage: KeyValueStorage;
+  storage: AccountStorage;
 }
 
 const AccountContext = createContext<Account | null>(null);
@@ -55,6 +55,6 @@ export function useApiClient(): Account['client'] {
   return useAccount().client;
 }
 
-export function useAccountStorage(): KeyValueStorage {
+export function useAccountStorage(): AccountStorage {
   return useAccount().storage;
 }

@@ -11,7 +11,7 @@ import Constants from 'expo-constants';
 import type { KeyValueStorage } from '@/services/storage';
 
 /** Android cannot read a value above 2 MB, and a UTF-16 code unit takes at most 3 bytes in UTF-8. */
-export const MAX_CACHE_LENGTH = 600_000;
+const MAX_CACHE_LENGTH = 600_000;
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 type StoredQuery = DehydratedState['queries'][number];

@@ -100,6 +100,40 @@ describe('after another person has signed in', () => {
   });
 });
 
+describe('replaceTokens', () => {
+  /** Start an exchange whose old tokens are dead at once, and whose response the test delivers. */
+  async function startExchange() {
+    const { api, services, store, session } = await createSignedInStore();
+    const newTokens = { access: 'new-access', refresh: 'new-refresh' };
+    api.usersByToken.clear();
+    api.usersByToken.set(newTokens.access, session.user);
+    let respond;
+    const exchange = store
+      .getState()
+      .replaceTokens(() => new Promise((resolve) => (respond = resolve)));
+    const completeExchange = () => (respond(newTokens), exchange);
+    return { services, session, newTokens, completeExchange };
+  }
+
+  it('repeats a request that met 401 before the new tokens arrived', async () => {
+    const { session, completeExchange } = await startExchange();
+    const request = getMe(session.client);
+    await new Promise(setImmediate);
+
+    await completeExchange();
+
+    expect(await request).toEqual(session.user);
+  });
+
+  it('stores the new tokens', async () => {
+    const { services, newTokens, completeExchange } = await startExchange();
+
+    await completeExchange();
+
+    expect((await restoreSession(services)).tokens).toEqual(newTokens);
+  });
+});
+
 it('ends the session of a user who has become an admin', async () => {
   const { store, session } = await createSignedInStore();
 

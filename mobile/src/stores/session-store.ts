@@ -12,8 +12,8 @@ import type { StoredSession } from './session-storage';
 
 export type Session = StoredSession & SessionClient;
 
-/** Why the app returned to Sign-in without being asked to. */
-export type SessionEndReason = 'expired' | 'admin';
+/** Why the app returned to Sign-in, other than by a sign-out. */
+export type SessionEndReason = 'expired' | 'admin' | 'deleted';
 
 export interface SessionState {
   isRestored: boolean;

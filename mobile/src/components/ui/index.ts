@@ -5,7 +5,7 @@ export { Chip } from './chip';
 export { ChoiceButtons } from './choice-buttons';
 export { ConfirmDialog } from './confirm-dialog';
 export { EmptyState, FailedState } from './empty-state';
-export { FieldError } from './field';
+export { FieldError, getInputFrameStyle, inputTextStyle } from './field';
 export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './floating-button';
 export { FormSelectField, FormTextField } from './form-fields';
 export { Icon } from './icon';

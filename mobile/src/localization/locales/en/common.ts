@@ -29,7 +29,13 @@ export const common = {
     reasonRequired: 'Write a short reason.',
     tooLong: 'Use at most {{maxLength}} characters.',
   },
-  offline: { title: 'You are offline', lastSync: 'Last synced {{time}}' },
+  offline: {
+    title: 'You are offline',
+    lastSync: 'Last synced {{time}}',
+    notSavedTitle: 'This list is not on your phone yet',
+    notSaved: 'It loads by itself when you are back online.',
+    nextPage: 'More will load when you are back online.',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Your drafts and unsent work are still on this phone.',

@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test';
+import { createComment } from '@sootline/api-client';
+import { createApprovedOem, createJobScenario, getDemoAccount } from '@sootline/test-support';
+import { randomUUID } from 'node:crypto';
+
+import { pressButton } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
+import { saveScreenshot } from '../support/screenshots';
+
+const LIST_URL = /\/api\/notifications(\?|$)/;
+const PREFERENCES_URL = '**/api/notification-preferences';
+
+function denyPush(page: Page) {
+  return page.addInitScript(() => localStorage.setItem('isPushDenied', 'true'));
+}
+
+test('Updates', async ({ openApp }) => {
+  const { oem, job, technician } = await createJobScenario('Processing');
+  await createJobScenario('Rejected', {
+    oem,
+    submission: { vehicle_registration: 'KA 51 AF 7710' },
+  });
+  const text = 'The clamp on the second filter is rusted through. Shall we fit a new one?';
+  await createComment(technician.client, job.id, { id: randomUUID(), text });
+
+  const narrowPage = await openApp({ account: oem, path: '/updates', width: 320 });
+  await expect(narrowPage.getByText(text)).toBeVisible();
+  await saveScreenshot(narrowPage, 'app/updates-320');
+
+  const page = await openApp({ account: oem, path: '/updates' });
+  await expect(page.getByText(text)).toBeVisible();
+  await saveScreenshot(page, 'app/updates');
+
+  await pressButton(page, 'Mark all as read');
+  await expect(page.getByText('Nothing unread')).toBeVisible();
+  await expect(page.getByText('All marked as read')).toBeHidden();
+  await page.context().setOffline(true);
+  await saveScreenshot(page, 'app/updates-read-offline');
+});
+
+test('Updates on first use, with the permission denied', async ({ openApp }) => {
+  const { technician } = await createJobScenario('Submitted');
+  const page = await openApp({ account: technician, path: '/updates', prepare: denyPush });
+  await expect(page.getByText('No updates yet')).toBeVisible();
+  await saveScreenshot(page, 'app/updates-empty-denied');
+});
+
+test('Updates while loading and after a failure', async ({ openApp }) => {
+  const page = await openApp({
+    account: await createApprovedOem(),
+    path: '/updates',
+    prepare: (page) => stallRequests(page, LIST_URL),
+  });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await saveScreenshot(page, 'app/updates-loading');
+
+  await failRequests(page, LIST_URL);
+  await page.reload();
+  await expect(page.getByText('Updates did not load')).toBeVisible();
+  await saveScreenshot(page, 'app/updates-failed');
+
+  await page.context().setOffline(true);
+  await saveScreenshot(page, 'app/updates-offline-not-saved');
+});
+
+test('Notification settings', async ({ openApp }) => {
+  const page = await openApp({
+    account: await createApprovedOem(),
+    path: '/profile/notifications',
+    prepare: (page) => failRequests(page, PREFERENCES_URL),
+  });
+  await expect(page.getByText('Your settings did not load')).toBeVisible();
+  await saveScreenshot(page, 'app/notification-settings-failed');
+
+  await page.unroute(PREFERENCES_URL);
+  await pressButton(page, 'Retry');
+  await page.getByRole('switch', { name: 'Job progress' }).click();
+  await saveScreenshot(page, 'app/notification-settings');
+
+  await denyPush(page);
+  await page.reload();
+  await expect(page.getByText('Notify me about')).toBeVisible();
+  await page.context().setOffline(true);
+  await saveScreenshot(page, 'app/notification-settings-denied-offline');
+});
+
+test('The offline banner', async ({ openApp }) => {
+  const page = await openApp({ account: await getDemoAccount('oem') });
+  await page.getByText('MH 12 UV 6605').first().click();
+  await expect(page.getByText('Timeline')).toBeVisible();
+  await page.context().setOffline(true);
+  await saveScreenshot(page, 'app/offline-job-detail');
+
+  await pressButton(page, 'Back');
+  await saveScreenshot(page, 'app/offline-jobs');
+});
+
+test('A screen that throws', async ({ openApp }) => {
+  const jobId = randomUUID();
+  const page = await openApp({
+    account: await getDemoAccount('oem'),
+    path: `/jobs/${jobId}`,
+    prepare: (page) => page.route(`**/api/jobs/${jobId}`, (route) => route.fulfill({ json: {} })),
+  });
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await saveScreenshot(page, 'app/error-screen');
+});
