@@ -1,7 +1,14 @@
 import { getMe, updateOrganisation } from '@sootline/api-client';
-import { approveOem, createPendingOem, createUniqueGstin } from '@sootline/test-support';
+import {
+  approveOem,
+  createApprovedOem,
+  createPendingOem,
+  createUniqueGstin,
+} from '@sootline/test-support';
+import { randomUUID } from 'node:crypto';
 
-import { expect, FAILED_REQUEST, getButton, searchForRow, test } from './fixtures';
+import { expect, getButton, searchForRow, test } from './fixtures';
+import { createColleague } from './scenarios';
 
 test.beforeEach(({ openPortal }) => openPortal('/accounts'));
 
@@ -45,12 +52,39 @@ test('a GSTIN that an approved organisation holds cannot be approved', async ({ 
   await expect(getButton(page, 'Approve')).toBeDisabled();
 });
 
-test('a GSTIN that changed during the review is not approved', FAILED_REQUEST, async ({ page }) => {
-  const { client, organisation } = await createPendingOem();
-  await searchForRow(page, organisation.gstin);
+test('a GSTIN that changes during the review blocks approval', async ({ page }) => {
+  const { client, organisation, user } = await createPendingOem({ company_name: randomUUID() });
+  await searchForRow(page, organisation.name);
+  await expect(page.getByRole('link', { name: user.email })).toBeVisible();
+
   await updateOrganisation(client, organisation.id, { gstin: createUniqueGstin() });
 
-  await getButton(page, 'Approve').click();
+  await expect(page.getByText('The company has just changed its GSTIN')).toBeVisible();
+  await expect(getButton(page, 'Approve')).toBeDisabled();
+});
 
-  await expect(page.getByText('The company has just changed its GSTIN.')).toBeVisible();
+test('a revoked approval leaves the organisation rejected', async ({ page }) => {
+  const oem = await createApprovedOem();
+  await page.getByRole('button', { name: /^Approved/ }).click();
+  await searchForRow(page, oem.organisation.gstin);
+
+  await getButton(page, 'Revoke approval').click();
+  await page.getByLabel('Reason').fill('The GSTIN was cancelled.');
+  await getButton(page, 'Revoke').click();
+
+  await expect(page.getByText(/^Approval of .* revoked$/)).toBeVisible();
+  expect((await getMe(oem.client)).organisation?.status).toBe('Rejected');
+});
+
+test('Make owner replaces the owner', async ({ page }) => {
+  const oem = await createApprovedOem();
+  const colleague = await createColleague(oem);
+  await getButton(page, 'All').click();
+  await searchForRow(page, oem.organisation.gstin);
+
+  await getButton(page, `Make owner: ${colleague.name}`).click();
+  await getButton(page, 'Make owner').click();
+
+  await expect(page.getByText(`${colleague.name} is now the owner`)).toBeVisible();
+  expect((await getMe(oem.client)).is_owner).toBe(false);
 });

@@ -1,5 +1,5 @@
-import { listCentres } from '@sootline/api-client';
-import { createStaffedCentre, getDemoAccount } from '@sootline/test-support';
+import { getJob, listCentres } from '@sootline/api-client';
+import { createJobScenario, createStaffedCentre, getDemoAccount } from '@sootline/test-support';
 import { randomUUID } from 'node:crypto';
 
 import { failRequests } from '../support/network';
@@ -48,14 +48,31 @@ test('a failed save keeps the typed values', FAILED_REQUEST, async ({ page, open
   await expect(page.getByLabel('Capacity')).toHaveValue('35');
 });
 
-test('Deactivate deactivates the centre after confirmation', async ({ page, openPortal }) => {
-  const { centre } = await createStaffedCentre();
+test('a new centre takes typed coordinates', async ({ page, openPortal }) => {
+  const name = `Quarry ${randomUUID().slice(0, 8)}`;
+  await openPortal('/centres');
+
+  await getButton(page, 'Add centre').click();
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await page.getByLabel('Type the town').check();
+  await page.getByLabel('Town', { exact: true }).fill('Nighoje');
+  await page.getByLabel('Latitude, longitude').fill('18.71, 73.79');
+  await getButton(page.getByRole('dialog'), 'Add centre').click();
+
+  await expect(getRow(page, name)).toContainText('Nighoje');
+  expect(await findCentre(name)).toMatchObject({ latitude: 18.71, longitude: 73.79 });
+});
+
+test('deactivation first counts the jobs that it returns', async ({ page, openPortal }) => {
+  const { centre, job, oem } = await createJobScenario('CentreSelected');
   await openPortal('/centres');
 
   await getButton(page, `Deactivate ${centre.name}`).click();
+  await expect(page.getByRole('dialog')).toContainText('1not yet accepted');
   await getButton(page, 'Deactivate').click();
 
   await expect(getRow(page, centre.name)).toContainText('Deactivated');
+  expect((await getJob(oem.client, job.id)).status).toBe('Approved');
 });
 
 test('closing a dialog returns focus to the button that opened it', async ({

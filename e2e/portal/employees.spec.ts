@@ -1,12 +1,21 @@
 import type { Page } from '@playwright/test';
-import { getMe, login } from '@sootline/api-client';
+import { getMe, login, updateEmployee } from '@sootline/api-client';
 import {
   createAnonymousClient,
   createStaffedCentre,
   createUniqueEmail,
+  getDemoAccount,
 } from '@sootline/test-support';
 
-import { chooseOption, expect, FAILED_REQUEST, getButton, searchForRow, test } from './fixtures';
+import {
+  chooseOption,
+  expect,
+  FAILED_REQUEST,
+  getButton,
+  getRow,
+  searchForRow,
+  test,
+} from './fixtures';
 
 test.beforeEach(({ openPortal }) => openPortal('/employees'));
 
@@ -80,4 +89,36 @@ test('Show more loads the next page from the server', async ({ page }) => {
   await getButton(page, 'Show more').click();
 
   await expect(page.locator('tbody tr')).toHaveCount(4);
+});
+
+test('a password reset shows a new temporary password', async ({ page }) => {
+  const { name, email } = (await createStaffedCentre()).technician.user;
+  const row = await searchForRow(page, email);
+
+  await getButton(row, `Reset password ${name}`).click();
+  await getButton(page, 'Reset password').click();
+
+  const password = await page.getByRole('code').innerText();
+  await expect(login(createAnonymousClient(), { email, password })).rejects.toMatchObject({
+    code: 'password_change_required',
+  });
+});
+
+test('the audit log names who changed a role', async ({ page }) => {
+  const admin = await getDemoAccount('admin');
+  const { user } = (await createStaffedCentre()).technician;
+  await updateEmployee(admin.client, user.id, { role: 'centre_manager' });
+
+  await page.goto(`/audit-log?subject_id=${user.id}`);
+
+  await expect(getRow(page, 'Technician → Centre manager')).toContainText(admin.user.name);
+});
+
+test('the Roles page lists the holders of the chosen role', async ({ page }) => {
+  const manager = await getDemoAccount('centre_manager');
+  await page.getByRole('link', { name: 'Roles' }).click();
+
+  await page.getByRole('button', { name: /^Centre manager/ }).click();
+
+  await expect(getRow(page, manager.user.email)).toContainText(manager.user.centre!.name);
 });

@@ -2,6 +2,7 @@ import { getDemoAccount, startTestServer } from '@sootline/test-support';
 
 import {
   test as base,
+  blockLiveUpdates,
   chooseOption,
   expect,
   FAILED_REQUEST,
@@ -19,6 +20,7 @@ const test = base.extend({
         const url = route.request().url().replace(baseURL!, server.url);
         await route.fulfill({ response: await route.fetch({ url }) });
       });
+      await blockLiveUpdates(page);
       await page.goto('/');
       await submitSignIn(page, (await getDemoAccount('admin')).credentials);
       await use(page);

@@ -8,6 +8,8 @@ export { expect };
 
 /** Chromium logs each failed request as a console error; tests that provoke one carry this tag. */
 export const FAILED_REQUEST = { tag: '@failed-request' };
+/** React logs an error that reaches a boundary; tests that provoke one carry this tag. */
+export const EXPECTED_CRASH = { tag: '@expected-crash' };
 
 interface Fixtures {
   /** Open `path` signed in as `account`, by default the demo admin. */
@@ -30,7 +32,7 @@ export const test = base.extend<Fixtures>({
 
     await use(page);
 
-    expect(errors).toEqual([]);
+    if (!testInfo.tags.includes(EXPECTED_CRASH.tag)) expect(errors).toEqual([]);
     expect(await findSeriousViolations(page)).toEqual([]);
   },
 
@@ -49,7 +51,7 @@ export const test = base.extend<Fixtures>({
   },
 });
 
-async function findSeriousViolations(page: Page): Promise<string[]> {
+export async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -73,10 +75,20 @@ export async function searchForRow(page: Page, term: string): Promise<Locator> {
 }
 
 export async function chooseOption(page: Page, label: string, option: string, searchText?: string) {
-  const input = page.getByRole('combobox', { name: label });
+  const input = page.getByRole('dialog').getByRole('combobox', { name: label });
   await input.click();
   if (searchText) await input.fill(searchText);
-  await page.getByRole('option', { name: option }).first().click();
+  await page.getByRole('listbox').getByRole('option', { name: option }).first().click();
+}
+
+export async function waitUntilLoaded(page: Page) {
+  await expect(page.getByRole('main').getByRole('heading', { level: 1 })).toBeVisible();
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
+}
+
+/** Leave the socket unanswered, so that the page learns of changes only by polling. */
+export async function blockLiveUpdates(page: Page) {
+  await page.routeWebSocket('**/ws', () => undefined);
 }
 
 export async function submitSignIn(page: Page, { email, password }: Account['credentials']) {

@@ -2,7 +2,17 @@ import { approveJob, getJob } from '@sootline/api-client';
 import type { JobDetail } from '@sootline/api-client';
 import { createApprovedOem, createSubmittedJob, getDemoAccount } from '@sootline/test-support';
 
-import { test as base, expect, FAILED_REQUEST, getButton, getRow, searchForRow } from './fixtures';
+import {
+  test as base,
+  blockLiveUpdates,
+  expect,
+  FAILED_REQUEST,
+  getButton,
+  getRow,
+  searchForRow,
+  waitUntilLoaded,
+} from './fixtures';
+import { changeOdometer, createWaitingJobs } from './scenarios';
 
 /** `job` is a new Submitted job, open in the review panel. */
 const test = base.extend<{ job: JobDetail }>({
@@ -17,6 +27,10 @@ const test = base.extend<{ job: JobDetail }>({
 
 async function reloadJob(job: JobDetail) {
   return getJob((await getDemoAccount('admin')).client, job.id);
+}
+
+async function getStatuses(jobs: JobDetail[]) {
+  return (await Promise.all(jobs.map(reloadJob))).map((job) => job.status);
 }
 
 test('Approve moves the job to Approved and off the list', async ({ page, job }) => {
@@ -39,18 +53,71 @@ test('Reject stores the reason', async ({ page, job }) => {
   });
 });
 
+test('a job that another admin decides leaves the list', async ({ page, job }) => {
+  await approveJob((await getDemoAccount('admin')).client, job.id, { from_status: 'Submitted' });
+
+  await expect(getRow(page, job.ticket_number)).toBeHidden({ timeout: 5000 });
+});
+
 test(
-  'a job that another admin has decided leaves the list',
+  'an edit that the admin has not seen is not approved',
   FAILED_REQUEST,
-  async ({ page, job }) => {
-    await approveJob((await getDemoAccount('admin')).client, job.id, { from_status: 'Submitted' });
+  async ({ page, openPortal }) => {
+    const oem = await createApprovedOem();
+    const job = await createSubmittedJob(oem);
+    await blockLiveUpdates(page);
+    await openPortal(`/job-approvals?search=${job.ticket_number}`);
+    await expect(getButton(page, 'Approve')).toBeVisible();
+    await changeOdometer(oem, job);
 
     await getButton(page, 'Approve').click();
 
-    await expect(page.getByText('This job has changed since you opened it.')).toBeVisible();
-    await expect(getRow(page, job.ticket_number)).toBeHidden();
+    await expect(page.getByText(`${job.ticket_number} was not approved`)).toBeVisible();
+    expect((await reloadJob(job)).status).toBe('Submitted');
   },
 );
+
+test('several jobs are approved at once', async ({ page, openPortal }) => {
+  const { jobs, path } = await createWaitingJobs(3);
+  await openPortal(path);
+
+  await page.getByLabel(`Select ${jobs[0].ticket_number}`).check();
+  await page.getByLabel(`Select ${jobs[2].ticket_number}`).check();
+  await getButton(page, 'Approve 2 selected').click();
+  await getButton(page, 'Approve 2 jobs').click();
+
+  await expect(page.getByText('2 jobs approved')).toBeVisible();
+  expect(await getStatuses(jobs)).toEqual(['Approved', 'Submitted', 'Approved']);
+});
+
+for (const width of [1280, 768]) {
+  test(`jobs are decided by keyboard alone at ${width} px`, async ({ page, openPortal }) => {
+    const { jobs, path } = await createWaitingJobs(4);
+    const waitForReview = (job: JobDetail) =>
+      expect(page.getByText(job.filters[0].serial, { exact: true })).toBeVisible();
+    await page.setViewportSize({ width, height: 900 });
+    await openPortal(path);
+    await waitUntilLoaded(page);
+    const firstRowButton = getRow(page, jobs[0].ticket_number).getByRole('button');
+    while (!(await firstRowButton.evaluate((button) => button.matches(':focus')))) {
+      await page.keyboard.press('Tab');
+    }
+
+    await page.keyboard.press('Enter');
+    await waitForReview(jobs[0]);
+    await page.keyboard.press('j');
+    await waitForReview(jobs[1]);
+    await page.keyboard.press('r');
+    await expect(page.getByLabel('Reason')).toBeFocused();
+    await page.keyboard.type('A serial is blurred.');
+    for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key);
+    await waitForReview(jobs[2]);
+    await page.keyboard.press('a');
+    await waitForReview(jobs[3]);
+
+    expect(await getStatuses(jobs)).toEqual(['Submitted', 'Rejected', 'Approved', 'Submitted']);
+  });
+}
 
 test('the right arrow key opens the next photo at full size', async ({ page, job }) => {
   await getButton(page, 'Photo 1 of 2').click();
@@ -74,7 +141,7 @@ test('a serial on another open job names that ticket', async ({ page, job }) => 
 test.describe('at 768 px', () => {
   test.use({ viewport: { width: 768, height: 1024 } });
 
-  test('the drawer closes after an approval', async ({ page, job }) => {
+  test('the drawer closes after the last approval', async ({ page, job }) => {
     await getButton(page.getByRole('dialog', { name: 'Review job' }), 'Approve').click();
 
     await expect(page.getByText(`${job.ticket_number} approved`)).toBeVisible();

@@ -1,5 +1,11 @@
 import { createEmployee, getMe, updateEmployee } from '@sootline/api-client';
-import { createEmployeeAccount, createUniqueEmail, getDemoAccount } from '@sootline/test-support';
+import {
+  createEmployeeAccount,
+  createUniqueEmail,
+  getDemoAccount,
+  readMailedCode,
+  signIn,
+} from '@sootline/test-support';
 import { randomUUID } from 'node:crypto';
 
 import { expect, FAILED_REQUEST, getButton, submitSignIn, test } from './fixtures';
@@ -85,19 +91,46 @@ test('sign-out applies to other tabs', FAILED_REQUEST, async ({ page, context, o
   await expect(getButton(page, 'Sign in')).toBeVisible();
 });
 
-test(
-  'a deactivated admin returns to sign-in on the next request',
-  FAILED_REQUEST,
-  async ({ page, openPortal }) => {
-    const account = await createEmployeeAccount({ role: 'admin' });
-    await openPortal('/centres', account);
-    await expect(page.getByRole('table')).toHaveAttribute('aria-busy', 'false');
+test('a deactivated admin returns to sign-in', FAILED_REQUEST, async ({ page, openPortal }) => {
+  const account = await createEmployeeAccount({ role: 'admin' });
+  await openPortal('/centres', account);
+  await expect(page.getByRole('table')).toHaveAttribute('aria-busy', 'false');
 
-    await updateEmployee((await getDemoAccount('admin')).client, account.user.id, {
-      is_active: false,
-    });
-    await page.getByRole('link', { name: 'Employees' }).click();
+  await updateEmployee((await getDemoAccount('admin')).client, account.user.id, {
+    is_active: false,
+  });
 
-    await expect(page.getByText('You have been signed out.')).toBeVisible();
-  },
-);
+  await expect(page.getByText('You have been signed out.')).toBeVisible();
+});
+
+test('a changed password keeps this session', FAILED_REQUEST, async ({ page, openPortal }) => {
+  const account = await createEmployeeAccount({ role: 'admin' });
+  const password = randomUUID();
+  await openPortal('/change-password', account);
+
+  await page.getByLabel('Current password').fill(account.credentials.password);
+  await page.getByLabel('New password').fill(password);
+  await page.getByLabel('Type it again').fill(password);
+  await getButton(page, 'Change password').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await page.getByRole('link', { name: 'Centres' }).click();
+
+  await expect(page.getByRole('table')).toHaveAttribute('aria-busy', 'false');
+  expect((await signIn({ email: account.user.email, password })).user.id).toBe(account.user.id);
+});
+
+test('a mailed code resets the password and signs in', async ({ page }) => {
+  const { email } = (await createEmployeeAccount({ role: 'admin' })).user;
+  const password = randomUUID();
+  await page.goto('/');
+
+  await page.getByLabel('E-mail').fill(email);
+  await getButton(page, 'Forgot your password?').click();
+  await getButton(page, 'Send code').click();
+  await page.getByLabel('Code').fill(await readMailedCode(email));
+  await page.getByLabel('New password').fill(password);
+  await page.getByLabel('Type it again').fill(password);
+  await getButton(page, 'Save and sign in').click();
+
+  await expect(page.getByRole('heading', { name: 'Job approvals' })).toBeVisible();
+});

@@ -1,6 +1,7 @@
-import { createPendingOem, createUniqueEmail } from '@sootline/test-support';
+import { createApprovedOem, createPendingOem, createUniqueEmail } from '@sootline/test-support';
 
 import { chooseOption, expect, FAILED_REQUEST, getButton, getRow, test } from '../portal/fixtures';
+import { changeOdometer, createColleague, createWaitingJobs } from '../portal/scenarios';
 import { failRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -55,6 +56,7 @@ test('portal account review', async ({ page, openPortal }) => {
 test('portal centre dialogs', async ({ page, openPortal }) => {
   await openPortal('/centres');
   await page.getByRole('button', { name: /^Deactivate Chakan/ }).click();
+  await expect(page.getByText('not yet accepted')).toBeVisible();
   await saveScreenshot(page, 'portal/centre-deactivate');
   await getButton(page, 'Cancel').click();
 
@@ -71,6 +73,11 @@ test('portal centre dialogs', async ({ page, openPortal }) => {
   await expect(page.getByRole('option', { name: /Aurang/ }).first()).toBeVisible();
   await saveScreenshot(page, 'portal/centre-add-city');
   await page.getByRole('option').first().click();
+
+  await page.getByLabel('Type the town').check();
+  await page.getByLabel('Latitude, longitude').fill('73.86, 18.76');
+  await getButton(page.getByRole('dialog'), 'Add centre').click();
+  await saveScreenshot(page, 'portal/centre-add-coordinates', { height: 1000 });
 });
 
 test('portal employee dialogs', async ({ page, openPortal }) => {
@@ -88,4 +95,45 @@ test('portal employee dialogs', async ({ page, openPortal }) => {
 
   await getButton(page, 'Deactivate Asha Jadhav').first().click();
   await saveScreenshot(page, 'portal/employee-deactivate');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Reset password Asha Jadhav').first().click();
+  await saveScreenshot(page, 'portal/employee-reset-password');
+});
+
+test('portal approval of several jobs', async ({ page, openPortal }) => {
+  const { oem, jobs, path } = await createWaitingJobs(3, { is_vehicle_off_road: true });
+  await openPortal(path);
+  await expect(getButton(page, 'Approve')).toBeVisible();
+  await changeOdometer(oem, jobs[0]);
+  await expect(getButton(page, 'I have checked')).toBeVisible();
+  await saveScreenshot(page, 'portal/job-review-edited');
+
+  await page.getByLabel('Select all').check();
+  await saveScreenshot(page, 'portal/job-approvals-selected');
+  await getButton(page, 'Approve 3 selected').click();
+  await changeOdometer(oem, jobs[1]);
+  await saveScreenshot(page, 'portal/job-approvals-confirm');
+  await getButton(page, 'Approve 3 jobs').click();
+  await expect(page.getByText('1 job not approved')).toBeVisible();
+  await saveScreenshot(page, 'portal/job-approvals-partial');
+});
+
+test('portal approved and rejected accounts', async ({ page, openPortal }) => {
+  const oem = await createApprovedOem();
+  const colleague = await createColleague(oem);
+  await openPortal(`/accounts?status=all&search=${oem.organisation.gstin}`);
+  await expect(page.getByText(colleague.name)).toBeVisible();
+  await saveScreenshot(page, 'portal/account-approved');
+
+  await getButton(page, `Make owner: ${colleague.name}`).click();
+  await saveScreenshot(page, 'portal/account-make-owner');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Revoke approval').click();
+  await page.getByLabel('Reason').fill('The GSTIN was cancelled in December.');
+  await saveScreenshot(page, 'portal/account-revoke');
+  await getButton(page, 'Revoke').click();
+  await expect(page.getByText('Reason given to the company')).toBeVisible();
+  await saveScreenshot(page, 'portal/account-rejected');
 });

@@ -1,7 +1,15 @@
 import { createEmployee } from '@sootline/api-client';
 import { createUniqueEmail, getDemoAccount } from '@sootline/test-support';
 
-import { expect, FAILED_REQUEST, getButton, submitSignIn, test } from '../portal/fixtures';
+import {
+  blockLiveUpdates,
+  expect,
+  EXPECTED_CRASH,
+  FAILED_REQUEST,
+  getButton,
+  submitSignIn,
+  test,
+} from '../portal/fixtures';
 import { failRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -52,3 +60,31 @@ test(
     await saveScreenshot(page, 'portal/unreachable');
   },
 );
+
+test('portal password reset and change', FAILED_REQUEST, async ({ page, openPortal }) => {
+  await page.goto('/');
+  await page.getByLabel('E-mail').fill(createUniqueEmail());
+  await getButton(page, 'Forgot your password?').click();
+  await saveScreenshot(page, 'portal/password-reset');
+
+  await getButton(page, 'Send code').click();
+  await page.getByLabel('Code').fill('123456');
+  await page.getByLabel('New password').fill('a long passphrase');
+  await page.getByLabel('Type it again').fill('a long passphrase');
+  await getButton(page, 'Save and sign in').click();
+  await expect(page.getByText('That code is wrong')).toBeVisible();
+  await saveScreenshot(page, 'portal/password-reset-code');
+
+  await blockLiveUpdates(page);
+  await openPortal('/change-password');
+  await getButton(page, 'Change password').click();
+  await expect(page.getByText('Reconnecting…')).toBeVisible();
+  await saveScreenshot(page, 'portal/password-change-reconnecting');
+});
+
+test('portal crash page', EXPECTED_CRASH, async ({ page, openPortal }) => {
+  await failRequests(page, /roles-page/);
+  await openPortal('/roles');
+  await expect(page.getByText('This page did not load')).toBeVisible();
+  await saveScreenshot(page, 'portal/crash');
+});

@@ -7,6 +7,9 @@ const TABLE_PAGES = [
   { name: 'accounts', listUrl: '**/api/organisations?*' },
   { name: 'centres', listUrl: '**/api/centres?*' },
   { name: 'employees', listUrl: '**/api/employees?*' },
+  { name: 'jobs', listUrl: '**/api/jobs?*' },
+  { name: 'filters', listUrl: '**/api/filters?*' },
+  { name: 'audit-log', listUrl: '**/api/audit-entries?*' },
 ];
 
 for (const { name, listUrl } of TABLE_PAGES) {
@@ -21,7 +24,7 @@ for (const { name, listUrl } of TABLE_PAGES) {
     await saveScreenshot(page, `portal/${name}-no-match`);
 
     await page.setViewportSize({ width: 768, height: 1024 });
-    await page.reload();
+    await page.getByText('Clear search').click();
     await expect(page.getByRole('table')).toHaveAttribute('aria-busy', 'false');
     await saveScreenshot(page, `portal/${name}-768`);
   });

@@ -18,7 +18,8 @@ export function AppRoot(): ReactNode {
     >
       <Notifications position="bottom-center" limit={3} containerWidth={380} />
       <ErrorBoundary FallbackComponent={CrashPage}>
-        <BrowserRouter>
+        {/* Search inputs are controlled by the URL, and a transition would drop keystrokes. */}
+        <BrowserRouter useTransitions={false}>
           <ApiProvider>
             <PortalRoutes />
           </ApiProvider>

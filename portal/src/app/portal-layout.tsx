@@ -6,16 +6,18 @@ import { PageLoader } from '@/components/ui/page-loader';
 
 import classes from './portal-layout.module.css';
 import { Sidebar } from './sidebar';
+import { useLiveUpdates } from './use-live-updates';
 
 export function PortalLayout({ user }: { user: Me }): ReactNode {
   const { pathname } = useLocation();
+  const { isPolling } = useLiveUpdates();
   return (
     <div className={classes.layout}>
-      <Sidebar user={user} />
+      <Sidebar user={user} isPolling={isPolling} />
       <main className={classes.main}>
         {/* Without the key, the previous page would stay on screen while the next one loads. */}
         <Suspense key={pathname} fallback={<PageLoader />}>
-          <Outlet />
+          <Outlet context={user} />
         </Suspense>
       </main>
     </div>

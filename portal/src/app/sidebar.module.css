@@ -37,6 +37,7 @@
   gap: 10px;
   width: 100%;
   min-height: 40px;
+  flex: none;
   padding: 0 12px;
   border: 0;
   border-radius: var(--mantine-radius-sm);
@@ -70,6 +71,16 @@
   text-align: center;
 }
 
+.connection {
+  margin-bottom: 12px;
+  padding: 8px 12px;
+  border-radius: var(--mantine-radius-sm);
+  background: var(--color-background);
+  color: var(--mantine-color-dimmed);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 500;
+}
+
 .account {
   padding-top: 12px;
   border-top: 1px solid var(--color-card-border);
@@ -84,6 +95,13 @@
 
   .brand {
     justify-content: center;
+  }
+
+  .connection {
+    margin-inline: -4px;
+    padding-inline: 0;
+    font-size: 11px;
+    text-align: center;
   }
 
   .wideOnly {

@@ -11,7 +11,7 @@ import { formatNumber } from '@/lib/format';
 
 import classes from './sidebar.module.css';
 
-export function Sidebar({ user }: { user: Me }): ReactNode {
+export function Sidebar({ user, isPolling }: { user: Me; isPolling: boolean }): ReactNode {
   const jobCounts = useJobCounts();
   const organisationCounts = useOrganisationCounts();
   const signOut = useSignOut();
@@ -35,9 +35,20 @@ export function Sidebar({ user }: { user: Me }): ReactNode {
           label="Accounts"
           waitingCount={organisationCounts?.pending}
         />
+        <SidebarLink to="/jobs" icon="listAlt" label="Jobs" />
+        <SidebarLink to="/filters" icon="filterAlt" label="Filters" />
         <SidebarLink to="/centres" icon="warehouse" label="Centres" />
         <SidebarLink to="/employees" icon="badge" label="Employees" />
+        <SidebarLink to="/roles" icon="shieldPerson" label="Roles" />
+        <SidebarLink to="/analytics" icon="monitoring" label="Analytics" />
+        <SidebarLink to="/audit-log" icon="history" label="Audit log" />
       </nav>
+      {isPolling && (
+        <div role="status" className={classes.connection}>
+          Reconnecting…
+          <span className={classes.wideOnly}> Checking for changes every 10 seconds.</span>
+        </div>
+      )}
       <div className={classes.account}>
         <div className={classes.wideOnly}>
           <Text size="sm" fw={600} px="sm" truncate>
@@ -47,6 +58,7 @@ export function Sidebar({ user }: { user: Me }): ReactNode {
             {user.email}
           </Text>
         </div>
+        <SidebarLink to="/change-password" icon="key" label="Change password" />
         <button type="button" className={`${classes.item} mantine-focus-auto`} onClick={signOut}>
           <Icon name="logout" />
           Sign out

@@ -1,14 +1,18 @@
-import { Button, Group } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import { hasErrorStatus } from '@sootline/api-client';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type MouseEvent, type ReactNode } from 'react';
 
+import { Notice } from '@/components/ui/notice';
 import { ReasonDialog } from '@/components/ui/reason-dialog';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
 
 interface DecisionButtonsProps {
   /** Names the item in dialogs and messages: a ticket number or a company name. */
   subject: string;
+  /** Identifies the content under review. A live change must be acknowledged before approving. */
+  version: string | number;
+  changeMessage: string;
   rejectLabel: string;
   reasonHint: string;
   /** The panel must show the reason when this is true. */
@@ -18,7 +22,10 @@ interface DecisionButtonsProps {
 }
 
 export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
-  const { subject, rejectLabel, reasonHint, isApprovalBlocked, approve, reject } = props;
+  const { subject, version, changeMessage, isApprovalBlocked, approve } = props;
+  const { rejectLabel, reasonHint, reject } = props;
+  const [reviewedVersion, setReviewedVersion] = useState(version);
+  const hasChanged = version !== reviewedVersion;
   const queryClient = useQueryClient();
   const [isRejecting, setIsRejecting] = useState(false);
   const approval = useMutation({
@@ -36,16 +43,33 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
   }
 
   return (
-    <>
+    <Stack gap="sm">
+      {hasChanged && (
+        <Notice
+          tone="warning"
+          title={changeMessage}
+          action={
+            <Button variant="default" size="xs" onClick={() => setReviewedVersion(version)}>
+              I have checked
+            </Button>
+          }
+        />
+      )}
       <Group grow gap="xs">
         <Button
           variant="default"
+          aria-keyshortcuts="R"
           disabled={approval.isPending}
           onClick={() => setIsRejecting(true)}
         >
           Reject
         </Button>
-        <Button disabled={isApprovalBlocked} loading={approval.isPending} onClick={handleApprove}>
+        <Button
+          aria-keyshortcuts="A"
+          disabled={isApprovalBlocked || hasChanged}
+          loading={approval.isPending}
+          onClick={handleApprove}
+        >
           Approve
         </Button>
       </Group>
@@ -59,6 +83,6 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
           onClose={() => setIsRejecting(false)}
         />
       )}
-    </>
+    </Stack>
   );
 }

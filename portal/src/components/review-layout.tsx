@@ -1,5 +1,5 @@
-import { Box, Drawer, Group } from '@mantine/core';
-import { Fragment, type ReactNode } from 'react';
+import { Box, Drawer, Group, Kbd, Text } from '@mantine/core';
+import { Fragment, useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import type { ReviewSelection } from '@/hooks/use-review-selection';
@@ -10,20 +10,76 @@ interface ReviewLayoutProps<Row> {
   panelLabel: string;
   selection: ReviewSelection<Row>;
   renderPanel: (row: Row) => ReactNode;
+  /** True when the panel has Approve and Reject, whose shortcuts are then listed. */
+  hasDecisions: boolean;
   /** The list. */
   children: ReactNode;
 }
 
-/** A list with its selected row in a panel beside it, or in a drawer on a narrow window. */
+/**
+ * A list with its selected row in a panel beside it, or in a drawer on a narrow window.
+ * While either has focus, J and K move the selection, and any other letter presses the panel's
+ * button with that `aria-keyshortcuts`.
+ */
 export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProps<Row>): ReactNode {
-  const { panelLabel, selection, renderPanel, children } = props;
-  const { selectedRow, hasSidePanel, clearSelection } = selection;
-  const panel = selectedRow && <Fragment key={selectedRow.id}>{renderPanel(selectedRow)}</Fragment>;
+  const { panelLabel, selection, renderPanel, hasDecisions, children } = props;
+  const { selectedRow, hasSidePanel, moveSelection, clearSelection } = selection;
+  const listRef = useRef<HTMLDivElement>(null);
+  const panelRef = useRef<HTMLDivElement>(null);
+  const selectedId = selectedRow?.id;
+  const previousId = useRef(selectedId);
+
+  useEffect(() => {
+    const hasMoved = previousId.current !== undefined && previousId.current !== selectedId;
+    previousId.current = selectedId;
+    if (!hasMoved) return;
+    const rowButton = listRef.current?.querySelector<HTMLElement>('[aria-current] button');
+    // A decision removes the focused button, and focus falls to the body.
+    const { activeElement, body } = document;
+    if (activeElement === body || activeElement?.closest('tbody')) {
+      (hasSidePanel ? rowButton : panelRef.current)?.focus();
+    }
+    rowButton?.scrollIntoView({ block: 'nearest' });
+  }, [selectedId, hasSidePanel]);
+
+  function handleShortcut(event: KeyboardEvent) {
+    // React also bubbles events from the dialogs that the panel opens.
+    const isOwnEvent = event.currentTarget.contains(event.target as Node);
+    if (!isOwnEvent || event.ctrlKey || event.metaKey || event.altKey) return;
+    const key = event.key.toUpperCase();
+    const buttons = panelRef.current?.querySelectorAll<HTMLElement>('[aria-keyshortcuts]') ?? [];
+    const button = [...buttons].find((item) => item.getAttribute('aria-keyshortcuts') === key);
+
+    if (key === 'J') moveSelection(1);
+    else if (key === 'K') moveSelection(-1);
+    // A held key must not decide one item after another.
+    else if (button && !event.repeat) button.click();
+    else return;
+    event.preventDefault();
+  }
+
+  const panel = selectedRow && (
+    <div
+      ref={panelRef}
+      tabIndex={-1}
+      data-autofocus
+      style={{ outline: 'none' }}
+      onKeyDown={handleShortcut}
+    >
+      <Fragment key={selectedRow.id}>{renderPanel(selectedRow)}</Fragment>
+    </div>
+  );
 
   return (
     <Group align="flex-start" wrap="nowrap" gap={18}>
-      <Box flex={1} miw={0}>
+      <Box ref={listRef} flex={1} miw={0} onKeyDown={handleShortcut}>
         {children}
+        {hasDecisions && hasSidePanel && panel && (
+          <Text size="xs" fw={500} c="dimmed" mt="sm" px="lg">
+            From the list: <Kbd size="xs">J</Kbd> next · <Kbd size="xs">K</Kbd> previous ·{' '}
+            <Kbd size="xs">A</Kbd> approve · <Kbd size="xs">R</Kbd> reject
+          </Text>
+        )}
       </Box>
       {hasSidePanel && panel && (
         <Box

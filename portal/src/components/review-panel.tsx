@@ -33,7 +33,7 @@ export function ReviewPanel({
         </Group>
         {children}
       </Stack>
-      <Box pos="sticky" bottom={0} pt={footer ? 'md' : 0} pb="lg" bg={colors.card}>
+      <Box pos="sticky" bottom={0} pt="md" pb="lg" bg={colors.card}>
         {footer}
       </Box>
     </>

@@ -23,11 +23,20 @@ it('keeps the default row when a refresh inserts another before it', () => {
   expect(result.current.selectedRow?.id).toBe('a');
 });
 
-it('returns to the first row when the selected row leaves the list', () => {
+it('returns to the first row when the last row is selected and leaves the list', () => {
   const { result, rerender } = renderSelection(['a', 'b']);
   act(() => result.current.selectRow('b'));
 
   rerender(['a']);
 
   expect(result.current.selectedRow?.id).toBe('a');
+});
+
+it('selects the following row when the selected row leaves the list', () => {
+  const { result, rerender } = renderSelection(['a', 'b', 'c']);
+  act(() => result.current.selectRow('b'));
+
+  rerender(['a', 'c']);
+
+  expect(result.current.selectedRow?.id).toBe('c');
 });

@@ -17,12 +17,22 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   password_too_short: 'Use at least 8 characters.',
   password_too_common: 'That password is too easy to guess. Choose another.',
   password_entirely_numeric: 'Use some letters as well as digits.',
-  password_unchanged: 'Choose a password that is not the temporary one.',
+  password_unchanged: 'Choose a password that is different from the old one.',
+  incorrect_password: 'That is not your current password.',
+  invalid_code: 'That code is wrong or has expired. Check it, or send a new one.',
+  own_password_reset: 'This is your own account. Use Change password in the menu.',
 
   invalid_transition: 'This job has changed since you opened it.',
+  version_conflict: 'The customer has just edited this job. Check it again.',
+  not_a_colleague: 'This person has left the company.',
   invalid_organisation_status: 'Someone has already decided on this account.',
   gstin_changed: 'The company has just changed its GSTIN. Check the new one first.',
   gstin_taken: 'An approved company already has this GSTIN.',
+
+  file_too_large: 'A photo is larger than 10 MB.',
+  too_many_pixels: 'A photo has more than 50 megapixels. Make it smaller first.',
+  unsupported_image_format: 'A file is not a JPEG, PNG or WebP photo.',
+  invalid_image: 'A photo is damaged and cannot be read.',
 
   email_taken: 'Someone already has an account with this e-mail address.',
   invalid_phone: 'This is not a valid phone number. Check the digits.',

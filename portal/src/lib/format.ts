@@ -2,8 +2,14 @@ import { differenceInMinutes } from 'date-fns';
 
 const LOCALE = 'en-IN';
 const TIME_ZONE = 'Asia/Kolkata';
+const INDIA_UTC_OFFSET_MS = 5.5 * 3_600_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+export const NO_VALUE = '—';
+
+/** The API sends a stored measurement as a decimal string, and a computed one as a number. */
+type Measurement = string | number | null;
 
 /** Format with Indian grouping: "1,84,200". */
 export function formatNumber(value: number): string {
@@ -39,7 +45,40 @@ export function formatElapsedTime(timestamp: string, now: Date): string {
   return formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day');
 }
 
-/** Group an Indian mobile number in E.164 for reading. Other numbers are returned unchanged. */
-export function formatPhone(phone: string): string {
-  return phone.replace(/^\+91([6-9]\d{4})(\d{5})$/, '+91 $1 $2');
+/** Format an ISO date or timestamp in India's time zone: "8 Jan 2027". */
+export function formatDate(date: string): string {
+  return formatDateParts(date, { day: 'numeric', month: 'short', year: 'numeric' });
+}
+
+export function formatDateParts(date: string, parts: Intl.DateTimeFormatOptions): string {
+  return new Date(date).toLocaleDateString(LOCALE, { timeZone: TIME_ZONE, ...parts });
+}
+
+/** Return the ISO date in India at `time`. */
+export function getIndiaDate(time: Date): string {
+  return new Date(time.getTime() + INDIA_UTC_OFFSET_MS).toISOString().slice(0, 10);
+}
+
+export function formatMeasurement(value: Measurement, unit: string): string {
+  return value === null ? NO_VALUE : `${formatNumber(Number(value))} ${unit}`;
+}
+
+export function formatPercent(percent: number | null): string {
+  if (percent === null) return NO_VALUE;
+  return `${percent.toLocaleString(LOCALE, { maximumFractionDigits: 1 })}%`;
+}
+
+/** Format a measurement before and after cleaning: "18.4 → 4.2 kPa". */
+export function formatChange(before: Measurement, after: Measurement, unit: string): string {
+  const formatValue = (value: Measurement) =>
+    value === null ? NO_VALUE : formatNumber(Number(value));
+  return `${formatValue(before)} → ${formatValue(after)} ${unit}`;
+}
+
+/** Format a mean duration in the unit that keeps it readable: "4.3 days", "9.6 hr", "12 min". */
+export function formatDays(days: number | null): string {
+  if (days === null) return NO_VALUE;
+  const minutes = days * MINUTES_PER_DAY;
+  if (minutes < MINUTES_PER_HOUR) return `${Math.round(minutes)} min`;
+  return days < 1 ? `${(minutes / MINUTES_PER_HOUR).toFixed(1)} hr` : `${days.toFixed(1)} days`;
 }

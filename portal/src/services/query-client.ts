@@ -1,19 +1,19 @@
 import { ApiError } from '@sootline/api-client';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
-const POLL_INTERVAL_MS = 30_000;
-
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     // Any write can change several lists and counts, and only those on screen are refetched.
     // The mutation stays pending until then, so a decided row cannot be acted on again.
-    mutationCache: new MutationCache({ onSuccess: () => queryClient.invalidateQueries() }),
+    mutationCache: new MutationCache({
+      onSuccess: (_data, _variables, _result, { meta }) =>
+        meta?.isReadOnly ? undefined : queryClient.invalidateQueries(),
+    }),
     defaultOptions: {
       // Offline requests fail with a message; the default mode would pause them silently.
       queries: {
         networkMode: 'always',
         refetchOnReconnect: true,
-        refetchInterval: POLL_INTERVAL_MS,
         retry: (failureCount, error) =>
           failureCount === 0 && error instanceof ApiError && error.isTransient,
       },

@@ -3,6 +3,7 @@ import { Notifications } from '@mantine/notifications';
 import { ApiError } from '@sootline/api-client';
 import { render } from '@testing-library/react';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { MemoryRouter } from 'react-router';
 
 import { ApiProvider } from '@/stores/api-context';
 import { theme } from '@/theme/theme';
@@ -11,7 +12,9 @@ export function Providers({ children }: PropsWithChildren) {
   return (
     <MantineProvider theme={theme} env="test">
       <Notifications />
-      <ApiProvider>{children}</ApiProvider>
+      <MemoryRouter useTransitions={false}>
+        <ApiProvider>{children}</ApiProvider>
+      </MemoryRouter>
     </MantineProvider>
   );
 }

@@ -24,12 +24,16 @@
 @import '@mantine/core/styles/InlineInput.layer.css';
 @import '@mantine/core/styles/Button.layer.css';
 @import '@mantine/core/styles/Center.layer.css';
+@import '@mantine/core/styles/Checkbox.layer.css';
+@import '@mantine/core/styles/ColorSwatch.layer.css';
 @import '@mantine/core/styles/DataList.layer.css';
 @import '@mantine/core/styles/Drawer.layer.css';
 @import '@mantine/core/styles/Image.layer.css';
+@import '@mantine/core/styles/Kbd.layer.css';
 @import '@mantine/core/styles/Modal.layer.css';
 @import '@mantine/core/styles/Notification.layer.css';
 @import '@mantine/core/styles/PasswordInput.layer.css';
+@import '@mantine/core/styles/Progress.layer.css';
 @import '@mantine/core/styles/Tooltip.layer.css';
 @import '@mantine/core/styles/SimpleGrid.layer.css';
 @import '@mantine/core/styles/Skeleton.layer.css';

@@ -5,34 +5,27 @@ import { z } from 'zod';
 import { useApiForm } from '@/hooks/use-api-form';
 
 import { FormDialog } from './form-dialog';
-import { showSuccessToast } from './toast';
 
-interface ConfirmDialogProps {
+interface ConfirmDialogProps<Result> {
   title: string;
   confirmLabel: string;
-  successMessage: string;
   isDestructive?: boolean;
-  send: () => Promise<unknown>;
+  isSubmitDisabled?: boolean;
+  send: () => Promise<Result>;
+  /** Reports the result, and closes or replaces the dialog. */
+  onSuccess: (result: Result) => void;
   onClose: () => void;
   /** The consequences of confirming. */
   children: ReactNode;
 }
 
-export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
-  const { confirmLabel, successMessage, send, children, ...dialogProps } = props;
-  const { submission } = useApiForm({
-    initialValues: {},
-    schema: z.object({}),
-    send,
-    onSuccess: () => {
-      showSuccessToast(successMessage);
-      dialogProps.onClose();
-    },
-  });
+export function ConfirmDialog<Result>(props: ConfirmDialogProps<Result>): ReactNode {
+  const { confirmLabel, send, onSuccess, children, ...dialogProps } = props;
+  const { submission } = useApiForm({ initialValues: {}, schema: z.object({}), send, onSuccess });
 
   return (
     <FormDialog {...dialogProps} submitLabel={confirmLabel} submission={submission}>
-      <Text>{children}</Text>
+      <Text component="div">{children}</Text>
     </FormDialog>
   );
 }

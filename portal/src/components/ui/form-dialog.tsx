@@ -10,15 +10,19 @@ import { Notice } from './notice';
 interface FormDialogProps {
   title: string;
   submitLabel: string;
+  /** Replaces "Cancel" where the action itself is a cancellation. */
+  dismissLabel?: string;
   submission: FormSubmission;
   isDestructive?: boolean;
+  isSubmitDisabled?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A form in a dialog. It stays open while saving, and asks before discarding typed text. */
 export function FormDialog(props: FormDialogProps): ReactNode {
-  const { title, submitLabel, submission, isDestructive, onClose, children } = props;
+  const { title, submitLabel, submission, isDestructive, isSubmitDisabled, onClose, children } =
+    props;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose() {
@@ -43,11 +47,12 @@ export function FormDialog(props: FormDialogProps): ReactNode {
   const submitActions = (
     <Group grow gap="xs">
       <Button variant="default" onClick={requestClose}>
-        Cancel
+        {props.dismissLabel ?? 'Cancel'}
       </Button>
       <Button
         type="submit"
         color={isDestructive ? 'danger' : undefined}
+        disabled={isSubmitDisabled}
         loading={submission.isPending}
       >
         {submitLabel}

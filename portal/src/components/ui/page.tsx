@@ -1,23 +1,30 @@
 import { Group, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 
+import { BackLink } from './back-link';
+
 interface PageProps {
   title: string;
-  subtitle: string;
+  subtitle?: ReactNode;
+  /** The list that this page is an item of. */
+  parent?: { label: string; path: string };
   actions?: ReactNode;
   children: ReactNode;
 }
 
-export function Page({ title, subtitle, actions, children }: PageProps): ReactNode {
+export function Page({ title, subtitle, parent, actions, children }: PageProps): ReactNode {
   return (
     <Stack gap={18}>
       <title>{`${title} · Sootline`}</title>
       <Group justify="space-between" gap="sm">
-        <div>
+        <div style={{ minWidth: 0, overflowWrap: 'anywhere' }}>
+          {parent && <BackLink {...parent} />}
           <Title order={1}>{title}</Title>
-          <Text c="dimmed">{subtitle}</Text>
+          <Text component="div" c="dimmed">
+            {subtitle}
+          </Text>
         </div>
-        <Group gap="sm">{actions}</Group>
+        <Group gap="xs">{actions}</Group>
       </Group>
       {children}
     </Stack>

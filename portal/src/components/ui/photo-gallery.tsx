@@ -1,4 +1,5 @@
 import { ActionIcon, Group, Image, Modal, SimpleGrid, UnstyledButton } from '@mantine/core';
+import type { ImageProps } from '@mantine/core';
 import { useState, type KeyboardEvent, type ReactNode } from 'react';
 
 import { colors } from '@/theme/tokens';
@@ -11,8 +12,16 @@ interface Photo {
   thumbnail_url: string;
 }
 
+interface PhotoGalleryProps {
+  photos: Photo[];
+  columnCount?: number;
+}
+
 /** Thumbnails that open in a large viewer, which the arrow keys page through. */
-export function PhotoGallery({ photos }: { photos: Photo[] }): ReactNode {
+export function PhotoGallery({
+  photos,
+  columnCount = photos.length > 6 ? 5 : 3,
+}: PhotoGalleryProps): ReactNode {
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const openPhoto = openIndex === null ? undefined : photos[openIndex];
   const formatPosition = (index: number) => `Photo ${index + 1} of ${photos.length}`;
@@ -28,10 +37,10 @@ export function PhotoGallery({ photos }: { photos: Photo[] }): ReactNode {
 
   return (
     <>
-      <SimpleGrid cols={photos.length > 6 ? 5 : 3} spacing="xs">
+      <SimpleGrid cols={columnCount} spacing="xs">
         {photos.map((photo, index) => (
           <UnstyledButton key={photo.id} bdrs="md" onClick={() => setOpenIndex(index)}>
-            <Image
+            <SignedImage
               src={photo.thumbnail_url}
               alt={formatPosition(index)}
               radius="md"
@@ -49,7 +58,8 @@ export function PhotoGallery({ photos }: { photos: Photo[] }): ReactNode {
         size={1200}
         transitionProps={{ exitDuration: 0 }}
       >
-        <Image
+        <SignedImage
+          key={openPhoto?.id}
           src={openPhoto?.url}
           alt={formatPosition(openIndex ?? 0)}
           fit="contain"
@@ -80,4 +90,10 @@ export function PhotoGallery({ photos }: { photos: Photo[] }): ReactNode {
       </Modal>
     </>
   );
+}
+
+/** Keeps its first URL: each refetch signs a new one, which the browser would download again. */
+function SignedImage({ src, ...imageProps }: ImageProps & { alt: string }) {
+  const [url, setUrl] = useState(src);
+  return <Image {...imageProps} src={url} onError={() => setUrl(src)} />;
 }

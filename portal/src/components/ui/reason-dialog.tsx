@@ -1,19 +1,21 @@
-import { Textarea } from '@mantine/core';
+import { Text, Textarea } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useApiForm } from '@/hooks/use-api-form';
-import { createTextSchema } from '@/lib/field-schemas';
+import { createTextSchema, MAX_TEXT_LENGTH } from '@/lib/field-schemas';
 
 import { FormDialog } from './form-dialog';
 import { showSuccessToast } from './toast';
 
-const MAX_REASON_LENGTH = 2000;
-const reasonSchema = z.object({ reason: createTextSchema('Give a reason.', MAX_REASON_LENGTH) });
+const reasonSchema = z.object({ reason: createTextSchema('Give a reason.', MAX_TEXT_LENGTH) });
 
 interface ReasonDialogProps {
   title: string;
+  /** What confirming does, where the title does not say. */
+  effect?: string;
   submitLabel: string;
+  dismissLabel?: string;
   /** Tells the admin who will read the reason. */
   hint: string;
   successMessage: string;
@@ -23,6 +25,7 @@ interface ReasonDialogProps {
 
 /** Confirms a destructive action that needs a reason. */
 export function ReasonDialog({
+  effect,
   hint,
   successMessage,
   send,
@@ -40,6 +43,7 @@ export function ReasonDialog({
 
   return (
     <FormDialog {...dialogProps} submission={submission} isDestructive>
+      {effect && <Text>{effect}</Text>}
       <Textarea
         label="Reason"
         description={hint}

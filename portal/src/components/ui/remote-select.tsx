@@ -2,7 +2,7 @@ import { Loader, Select, type SelectProps } from '@mantine/core';
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
-import { useSearch } from '@/hooks/use-search';
+import { useLocalSearch } from '@/hooks/use-search';
 import { getErrorMessage } from '@/lib/error-messages';
 
 import { Icon } from './icon';
@@ -34,13 +34,12 @@ export function RemoteSelect<Item>(props: RemoteSelectProps<Item>): ReactNode {
     ...selectProps
   } = props;
   const [selectedOption, setSelectedOption] = useState(defaultItem && toOption(defaultItem));
-  const search = useSearch();
+  const search = useLocalSearch();
   const term = search.term === selectedOption?.label ? '' : search.term;
   const { data, error, isFetching } = useQuery({
     queryKey: [...queryKey, term],
     queryFn: () => searchItems(term),
     placeholderData: keepPreviousData,
-    refetchInterval: false,
   });
   const items = data?.results ?? [];
   const options = items.map(toOption);

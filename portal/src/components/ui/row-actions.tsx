@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Icon, type IconName } from './icon';
 
-interface RowAction {
+export interface RowAction {
   label: string;
   icon: IconName;
   onClick: () => void;

@@ -1,11 +1,9 @@
 import { CloseButton, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 
-import type { Search } from '@/hooks/use-search';
+import { MAX_SEARCH_LENGTH, type Search } from '@/hooks/use-search';
 
 import { Icon } from './icon';
-
-const MAX_SEARCH_LENGTH = 100;
 
 interface SearchInputProps {
   placeholder: string;
@@ -24,7 +22,7 @@ export function SearchInput({
       autoComplete="off"
       spellCheck={false}
       maxLength={MAX_SEARCH_LENGTH}
-      w={{ base: 250, lg: 300 }}
+      w={{ base: 250, lg: 310 }}
       leftSection={<Icon name="search" />}
       rightSection={text && <CloseButton aria-label="Clear" onClick={() => setText('')} />}
       value={text}

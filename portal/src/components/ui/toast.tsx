@@ -18,9 +18,13 @@ export function showSuccessToast(title: string): void {
 }
 
 export function showErrorToast(title: string, error: unknown): void {
+  showFailureToast(title, getErrorMessage(error));
+}
+
+export function showFailureToast(title: string, message: string): void {
   notifications.show({
     title,
-    message: getErrorMessage(error),
+    message,
     color: 'danger',
     icon: <Icon name="error" />,
     autoClose: ERROR_DURATION_MS,

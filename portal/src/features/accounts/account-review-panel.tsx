@@ -1,82 +1,110 @@
-import { Anchor, DataList } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import {
   approveOrganisation,
   getStateName,
   rejectOrganisation,
+  revokeOrganisationApproval,
   type OrganisationReview,
 } from '@sootline/api-client';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { DecisionButtons } from '@/components/decision-buttons';
 import { ReviewPanel } from '@/components/review-panel';
-import { Chip } from '@/components/ui/chip';
+import { Details, EmailLink, PhoneLink, TextLink } from '@/components/ui/details';
 import { Figure } from '@/components/ui/figure';
 import { Notice } from '@/components/ui/notice';
-import { formatPhone, formatTimestamp } from '@/lib/format';
+import { ReasonDialog } from '@/components/ui/reason-dialog';
+import { formatTimestamp } from '@/lib/format';
+import { buildSearchPath } from '@/lib/paths';
 import { useApiClient } from '@/stores/api-context';
 
+import { AccountStatusChip } from './account-status-chip';
 import { getGstinFlags } from './gstin-flags';
+import { OrganisationUsers } from './organisation-users';
 
-export function AccountReviewPanel({
-  organisation,
-}: {
+interface OrganisationProps {
   organisation: OrganisationReview;
-}): ReactNode {
-  const client = useApiClient();
-  const { id, name, gstin, state_code: stateCode, owner } = organisation;
+}
+
+export function AccountReviewPanel({ organisation }: OrganisationProps): ReactNode {
+  const { id, name, gstin, state_code: stateCode, status, owner } = organisation;
 
   return (
     <ReviewPanel
       title={name}
       caption={`Registered ${formatTimestamp(organisation.created_at)}`}
-      status={<Chip tone="neutral">Pending</Chip>}
+      status={<AccountStatusChip status={status} />}
       footer={
-        <DecisionButtons
-          subject={name}
-          rejectLabel="Reject account"
-          reasonHint="The company reads this in the app, and can correct its details and resubmit."
-          isApprovalBlocked={organisation.is_gstin_taken}
-          approve={() => approveOrganisation(client, id, { gstin })}
-          reject={(reason) => rejectOrganisation(client, id, { reason })}
-        />
+        <>
+          {status === 'Pending' && <AccountDecision organisation={organisation} />}
+          {status === 'Approved' && <RevokeButton organisation={organisation} />}
+        </>
       }
     >
+      {status === 'Rejected' && (
+        <Notice tone="neutral" title="Reason given to the company">
+          {organisation.reject_reason}
+        </Notice>
+      )}
       <Figure value={gstin} label={`GSTIN · ${getStateName(stateCode)} (${stateCode})`} />
-      <DataList withDivider labelWidth={110}>
-        <Detail label="Billing address">{organisation.address}</Detail>
-        {owner && (
-          <>
-            <Detail label="Contact">{owner.name}</Detail>
-            <Detail label="E-mail">
-              <Anchor
-                inherit
-                href={`mailto:${encodeURIComponent(owner.email).replace('%40', '@')}`}
-              >
-                {owner.email}
-              </Anchor>
-            </Detail>
-            <Detail label="Phone">
-              <Anchor inherit href={`tel:${owner.phone}`}>
-                {formatPhone(owner.phone)}
-              </Anchor>
-            </Detail>
-          </>
-        )}
-      </DataList>
       {getGstinFlags(organisation).map(({ tone, title, description }) => (
         <Notice key={title} tone={tone} title={title}>
-          {description}
+          {status === 'Pending' && description}
         </Notice>
       ))}
+      <Details
+        items={{
+          'Billing address': organisation.address,
+          Contact: owner?.name,
+          'E-mail': owner && <EmailLink email={owner.email} />,
+          Phone: owner?.phone && <PhoneLink phone={owner.phone} />,
+        }}
+      />
+      <OrganisationUsers organisation={organisation} />
+      <Group fz="sm" fw={500}>
+        <TextLink to={buildSearchPath('/jobs', name)}>Find its jobs</TextLink>
+        <TextLink to={`/audit-log?subject_id=${id}`}>See its changes</TextLink>
+      </Group>
     </ReviewPanel>
   );
 }
 
-function Detail({ label, children }: { label: string; children: ReactNode }) {
+function AccountDecision({ organisation }: OrganisationProps) {
+  const client = useApiClient();
+  const { id, name, gstin } = organisation;
   return (
-    <DataList.Item>
-      <DataList.ItemLabel>{label}</DataList.ItemLabel>
-      <DataList.ItemValue fw={500}>{children}</DataList.ItemValue>
-    </DataList.Item>
+    <DecisionButtons
+      subject={name}
+      version={gstin}
+      changeMessage="The company has just changed its GSTIN"
+      rejectLabel="Reject account"
+      reasonHint="The company reads this in the app, and can correct its details and resubmit."
+      isApprovalBlocked={organisation.is_gstin_taken}
+      approve={() => approveOrganisation(client, id, { gstin })}
+      reject={(reason) => rejectOrganisation(client, id, { reason })}
+    />
+  );
+}
+
+function RevokeButton({ organisation: { id, name } }: OrganisationProps) {
+  const client = useApiClient();
+  const [isRevoking, setIsRevoking] = useState(false);
+  return (
+    <>
+      <Button variant="default" c="danger" fullWidth onClick={() => setIsRevoking(true)}>
+        Revoke approval
+      </Button>
+      {isRevoking && (
+        <ReasonDialog
+          title={`Revoke the approval of ${name}?`}
+          effect="It will not be able to submit jobs, and its GSTIN becomes free for another account. Its open jobs carry on."
+          submitLabel="Revoke"
+          hint="The company reads this in the app and by e-mail."
+          successMessage={`Approval of ${name} revoked`}
+          send={(reason) => revokeOrganisationApproval(client, id, { reason })}
+          onClose={() => setIsRevoking(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,23 +1,46 @@
 import { Group } from '@mantine/core';
 import { getStateName, listOrganisations, type OrganisationReview } from '@sootline/api-client';
 import type { ReactNode } from 'react';
+import { z } from 'zod';
 
 import { ReviewLayout } from '@/components/review-layout';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { Chip } from '@/components/ui/chip';
-import { DataTable, type Column } from '@/components/ui/data-table';
+import { DataTable } from '@/components/ui/data-table';
 import { Page } from '@/components/ui/page';
 import { SearchInput } from '@/components/ui/search-input';
+import { SegmentedFilter } from '@/components/ui/segmented-filter';
+import type { Column } from '@/components/ui/table';
 import { WaitingChip } from '@/components/waiting-chip';
 import { useOrganisationCounts } from '@/hooks/use-counts';
 import { usePagedRows } from '@/hooks/use-paged-rows';
 import { useReviewSelection } from '@/hooks/use-review-selection';
 import { useSearch } from '@/hooks/use-search';
+import { useUrlFilters } from '@/hooks/use-url-filters';
 import { formatNumber } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
 
 import { AccountReviewPanel } from './account-review-panel';
+import { AccountStatusChip } from './account-status-chip';
 import { getGstinFlags } from './gstin-flags';
+
+const FILTER_SCHEMAS = { status: z.enum(['Pending', 'Approved', 'Rejected', 'all']) };
+
+const EMPTY_STATES = {
+  Pending: {
+    title: 'No accounts are waiting',
+    description: 'When a company registers in the app, it appears here for you to check.',
+  },
+  Approved: {
+    title: 'No approved accounts',
+    description: 'A company appears here once you approve it.',
+  },
+  Rejected: {
+    title: 'No rejected accounts',
+    description: 'A company appears here if you reject it or revoke its approval.',
+  },
+  all: { title: 'No accounts yet', description: 'Companies register in the Sootline app.' },
+};
 
 const COLUMNS: Column<OrganisationReview>[] = [
   {
@@ -31,19 +54,33 @@ const COLUMNS: Column<OrganisationReview>[] = [
     width: 190,
     renderCell: (organisation) => <GstinCell organisation={organisation} />,
   },
-  {
-    header: 'Waiting',
-    width: 112,
-    renderCell: ({ created_at }) => <WaitingChip since={created_at} />,
-  },
 ];
+
+const WAITING_COLUMN: Column<OrganisationReview> = {
+  header: 'Waiting',
+  width: 112,
+  renderCell: ({ created_at }) => <WaitingChip since={created_at} />,
+};
+
+const STATUS_COLUMN: Column<OrganisationReview> = {
+  header: 'Status',
+  width: 112,
+  renderCell: ({ status }) => <AccountStatusChip status={status} />,
+};
 
 export default function AccountsPage(): ReactNode {
   const client = useApiClient();
   const search = useSearch();
-  const waitingCount = useOrganisationCounts()?.pending;
-  const pagedRows = usePagedRows(['organisations', 'pending', search.term], (cursor) =>
-    listOrganisations(client, { status: 'Pending', search: search.term, cursor }),
+  const filters = useUrlFilters(FILTER_SCHEMAS);
+  const { status = 'Pending' } = filters.values;
+  const isPending = status === 'Pending';
+  const counts = useOrganisationCounts();
+  const pagedRows = usePagedRows(['organisations', status, search.term], (cursor) =>
+    listOrganisations(client, {
+      status: status === 'all' ? undefined : status,
+      search: search.term,
+      cursor,
+    }),
   );
   const selection = useReviewSelection(pagedRows.rows);
 
@@ -51,29 +88,37 @@ export default function AccountsPage(): ReactNode {
     <Page
       title="Accounts"
       subtitle={
-        waitingCount
-          ? `${formatNumber(waitingCount)} waiting, oldest first`
+        isPending && counts?.pending
+          ? `${formatNumber(counts.pending)} waiting, oldest first`
           : 'Check each company before its first job'
       }
       actions={<SearchInput placeholder="Company or GSTIN" search={search} />}
     >
+      <SegmentedFilter
+        label="Status"
+        segments={[
+          { value: 'Pending', label: 'Waiting', count: counts?.pending },
+          { value: 'Approved', label: 'Approved', count: counts?.approved },
+          { value: 'Rejected', label: 'Rejected', count: counts?.rejected },
+          { value: 'all', label: 'All' },
+        ]}
+        value={status}
+        onChange={(value) => filters.setValue('status', value)}
+      />
       <ReviewLayout
+        hasDecisions={isPending}
         panelLabel="Review account"
         selection={selection}
         renderPanel={(organisation) => <AccountReviewPanel organisation={organisation} />}
       >
         <DataTable
           rowsLabel="accounts"
-          columns={COLUMNS}
+          columns={[...COLUMNS, isPending ? WAITING_COLUMN : STATUS_COLUMN]}
           pagedRows={pagedRows}
           search={search}
           selectedId={selection.selectedRow?.id}
           onSelect={selection.selectRow}
-          emptyState={{
-            icon: 'domain',
-            title: 'No accounts are waiting',
-            description: 'When a company registers in the app, it appears here for you to check.',
-          }}
+          emptyState={{ icon: 'domain', ...EMPTY_STATES[status] }}
         />
       </ReviewLayout>
     </Page>

@@ -1,21 +1,14 @@
-import { Button } from '@mantine/core';
 import { setFirstPassword, type LoginRequest } from '@sootline/api-client';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 
 import { Form } from '@/components/ui/form';
-import { PasswordField } from '@/components/ui/password-field';
 import { StandalonePage } from '@/components/ui/standalone-page';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useApiClient } from '@/stores/api-context';
 import { startSession } from '@/stores/session-store';
 
-const firstPasswordSchema = z
-  .object({ new_password: z.string().min(1, 'Enter a new password.'), confirmation: z.string() })
-  .refine((values) => values.confirmation === values.new_password, {
-    path: ['confirmation'],
-    message: 'The two passwords are different.',
-  });
+import { AuthActions } from './auth-actions';
+import { NEW_PASSWORD_VALUES, NewPasswordFields, newPasswordSchema } from './new-password-fields';
 
 interface FirstPasswordFormProps {
   temporaryLogin: LoginRequest;
@@ -26,8 +19,8 @@ export function FirstPasswordForm({ temporaryLogin, onBack }: FirstPasswordFormP
   const client = useApiClient();
   const { email, password } = temporaryLogin;
   const { form, submission } = useApiForm({
-    initialValues: { new_password: '', confirmation: '' },
-    schema: firstPasswordSchema,
+    initialValues: NEW_PASSWORD_VALUES,
+    schema: newPasswordSchema,
     send: ({ new_password }) =>
       setFirstPassword(client, { email, temporary_password: password, new_password }),
     onSuccess: startSession,
@@ -41,30 +34,14 @@ export function FirstPasswordForm({ temporaryLogin, onBack }: FirstPasswordFormP
       <Form
         submission={submission}
         actions={
-          <>
-            <Button type="submit" loading={submission.isPending}>
-              Save and sign in
-            </Button>
-            <Button variant="default" onClick={onBack}>
-              Back
-            </Button>
-          </>
+          <AuthActions
+            submitLabel="Save and sign in"
+            isPending={submission.isPending}
+            onBack={onBack}
+          />
         }
       >
-        {/* Tells a password manager which account the new password belongs to. */}
-        <input hidden readOnly autoComplete="username" value={email} />
-        <PasswordField
-          label="New password"
-          description="At least 8 characters, and not only digits."
-          autoComplete="new-password"
-          autoFocus
-          {...form.getInputProps('new_password')}
-        />
-        <PasswordField
-          label="Type it again"
-          autoComplete="new-password"
-          {...form.getInputProps('confirmation')}
-        />
+        <NewPasswordFields form={form} email={email} autoFocus />
       </Form>
     </StandalonePage>
   );

@@ -1,4 +1,4 @@
-import { Button, TextInput } from '@mantine/core';
+import { Anchor, Button, TextInput } from '@mantine/core';
 import { hasErrorCode, login, type LoginRequest } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -19,9 +19,13 @@ const signInSchema = z.object({
 
 interface SignInFormProps {
   onPasswordChangeRequired: (temporaryLogin: LoginRequest) => void;
+  onForgotPassword: (email: string) => void;
 }
 
-export function SignInForm({ onPasswordChangeRequired }: SignInFormProps): ReactNode {
+export function SignInForm({
+  onPasswordChangeRequired,
+  onForgotPassword,
+}: SignInFormProps): ReactNode {
   const client = useApiClient();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const { form, submission } = useApiForm({
@@ -41,9 +45,21 @@ export function SignInForm({ onPasswordChangeRequired }: SignInFormProps): React
       <Form
         submission={submission}
         actions={
-          <Button type="submit" loading={submission.isPending}>
-            Sign in
-          </Button>
+          <>
+            <Button type="submit" loading={submission.isPending}>
+              Sign in
+            </Button>
+            <Anchor
+              component="button"
+              type="button"
+              size="sm"
+              fw={600}
+              py="xs"
+              onClick={() => onForgotPassword(form.values.email)}
+            >
+              Forgot your password?
+            </Anchor>
+          </>
         }
       >
         <TextInput

@@ -1,12 +1,18 @@
-import { SimpleGrid, Switch, Textarea, TextInput } from '@mantine/core';
-import { createCentre, listCities, updateCentre, type Centre } from '@sootline/api-client';
+import { Checkbox, SimpleGrid, Switch, Textarea, TextInput } from '@mantine/core';
+import {
+  createCentre,
+  formatPhone,
+  hasGstinChecksumWarning,
+  listCities,
+  updateCentre,
+  type Centre,
+} from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
 import { FormDialog } from '@/components/ui/form-dialog';
 import { RemoteSelect } from '@/components/ui/remote-select';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useApiForm } from '@/hooks/use-api-form';
-import { formatPhone } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
 
 import { centreSchema, formatCity, type CityChoice } from './centre-schema';
@@ -32,8 +38,12 @@ export function CentreDialog({ centre, onClose }: CentreDialogProps): ReactNode 
     initialValues: {
       name: centre?.name ?? '',
       city: initialCity,
+      has_typed_location: false,
+      town: centre?.city ?? '',
+      coordinates: centre?.latitude ? `${centre.latitude}, ${centre.longitude}` : '',
       address: centre?.address ?? '',
       phone: formatPhone(centre?.phone ?? ''),
+      gstin: centre?.gstin ?? '',
       capacity: String(centre?.capacity ?? DEFAULT_CAPACITY),
       is_accepting_jobs: centre?.is_accepting_jobs ?? true,
     },
@@ -44,6 +54,7 @@ export function CentreDialog({ centre, onClose }: CentreDialogProps): ReactNode 
       onClose();
     },
   });
+  const { has_typed_location: hasTypedLocation, gstin } = form.values;
 
   return (
     <FormDialog
@@ -57,22 +68,50 @@ export function CentreDialog({ centre, onClose }: CentreDialogProps): ReactNode 
         label="City"
         placeholder="Search for a city or town"
         description="Customers see their distance from it."
+        // Hidden rather than unmounted, so that the choice survives switching back.
+        display={hasTypedLocation ? 'none' : undefined}
         fieldName="city"
         error={form.errors.city}
         queryKey={['cities']}
         searchItems={(search) => listCities(client, { search })}
         toOption={toCityOption}
         getEmptyMessage={(term) =>
-          term ? 'No such town. Try the nearest larger one.' : 'Type a name.'
+          term ? 'No such town. Type its coordinates instead.' : 'Type a name.'
         }
         defaultItem={initialCity}
         onSelect={(city) => form.setFieldValue('city', city)}
+      />
+      {hasTypedLocation && (
+        <SimpleGrid cols={2} spacing="sm">
+          <TextInput label="Town" autoComplete="off" {...form.getInputProps('town')} />
+          <TextInput
+            label="Latitude, longitude"
+            placeholder="18.7606, 73.8636"
+            autoComplete="off"
+            {...form.getInputProps('coordinates')}
+          />
+        </SimpleGrid>
+      )}
+      <Checkbox
+        label="Type the town and its coordinates instead"
+        {...form.getInputProps('has_typed_location', { type: 'checkbox' })}
       />
       <Textarea
         label="Address (optional)"
         rows={2}
         autoComplete="off"
         {...form.getInputProps('address')}
+      />
+      <TextInput
+        label="GSTIN (optional)"
+        description={
+          hasGstinChecksumWarning(gstin)
+            ? 'This may have a typo: its last character does not match the rest.'
+            : 'Printed on this centre’s reports.'
+        }
+        autoComplete="off"
+        spellCheck={false}
+        {...form.getInputProps('gstin')}
       />
       <SimpleGrid cols={2} spacing="sm">
         <TextInput

@@ -1,5 +1,6 @@
-import { parseWholeNumber, toZodTransform } from '@sootline/api-client';
-import { z } from 'zod';
+import { parseGstin, parseWholeNumber, toZodTransform } from '@sootline/api-client';
+import type { CentreInputRequest } from '@sootline/api-client';
+import { z, type ZodType } from 'zod';
 
 import {
   createOptionalTextSchema,
@@ -8,7 +9,15 @@ import {
 } from '@/lib/field-schemas';
 import { formatNumber } from '@/lib/format';
 
+import { parseCoordinates, type CoordinatesErrorCode } from './coordinates';
+
 const CAPACITY_RANGE = { min: 1, max: 10_000 };
+
+const COORDINATES_MESSAGES: Record<CoordinatesErrorCode, string> = {
+  invalid_format: 'Enter the latitude and longitude in degrees, like 18.7606, 73.8636.',
+  swapped: 'These look swapped. Put the latitude, the smaller number, first.',
+  outside_india: 'This point is outside India. Check the numbers.',
+};
 
 const citySchema = z.object(
   {
@@ -27,23 +36,43 @@ export function formatCity({ name, state }: CityChoice): string {
   return state ? `${name}, ${state}` : name;
 }
 
-export const centreSchema = z
-  .object({
-    name: createTextSchema('Enter the centre’s name.', 120),
-    city: citySchema,
-    address: createOptionalTextSchema(500),
-    phone: optionalPhoneSchema,
-    capacity: z.string().transform(
-      toZodTransform(
-        (input) => parseWholeNumber(input, CAPACITY_RANGE),
-        () => `Enter a whole number from 1 to ${formatNumber(CAPACITY_RANGE.max)}.`,
-      ),
+const optionalGstinSchema = z.string().transform((input, context) => {
+  const parse = toZodTransform(parseGstin, (code) =>
+    code === 'unknown_state'
+      ? 'The first two digits are not a state code.'
+      : 'A GSTIN has 15 characters, like 27AAPFU0939F1ZV.',
+  );
+  return input.trim() && parse(input, context);
+});
+
+const commonSchema = z.object({
+  name: createTextSchema('Enter the centre’s name.', 120),
+  address: createOptionalTextSchema(500),
+  phone: optionalPhoneSchema,
+  gstin: optionalGstinSchema,
+  capacity: z.string().transform(
+    toZodTransform(
+      (input) => parseWholeNumber(input, CAPACITY_RANGE),
+      () => `Enter a whole number from 1 to ${formatNumber(CAPACITY_RANGE.max)}.`,
     ),
-    is_accepting_jobs: z.boolean(),
-  })
-  .transform(({ city, ...fields }) => ({
-    ...fields,
-    city: formatCity(city),
-    latitude: city.latitude,
-    longitude: city.longitude,
-  }));
+  ),
+  is_accepting_jobs: z.boolean(),
+});
+
+export const centreSchema: ZodType<CentreInputRequest> = z
+  .discriminatedUnion('has_typed_location', [
+    commonSchema.extend({ has_typed_location: z.literal(false), city: citySchema }),
+    commonSchema.extend({
+      has_typed_location: z.literal(true),
+      town: createTextSchema('Enter the town’s name.', 120),
+      coordinates: z
+        .string()
+        .transform(toZodTransform(parseCoordinates, (code) => COORDINATES_MESSAGES[code])),
+    }),
+  ])
+  .transform((values) => {
+    const { name, address, phone, gstin, capacity, is_accepting_jobs } = values;
+    const city = values.has_typed_location ? values.town : formatCity(values.city);
+    const { latitude, longitude } = values.has_typed_location ? values.coordinates : values.city;
+    return { name, address, phone, gstin, capacity, is_accepting_jobs, city, latitude, longitude };
+  });

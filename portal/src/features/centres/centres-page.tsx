@@ -1,20 +1,22 @@
 import { Button } from '@mantine/core';
-import { listCentres, updateCentre, type Centre } from '@sootline/api-client';
+import { formatPhone, listCentres, type Centre } from '@sootline/api-client';
 import { useState, type ReactNode } from 'react';
 
-import { ActivationDialog } from '@/components/activation-dialog';
 import { RecordActions } from '@/components/record-actions';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { Chip } from '@/components/ui/chip';
-import { DataTable, type Column } from '@/components/ui/data-table';
+import { DataTable } from '@/components/ui/data-table';
+import { TextLink } from '@/components/ui/details';
 import { Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { SearchInput } from '@/components/ui/search-input';
+import type { Column } from '@/components/ui/table';
 import { usePagedRows } from '@/hooks/use-paged-rows';
 import { useSearch } from '@/hooks/use-search';
-import { formatNumber, formatPhone } from '@/lib/format';
+import { formatNumber } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
 
+import { CentreActivationDialog } from './centre-activation-dialog';
 import { CentreDialog } from './centre-dialog';
 
 type OpenDialog = { type: 'form'; centre?: Centre } | { type: 'activation'; centre: Centre };
@@ -34,8 +36,11 @@ const COLUMNS: Column<Centre>[] = [
   {
     header: 'Open jobs',
     width: '11%',
-    renderCell: (centre) =>
-      `${formatNumber(centre.open_job_count ?? 0)} of ${formatNumber(centre.capacity)}`,
+    renderCell: (centre) => (
+      <TextLink to={`/jobs?status=open&centre_id=${centre.id}`}>
+        {formatNumber(centre.open_job_count ?? 0)} of {formatNumber(centre.capacity)}
+      </TextLink>
+    ),
   },
   { header: 'Status', width: '16%', renderCell: (centre) => <CentreStatusChip centre={centre} /> },
 ];
@@ -45,8 +50,8 @@ export default function CentresPage(): ReactNode {
   const search = useSearch();
   const [dialog, setDialog] = useState<OpenDialog>();
   const closeDialog = () => setDialog(undefined);
-  const pagedRows = usePagedRows(['centres', 'table', search.term], () =>
-    listCentres(client, { search: search.term }),
+  const pagedRows = usePagedRows(['centres', 'table', search.term], (cursor) =>
+    listCentres(client, { search: search.term, cursor }),
   );
 
   const actionsColumn: Column<Centre> = {
@@ -89,13 +94,7 @@ export default function CentresPage(): ReactNode {
       />
       {dialog?.type === 'form' && <CentreDialog centre={dialog.centre} onClose={closeDialog} />}
       {dialog?.type === 'activation' && (
-        <ActivationDialog
-          record={dialog.centre}
-          deactivationEffect="Customers will no longer see this centre. Jobs that it has not accepted go back to their customers to choose again, and its staff finish the rest."
-          reactivationEffect="Customers will be able to choose this centre again whenever it is accepting jobs."
-          setActive={(isActive) => updateCentre(client, dialog.centre.id, { is_active: isActive })}
-          onClose={closeDialog}
-        />
+        <CentreActivationDialog centre={dialog.centre} onClose={closeDialog} />
       )}
     </Page>
   );

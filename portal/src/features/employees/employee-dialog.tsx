@@ -1,5 +1,5 @@
 import { Select, TextInput } from '@mantine/core';
-import { createEmployee, listCentres, updateEmployee } from '@sootline/api-client';
+import { createEmployee, formatPhone, listCentres, updateEmployee } from '@sootline/api-client';
 import type { CentreSummary, CreatedEmployee, Employee, EmployeeRole } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
@@ -8,11 +8,10 @@ import { Icon } from '@/components/ui/icon';
 import { RemoteSelect } from '@/components/ui/remote-select';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useApiForm } from '@/hooks/use-api-form';
-import { formatPhone } from '@/lib/format';
-import { ROLE_LABELS } from '@/lib/labels';
+import { EMPLOYEE_ROLES, ROLE_LABELS } from '@/lib/labels';
 import { useApiClient } from '@/stores/api-context';
 
-import { EMPLOYEE_ROLES, employeeSchema } from './employee-schema';
+import { employeeSchema } from './employee-schema';
 
 const ROLE_OPTIONS = EMPLOYEE_ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] }));
 

@@ -1,9 +1,7 @@
-import type { EmployeeRole } from '@sootline/api-client';
 import { z } from 'zod';
 
 import { createTextSchema, emailSchema, optionalPhoneSchema } from '@/lib/field-schemas';
-
-export const EMPLOYEE_ROLES = ['technician', 'centre_manager', 'admin'] satisfies EmployeeRole[];
+import { EMPLOYEE_ROLES } from '@/lib/labels';
 
 export const employeeSchema = z
   .object({

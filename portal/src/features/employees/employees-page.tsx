@@ -1,24 +1,31 @@
-import { Button } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import {
   listEmployees,
+  resetEmployeePassword,
   updateEmployee,
   type CreatedEmployee,
   type Employee,
 } from '@sootline/api-client';
 import { isPast } from 'date-fns';
 import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
 
 import { ActivationDialog } from '@/components/activation-dialog';
+import { CentreFilter } from '@/components/centre-filter';
 import { RecordActions } from '@/components/record-actions';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { Chip } from '@/components/ui/chip';
-import { DataTable, type Column } from '@/components/ui/data-table';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { DataTable } from '@/components/ui/data-table';
+import { FilterSelect } from '@/components/ui/filter-select';
 import { Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { SearchInput } from '@/components/ui/search-input';
+import type { Column } from '@/components/ui/table';
 import { usePagedRows } from '@/hooks/use-paged-rows';
 import { useSearch } from '@/hooks/use-search';
-import { ROLE_LABELS } from '@/lib/labels';
+import { useUrlFilters } from '@/hooks/use-url-filters';
+import { EMPLOYEE_ROLES, ROLE_LABELS } from '@/lib/labels';
 import { useApiClient } from '@/stores/api-context';
 
 import { EmployeeDialog } from './employee-dialog';
@@ -26,8 +33,16 @@ import { TemporaryPasswordDialog } from './temporary-password-dialog';
 
 type OpenDialog =
   | { type: 'form'; employee?: Employee }
-  | { type: 'activation'; employee: Employee }
+  | { type: 'activation' | 'reset'; employee: Employee }
   | { type: 'password'; employee: CreatedEmployee };
+
+const FILTER_SCHEMAS = {
+  role: z.enum(EMPLOYEE_ROLES),
+  centre_id: z.guid(),
+  is_active: z.stringbool(),
+};
+
+const ROLE_OPTIONS = Object.fromEntries(EMPLOYEE_ROLES.map((role) => [role, ROLE_LABELS[role]]));
 
 const COLUMNS: Column<Employee>[] = [
   {
@@ -53,18 +68,28 @@ export default function EmployeesPage(): ReactNode {
   const search = useSearch();
   const [dialog, setDialog] = useState<OpenDialog>();
   const closeDialog = () => setDialog(undefined);
-  const pagedRows = usePagedRows(['employees', search.term], (cursor) =>
-    listEmployees(client, { search: search.term, cursor }),
+  const showPassword = (employee: CreatedEmployee) => setDialog({ type: 'password', employee });
+  const filters = useUrlFilters(FILTER_SCHEMAS);
+  const query = { ...filters.values, search: search.term };
+  const pagedRows = usePagedRows(['employees', query], (cursor) =>
+    listEmployees(client, { ...query, cursor }),
   );
 
   const actionsColumn: Column<Employee> = {
     header: 'Actions',
     isHeaderHidden: true,
-    width: 96,
+    width: 140,
     renderCell: (employee) => (
       <RecordActions
         record={employee}
         onEdit={() => setDialog({ type: 'form', employee })}
+        otherActions={[
+          {
+            label: 'Reset password',
+            icon: 'key',
+            onClick: () => setDialog({ type: 'reset', employee }),
+          },
+        ]}
         onToggleActive={() => setDialog({ type: 'activation', employee })}
       />
     ),
@@ -83,11 +108,30 @@ export default function EmployeesPage(): ReactNode {
         </>
       }
     >
+      <Group gap="xs">
+        <FilterSelect
+          label="Show role"
+          options={{ '': 'All roles', ...ROLE_OPTIONS }}
+          value={query.role}
+          onChange={(value) => filters.setValue('role', value)}
+        />
+        <CentreFilter
+          centreId={query.centre_id}
+          onChange={(value) => filters.setValue('centre_id', value)}
+        />
+        <FilterSelect
+          label="Show status"
+          options={{ '': 'Any status', true: 'Active', false: 'Deactivated' }}
+          value={query.is_active?.toString()}
+          onChange={(value) => filters.setValue('is_active', value)}
+        />
+      </Group>
       <DataTable
         rowsLabel="employees"
         columns={[...COLUMNS, actionsColumn]}
         pagedRows={pagedRows}
         search={search}
+        filters={filters}
         emptyState={{
           icon: 'badge',
           title: 'No employees yet',
@@ -96,11 +140,20 @@ export default function EmployeesPage(): ReactNode {
         }}
       />
       {dialog?.type === 'form' && (
-        <EmployeeDialog
-          employee={dialog.employee}
-          onCreated={(employee) => setDialog({ type: 'password', employee })}
+        <EmployeeDialog employee={dialog.employee} onCreated={showPassword} onClose={closeDialog} />
+      )}
+      {dialog?.type === 'reset' && (
+        <ConfirmDialog
+          title={`Reset the password of ${dialog.employee.name}?`}
+          confirmLabel="Reset password"
+          isDestructive
+          send={() => resetEmployeePassword(client, dialog.employee.id)}
+          onSuccess={showPassword}
           onClose={closeDialog}
-        />
+        >
+          Their password stops working and they are signed out at once. You get a temporary password
+          to pass on.
+        </ConfirmDialog>
       )}
       {dialog?.type === 'password' && (
         <TemporaryPasswordDialog employee={dialog.employee} onClose={closeDialog} />

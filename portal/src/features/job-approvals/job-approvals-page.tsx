@@ -1,11 +1,13 @@
 import { listJobs, type JobSummary } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
+import { UrgencyChips } from '@/components/job-chips';
 import { ReviewLayout } from '@/components/review-layout';
 import { CaptionedText } from '@/components/ui/captioned-text';
-import { DataTable, type Column } from '@/components/ui/data-table';
+import { DataTable } from '@/components/ui/data-table';
 import { Page } from '@/components/ui/page';
 import { SearchInput } from '@/components/ui/search-input';
+import type { Column } from '@/components/ui/table';
 import { WaitingChip } from '@/components/waiting-chip';
 import { useJobCounts } from '@/hooks/use-counts';
 import { usePagedRows } from '@/hooks/use-paged-rows';
@@ -14,7 +16,9 @@ import { useSearch } from '@/hooks/use-search';
 import { formatNumber } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
 
+import { BulkApprovalButton, createCheckboxColumn } from './bulk-approval';
 import { JobReviewPanel } from './job-review-panel';
+import { useCheckedJobs } from './use-checked-jobs';
 
 const COLUMNS: Column<JobSummary>[] = [
   {
@@ -27,13 +31,18 @@ const COLUMNS: Column<JobSummary>[] = [
     header: 'Vehicle',
     width: '30%',
     renderCell: (job) => (
-      <CaptionedText caption={`${job.make} ${job.model}`}>{job.vehicle_registration}</CaptionedText>
+      <>
+        <CaptionedText caption={`${job.make} ${job.model}`}>
+          {job.vehicle_registration}
+        </CaptionedText>
+        <UrgencyChips job={job} />
+      </>
     ),
   },
-  { header: 'Filters', width: 64, renderCell: (job) => job.filter_count },
+  { header: 'Filters', width: 48, renderCell: (job) => job.filter_count },
   {
     header: 'Waiting',
-    width: 112,
+    width: 100,
     renderCell: (job) => <WaitingChip since={job.status_changed_at} />,
   },
 ];
@@ -51,6 +60,7 @@ export default function JobApprovalsPage(): ReactNode {
     }),
   );
   const selection = useReviewSelection(pagedRows.rows);
+  const checked = useCheckedJobs(pagedRows.rows);
 
   return (
     <Page
@@ -60,16 +70,22 @@ export default function JobApprovalsPage(): ReactNode {
           ? `${formatNumber(waitingCount)} waiting, oldest first`
           : 'Check each job before the customer chooses a centre'
       }
-      actions={<SearchInput placeholder="Ticket, company or serial" search={search} />}
+      actions={
+        <>
+          <SearchInput placeholder="Ticket, company or serial" search={search} />
+          <BulkApprovalButton jobs={checked.jobs} />
+        </>
+      }
     >
       <ReviewLayout
+        hasDecisions
         panelLabel="Review job"
         selection={selection}
         renderPanel={(job) => <JobReviewPanel summary={job} />}
       >
         <DataTable
           rowsLabel="jobs"
-          columns={COLUMNS}
+          columns={[createCheckboxColumn(checked, pagedRows.rows?.length ?? 0), ...COLUMNS]}
           pagedRows={pagedRows}
           search={search}
           selectedId={selection.selectedRow?.id}

@@ -1,32 +1,30 @@
-import { Group, Stack, Text, Title } from '@mantine/core';
-import type { JobDetail, JobFilter } from '@sootline/api-client';
+import { Stack, Text, Title } from '@mantine/core';
+import { formatPhone, type JobDetail, type JobFilter } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
+import { JobNotes, OpenJobWarning, VehicleFigures } from '@/components/job-intake';
 import { CaptionedText } from '@/components/ui/captioned-text';
-import { Figure } from '@/components/ui/figure';
+import { TextLink } from '@/components/ui/details';
 import { Notice } from '@/components/ui/notice';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
-import { formatNumber, formatPhone, formatTimestamp } from '@/lib/format';
+import { formatCount, formatDateParts, formatTimestamp } from '@/lib/format';
 import { FILTER_TYPE_LABELS } from '@/lib/labels';
 
 /** Everything that the customer sent, with the warnings that bear on approving it. */
 export function JobSubmission({ job }: { job: JobDetail }): ReactNode {
-  const { odometer_km: odometerKm, engine_hours: engineHours } = job;
-  // A machine without an odometer is submitted with 0 km and its engine hours.
-  const hasOdometer = odometerKm > 0 || engineHours === null;
-
   return (
     <>
+      {job.is_vehicle_off_road && (
+        <Notice tone="warning" title="Vehicle off road">
+          It cannot work until these filters are back.
+        </Notice>
+      )}
       <PhotoGallery photos={job.images.filter((image) => image.kind === 'intake')} />
-      <Group grow gap="xs" align="stretch" wrap="nowrap">
-        <Figure value={String(job.year)} label={`${job.make} ${job.model}`} />
-        {hasOdometer && <Figure value={formatNumber(odometerKm)} label="km" />}
-        {engineHours !== null && <Figure value={formatNumber(engineHours)} label="engine hours" />}
-      </Group>
+      <VehicleFigures job={job} />
       <Stack gap="sm">
         <Title order={3}>Filters</Title>
         {job.filters.map((filter) => (
-          <CaptionedText key={filter.id} caption={FILTER_TYPE_LABELS[filter.type]}>
+          <CaptionedText key={filter.id} caption={describeFilter(filter)}>
             {filter.serial}
           </CaptionedText>
         ))}
@@ -34,28 +32,22 @@ export function JobSubmission({ job }: { job: JobDetail }): ReactNode {
       {job.filters.map((filter) => (
         <OpenJobWarning key={filter.id} filter={filter} />
       ))}
-      {job.notes && (
-        <Stack gap={4}>
-          <Title order={3}>Notes</Title>
-          <Text size="sm" style={{ whiteSpace: 'pre-line' }}>
-            {job.notes}
-          </Text>
-        </Stack>
-      )}
+      <JobNotes notes={job.notes} />
       <Text size="xs" fw={500} c="dimmed">
         Sent {formatTimestamp(job.status_changed_at)} by {job.contact.name} ·{' '}
-        {formatPhone(job.contact.phone)}
+        {formatPhone(job.contact.phone)} ·{' '}
+        <TextLink to={`/jobs/${job.id}`}>
+          {job.comment_count > 0 ? formatCount(job.comment_count, 'comment') : 'Open the job'}
+        </TextLink>
       </Text>
     </>
   );
 }
 
-function OpenJobWarning({ filter: { serial, other_open_job: otherJob } }: { filter: JobFilter }) {
-  if (!otherJob) return null;
-  return (
-    <Notice tone="warning" title={`${serial} is on another open job`}>
-      {otherJob.ticket_number},{' '}
-      {otherJob.centre_name ? `at ${otherJob.centre_name}` : 'not yet at a centre'}.
-    </Notice>
-  );
+function describeFilter({ type, earlier_cleanings: cleanings }: JobFilter): string {
+  const typeLabel = FILTER_TYPE_LABELS[type];
+  if (!cleanings?.last_delivered_at) return `${typeLabel} · first cleaning`;
+  const month = formatDateParts(cleanings.last_delivered_at, { month: 'long', year: 'numeric' });
+  const frequency = cleanings.count === 1 ? 'once,' : `${cleanings.count} times, last in`;
+  return `${typeLabel} · cleaned ${frequency} ${month}`;
 }

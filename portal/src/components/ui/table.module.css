@@ -58,9 +58,32 @@
   .table :is(th, td) {
     padding-inline: 8px;
   }
+
+  .table [data-wide-only] {
+    display: none;
+  }
 }
 
 .rowButton:focus-visible {
   outline: 2px solid var(--mantine-primary-color-filled);
   outline-offset: 4px;
+}
+
+.table[data-compact] td {
+  height: 43px;
+}
+
+.table tbody tr {
+  position: relative;
+}
+
+.rowLink {
+  text-decoration: none;
+}
+
+/* Extends the link over its row. */
+.rowLink::after {
+  content: '';
+  position: absolute;
+  inset: 0;
 }

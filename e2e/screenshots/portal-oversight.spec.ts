@@ -1,0 +1,182 @@
+import type { Page } from '@playwright/test';
+import {
+  acceptJob,
+  advanceJob,
+  changePromisedDate,
+  createComment,
+  disputeJob,
+  getJob,
+  transferJob,
+  uploadJobImage,
+} from '@sootline/api-client';
+import {
+  completeFilterQc,
+  createJobScenario,
+  createStaffedCentre,
+  getFixturePath,
+  moveJobToStatus,
+  readFixture,
+} from '@sootline/test-support';
+import { randomUUID } from 'node:crypto';
+
+import { expect, FAILED_REQUEST, getButton, test, waitUntilLoaded } from '../portal/fixtures';
+import { findDemoJob } from '../portal/scenarios';
+import { failRequests, stallRequests } from '../support/network';
+import { saveScreenshot } from '../support/screenshots';
+
+const DAY_MS = 86_400_000;
+
+async function saveWholePage(page: Page, name: string) {
+  await waitUntilLoaded(page);
+  const height = await page.locator('html').evaluate((element) => element.scrollHeight);
+  await saveScreenshot(page, `portal/${name}`, { height });
+}
+
+async function saveBothWidths(page: Page, name: string) {
+  const viewport = page.viewportSize()!;
+  await saveWholePage(page, name);
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await saveWholePage(page, `${name}-768`);
+  await page.setViewportSize(viewport);
+}
+
+/** A disputed job with a transfer, a shipment, a changed promise, a failed filter and a comment. */
+async function createEventfulJob() {
+  const getFutureDate = (days: number) =>
+    new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
+  const selected = await createJobScenario('CentreSelected');
+  const scenario = { ...selected, ...(await createStaffedCentre()) };
+  const { job, oem, centre, technician } = scenario;
+  const from_status = 'CentreSelected';
+  await transferJob(selected.technician.client, job.id, {
+    from_status,
+    centre_id: centre.id,
+    reason: 'Our kiln is under repair.',
+  });
+  await acceptJob(technician.client, job.id, { from_status, promised_date: getFutureDate(3) });
+  await advanceJob(technician.client, job.id, {
+    from_status: 'Accepted',
+    to_status: 'Logistics',
+    shipment: {
+      carrier: 'VRL Logistics',
+      docket_number: 'PN4471902',
+      eway_bill_number: '181004527731',
+    },
+  });
+  await changePromisedDate(technician.client, job.id, {
+    promised_date: getFutureDate(5),
+    reason: 'The truck arrived late.',
+  });
+  await moveJobToStatus(scenario, 'QualityCheck');
+  const { filters } = await getJob(technician.client, job.id);
+  await completeFilterQc(scenario, filters[0], { cleaning_method: 'thermal' });
+  await completeFilterQc(scenario, filters[1], {
+    back_pressure_after_kpa: '15.1',
+    qc_pass: false,
+    failure_reason: 'still_restricted',
+  });
+  await moveJobToStatus(scenario, 'Delivered');
+  const image = await uploadJobImage(oem.client, job.id, {
+    id: randomUUID(),
+    kind: 'dispute',
+    file: readFixture('filter-before.jpg'),
+  });
+  await disputeJob(oem.client, job.id, {
+    from_status: 'Delivered',
+    reason: 'The warning lamp is on again.',
+    filter_ids: [filters[1].id],
+    image_ids: [image.id],
+  });
+  await createComment(oem.client, job.id, { id: randomUUID(), text: 'When can you collect it?' });
+  return scenario;
+}
+
+test('portal disputed job', async ({ page, openPortal }) => {
+  const scenario = await createEventfulJob();
+  await openPortal(`/jobs/${scenario.job.id}`);
+  await page.getByLabel('Add a comment').fill('The centre will call you today.');
+  await page.locator('[type=file]').setInputFiles(getFixturePath('filter-after.jpg'));
+  await getButton(page, 'Send').click();
+  await expect(page.getByRole('article')).toHaveCount(2);
+  await saveBothWidths(page, 'job-disputed');
+
+  await getButton(page, 'Decline dispute').click();
+  await saveScreenshot(page, 'portal/job-decline-dispute');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Cancel job').click();
+  await saveScreenshot(page, 'portal/job-cancel');
+  await getButton(page, 'Keep job').click();
+
+  await moveJobToStatus(scenario, 'Delivered');
+  await expect(page.getByText('Round 2')).toBeVisible();
+  await saveWholePage(page, 'job-two-rounds');
+});
+
+test('portal submitted job and filter history', FAILED_REQUEST, async ({ page, openPortal }) => {
+  await openPortal(`/jobs/${(await findDemoJob({ status: ['Submitted'] })).id}`);
+  await page.locator('[type=file]').setInputFiles(getFixturePath('report.pdf'));
+  await getButton(page, 'Send').click();
+  await saveWholePage(page, 'job-submitted');
+
+  await page.goto(`/jobs/${(await findDemoJob({ search: 'KA 51 AF 7710' })).id}`);
+  await page.getByRole('link', { name: 'History' }).first().click();
+  await expect(page.getByText('Next cleaning')).toBeVisible();
+  await saveBothWidths(page, 'filter-history');
+
+  await page.goto('/filters/UNKNOWN-1');
+  await saveWholePage(page, 'filter-history-empty');
+  await page.goto(`/jobs/${randomUUID()}`);
+  await saveWholePage(page, 'job-not-found');
+  await page.goto('/jobs?view=overdue&status=Closed');
+  await saveWholePage(page, 'jobs-filtered-no-match');
+  await page.goto('/jobs?view=overdue');
+  await saveWholePage(page, 'jobs-overdue');
+});
+
+test('portal analytics and export', FAILED_REQUEST, async ({ page, openPortal }) => {
+  await openPortal('/analytics');
+  await saveBothWidths(page, 'analytics');
+
+  await getButton(page, 'Export').click();
+  await saveWholePage(page, 'export');
+  await failRequests(page, '**/history.xlsx*');
+  await getButton(page, 'Download Excel').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await saveScreenshot(page, 'portal/export-failed');
+  await stallRequests(page, '**/history.csv*');
+  await getButton(page, 'Download CSV').click();
+  await saveScreenshot(page, 'portal/export-progress');
+  await getButton(page, 'Cancel export').click();
+
+  await page.getByLabel('Period').selectOption('Choose dates…');
+  await page.getByLabel('Last day').fill('2015-03-31');
+  await getButton(page, 'Apply').click();
+  await saveScreenshot(page, 'portal/period-dialog');
+  await page.getByLabel('First day').fill('2015-01-01');
+  await getButton(page, 'Apply').click();
+  await saveWholePage(page, 'analytics-empty');
+
+  const { centre } = await createJobScenario('Accepted');
+  await page.goto(`/analytics?centre_id=${centre.id}`);
+  await saveWholePage(page, 'analytics-no-deliveries');
+});
+
+test('portal roles', async ({ page, openPortal }) => {
+  await openPortal('/roles');
+  await saveBothWidths(page, 'roles');
+});
+
+for (const { name, path, url } of [
+  { name: 'analytics', path: '/analytics', url: '**/api/analytics?*' },
+  { name: 'roles', path: '/roles', url: /\/api\/(roles|employees)/ },
+  { name: 'job', path: '/jobs/1', url: '**/api/jobs/1' },
+  { name: 'filter-history', path: '/filters/AB-1001', url: '**/api/filters/*' },
+]) {
+  test(`portal ${name} page: loading and failed`, FAILED_REQUEST, async ({ page, openPortal }) => {
+    await failRequests(page, url);
+    await openPortal(path);
+    await expect(page.locator('[aria-busy=true]').first()).toBeVisible();
+    await saveScreenshot(page, `portal/${name}-loading`);
+    await saveWholePage(page, `${name}-failed`);
+  });
+}

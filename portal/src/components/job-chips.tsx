@@ -1,0 +1,43 @@
+import type { JobStatus, JobSummary, QcRound } from '@sootline/api-client';
+import type { ReactNode } from 'react';
+
+import { Chip } from '@/components/ui/chip';
+import { STATUS_LABELS } from '@/lib/labels';
+import type { Tone } from '@/theme/tokens';
+
+const STATUS_TONES: Record<JobStatus, Tone> = {
+  Submitted: 'neutral',
+  Approved: 'warning',
+  Rejected: 'danger',
+  CentreSelected: 'progress',
+  Accepted: 'progress',
+  Logistics: 'progress',
+  Processing: 'progress',
+  QualityCheck: 'warning',
+  Delivery: 'progress',
+  Delivered: 'success',
+  Disputed: 'danger',
+  Closed: 'neutral',
+  Cancelled: 'neutral',
+};
+
+export function JobStatusChip({ status }: { status: JobStatus }): ReactNode {
+  return <Chip tone={STATUS_TONES[status]}>{STATUS_LABELS[status]}</Chip>;
+}
+
+export function UrgencyChips({ job }: { job: JobSummary }): ReactNode {
+  return (
+    <>
+      {job.is_vehicle_off_road && <Chip tone="danger">Vehicle off road</Chip>}
+      {job.is_overdue && <Chip tone="danger">Overdue</Chip>}
+    </>
+  );
+}
+
+type Verdict = Pick<QcRound, 'qc_pass'> & Partial<Pick<QcRound, 'is_not_cleaned'>>;
+
+export function VerdictChip({ verdict }: { verdict: Verdict }): ReactNode {
+  if (verdict.is_not_cleaned) return <Chip tone="danger">Not cleaned</Chip>;
+  if (verdict.qc_pass === null) return <Chip tone="neutral">Not checked yet</Chip>;
+  return verdict.qc_pass ? <Chip tone="success">Passed</Chip> : <Chip tone="danger">Failed</Chip>;
+}

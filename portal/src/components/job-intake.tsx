@@ -1,0 +1,44 @@
+import { Group, Stack, Text, Title } from '@mantine/core';
+import type { JobDetail, JobFilter } from '@sootline/api-client';
+import type { ReactNode } from 'react';
+
+import { Figure } from '@/components/ui/figure';
+import { Notice } from '@/components/ui/notice';
+import { formatNumber } from '@/lib/format';
+
+export function VehicleFigures({ job }: { job: JobDetail }): ReactNode {
+  const { odometer_km: odometerKm, engine_hours: engineHours } = job;
+  // A machine without an odometer is submitted with 0 km and its engine hours.
+  const hasOdometer = odometerKm > 0 || engineHours === null;
+
+  return (
+    <Group grow gap="xs" align="stretch" wrap="nowrap">
+      <Figure value={String(job.year)} label={`${job.make} ${job.model}`} />
+      {hasOdometer && <Figure value={formatNumber(odometerKm)} label="km" />}
+      {engineHours !== null && <Figure value={formatNumber(engineHours)} label="engine hours" />}
+    </Group>
+  );
+}
+
+export function JobNotes({ notes }: { notes: string }): ReactNode {
+  if (!notes) return null;
+  return (
+    <Stack gap={4}>
+      <Title order={3}>Notes</Title>
+      <Text size="sm" style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>
+        {notes}
+      </Text>
+    </Stack>
+  );
+}
+
+export function OpenJobWarning({ filter }: { filter: JobFilter }): ReactNode {
+  const { serial, other_open_job: otherJob } = filter;
+  if (!otherJob) return null;
+  return (
+    <Notice tone="warning" title={`${serial} is on another open job`}>
+      {otherJob.ticket_number},{' '}
+      {otherJob.centre_name ? `at ${otherJob.centre_name}` : 'not yet at a centre'}.
+    </Notice>
+  );
+}

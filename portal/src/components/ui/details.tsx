@@ -1,0 +1,40 @@
+import { Anchor, DataList } from '@mantine/core';
+import { formatPhone } from '@sootline/api-client';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+
+/** Labelled values. An item without a value is left out. */
+export function Details({ items }: { items: Record<string, ReactNode> }): ReactNode {
+  return (
+    <DataList withDivider labelWidth={110}>
+      {Object.entries(items)
+        .filter(([, value]) => value)
+        .map(([label, value]) => (
+          <DataList.Item key={label}>
+            <DataList.ItemLabel>{label}</DataList.ItemLabel>
+            <DataList.ItemValue fw={500} style={{ overflowWrap: 'anywhere' }}>
+              {value}
+            </DataList.ItemValue>
+          </DataList.Item>
+        ))}
+    </DataList>
+  );
+}
+
+export function TextLink({ to, children }: { to: string; children: ReactNode }): ReactNode {
+  return (
+    <Anchor component={Link} to={to} inherit underline="always">
+      {children}
+    </Anchor>
+  );
+}
+
+export function PhoneLink({ phone }: { phone: string }): ReactNode {
+  return <TextLink to={`tel:${phone}`}>{formatPhone(phone)}</TextLink>;
+}
+
+export function EmailLink({ email }: { email: string }): ReactNode {
+  return (
+    <TextLink to={`mailto:${encodeURIComponent(email).replace('%40', '@')}`}>{email}</TextLink>
+  );
+}

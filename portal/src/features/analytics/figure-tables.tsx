@@ -1,0 +1,95 @@
+import { Group, Text } from '@mantine/core';
+import type { CentreFigures, VehicleModelFigures } from '@sootline/api-client';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { SectionCard } from '@/components/ui/section-card';
+import { Table, type Column } from '@/components/ui/table';
+import { formatDays, formatNumber, formatPercent } from '@/lib/format';
+import { colors } from '@/theme/tokens';
+
+import { Bar } from './bars';
+import { EmptyNote } from './chart-cards';
+
+const CENTRE_COLUMNS: Column<CentreFigures>[] = [
+  { header: 'Centre', renderCell: ({ name }) => <RowName>{name}</RowName> },
+  { header: 'Jobs', renderCell: (centre) => formatNumber(centre.job_count) },
+  { header: 'Turnaround', renderCell: (centre) => formatDays(centre.turnaround_days) },
+  {
+    header: 'QC pass rate',
+    width: '26%',
+    renderCell: ({ pass_rate_percent: percent }) =>
+      percent === null ? (
+        <Text size="sm" c="dimmed">
+          No results yet
+        </Text>
+      ) : (
+        <Group gap={10} wrap="nowrap">
+          <Bar fraction={percent / 100} color={colors.primary} />
+          <Text size="sm" fw={600} w={50}>
+            {formatPercent(percent)}
+          </Text>
+        </Group>
+      ),
+  },
+  {
+    header: 'First time',
+    renderCell: (centre) => formatPercent(centre.first_round_pass_rate_percent),
+  },
+  {
+    header: 'Reduction',
+    isWideOnly: true,
+    renderCell: (centre) => formatPercent(centre.back_pressure_reduction_percent),
+  },
+  { header: 'Disputes', renderCell: (centre) => formatNumber(centre.dispute_count) },
+];
+
+const MODEL_COLUMNS: Column<VehicleModelFigures & { id: string }>[] = [
+  { header: 'Vehicle', renderCell: ({ make, model }) => <RowName>{`${make} ${model}`}</RowName> },
+  { header: 'Jobs', renderCell: (row) => formatNumber(row.delivered_job_count) },
+  { header: 'Filters', renderCell: (row) => formatNumber(row.filter_count) },
+  { header: 'Pass rate', renderCell: (row) => formatPercent(row.pass_rate_percent) },
+  { header: 'Reduction', renderCell: (row) => formatPercent(row.back_pressure_reduction_percent) },
+];
+
+export function CentreTable({ centres }: { centres: CentreFigures[] }): ReactNode {
+  if (centres.length === 0) return null;
+  return (
+    <Card p="xs">
+      <Table rowsLabel="results by centre" isCompact columns={CENTRE_COLUMNS} rows={centres} />
+    </Card>
+  );
+}
+
+export function VehicleModelTable({ models }: { models: VehicleModelFigures[] }): ReactNode {
+  const rows = models.map((row) => ({ ...row, id: `${row.make}\n${row.model}` }));
+  return (
+    <SectionCard
+      title="Results by make and model"
+      aside={
+        <Text size="xs" fw={500} c="dimmed">
+          Up to 20, by delivered jobs
+        </Text>
+      }
+    >
+      {rows.length > 0 ? (
+        <Table
+          rowsLabel="results by make and model"
+          isCompact
+          columns={MODEL_COLUMNS}
+          rows={rows}
+        />
+      ) : (
+        <EmptyNote>No job was delivered in this period.</EmptyNote>
+      )}
+    </SectionCard>
+  );
+}
+
+function RowName({ children }: { children: string }) {
+  return (
+    <Text size="sm" fw={600} style={{ overflowWrap: 'anywhere' }}>
+      {children}
+    </Text>
+  );
+}

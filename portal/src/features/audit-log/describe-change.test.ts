@@ -1,0 +1,13 @@
+import { expect, it } from 'vitest';
+
+import { describeChange } from './describe-change';
+
+it.each([
+  ['update', 'Technician', 'Administrator', 'Technician → Administrator'],
+  ['update', 'Plot 14', null, 'Plot 14 → empty'],
+  ['update', null, null, 'changed'],
+  ['create', null, 'Hosur', 'Hosur'],
+  ['delete', 'Hosur', null, 'Hosur'],
+] as const)('describes %s from %s to %s as "%s"', (action, before, after, expected) => {
+  expect(describeChange({ field: '', field_label: '', before, after }, action)).toBe(expected);
+});

@@ -1,0 +1,112 @@
+import { Anchor, TextInput } from '@mantine/core';
+import { requestPasswordReset, resetPassword } from '@sootline/api-client';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { Form } from '@/components/ui/form';
+import { StandalonePage } from '@/components/ui/standalone-page';
+import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
+import { useApiForm } from '@/hooks/use-api-form';
+import { createTextSchema, emailSchema } from '@/lib/field-schemas';
+import { useApiClient } from '@/stores/api-context';
+import { startSession } from '@/stores/session-store';
+
+import { AuthActions } from './auth-actions';
+import { NEW_PASSWORD_VALUES, NewPasswordFields, newPasswordSchema } from './new-password-fields';
+
+const requestSchema = z.object({ email: emailSchema });
+const resetSchema = newPasswordSchema.safeExtend({
+  code: createTextSchema('Enter the code from the e-mail.', 20),
+});
+
+interface ResetFormProps {
+  email: string;
+  onBack: () => void;
+}
+
+export function ResetRequestForm(
+  props: ResetFormProps & { onSent: (email: string) => void },
+): ReactNode {
+  const { email, onSent, onBack } = props;
+  const client = useApiClient();
+  const { form, submission } = useApiForm({
+    initialValues: { email },
+    schema: requestSchema,
+    send: (body) => requestPasswordReset(client, body).then(() => body.email),
+    onSuccess: onSent,
+  });
+
+  return (
+    <StandalonePage title="Reset your password" description="We will e-mail you a 6-digit code.">
+      <Form
+        submission={submission}
+        actions={
+          <AuthActions submitLabel="Send code" isPending={submission.isPending} onBack={onBack} />
+        }
+      >
+        <TextInput
+          label="E-mail"
+          type="email"
+          autoComplete="username"
+          autoFocus
+          {...form.getInputProps('email')}
+        />
+      </Form>
+    </StandalonePage>
+  );
+}
+
+export function ResetCodeForm({ email, onBack }: ResetFormProps): ReactNode {
+  const client = useApiClient();
+  const { form, submission } = useApiForm({
+    initialValues: { code: '', ...NEW_PASSWORD_VALUES },
+    schema: resetSchema,
+    send: ({ code, new_password }) => resetPassword(client, { email, code, new_password }),
+    onSuccess: startSession,
+  });
+  const resend = useMutation({
+    mutationFn: () => requestPasswordReset(client, { email }),
+    onSuccess: () => showSuccessToast('A new code is on its way'),
+    onError: (error) => showErrorToast('Could not send a new code', error),
+  });
+
+  return (
+    <StandalonePage
+      title="Check your e-mail"
+      description={`If ${email} has an account, a code is on its way. It works for 15 minutes.`}
+    >
+      <Form
+        submission={submission}
+        actions={
+          <AuthActions
+            submitLabel="Save and sign in"
+            isPending={submission.isPending}
+            onBack={onBack}
+          />
+        }
+      >
+        <TextInput
+          label="Code"
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          description={
+            <Anchor
+              component="button"
+              type="button"
+              size="sm"
+              fw={600}
+              disabled={resend.isPending}
+              onClick={() => resend.mutate()}
+            >
+              Send a new code
+            </Anchor>
+          }
+          {...form.getInputProps('code')}
+        />
+        <NewPasswordFields form={form} email={email} />
+      </Form>
+    </StandalonePage>
+  );
+}

@@ -1,0 +1,77 @@
+import { Button, Skeleton, Stack, Text } from '@mantine/core';
+import { listComments, type Comment } from '@sootline/api-client';
+import type { ReactNode } from 'react';
+
+import { ErrorState } from '@/components/ui/error-state';
+import { OutdatedNotice } from '@/components/ui/outdated-notice';
+import { PhotoGallery } from '@/components/ui/photo-gallery';
+import { SectionCard } from '@/components/ui/section-card';
+import { useCurrentUser } from '@/hooks/use-current-user';
+import { usePagedRows } from '@/hooks/use-paged-rows';
+import { formatTimestamp } from '@/lib/format';
+import { ROLE_LABELS } from '@/lib/labels';
+import { useApiClient } from '@/stores/api-context';
+import { colors } from '@/theme/tokens';
+
+import { CommentForm } from './comment-form';
+
+export function Comments({ jobId }: { jobId: string }): ReactNode {
+  const client = useApiClient();
+  const user = useCurrentUser();
+  const { rows, error, retry, hasNextPage, isFetchingNextPage, fetchNextPage } = usePagedRows(
+    ['jobs', 'comments', jobId],
+    (cursor) => listComments(client, jobId, { cursor }),
+  );
+
+  return (
+    <SectionCard title="Comments">
+      {!rows && !error && <Skeleton aria-busy h={64} radius="md" />}
+      {!rows && error && (
+        <ErrorState title="Could not load the comments" error={error} onRetry={retry} />
+      )}
+      {rows && error && <OutdatedNotice subject="These comments" error={error} onRetry={retry} />}
+      {rows?.length === 0 && (
+        <Text size="sm" c="dimmed">
+          No comments yet.
+        </Text>
+      )}
+      {hasNextPage && (
+        <Button variant="default" loading={isFetchingNextPage} onClick={fetchNextPage}>
+          Show earlier comments
+        </Button>
+      )}
+      {rows?.toReversed().map((comment) => (
+        <CommentBubble key={comment.id} comment={comment} isOwn={comment.author_id === user.id} />
+      ))}
+      <CommentForm jobId={jobId} userId={user.id} />
+    </SectionCard>
+  );
+}
+
+function CommentBubble({ comment, isOwn }: { comment: Comment; isOwn: boolean }) {
+  const author = isOwn
+    ? 'You'
+    : `${comment.author_name}, ${ROLE_LABELS[comment.author_role].toLowerCase()}`;
+  return (
+    <Stack
+      component="article"
+      gap={4}
+      p="sm"
+      w="92%"
+      ml={isOwn ? 'auto' : 0}
+      bdrs="md"
+      bg={isOwn ? colors.selectedRow : colors.background}
+      style={{ overflowWrap: 'anywhere' }}
+    >
+      <Text size="xs" fw={500} c="dimmed">
+        {author} · {formatTimestamp(comment.created_at)}
+      </Text>
+      {comment.text && (
+        <Text size="sm" style={{ whiteSpace: 'pre-line' }}>
+          {comment.text}
+        </Text>
+      )}
+      {comment.images.length > 0 && <PhotoGallery photos={comment.images} columnCount={4} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,152 @@
+import { Button, Group } from '@mantine/core';
+import { listJobs, type JobStatus, type JobSummary } from '@sootline/api-client';
+import type { ReactNode } from 'react';
+
+import { CentreFilter } from '@/components/centre-filter';
+import { ExportButton } from '@/components/export-button';
+import { JobStatusChip, UrgencyChips } from '@/components/job-chips';
+import { PeriodFilter } from '@/components/period-filter';
+import { CaptionedText } from '@/components/ui/captioned-text';
+import { DataTable } from '@/components/ui/data-table';
+import { FilterSelect } from '@/components/ui/filter-select';
+import { Page } from '@/components/ui/page';
+import { SearchInput } from '@/components/ui/search-input';
+import { SegmentedFilter } from '@/components/ui/segmented-filter';
+import type { Column } from '@/components/ui/table';
+import { usePagedRows } from '@/hooks/use-paged-rows';
+import { useSearch } from '@/hooks/use-search';
+import { useUrlFilters } from '@/hooks/use-url-filters';
+import { formatDate, formatElapsedTime, NO_VALUE } from '@/lib/format';
+import { useApiClient } from '@/stores/api-context';
+
+import {
+  JOB_FILTER_SCHEMAS,
+  STAGE_TIME_OPTIONS,
+  STATUS_OPTIONS,
+  toJobCriteria,
+} from './job-filters';
+
+const FINAL_STATUSES: JobStatus[] = ['Closed', 'Cancelled', 'Rejected'];
+
+const COLUMNS: Column<JobSummary>[] = [
+  {
+    header: 'Ticket',
+    width: '25%',
+    renderCell: (job) => (
+      <CaptionedText caption={job.organisation_name}>{job.ticket_number}</CaptionedText>
+    ),
+  },
+  {
+    header: 'Vehicle',
+    width: '21%',
+    renderCell: (job) => (
+      <CaptionedText caption={`${job.make} ${job.model}`}>{job.vehicle_registration}</CaptionedText>
+    ),
+  },
+  {
+    header: 'Centre',
+    renderCell: (job) => (
+      <CaptionedText caption={job.promised_date && `Promised ${formatDate(job.promised_date)}`}>
+        {job.centre_name ?? NO_VALUE}
+      </CaptionedText>
+    ),
+  },
+  {
+    header: 'Status',
+    width: '15%',
+    renderCell: (job) => (
+      <Group gap={4}>
+        <JobStatusChip status={job.status} />
+        <UrgencyChips job={job} />
+      </Group>
+    ),
+  },
+  {
+    header: 'In stage',
+    width: 76,
+    renderCell: ({ status, status_changed_at }) =>
+      FINAL_STATUSES.includes(status) ? NO_VALUE : formatElapsedTime(status_changed_at, new Date()),
+  },
+  {
+    header: 'Submitted',
+    width: 108,
+    isWideOnly: true,
+    renderCell: (job) => formatDate(job.created_at),
+  },
+];
+
+export default function JobsPage(): ReactNode {
+  const client = useApiClient();
+  const search = useSearch();
+  const filters = useUrlFilters(JOB_FILTER_SCHEMAS);
+  const { values, setValue } = filters;
+  const criteria = { ...toJobCriteria(values), search: search.term };
+  const pagedRows = usePagedRows(['jobs', 'list', criteria], (cursor) =>
+    listJobs(client, { ...criteria, cursor }),
+  );
+
+  return (
+    <Page
+      title="Jobs"
+      subtitle="Every job, newest first"
+      actions={
+        <>
+          <SearchInput placeholder="Ticket, serial, vehicle or company" search={search} />
+          <ExportButton criteria={criteria} />
+        </>
+      }
+    >
+      <Group gap="xs">
+        <SegmentedFilter
+          label="View"
+          segments={[
+            { value: '', label: 'All' },
+            { value: 'overdue', label: 'Overdue' },
+            { value: 'off-road', label: 'Off road' },
+          ]}
+          value={values.view ?? ''}
+          onChange={(value) => setValue('view', value)}
+        />
+        <FilterSelect
+          label="Show status"
+          options={{ '': 'Any status', ...STATUS_OPTIONS }}
+          value={values.status}
+          onChange={(value) => setValue('status', value)}
+        />
+        <CentreFilter
+          centreId={values.centre_id}
+          onChange={(value) => setValue('centre_id', value)}
+        />
+        <PeriodFilter
+          label="Submitted"
+          period={values.period}
+          onChange={(value) => setValue('period', value)}
+        />
+        <FilterSelect
+          label="Time in stage"
+          options={{ '': 'Any time in stage', ...STAGE_TIME_OPTIONS }}
+          value={values.in_stage}
+          onChange={(value) => setValue('in_stage', value)}
+        />
+        {filters.isActive && (
+          <Button variant="transparent" px="xs" onClick={filters.clear}>
+            Reset
+          </Button>
+        )}
+      </Group>
+      <DataTable
+        rowsLabel="jobs"
+        columns={COLUMNS}
+        pagedRows={pagedRows}
+        search={search}
+        filters={filters}
+        getRowPath={(job) => `/jobs/${job.id}`}
+        emptyState={{
+          icon: 'listAlt',
+          title: 'No jobs yet',
+          description: 'Every job that a customer submits in the app is listed here.',
+        }}
+      />
+    </Page>
+  );
+}

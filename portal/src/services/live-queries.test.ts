@@ -1,0 +1,47 @@
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+
+import { createLiveRefresher } from './live-queries';
+
+const REQUEST_DURATION_MS = 100;
+
+function observeQuery(queryRoot: string) {
+  const queryClient = new QueryClient();
+  const queryFn = vi.fn(
+    () => new Promise((resolve) => setTimeout(resolve, REQUEST_DURATION_MS, 'rows')),
+  );
+  new QueryObserver(queryClient, { queryKey: [queryRoot], queryFn }).subscribe(vi.fn());
+  return { queryFn, refresh: createLiveRefresher(queryClient) };
+}
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+it('refetches a query whose first request was in flight during the change', async () => {
+  const { queryFn, refresh } = observeQuery('jobs');
+
+  void refresh();
+  await vi.advanceTimersByTimeAsync(5000);
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
+it('merges a burst of events into one further refetch', async () => {
+  const { queryFn, refresh } = observeQuery('jobs');
+  await vi.advanceTimersByTimeAsync(REQUEST_DURATION_MS);
+  queryFn.mockClear();
+
+  for (let index = 0; index < 50; index++) void refresh();
+  await vi.advanceTimersByTimeAsync(5000);
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
+it('does not recompute analytics', async () => {
+  const { queryFn, refresh } = observeQuery('analytics');
+
+  void refresh();
+  await vi.advanceTimersByTimeAsync(5000);
+
+  expect(queryFn).toHaveBeenCalledOnce();
+});

@@ -1,0 +1,31 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+
+const LIVE_QUERY_ROOTS: unknown[] = ['me', 'jobs', 'organisations', 'centres', 'filters'];
+const MIN_REFRESH_INTERVAL_MS = 1_000;
+
+/**
+ * Return a function that refetches the live queries on screen. An admin receives every job's
+ * events, so calls made during a refresh are merged into one more refresh after it.
+ */
+export function createLiveRefresher(queryClient: QueryClient): () => Promise<void> {
+  const predicate = (query: Query) => LIVE_QUERY_ROOTS.includes(query.queryKey[0]);
+  let isRefreshing = false;
+  let isRequested = false;
+
+  return async () => {
+    isRequested = true;
+    if (isRefreshing) return;
+    isRefreshing = true;
+    while (isRequested) {
+      isRequested = false;
+      // A request in flight may predate the change, and cancelling it could drop a next page.
+      await queryClient.refetchQueries(
+        { predicate, fetchStatus: 'fetching' },
+        { cancelRefetch: false },
+      );
+      await queryClient.invalidateQueries({ predicate });
+      await new Promise((resolve) => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS));
+    }
+    isRefreshing = false;
+  };
+}
