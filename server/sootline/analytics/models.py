@@ -10,7 +10,7 @@ from sootline.centres.models import Centre
 from sootline.jobs.models import FailureReason, FilterType, Job, JobStatus
 
 # The JobFigures field that holds the time in each stage.
-STAGE_FIELDS = {
+STAGE_FIELDS: dict[str, str] = {
     JobStatus.SUBMITTED: "submitted_days",
     JobStatus.APPROVED: "approved_days",
     JobStatus.CENTRE_SELECTED: "centre_selected_days",

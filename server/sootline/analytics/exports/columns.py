@@ -1,17 +1,16 @@
 from collections.abc import Sequence
-from datetime import datetime
 from decimal import Decimal
 from enum import Enum, auto
 from typing import NamedTuple
 
-# A datetime is naive, in India time.
-Cell = str | int | float | Decimal | datetime | None
+Cell = str | int | float | Decimal | None
 Row = Sequence[Cell]
 
 
 class CellType(Enum):
     TEXT = auto()
     NUMBER = auto()
+    # ISO 8601 text in India time, without an offset.
     TIME = auto()
 
 

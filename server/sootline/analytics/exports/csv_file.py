@@ -2,19 +2,22 @@ import csv
 from codecs import BOM_UTF8
 from collections.abc import Iterable, Iterator
 from io import StringIO
+from itertools import chain
+from operator import itemgetter
 
-from sootline.analytics.exports.columns import COLUMNS, Cell, CellType, Row
+from sootline.analytics.exports.columns import COLUMNS, CellType, Row
 
 # A spreadsheet evaluates a cell that starts with one of these, or with its full-width form.
 FORMULA_PREFIXES = tuple("=+-@\t\r\n\uff1d\uff0b\uff0d\uff20")
 TEXT_INDEXES = [index for index, column in enumerate(COLUMNS) if column.cell_type is CellType.TEXT]
+get_text_cells = itemgetter(*TEXT_INDEXES)
 
 
 def encode_csv(batches: Iterable[list[Row]]) -> Iterator[bytes]:
     # Without the byte order mark, Excel reads the file in the system's code page.
     yield BOM_UTF8 + encode_rows([[column.heading for column in COLUMNS]])
     for rows in batches:
-        yield encode_rows(map(escape_formulas, rows))
+        yield encode_rows(escape_formulas(rows))
 
 
 def encode_rows(rows: Iterable[Row]) -> bytes:
@@ -23,10 +26,8 @@ def encode_rows(rows: Iterable[Row]) -> bytes:
     return output.getvalue().encode()
 
 
-def escape_formulas(row: Row) -> list[Cell]:
-    cells = list(row)
-    for index in TEXT_INDEXES:
-        text = cells[index]
-        if isinstance(text, str) and text.startswith(FORMULA_PREFIXES):
-            cells[index] = f"'{text}"
-    return cells
+def escape_formulas(rows: list[Row]) -> list[Row]:
+    # Most texts repeat, so each distinct one is checked once.
+    texts = set(chain.from_iterable(map(get_text_cells, rows)))
+    escapes = {text: f"'{text}" for text in texts if text and text.startswith(FORMULA_PREFIXES)}
+    return [[escapes.get(cell, cell) for cell in row] for row in rows] if escapes else rows

@@ -96,8 +96,9 @@ def build_number_cell(number: float) -> str:
     return f"<c><v>{number}</v></c>"
 
 
-def build_time_cell(time: datetime) -> str:
-    return f'<c s="{TIME_STYLE}"><v>{(time - EXCEL_EPOCH) / DAY}</v></c>'
+@lru_cache(maxsize=1024)
+def build_time_cell(time: str) -> str:
+    return f'<c s="{TIME_STYLE}"><v>{(datetime.fromisoformat(time) - EXCEL_EPOCH) / DAY}</v></c>'
 
 
 BUILDERS_BY_TYPE: dict[CellType, Callable[[Any], str]] = {

@@ -174,7 +174,8 @@ def describe_failure_reasons(figures: QuerySet[JobFigures]) -> list[Row]:
 
 def describe_vehicle_models(figures: QuerySet[JobFigures]) -> list[Row]:
     """Count "Tata Signa 4825" and "TATA signa-4825" as one, under the commonest spelling."""
-    rows: Any = figures.values("make", "model").annotate(**SUMS).order_by("-jobs", "make", "model")
+    spellings: Any = figures.values("make", "model").annotate(**SUMS)
+    rows = spellings.order_by("-jobs", "make", "model")
     groups = group_items(rows, lambda row: build_search_key(row["make"], row["model"]))
     descriptions = [
         {"make": group[0]["make"], "model": group[0]["model"], **describe_figures(group)}

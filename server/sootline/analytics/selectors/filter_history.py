@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
@@ -15,10 +16,10 @@ from sootline.jobs.models import Job
 from sootline.jobs.selectors.scope import is_job_visible
 
 
-def get_cleaning_interval(*, organisation_id: UUID | None) -> dict[str, int | None]:
+def get_cleaning_interval(*, organisation_id: UUID | None) -> Mapping[str, object]:
     intervals = CleaningInterval.objects.filter(pk=organisation_id)
     row = intervals.values("interval_km", "interval_hours").first()
-    return dict(row) if row else {"interval_km": None, "interval_hours": None}
+    return row or {"interval_km": None, "interval_hours": None}
 
 
 def get_filter_history(*, serial: str, actor: User) -> dict[str, Any]:

@@ -1,13 +1,14 @@
 from datetime import date
 from typing import Any
 
-from django.db.models import Exists, F, OuterRef, QuerySet
+from django.db.models import Exists, F, OuterRef, QuerySet, Subquery
+from django.db.models.lookups import Exact
 
 from sootline.accounts.models import User
 from sootline.analytics.estimates import describe_next_cleaning, get_due_soon_cutoff
 from sootline.analytics.models import FilterSummary
 from sootline.core.roles import Role
-from sootline.jobs.models import OPEN_STATUSES, Filter
+from sootline.jobs.models import OPEN_STATUSES, Filter, Job
 from sootline.jobs.search import build_search_condition, build_search_key
 
 RESPONSE_COLUMNS = (
@@ -21,6 +22,18 @@ RESPONSE_COLUMNS = (
     "qc_pass",
 )
 ESTIMATE_COLUMNS = ("odometer_km", "engine_hours", "unit", "interval", "interval_count", "due_date")
+
+# Given a join, PostgreSQL would read all of the organisation's open jobs for each summary.
+UNDELIVERED_JOB_ORGANISATION = Subquery(
+    Job.objects.filter(
+        id=OuterRef("job_id"), status__in=OPEN_STATUSES, first_delivered_at=None
+    ).values("organisation_id")
+)
+IS_NOT_SENT_IN = ~Exists(
+    Filter.objects.filter(
+        Exact(UNDELIVERED_JOB_ORGANISATION, OuterRef("organisation_id")), serial=OuterRef("serial")
+    )
+)
 
 
 def get_visible_summaries(*, actor: User) -> QuerySet[FilterSummary]:
@@ -37,19 +50,14 @@ def list_summary_rows(*, actor: User, search: str, is_due_soon: bool) -> QuerySe
         key = build_search_key(search)
         summaries = summaries.filter(build_search_condition(key)) if key else summaries.none()
     if is_due_soon:
-        sent_filters = Filter.objects.filter(
-            serial=OuterRef("serial"),
-            job__organisation=OuterRef("organisation"),
-            job__status__in=OPEN_STATUSES,
-            job__first_delivered_at=None,
-        )
-        summaries = summaries.filter(~Exists(sent_filters), due_date__lte=get_due_soon_cutoff())
-    return summaries.order_by("due_date" if is_due_soon else "serial", "id").values(
+        summaries = summaries.filter(IS_NOT_SENT_IN, due_date__lte=get_due_soon_cutoff())
+    rows: QuerySet[Any] = summaries.order_by("due_date" if is_due_soon else "serial", "id").values(
         *RESPONSE_COLUMNS,
         *ESTIMATE_COLUMNS,
         interval_km=F("organisation__cleaning_interval__interval_km"),
         interval_hours=F("organisation__cleaning_interval__interval_hours"),
     )
+    return rows
 
 
 def describe_summary(row: dict[str, Any], due_soon_cutoff: date) -> dict[str, Any]:

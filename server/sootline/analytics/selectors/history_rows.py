@@ -2,12 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Iterator
-from datetime import datetime, timedelta
+from datetime import timedelta
 from itertools import groupby
-from typing import Any
+from operator import itemgetter
+from uuid import UUID
 
-from django.db.models import BooleanField, ExpressionWrapper, Q, QuerySet, Sum
-from django.utils import timezone
+from django.conf import settings
+from django.db.models import BooleanField, ExpressionWrapper, F, Func, Q, QuerySet, Sum, TextField
 
 from sootline.accounts.models import User
 from sootline.analytics.exports.columns import Cell, Row
@@ -15,18 +16,29 @@ from sootline.analytics.results import FilterResult, RoundValues, combine_rounds
 from sootline.analytics.selectors.rounds import get_visible_result_condition
 from sootline.jobs.models import CleaningMethod, FailureReason, FilterType, Job, JobStatus, QcRound
 
-JOBS_PER_BATCH = 500
+# With larger batches, PostgreSQL scans every filter for each one instead of using the index.
+JOBS_PER_BATCH = 200
 DAY = timedelta(days=1)
 
 STATUS_LABELS = {status.value: status.label.capitalize() for status in JobStatus}
 TYPE_LABELS = dict(FilterType.choices)
-METHOD_LABELS = {None: None, **dict(CleaningMethod.choices)}
-REASON_LABELS = {
-    None: None,
-    **{reason.value: reason.label.capitalize() for reason in FailureReason},
-}
+METHOD_LABELS = {method.value: method.label for method in CleaningMethod}
+REASON_LABELS = {reason.value: reason.label.capitalize() for reason in FailureReason}
 
-COPIED_JOB_COLUMNS = (
+EMPTY_RESULT_CELLS = (None,) * 10
+
+
+class LocalTimeText(Func):
+    """Formats a timestamp in PostgreSQL, which takes a fraction of the time that Python does."""
+
+    template = (
+        f"to_char(%(expressions)s AT TIME ZONE '{settings.TIME_ZONE}', 'YYYY-MM-DD HH24:MI:SS')"
+    )
+    output_field = TextField()
+
+
+# The job's cells between its status and its turnaround.
+JOB_CELLS: tuple[str | Func, ...] = (
     "organisation_name",
     "organisation_gstin",
     "centre__name",
@@ -36,9 +48,9 @@ COPIED_JOB_COLUMNS = (
     "year",
     "odometer_km",
     "engine_hours",
+    *map(LocalTimeText, ("created_at", "accepted_at", "first_delivered_at", "closed_at")),
 )
-TIME_COLUMNS = ("created_at", "accepted_at", "first_delivered_at", "closed_at")
-EMPTY_RESULT_CELLS = (None,) * 10
+TURNAROUND = F("first_delivered_at") - F("accepted_at")
 
 
 def count_history_rows(jobs: QuerySet[Job]) -> int:
@@ -52,50 +64,35 @@ def iterate_history_batches(*, jobs: QuerySet[Job], actor: User) -> Iterator[lis
     Each batch is a query of its own, so no cursor or transaction waits for a slow client.
     """
     job_rows = jobs.order_by("-created_at", "-id").values_list(
-        "id", "ticket_number", "status", *TIME_COLUMNS, *COPIED_JOB_COLUMNS, named=True
+        "id", "created_at", "ticket_number", "status", TURNAROUND, *JOB_CELLS
     )
     remaining_rows = job_rows
     while batch := list(remaining_rows[:JOBS_PER_BATCH]):
-        filter_cells = list_filter_cells(job_ids=[job.id for job in batch], actor=actor)
-        yield [
-            job_cells + cells
-            for job, job_cells in zip(batch, map(build_job_cells, batch), strict=True)
-            for cells in filter_cells[job.id]
-        ]
-        last = batch[-1]
+        cells_by_job = list_filter_cells(job_ids=[job_row[0] for job_row in batch], actor=actor)
+        rows: list[Row] = []
+        for job_id, _, ticket_number, status, turnaround, *cells in batch:
+            turnaround_days = None if turnaround is None else round(turnaround / DAY, 2)
+            job_cells = (ticket_number, STATUS_LABELS[status], *cells, turnaround_days)
+            rows += [job_cells + filter_cells for filter_cells in cells_by_job[job_id]]
+        yield rows
+        last_id, last_time = batch[-1][:2]
         remaining_rows = job_rows.filter(
-            Q(created_at__lt=last.created_at) | Q(id__lt=last.id), created_at__lte=last.created_at
+            Q(created_at__lt=last_time) | Q(id__lt=last_id), created_at__lte=last_time
         )
 
 
-def convert_to_local_time(time: datetime | None) -> datetime | None:
-    zone = timezone.get_default_timezone()
-    return time and time.astimezone(zone).replace(microsecond=0, tzinfo=None)
-
-
-def build_job_cells(job: Any) -> tuple[Cell, ...]:
-    delivered_at = job.first_delivered_at
-    return (
-        job.ticket_number,
-        STATUS_LABELS[job.status],
-        *job[-len(COPIED_JOB_COLUMNS) :],
-        *(convert_to_local_time(getattr(job, column)) for column in TIME_COLUMNS),
-        delivered_at and round((delivered_at - job.accepted_at) / DAY, 2),
-    )
-
-
-def list_filter_cells(*, job_ids: list[Any], actor: User) -> dict[Any, list[tuple[Cell, ...]]]:
+def list_filter_cells(*, job_ids: list[UUID], actor: User) -> dict[UUID, list[tuple[Cell, ...]]]:
     """Return each filter's cells by job id. Every filter has a round, if only an empty one."""
     is_visible = ExpressionWrapper(get_visible_result_condition(actor=actor), BooleanField())
     rows = (
         QcRound.objects.filter(filter__job_id__in=job_ids)
         .order_by("filter__job_id", "filter__position", "number")
         .values_list(
-            "filter__job_id", "filter__serial", "filter__type", is_visible, *RoundValues._fields
+            "filter__serial", "filter__type", "filter__job_id", is_visible, *RoundValues._fields
         )
     )
     cells_by_job = defaultdict(list)
-    for (job_id, serial, filter_type), round_rows in groupby(rows, key=lambda row: row[:3]):
+    for (serial, filter_type, job_id), round_rows in groupby(rows, key=itemgetter(0, 1, 2)):
         rounds = [RoundValues._make(row[4:]) for row in round_rows if row[3]]
         result_cells = build_result_cells(combine_rounds(rounds)) if rounds else EMPTY_RESULT_CELLS
         cells_by_job[job_id].append((serial, TYPE_LABELS[filter_type], *result_cells))
@@ -114,7 +111,7 @@ def build_result_cells(result: FilterResult) -> tuple[Cell, ...]:
         result.weight_before_kg,
         result.weight_after_kg if is_cleaned else None,
         result.mass_removed_grams,
-        METHOD_LABELS[result.cleaning_method],
+        result.cleaning_method and METHOD_LABELS[result.cleaning_method],
         "Passed" if result.qc_pass else "Failed" if is_cleaned else "Not cleaned",
-        REASON_LABELS[result.failure_reason],
+        result.failure_reason and REASON_LABELS[result.failure_reason],
     )

@@ -1,4 +1,4 @@
-from collections import Counter
+from collections import defaultdict
 from datetime import timedelta
 from itertools import groupby
 
@@ -28,12 +28,15 @@ def store_job_figures(*, job: Job) -> None:
 
 
 def compute_event_figures(job: Job) -> dict[str, float]:
-    figures: Counter[str] = Counter(dispute_count=0)
-    events = job.events.filter(from_status__in=STAGE_FIELDS)
-    for action, status, duration in events.values_list("action", "from_status", "stage_duration"):
-        figures.update({STAGE_FIELDS[status]: duration / DAY})
-        figures["dispute_count"] += action == JobAction.DISPUTE
-    return dict(figures)
+    figures: dict[str, float] = defaultdict(float, dispute_count=0)
+    for action, status, duration in job.events.values_list(
+        "action", "from_status", "stage_duration"
+    ):
+        if status in STAGE_FIELDS and duration is not None:
+            figures[STAGE_FIELDS[status]] += duration / DAY
+        if action == JobAction.DISPUTE:
+            figures["dispute_count"] += 1
+    return figures
 
 
 def compute_qc_figures(job: Job) -> dict[str, object]:

@@ -37,7 +37,7 @@ SUMMARY_COLUMN_WIDTHS = {
     "Result": 20,
 }
 THUMBNAILS_PER_ROW = 5
-THUMBNAIL_HEIGHT = 26
+THUMBNAIL_HEIGHT = 25.5
 THUMBNAIL_GAP = 2
 
 
@@ -92,11 +92,12 @@ def list_vehicle_details(job: Job) -> list[str]:
 def write_parties(pdf: Document, certificate: Certificate) -> None:
     job, centre = certificate.job, certificate.centre
     centre_gstin = centre.gstin and f"GSTIN {centre.gstin}"
+    centre_phone = centre.phone and wording.format_phone(centre.phone)
     columns = [
         (
             "Cleaning centre",
             centre.name,
-            [centre_gstin, centre.address or centre.city, centre.phone],
+            [centre_gstin, centre.address or centre.city, centre_phone],
         ),
         (
             "Customer",
@@ -152,8 +153,9 @@ def write_summary(pdf: Document, filters: Sequence[CertifiedFilter]) -> None:
 def write_summary_row(pdf: Document, cells: Sequence[tuple[str, TextStyle]]) -> None:
     pdf.set_x(MARGIN + PADDING)
     for (text, style), width in zip(cells, SUMMARY_COLUMN_WIDTHS.values(), strict=True):
-        pdf.set_style(style)
-        pdf.cell(width, SUMMARY_ROW_HEIGHT, text)
+        left = pdf.x
+        pdf.write_line(text, style, height=SUMMARY_ROW_HEIGHT, max_width=width - 2)
+        pdf.set_x(left + width)
     pdf.ln(SUMMARY_ROW_HEIGHT)
     pdf.draw_rule()
 
@@ -161,7 +163,7 @@ def write_summary_row(pdf: Document, cells: Sequence[tuple[str, TextStyle]]) -> 
 def write_shared_images(pdf: Document, images: Sequence[JobImage]) -> None:
     width = (pdf.epw + THUMBNAIL_GAP) / THUMBNAILS_PER_ROW - THUMBNAIL_GAP
     pdf.reserve_height(THUMBNAIL_HEIGHT + 8)
-    pdf.write_text("Intake photos of the job", STRONG)
+    pdf.write_text("Other photos as received", STRONG)
     pdf.ln(2)
     for start in range(0, len(images), THUMBNAILS_PER_ROW):
         pdf.reserve_height(THUMBNAIL_HEIGHT)

@@ -95,6 +95,13 @@ class Document(FPDF):
             new_y=YPos.NEXT,
         )
 
+    def write_line(self, text: str, style: TextStyle, *, height: float, max_width: float) -> None:
+        """Write `text` without wrapping, in smaller type if it is wider than `max_width`."""
+        self.set_style(style)
+        scale = max_width / max(max_width, self.get_string_width(text))
+        self.set_font_size(style.size * scale)
+        self.cell(h=height, text=text)
+
     def draw_rule(self, *, left: float = MARGIN, width: float | None = None) -> None:
         self.set_draw_color(BORDER)
         self.line(left, self.y, left + (width or self.epw), self.y)

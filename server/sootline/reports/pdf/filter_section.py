@@ -25,13 +25,14 @@ from sootline.reports.selectors import CertifiedFilter
 
 BAND_HEIGHT = 10
 PADDING = 3
-# The band, and the values with a checker's name of the greatest length.
-MIN_SECTION_HEIGHT = 64
+# The band, the values and the first line below them.
+MIN_SECTION_HEIGHT = 56
+MAX_TITLE_WIDTH = 102
 VERDICT_WIDTH = 28
 LABEL_WIDTH = 28
 VALUE_WIDTH = 28
 TABLE_WIDTH = LABEL_WIDTH + 2 * VALUE_WIDTH
-PHOTO_WIDTH, PHOTO_HEIGHT = 42, 34
+PHOTO_WIDTH, PHOTO_HEIGHT = 42, 31.5
 
 
 def get_tone(*, has_passed: bool | None) -> Tone:
@@ -49,6 +50,7 @@ def write_filter_section(pdf: Document, certified: CertifiedFilter, number: int)
     write_values(pdf, qc_round)
     pdf.set_y(max(pdf.y, photos_bottom))
 
+    write_fact(pdf, "Checked by", wording.get_checker_name(qc_round))
     if not qc_round.qc_pass:
         reason_style = STRONG._replace(colour=DANGER.text)
         write_fact(pdf, "Reason", wording.format_failure_reason(qc_round), reason_style)
@@ -63,8 +65,8 @@ def write_band(pdf: Document, certified: CertifiedFilter, number: int) -> None:
     qc_round, top = certified.latest_round, pdf.y
     pdf.draw_panel(SURFACE, MARGIN, top, pdf.epw, BAND_HEIGHT)
     pdf.set_x(MARGIN + PADDING)
-    pdf.set_style(HEADING)
-    pdf.cell(h=BAND_HEIGHT, text=f"{number}.  {certified.filter.serial}")
+    title = f"{number}.  {certified.filter.serial}"
+    pdf.write_line(title, HEADING, height=BAND_HEIGHT, max_width=MAX_TITLE_WIDTH)
     details = [certified.filter.get_type_display()]
     if qc_round.number > 1:
         details.append(f"Round {qc_round.number}")
@@ -89,9 +91,8 @@ def write_values(pdf: Document, qc_round: QcRound) -> None:
     changes = (wording.format_reduction(qc_round), wording.format_mass_removed(qc_round))
     write_row(pdf, "Reduced by", changes, STRONG)
     pdf.ln(1)
-    width = TABLE_WIDTH - LABEL_WIDTH
-    write_fact(pdf, "Cleaning method", wording.format_method(qc_round), width=width)
-    write_fact(pdf, "Checked by", wording.format_check(qc_round), width=width)
+    write_fact(pdf, "Cleaning method", wording.format_method(qc_round))
+    write_fact(pdf, "Checked on", wording.format_check_time(qc_round))
 
 
 def write_row(pdf: Document, label: str, values: Sequence[str], style: TextStyle) -> None:
@@ -106,14 +107,12 @@ def write_row(pdf: Document, label: str, values: Sequence[str], style: TextStyle
     pdf.draw_rule(left=MARGIN + PADDING, width=TABLE_WIDTH)
 
 
-def write_fact(
-    pdf: Document, label: str, text: str, style: TextStyle = BODY, *, width: float = 0
-) -> None:
+def write_fact(pdf: Document, label: str, text: str, style: TextStyle = BODY) -> None:
     pdf.ln(1)
     pdf.set_x(MARGIN + PADDING)
     pdf.set_style(DETAIL)
     pdf.cell(LABEL_WIDTH, 4.5, label)
-    pdf.write_text(text, style, left=pdf.x, width=width)
+    pdf.write_text(text, style, left=pdf.x)
 
 
 def write_photos(pdf: Document, certified: CertifiedFilter) -> None:
@@ -131,7 +130,7 @@ def write_photo(
         pdf.image(read_photo(image), left, top, PHOTO_WIDTH, PHOTO_HEIGHT, keep_aspect_ratio=True)
     else:
         pdf.set_y(top + PHOTO_HEIGHT / 2 - 4)
-        notice = "No intake photo is tied to this filter"
+        notice = "No photo was marked as this filter"
         pdf.write_text(notice, LABEL, left=left + 6, width=PHOTO_WIDTH - 12, align=Align.C)
     pdf.set_y(top + PHOTO_HEIGHT + 1)
     pdf.write_text(caption, LABEL, left=left, width=PHOTO_WIDTH)

@@ -4,6 +4,7 @@ import re
 from datetime import datetime
 from decimal import Decimal
 
+import phonenumbers
 from django.utils import dateformat, timezone
 
 from sootline.jobs.models import QcRound
@@ -69,17 +70,28 @@ def format_failure_reason(qc_round: QcRound) -> str:
     return (qc_round.get_failure_reason_display() or "").capitalize()
 
 
-def format_check(qc_round: QcRound) -> str:
+def get_checker_name(qc_round: QcRound) -> str:
     assert qc_round.checked_by
+    return qc_round.checked_by.name
+
+
+def format_check_time(qc_round: QcRound) -> str:
     assert qc_round.checked_at
-    return f"{qc_round.checked_by.name}, {format_time(qc_round.checked_at)}"
+    return format_time(qc_round.checked_at)
+
+
+def format_phone(e164_number: str) -> str:
+    number = phonenumbers.parse(e164_number)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
 
 
 def format_earlier_round(qc_round: QcRound) -> str:
     facts = [format_verdict(qc_round), format_failure_reason(qc_round)]
     if not qc_round.is_not_cleaned:
         facts += [" to ".join(format_pressures(qc_round)), " to ".join(format_weights(qc_round))]
-    return SEPARATOR.join(filter(None, [*facts, format_check(qc_round)]))
+    return SEPARATOR.join(
+        filter(None, [*facts, get_checker_name(qc_round), format_check_time(qc_round)])
+    )
 
 
 def format_outcome(*, passed_count: int, filter_count: int) -> str:
