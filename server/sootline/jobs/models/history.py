@@ -34,11 +34,8 @@ class StageEvent(models.Model):
     # The fields of `shipments.EMPTY_SHIPMENT`. They are displayed and never queried.
     shipment = models.JSONField(null=True)
     shipment_corrected_at = models.DateTimeField(null=True)
-    # The length of the visit to `from_status` that this event ends, and the job's centre during it.
+    # The length of the visit to `from_status` that this event ends.
     stage_duration = models.DurationField(null=True)
-    stage_centre = models.ForeignKey(
-        "centres.Centre", null=True, on_delete=models.PROTECT, related_name="+", db_index=False
-    )
     occurred_at = models.DateTimeField(default=timezone.now)
 
     class Meta:

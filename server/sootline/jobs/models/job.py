@@ -94,7 +94,6 @@ class Job(models.Model):
             models.Index(
                 name="job_vehicle_created", fields=["organisation", "vehicle_key", "created_at"]
             ),
-            models.Index(name="job_centre_delivered", fields=["centre", "first_delivered_at"]),
             models.Index(
                 name="job_open", fields=["created_at"], condition=Q(status__in=OPEN_STATUSES)
             ),

@@ -5,13 +5,12 @@ from math import ceil
 from statistics import median
 from uuid import UUID
 
-from django.db.models import F
 from django.utils import timezone
 
 from sootline.accounts.models import User
+from sootline.analytics.models import JobFigures
 from sootline.core.roles import STAFF_ROLES
 from sootline.jobs.models import CentrePerformance, Job, JobStatus
-from sootline.jobs.selectors.quality_check import get_latest_released_rounds
 
 MIN_JOB_COUNT = 5
 # Only recent jobs count, so the figures follow a centre's change and their cost is constant.
@@ -20,22 +19,16 @@ MAX_JOB_COUNT = 50
 
 def calculate_performance(*, centre_id: UUID) -> CentrePerformance | None:
     """Return the unsaved figures, or None if the centre has delivered too few jobs."""
-    jobs = Job.objects.filter(centre_id=centre_id, first_delivered_at__isnull=False)
-    turnaround_by_job_id = dict(
-        jobs.annotate(turnaround=F("first_delivered_at") - F("accepted_at"))
-        .order_by("-first_delivered_at")
-        .values_list("id", "turnaround")[:MAX_JOB_COUNT]
-    )
-    if len(turnaround_by_job_id) < MIN_JOB_COUNT:
+    figures = JobFigures.objects.filter(centre_id=centre_id).order_by("-first_delivered_at")
+    rows = figures.values_list("turnaround_days", "passed_count", "filter_count")[:MAX_JOB_COUNT]
+    if len(rows) < MIN_JOB_COUNT:
         return None
-    days = [turnaround / timedelta(days=1) for turnaround in turnaround_by_job_id.values()]
-    rounds = get_latest_released_rounds(job_ids=turnaround_by_job_id.keys())
-    verdicts = list(rounds.values_list("qc_pass", flat=True))
+    turnaround_days, passed_counts, filter_counts = zip(*rows, strict=True)
     return CentrePerformance(
         centre_id=centre_id,
         # The median, so that one stuck job does not move it.
-        usual_turnaround_days=max(1, ceil(median(days))),
-        pass_rate_percent=round(verdicts.count(True) / len(verdicts) * 100, 1),
+        usual_turnaround_days=max(1, ceil(median(turnaround_days))),
+        pass_rate_percent=round(sum(passed_counts) / sum(filter_counts) * 100, 1),
     )
 
 

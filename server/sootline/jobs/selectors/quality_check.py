@@ -1,6 +1,3 @@
-from collections.abc import Collection
-from uuid import UUID
-
 from django.db.models import QuerySet
 
 from sootline.jobs.models import Job, JobImage, QcRound, Report
@@ -21,13 +18,9 @@ def get_missing_requirements(*, job: Job) -> list[MissingRequirement]:
     )
 
 
-def get_latest_released_rounds(*, job_ids: Collection[UUID]) -> QuerySet[QcRound]:
-    """Return, for each filter of these jobs, its latest round that reached Delivery."""
-    rounds = QcRound.objects.filter(filter__job_id__in=job_ids, released_at__isnull=False)
-    return rounds.order_by("filter_id", "-number").distinct("filter_id")
-
-
 def list_failed_serials(*, job: Job) -> list[str]:
     """Return the serials whose latest round that reached Delivery is a failure."""
-    rows = get_latest_released_rounds(job_ids=[job.id]).values_list("filter__serial", "qc_pass")
+    rounds = QcRound.objects.filter(filter__job=job, released_at__isnull=False)
+    latest_rounds = rounds.order_by("filter_id", "-number").distinct("filter_id")
+    rows = latest_rounds.values_list("filter__serial", "qc_pass")
     return sorted(serial for serial, qc_pass in rows if not qc_pass)

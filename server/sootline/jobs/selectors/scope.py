@@ -6,7 +6,7 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 
 from sootline.accounts.models import User
-from sootline.core.roles import Role
+from sootline.core.roles import STAFF_ROLES, Role
 from sootline.jobs.models import Job, QcRound, Report
 
 
@@ -39,4 +39,8 @@ def get_visible_job(*, job_id: UUID, actor: User) -> Job:
 def lock_visible_job(*, job_id: UUID, actor: User) -> Job:
     """Lock the job's row. Every write to a job or to its filters and files takes this lock."""
     jobs = get_visible_jobs(actor=actor).select_for_update(no_key=True)
-    return get_object_or_404(jobs, id=job_id)
+    job = get_object_or_404(jobs, id=job_id)
+    if actor.role in STAFF_ROLES:
+        # Saves the query that would load the same centre again.
+        job.centre = actor.centre
+    return job

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models import Exists, F, OuterRef, QuerySet
 
 from sootline.accounts.models import User
 from sootline.jobs.models import Filter, Job, JobStatus
@@ -12,17 +12,18 @@ from sootline.jobs.selectors.scope import get_visible_jobs
 
 # A job is often rejected or cancelled because its details are wrong.
 IGNORED_STATUSES = (JobStatus.REJECTED, JobStatus.CANCELLED)
+TRIGRAM_LENGTH = 3
 
 
 def list_vehicle_rows(*, actor: User, search: str = "") -> QuerySet[Job, Any]:
-    """Return one row for each vehicle whose registration contains `search`, newest first."""
+    """Return one row for each vehicle whose registration matches `search`, newest first."""
     jobs = get_visible_jobs(actor=actor).exclude(status__in=IGNORED_STATUSES)
-    latest_job = jobs.filter(vehicle_key=OuterRef("vehicle_key")).order_by("-created_at")
+    newer_jobs = jobs.filter(
+        vehicle_key=OuterRef("vehicle_key"), created_at__gt=OuterRef("created_at")
+    )
+    latest_jobs = jobs.filter(~Exists(newer_jobs))
     if search:
-        key = build_search_key(search)
-        matches = jobs.filter(build_search_condition(key), vehicle_key__contains=key)
-        jobs = matches if key else jobs.none()
-    latest_jobs = jobs.filter(id=Subquery(latest_job.values("id")[:1]))
+        latest_jobs = search_registrations(jobs=latest_jobs, key=build_search_key(search))
     vehicles = latest_jobs.annotate(
         last_job_id=F("id"), last_submitted_at=F("created_at")
     ).order_by("-last_submitted_at")
@@ -37,6 +38,16 @@ def list_vehicle_rows(*, actor: User, search: str = "") -> QuerySet[Job, Any]:
         "last_submitted_at",
     )
     return rows
+
+
+def search_registrations(*, jobs: QuerySet[Job], key: str) -> QuerySet[Job]:
+    """Match `key` anywhere in a registration, or at its start if it has one or two characters."""
+    if not key:
+        return jobs.none()
+    if len(key) < TRIGRAM_LENGTH:
+        # The index finds so short a key only at the start of a word.
+        return jobs.filter(search_key__contains=f" {key}", vehicle_key__startswith=key)
+    return jobs.filter(build_search_condition(key), vehicle_key__contains=key)
 
 
 def describe_vehicles(rows: list[dict[str, Any]]) -> list[dict[str, Any]]:

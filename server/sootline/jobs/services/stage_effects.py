@@ -38,7 +38,6 @@ def apply_transition(
         note=note,
         filter_ids=list(filter_ids),
         stage_duration=now - job.status_changed_at,
-        stage_centre_id=former_centre_id,
         occurred_at=now,
     )
 
@@ -79,6 +78,7 @@ def apply_transition(
     job.save()
     update_stored_figures(job=job)
     if job.status == JobStatus.DELIVERED and job.centre_id:
+        # It reads the figures that were just stored.
         refresh_performance(centre_id=job.centre_id)
     notify_job_transition(
         job=job,

@@ -11,13 +11,13 @@ from sootline.jobs.tests.factories import complete_qc, get_future_date, update_j
 
 @pytest.fixture
 def deliver_jobs(create_job, technician_client):
-    def deliver(*turnaround_days):
+    def deliver_with_turnarounds(*turnaround_days):
         for days in turnaround_days:
             accepted_at = timezone.now() - timedelta(days=days)
             job = update_job(create_job("Delivery"), accepted_at=accepted_at)
             advance_job(technician_client, job, "Delivered")
 
-    return deliver
+    return deliver_with_turnarounds
 
 
 def test_four_delivered_jobs_give_no_figures(deliver_jobs):

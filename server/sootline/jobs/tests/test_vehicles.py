@@ -46,6 +46,7 @@ def test_another_organisation_does_not_affect_the_vehicle(create_job, oem_client
     [
         ("", ["KA 51 AF 7710", "MH 14 HG 0937"]),
         ("mh14 hg", ["MH 14 HG 0937"]),
+        ("k", ["KA 51 AF 7710"]),
         ("7710", ["KA 51 AF 7710"]),
         ("AB-1001", []),
         ("%", []),
