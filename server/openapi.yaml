@@ -24,6 +24,7 @@ paths:
         schema:
           type: string
           format: date
+        description: The last day of submission, in India's time zone.
       tags:
       - analytics
       security:
