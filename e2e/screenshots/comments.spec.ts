@@ -40,7 +40,7 @@ test('a conversation that arrives live, then offline', async ({ openApp }) => {
     'filter-before.jpg',
     'filter-before-2.jpg',
   ]);
-  await addComment(technician, job.id, 'गुरुवार शाम तक भेज देंगे।');
+  await addComment(technician, job.id, 'We will send both on Thursday evening.');
   await addComment(await getDemoAccount('admin'), job.id, 'The return pickup is booked.');
   await expect(page.getByText('The return pickup is booked.')).toBeVisible();
   await saveScreenshot(page, 'app/comments');
@@ -48,6 +48,7 @@ test('a conversation that arrives live, then offline', async ({ openApp }) => {
   await page.context().setOffline(true);
   await addPhotos(page, ['filter-after.jpg']);
   await fillFields(page, { Comment: 'Thank you. Please use gate 2.' });
+  await expect(page.getByRole('button', { name: 'Send' })).toBeEnabled();
   await saveScreenshot(page, 'app/comments-composing');
   await pressButton(page, 'Send');
   await saveScreenshot(page, 'app/comments-queued');
@@ -56,7 +57,7 @@ test('a conversation that arrives live, then offline', async ({ openApp }) => {
 });
 
 test('unsent and refused, at 320 pt', async ({ openApp }) => {
-  const { oem, technician, job } = await createJobScenario('Processing');
+  const { oem, technician, job } = await createJobScenario('CentreSelected');
   await addComment(oem, job.id, 'This is how it came off.', ['filter-before.jpg']);
   const page = await openApp({ account: technician, path: `/jobs/${job.id}/comments`, width: 320 });
   await expect(page.getByText('This is how it came off.')).toBeVisible();

@@ -13,7 +13,7 @@ const TEXT = 'The core has a crack.';
 let scenario: JobScenario;
 
 beforeEach(async () => {
-  scenario = await createJobScenario('Processing');
+  scenario = await createJobScenario('CentreSelected');
 });
 
 /** Write a comment with a photo as the technician, without sending it. */
@@ -69,7 +69,7 @@ test('a comment on a job that was transferred meanwhile stays readable', async (
   pressButton('Send');
   await screen.findByText('Will be sent when you are online');
   await transferJob(scenario.technician.client, scenario.job.id, {
-    from_status: 'Processing',
+    from_status: 'CentreSelected',
     centre_id: (await createStaffedCentre()).centre.id,
     reason: 'The kiln is out of order.',
   });

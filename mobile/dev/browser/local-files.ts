@@ -35,6 +35,11 @@ export const browserLocalFiles: LocalFileService = {
     objectUrlsByPath.delete(path);
   },
 
+  async deleteDirectory(path) {
+    const filePaths = [...objectUrlsByPath.keys()].filter((key) => key.startsWith(`${path}/`));
+    await Promise.all(filePaths.map(browserLocalFiles.deleteFile));
+  },
+
   createUploadPart: async ({ uri, name, mimeType }) =>
     new File([await readBlob(uri)], name, { type: mimeType }),
 };

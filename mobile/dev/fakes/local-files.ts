@@ -38,6 +38,9 @@ export function createFakeLocalFiles(): FakeLocalFiles {
     async deleteFile(path) {
       contentsByUri.delete(getFileUri(path));
     },
+    async deleteDirectory(path) {
+      listUris(getFileUri(`${path}/`)).forEach((uri) => contentsByUri.delete(uri));
+    },
     createUploadPart: async ({ uri, name, mimeType }) =>
       new File([readFile(uri)], name, { type: mimeType }),
     writeTemporaryFile(content) {

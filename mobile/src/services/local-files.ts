@@ -15,6 +15,8 @@ export type LocalFileService = {
   getFileUri(path: string): string;
   /** Delete the file at `path`, if there is one. */
   deleteFile(path: string): Promise<void>;
+  /** Delete the directory at `path` with its contents, if there is one. */
+  deleteDirectory(path: string): Promise<void>;
   /** Return the value of a multipart field for a saved or temporary file. */
   createUploadPart(file: LocalFile): Promise<UploadFile>;
 };

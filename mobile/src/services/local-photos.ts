@@ -18,6 +18,11 @@ export interface PhotoUpload {
   roundNumber?: number;
 }
 
+/** Return the directory that holds every local file of the account. */
+export function getAccountDirectory(accountId: string): string {
+  return `accounts/${accountId}`;
+}
+
 export async function uploadLocalPhoto(
   client: ApiClient,
   localFiles: LocalFileService,

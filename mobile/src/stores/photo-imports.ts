@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
+import { getAccountDirectory } from '@/services/local-photos';
 import type { LocalPhoto } from '@/services/local-photos';
 import { MAX_PHOTO_BYTES } from '@/services/photos';
 import type { PhotoSource } from '@/services/photos';
@@ -63,7 +64,7 @@ export function createPhotoImports(dependencies: Dependencies): PhotoImports {
     if (!resizedPhoto) return 'unreadable';
     if (resizedPhoto.byteCount > MAX_PHOTO_BYTES) return 'too_large';
     const id = createId();
-    const path = `accounts/${accountId}/photos/${id}.jpg`;
+    const path = `${getAccountDirectory(accountId)}/photos/${id}.jpg`;
     try {
       await localFiles.saveFile(resizedPhoto.uri, path);
       await unclaimedPhotos.update((current) => [...current, { id, path, targetKey }]);

@@ -5,8 +5,14 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
 import { PhotoPicker } from '@/components/photo-picker';
-import { Icon, IconButton, Row, Touchable } from '@/components/ui';
-import { getInputFrameStyle, inputTextStyle } from '@/components/ui/field';
+import {
+  getInputFrameStyle,
+  Icon,
+  IconButton,
+  inputTextStyle,
+  Row,
+  Touchable,
+} from '@/components/ui';
 import { useServices } from '@/services/services-context';
 import { useIsImportingPhotos } from '@/stores/submission-queue-context';
 import { colors, MAX_FONT_SCALE, radii, sizes } from '@/theme';

@@ -45,7 +45,7 @@ describe('the list', () => {
 
     await openComments(roles.map((author_role) => buildComment({ author_role })));
 
-    expect(await screen.findAllByText(/^(Customer|Centre|Sootline admin)$/)).toHaveLength(3);
+    expect(await screen.findAllByText(/^(Customer|Centre|Admin)$/)).toHaveLength(3);
   });
 
   it('shows a new comment when the server reports a change', async () => {

@@ -75,7 +75,11 @@ export function CommentsScreen(): ReactNode {
   return (
     <Screen
       title={t('title')}
-      subtitle={job ? joinDetails(job.vehicle_registration, job.ticket_number) : undefined}
+      subtitle={
+        job
+          ? joinDetails(job.vehicle_registration, job.ticket_number)
+          : queuedComments[0]?.payload.ticketNumber
+      }
       onBack={goBack}
       isScrollable={false}
       footer={job && <CommentComposer job={job} />}
@@ -87,6 +91,7 @@ export function CommentsScreen(): ReactNode {
           comments={comments}
           queuedComments={queuedComments}
           isLoadingEarlier={query.isFetchingNextPage}
+          hasComposer={Boolean(job)}
           onEarliestReached={loadEarlierComments}
         />
       )}

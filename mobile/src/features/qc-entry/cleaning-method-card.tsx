@@ -19,7 +19,7 @@ export function CleaningMethodCard({ form, isReadOnly }: CleaningMethodCardProps
   const { control } = form;
   const { field } = useController({ control, name: 'cleaning_method' });
   const [qcPass, isNotCleaned] = useWatch({ control, name: ['qc_pass', 'is_not_cleaned'] });
-  if (qcPass === false && isNotCleaned) return null;
+  if ((qcPass === false && isNotCleaned) || (isReadOnly && field.value === null)) return null;
 
   return (
     <Card title={t('method.title')} accessory={isReadOnly ? undefined : t('method.optional')}>

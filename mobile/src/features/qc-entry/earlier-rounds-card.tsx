@@ -40,7 +40,7 @@ function EarlierRound(props: EarlierRoundsCardProps & { round: QcRound }) {
   const { job, filter, round, pressureUnit } = props;
   const { t } = useTranslation(['qc-entry', 'job']);
   const input = toQcInput(round, pressureUnit);
-  const images = getAfterImages(job, { ...filter, ...round });
+  const images = getAfterImages(job, { id: filter.id, round_number: round.round_number });
   const details = joinDetails(
     round.cleaning_method && t(`method.${round.cleaning_method}`),
     round.checked_by_name,
@@ -48,7 +48,7 @@ function EarlierRound(props: EarlierRoundsCardProps & { round: QcRound }) {
   );
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Text variant="label">
         {joinDetails(
           t('job:round', { number: round.round_number }),

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { LocalFileService } from '../local-files';
 
@@ -21,6 +21,11 @@ export const deviceLocalFiles: LocalFileService = {
   async deleteFile(path) {
     const file = getFile(path);
     if (file.exists) file.delete();
+  },
+
+  async deleteDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
   },
 
   // React Native's networking reads the file from `uri`, so its bytes never enter JavaScript.

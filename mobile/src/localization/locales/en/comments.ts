@@ -7,7 +7,7 @@ export const comments = {
     title: 'No comments yet',
     message: 'Ask a question or share a photo. The customer, the centre and Sootline all see it.',
   },
-  party: { oem: 'Customer', centre: 'Centre', admin: 'Sootline admin' },
+  party: { oem: 'Customer', centre: 'Centre', admin: 'Admin' },
   composer: {
     label: 'Comment',
     placeholder: 'Write a comment',
