@@ -46,12 +46,12 @@ class ChunkBuffer:
         return len(data)
 
     def flush(self) -> None:
-        """Required by ZipFile. `drain` hands the bytes on."""
+        """Required by ZipFile. `drain_bytes` hands the bytes on."""
 
     def close(self) -> None:
         """Required by ZipFile."""
 
-    def drain(self) -> bytes:
+    def drain_bytes(self) -> bytes:
         content, self.chunks = b"".join(self.chunks), []
         return content
 
@@ -63,12 +63,12 @@ def encode_xlsx(batches: Iterable[list[Row]]) -> Iterator[bytes]:
             archive.writestr(part_name, (PARTS_DIRECTORY / file_name).read_bytes())
         with archive.open("xl/worksheets/sheet1.xml", "w") as sheet:
             sheet.write(build_sheet_start().encode())
-            yield buffer.drain()
+            yield buffer.drain_bytes()
             for rows in batches:
                 sheet.write("".join(map(build_row, rows)).encode())
-                yield buffer.drain()
+                yield buffer.drain_bytes()
             sheet.write(b"</sheetData></worksheet>")
-    yield buffer.drain()
+    yield buffer.drain_bytes()
 
 
 def build_sheet_start() -> str:

@@ -27,10 +27,10 @@ def submit_job(oem_user, admin_user, technician):
 def deliver_filter(submit_job):
     """Deliver a job with one filter, five days after `submitted_at`."""
 
-    def deliver(submitted_at="2026-06-01", *, serial="AB-1001", values=None, **fields):
+    def deliver_job(submitted_at="2026-06-01", *, serial="AB-1001", values=None, **fields):
         job = submit_job(submitted_at, serials=[serial], **fields)
         job.start_quality_check()
-        job.deliver({serial: values or build_values()})
+        job.deliver_results({serial: values or build_values()})
         return job
 
-    return deliver
+    return deliver_job

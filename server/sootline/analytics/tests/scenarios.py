@@ -79,18 +79,18 @@ class TimedJob:
                 )
                 add_after_image(job_filter, self.staff_user)
 
-    def rework(self):
+    def rework_filters(self):
         """Go from QualityCheck to Processing and back."""
         self.apply_action(JobAction.REWORK, 12, note="Still restricted")
         self.apply_action(JobAction.ADVANCE, 24)
 
-    def dispute(self):
+    def dispute_delivery(self):
         """Go from Delivered through Disputed and Processing to QualityCheck."""
         self.apply_action(JobAction.DISPUTE, 24, self.oem_user, note="The lamp came back")
         self.apply_action(JobAction.ADVANCE, 12)
         self.apply_action(JobAction.ADVANCE, 24)
 
-    def deliver(self, values_by_serial):
+    def deliver_results(self, values_by_serial):
         """Go from QualityCheck to Delivered."""
         self.record_values(values_by_serial)
         upload_report(job_id=self.job.id, file=build_pdf_file(), actor=self.staff_user)

@@ -127,7 +127,7 @@ def test_oem_gets_no_values_of_an_unreleased_round(submit_job, oem_client, admin
     job = submit_job("2026-06-01")
     job.start_quality_check()
     job.record_values({"AB-1001": build_values(20, 12)})
-    job.rework()
+    job.rework_filters()
 
     assert read_csv(oem_client)[0]["Back-pressure before (kPa)"] == ""
     assert read_csv(admin_client)[0]["Back-pressure before (kPa)"] == "20.000"

@@ -27,30 +27,30 @@ TATA = {"make": "Tata", "model": "Signa 4825"}
 def history(submit_job, oem_user, other_technician):
     plain = submit_job("2026-10-05 10:00", serials=SERIALS, **TATA)
     plain.start_quality_check()
-    plain.deliver({"AB-1001": build_values(20, 5), "AB-1002": build_values(10, 4)})
+    plain.deliver_results({"AB-1001": build_values(20, 5), "AB-1002": build_values(10, 4)})
     plain.apply_action(JobAction.CLOSE, 48, oem_user)
 
     transferred = submit_job("2026-11-28 10:00", make="TATA", model="signa-4825")
     transferred.start_quality_check(transferring_user=other_technician)
-    transferred.deliver({"AB-1001": build_values(16, 4)})
+    transferred.deliver_results({"AB-1001": build_values(16, 4)})
 
     reworked = submit_job("2026-12-10 10:00", serials=SERIALS, staff_user=other_technician)
     reworked.start_quality_check()
     reworked.record_values(
         {"AB-1001": build_values(20, 12), "AB-1002": build_values(10, 7, "oil_or_coolant")}
     )
-    reworked.rework()
-    reworked.deliver({"AB-1001": build_values(12, 2), "AB-1002": build_values(7, 5)})
+    reworked.rework_filters()
+    reworked.deliver_results({"AB-1001": build_values(12, 2), "AB-1002": build_values(7, 5)})
 
     disputed = submit_job("2026-12-15 10:00", staff_user=other_technician, **TATA)
     disputed.start_quality_check()
-    disputed.deliver({"AB-1001": build_values(20, 8)})
-    disputed.dispute()
-    disputed.deliver({"AB-1001": build_values(10, 9, "still_restricted")})
+    disputed.deliver_results({"AB-1001": build_values(20, 8)})
+    disputed.dispute_delivery()
+    disputed.deliver_results({"AB-1001": build_values(10, 9, "still_restricted")})
 
     not_cleaned = submit_job("2027-01-01 00:30", serials=SERIALS)
     not_cleaned.start_quality_check()
-    not_cleaned.deliver({"AB-1001": NOT_CLEANED, "AB-1002": build_values(10, 2)})
+    not_cleaned.deliver_results({"AB-1001": NOT_CLEANED, "AB-1002": build_values(10, 2)})
 
     submit_job("2027-01-15 10:00")
 
@@ -186,7 +186,7 @@ def test_figures_without_data_are_null(admin_client, centre):
 
 def test_an_open_round_after_a_dispute_does_not_count(deliver_filter, admin_client):
     job = deliver_filter()
-    job.dispute()
+    job.dispute_delivery()
     job.record_values({"AB-1001": build_values(10, 9, "melted")})
     call_command("rebuild_figures")
 
@@ -196,8 +196,8 @@ def test_an_open_round_after_a_dispute_does_not_count(deliver_filter, admin_clie
 def test_a_round_reworked_before_it_had_values_is_a_first_round_failure(submit_job, admin_client):
     job = submit_job("2026-06-01")
     job.start_quality_check()
-    job.rework()
-    job.deliver({"AB-1001": build_values()})
+    job.rework_filters()
+    job.deliver_results({"AB-1001": build_values()})
 
     totals = get_analytics(admin_client)["totals"]
 

@@ -199,8 +199,8 @@ def test_only_employees_see_the_before_value_of_a_reworked_round(
     job = submit_job("2026-06-01")
     job.start_quality_check()
     job.record_values({"AB-1001": build_values(20, 12)})
-    job.rework()
-    job.deliver({"AB-1001": build_values(12, 3)})
+    job.rework_filters()
+    job.deliver_results({"AB-1001": build_values(12, 3)})
 
     assert [
         list_records(client)[0]["cleanings"][0]["back_pressure_before_kpa"]

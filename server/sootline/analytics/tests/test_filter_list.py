@@ -22,11 +22,11 @@ def list_serials(client, **query):
 
 @pytest.fixture
 def deliver_twice(deliver_filter):
-    def deliver(serial, first_day, second_day):
+    def deliver_job(serial, first_day, second_day):
         deliver_filter(first_day, serial=serial, odometer_km=50_000)
         deliver_filter(second_day, serial=serial, odometer_km=90_000)
 
-    return deliver
+    return deliver_job
 
 
 def test_row_agrees_with_the_filters_history(deliver_twice, oem_client):
@@ -103,8 +103,8 @@ def test_each_role_counts_the_cleanings_in_its_scope(
 
 def test_second_round_after_a_dispute_replaces_the_verdict(deliver_filter, oem_client):
     job = deliver_filter()
-    job.dispute()
-    job.deliver({"AB-1001": build_values(10, 9, "melted")})
+    job.dispute_delivery()
+    job.deliver_results({"AB-1001": build_values(10, 9, "melted")})
 
     [row] = list_filters(oem_client)
 

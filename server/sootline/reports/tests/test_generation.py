@@ -28,7 +28,7 @@ BLOCKED_WRITE_TIMEOUT_SECONDS = 0.5
 def create_checked_job(oem_user, admin_user, technician):
     """Create a job in QualityCheck whose filters have the given values and an after image."""
 
-    def create(values_by_serial=None, **fields):
+    def create_job(values_by_serial=None, **fields):
         values_by_serial = values_by_serial or {"AB-1001": build_values()}
         actors = {"oem_user": oem_user, "admin_user": admin_user, "staff_user": technician}
         job = TimedJob("2026-06-01 10:00", serials=list(values_by_serial), **(actors | fields))
@@ -36,7 +36,7 @@ def create_checked_job(oem_user, admin_user, technician):
         job.record_values(values_by_serial)
         return job
 
-    return create
+    return create_job
 
 
 def post_generation(client, job):
@@ -125,8 +125,8 @@ def test_characters_without_a_glyph_do_not_stop_the_report(create_checked_job, t
 
 def test_second_round_after_a_dispute_keeps_the_first(create_checked_job, technician_client):
     job = create_checked_job()
-    job.deliver({})
-    job.dispute()
+    job.deliver_results({})
+    job.dispute_delivery()
     job.record_values({"AB-1001": build_values(9, 3)})
 
     phrases = ["Revision 2", "Round 2", "Before 9 kPa", "Round 1 Passed · 20 kPa to 5 kPa"]
@@ -135,7 +135,7 @@ def test_second_round_after_a_dispute_keeps_the_first(create_checked_job, techni
 
 def test_reworked_round_is_left_out(create_checked_job, technician_client):
     job = create_checked_job({"AB-1001": build_values("19.6", "11.8")})
-    job.rework()
+    job.rework_filters()
     job.record_values({"AB-1001": build_values(9, 3)})
 
     assert "19.6" not in generate_text(technician_client, job)
@@ -176,7 +176,7 @@ def test_generated_report_allows_delivery(create_checked_job, technician_client)
 
 def test_incomplete_filter_is_named(create_checked_job, technician_client):
     job = create_checked_job()
-    job.rework()
+    job.rework_filters()
 
     response = post_generation(technician_client, job)
 
@@ -189,7 +189,7 @@ def test_incomplete_filter_is_named(create_checked_job, technician_client):
 
 def test_generation_is_refused_after_delivery(create_checked_job, technician_client):
     job = create_checked_job()
-    job.deliver({})
+    job.deliver_results({})
 
     assert_error(post_generation(technician_client, job), 409, "qc_locked")
 
