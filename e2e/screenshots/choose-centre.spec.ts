@@ -6,6 +6,7 @@ import { failRequests, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
 const CENTRE_LIST_URL = /\/api\/centres/;
+const PICKUP_URL = /pickup-defaults$/;
 
 async function getAppOptions(status: JobStatus = 'Approved'): Promise<OpenAppOptions> {
   const account = await getDemoAccount('oem');
@@ -31,6 +32,12 @@ test('Choose Centre', async ({ openApp }) => {
   await chakanCentre.click();
   await saveScreenshot(page, 'app/choose-centre-selected');
 
+  await page.getByText(/^Pickup from/).click();
+  await page.getByLabel('Contact’s phone').fill('12345');
+  await page.getByRole('button', { name: 'Use these details' }).click();
+  await saveScreenshot(page, 'app/choose-centre-pickup');
+  await page.getByRole('button', { name: 'Close' }).click();
+
   await failRequests(page, /select-centre$/);
   await page.setViewportSize({ width: 320, height: 640 });
   await page.getByRole('button', { name: 'Send to Chakan Service Centre' }).click();
@@ -53,7 +60,18 @@ test('Choose Centre without centres', async ({ openApp }) => {
   await expect(page.getByText('No centre is taking jobs')).toBeVisible();
   await saveScreenshot(page, 'app/choose-centre-empty');
 
+  await failRequests(page, PICKUP_URL);
+  await page.reload();
+  await expect(page.getByText(/Your pickup address did not load/)).toBeVisible();
+  await saveScreenshot(page, 'app/choose-centre-pickup-failed');
+
+  await stallRequests(page, PICKUP_URL);
   await stallRequests(page, CENTRE_LIST_URL);
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key !== 'session')
+      .forEach((key) => localStorage.removeItem(key)),
+  );
   await page.reload();
   await expect(page.getByLabel('Sending from')).toBeVisible();
   await saveScreenshot(page, 'app/choose-centre-loading');

@@ -8,6 +8,7 @@ import {
   moveJobToStatus,
 } from '@sootline/test-support';
 
+import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
@@ -60,6 +61,10 @@ test('loading, failed and unavailable job', async ({ openApp }) => {
   await expect(page.getByText('Could not load this job')).toBeVisible();
   await saveScreenshot(page, 'app/job-detail-failed');
 
+  await page.context().setOffline(true);
+  await expect(page.getByText('This job is not on your phone')).toBeVisible();
+  await saveScreenshot(page, 'app/job-detail-offline-unopened');
+
   const staffPage = await openApp({ account: technician, path });
   await expect(staffPage.getByText('This job is not available')).toBeVisible();
   await saveScreenshot(staffPage, 'app/job-detail-unavailable');
@@ -109,12 +114,18 @@ test('closing a delivered job', async ({ openApp }) => {
   const page = await openApp({ account: oem, path: `/jobs/${job.id}` });
   await saveJobScreenshot(page, 'job-detail-one-filter', FULL_HEIGHT);
 
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Close Ticket' })).toBeDisabled();
+  await saveScreenshot(page, 'app/job-detail-offline');
+  await page.context().setOffline(false);
+
   await page.getByRole('button', { name: 'Close Ticket' }).click();
   await saveScreenshot(page, 'app/job-detail-close');
 });
 
-test('Raise Issue', async ({ openApp }) => {
-  const { oem, job } = await createJobScenario('Delivered');
+test('Raise Issue, and the second round that it starts', async ({ openApp }) => {
+  const scenario = await createJobScenario('Delivered');
+  const { oem, technician, job } = scenario;
   const page = await openApp({ account: oem, path: `/jobs/${job.id}/raise-issue` });
   await expect(page.getByLabel('What is wrong?')).toBeVisible();
   await saveScreenshot(page, 'app/raise-issue');
@@ -122,6 +133,24 @@ test('Raise Issue', async ({ openApp }) => {
   for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
   await page.getByRole('button', { name: 'Send Issue' }).click();
   await saveScreenshot(page, 'app/raise-issue-errors');
+
+  await page.getByRole('checkbox').first().click();
+  await fillFields(page, { 'What is wrong?': 'The lamp came back on after 200 km.' });
+  await addPhotos(page, ['filter-before.jpg', 'filter-before-2.jpg']);
+  await expect(page.getByText('2 of 10')).toBeVisible();
+  await saveScreenshot(page, 'app/raise-issue-photos');
+  await pressButton(page, 'Send Issue');
+  await expect(page.getByText('Issue sent to the centre')).toBeVisible();
+
+  const staffPage = await openApp({ account: technician, path: `/jobs/${job.id}` });
+  await saveJobScreenshot(staffPage, 'staff-job-detail-issue-photos');
+
+  const secondRound = await moveJobToStatus(scenario, 'QualityCheck');
+  await completeFilterQc(secondRound, secondRound.job.filters[0]!, { cleaning_method: 'thermal' });
+  await moveJobToStatus(secondRound, 'Delivered');
+  await page.goto(`/jobs/${job.id}`);
+  await expect(page.getByText('Round 1 · Passed')).toBeVisible();
+  await saveJobScreenshot(page, 'job-detail-second-round', 1200);
 });
 
 test('rejecting and transferring an incoming job', async ({ openApp }) => {

@@ -1,26 +1,11 @@
-import type { Page } from '@playwright/test';
 import { uploadReport } from '@sootline/api-client';
-import {
-  completeFilterQc,
-  createJobScenario,
-  getFixturePath,
-  readFixture,
-} from '@sootline/test-support';
+import { completeFilterQc, createJobScenario, readFixture } from '@sootline/test-support';
 
+import { addPhotos, pickFiles, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/screenshots';
 
 const serials = ['A0014907492-21B', '5295609-0417'];
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).click();
-}
-
-async function pickFile(page: Page, buttonName: string | RegExp, path: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles(path);
-}
 
 test('from a blocked checklist to Delivery', async ({ openApp }) => {
   const scenario = await createJobScenario('QualityCheck', { serials });
@@ -37,18 +22,18 @@ test('from a blocked checklist to Delivery', async ({ openApp }) => {
   await page.getByLabel('Weight before').fill('14.820');
   await page.getByLabel('Weight after').fill('14.550');
   await page.getByRole('radio', { name: 'Pass' }).click();
-  await pressButton(page, 'Add a photo');
-  await pickFile(page, 'Choose from gallery', getFixturePath('filter-after.jpg'));
+  await addPhotos(page, ['filter-after.jpg']);
   await expect(page.getByRole('button', { name: 'View or remove photo 1' })).toBeVisible();
   await saveScreenshot(page, 'app/qc-entry-filled');
 
   await pressButton(page, 'Save QC');
   await expect(page.getByText('2 of 3 done')).toBeVisible();
-  await pickFile(page, /^Report/, getFixturePath('filter-after.jpg'));
+  await saveScreenshot(page, 'app/checklist-needs-report');
+  await pickFiles(page, /Upload the PDF/, ['filter-after.jpg']);
   await expect(page.getByText(/not a readable PDF/)).toBeVisible();
   await saveScreenshot(page, 'app/checklist-invalid-report');
 
-  await pickFile(page, /^Report/, getFixturePath('report.pdf'));
+  await pressButton(page, 'Create report');
   await expect(page.getByText('3 of 3 done')).toBeVisible();
   await saveScreenshot(page, 'app/checklist-complete');
   await pressButton(page, 'Advance to Delivery');
@@ -71,7 +56,15 @@ test('outdated report and rework', async ({ openApp }) => {
   await expect(page.getByText('The report is out of date.')).toBeVisible();
   await saveScreenshot(page, 'app/checklist-outdated-report');
 
-  await pressButton(page, 'Send back for rework');
+  await pressButton(page, 'Create a new report');
+  await pressButton(page, /^Earlier reports/);
+  await saveScreenshot(page, 'app/earlier-reports');
+  await pressButton(page, /^Revision 1/);
+  await expect(page.getByRole('button', { name: 'Save to device' })).toBeVisible();
+  await saveScreenshot(page, 'app/report-viewer-earlier');
+  await page.goBack();
+
+  await pressButton(page, /^Send back for rework/);
   await page.getByRole('checkbox').first().click();
   await page.getByLabel('Reason').fill('The weight went up, so it needs another bake.');
   await saveScreenshot(page, 'app/staff-rework');

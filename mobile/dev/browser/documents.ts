@@ -19,4 +19,7 @@ export const browserDocuments: DocumentService = {
     if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}.`);
     return { ...description, uri: URL.createObjectURL(await response.blob()) };
   },
+
+  // Object URLs end with the page, so nothing is stored.
+  async clearCache() {},
 };

@@ -31,6 +31,10 @@ export function createFakeDocuments(): FakeDocuments {
     async cacheUrl(url, description) {
       return { ...description, uri: storeContent(description.name, url) };
     },
+
+    async clearCache() {
+      documents.contentByUri.clear();
+    },
   };
   return documents;
 }

@@ -1,4 +1,5 @@
 import type { JobDetail, JobFilter } from '@sootline/api-client';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCentre,
@@ -10,6 +11,7 @@ import {
   buildStaffMe,
   createInMemoryApi,
 } from '../in-memory-api';
+import { pressButton } from './interactions';
 import { renderApp } from './render-app';
 
 export function buildPassedFilter(overrides: Partial<JobFilter> = {}) {
@@ -57,4 +59,12 @@ export async function renderJob(
   const credentials = api.addUser(role === 'oem' ? buildMe() : buildStaffMe());
   const { services } = await renderApp({ api, credentials, url: `/jobs/${job.id}${path}` });
   return { api, services };
+}
+
+/** Take the first photo of the open form, and resolve when the form can be sent. */
+export async function takePhoto() {
+  pressButton('Add a photo');
+  pressButton('Take photo');
+  await screen.findByRole('button', { name: 'View or remove photo 1' });
+  await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, Column, Icon, Row, Text, Touchable } from '@/components/ui';
-import { formatNumber } from '@/lib/format';
-import { colors, componentStyles, radii } from '@/theme';
+import { formatNumber, joinDetails } from '@/lib/format';
+import { colors, componentStyles, radii, spacing } from '@/theme';
 
 type CentreListProps = {
   centres: Centre[];
@@ -31,7 +31,12 @@ export function CentreList({ centres, selectedCentreId, onSelect }: CentreListPr
 type CentreOptionProps = { centre: Centre; isSelected: boolean; onPress: () => void };
 
 function CentreOption({ centre, isSelected, onPress }: CentreOptionProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'job']);
+  const { usual_turnaround_days: turnaroundDays, pass_rate_percent: passRate } = centre;
+  const performance = joinDetails(
+    turnaroundDays !== null && t('job:centre.turnaround', { count: turnaroundDays }),
+    passRate !== null && t('job:centre.passRate', { percent: formatNumber(passRate) }),
+  );
 
   return (
     <Touchable
@@ -52,14 +57,19 @@ function CentreOption({ centre, isSelected, onPress }: CentreOptionProps): React
             </Text>
           )}
         </Row>
-        <Row justify="space-between" wrap>
-          <Text variant="detail" color="textSecondary">
-            {centre.city}
-          </Text>
+        <Text variant="detail" color="textSecondary" style={styles.city}>
+          {centre.city}
+        </Text>
+        <Row wrap>
           <Chip
             label={t(`capacity.${centre.capacity_status}`)}
             tone={centre.capacity_status === 'busy' ? 'warning' : 'success'}
           />
+          {performance !== '' && (
+            <Text variant="caption" color="textSecondary">
+              {performance}
+            </Text>
+          )}
         </Row>
       </Column>
     </Touchable>
@@ -70,6 +80,7 @@ const styles = StyleSheet.create({
   option: { flexDirection: 'row' },
   details: { flex: 1 },
   titleRow: { alignItems: 'flex-start' },
+  city: { marginTop: -spacing.sm },
   distance: { flexShrink: 0 },
   radio: {
     width: 22,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FailedState, Screen, SkeletonCards, useGoBack } from '@/components/ui';
 import { useJob } from '@/hooks/job-queries';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 interface JobLoaderProps {
   /** The header's title until the job has loaded. */
@@ -13,27 +14,40 @@ interface JobLoaderProps {
   children: (job: JobDetail, refreshError: Error | null) => ReactNode;
 }
 
-/** Load the job of the route's `jobId`, and render its loading, failed and not-found screens. */
+/** Load the route's job, and render its loading, offline, failed and not-found screens. */
 export function JobLoader({ title, children }: JobLoaderProps): ReactNode {
   const { t } = useTranslation('job');
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const { data: job, error, refetch } = useJob(jobId);
   const goBack = useGoBack();
+  const isOnline = useIsOnline();
 
-  if (job) return children(job, error);
-  return (
-    <Screen title={title} onBack={goBack}>
-      {job === null ? (
+  function renderPlaceholder() {
+    if (job === null) {
+      return (
         <EmptyState
           icon="search"
           title={t('unavailable.title')}
           message={t('unavailable.message')}
         />
-      ) : error ? (
-        <FailedState title={t('loadFailed')} error={error} onRetry={refetch} />
-      ) : (
-        <SkeletonCards />
-      )}
+      );
+    }
+    if (!isOnline) {
+      return (
+        <EmptyState icon="offline" title={t('offline.title')} message={t('offline.message')} />
+      );
+    }
+    return error ? (
+      <FailedState title={t('loadFailed')} error={error} onRetry={refetch} />
+    ) : (
+      <SkeletonCards />
+    );
+  }
+
+  if (job) return children(job, error);
+  return (
+    <Screen title={title} onBack={goBack}>
+      {renderPlaceholder()}
     </Screen>
   );
 }

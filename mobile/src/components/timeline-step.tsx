@@ -13,6 +13,8 @@ interface TimelineStepProps {
   caption?: string;
   details?: string;
   isLast?: boolean;
+  /** Photos and buttons. A screen reader reaches them apart from the step's text. */
+  children?: ReactNode;
 }
 
 const MARKER_SIZE = 24;
@@ -23,12 +25,13 @@ export function TimelineStep({
   caption,
   details,
   isLast = false,
+  children,
 }: TimelineStepProps): ReactNode {
   const { t } = useTranslation('job');
   const label = [title, t(`stepState.${state}`), caption, details].filter(Boolean).join(', ');
 
   return (
-    <View accessible aria-label={label} style={styles.step}>
+    <View style={styles.step}>
       <View style={styles.rail}>
         <View style={[styles.marker, markerStyles[state]]}>
           {state === 'done' && <Icon name="check" size={14} color="onPrimary" />}
@@ -37,19 +40,22 @@ export function TimelineStep({
         {!isLast && <View style={[styles.connector, state === 'done' && styles.doneConnector]} />}
       </View>
       <View style={[styles.content, !isLast && styles.contentGap]}>
-        <Text variant="label" color={state === 'upcoming' ? 'textSecondary' : 'text'}>
-          {title}
-        </Text>
-        {caption !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {caption}
+        <View accessible aria-label={label}>
+          <Text variant="label" color={state === 'upcoming' ? 'textSecondary' : 'text'}>
+            {title}
           </Text>
-        )}
-        {Boolean(details) && (
-          <View style={styles.details}>
-            <Text variant="detail">{details}</Text>
-          </View>
-        )}
+          {caption !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {caption}
+            </Text>
+          )}
+          {Boolean(details) && (
+            <View style={styles.details}>
+              <Text variant="detail">{details}</Text>
+            </View>
+          )}
+        </View>
+        {children}
       </View>
     </View>
   );
@@ -79,7 +85,7 @@ const styles = StyleSheet.create({
   },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   doneConnector: { backgroundColor: colors.primary },
-  content: { flex: 1, paddingTop: 2 },
+  content: { flex: 1, gap: spacing.sm, paddingTop: 2 },
   contentGap: { paddingBottom: spacing.md },
   details: {
     marginTop: spacing.xs,

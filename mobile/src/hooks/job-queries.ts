@@ -16,14 +16,8 @@ import type {
 } from '@tanstack/react-query';
 
 import { useApiClient } from '@/stores/account-context';
-
-// The submission queue invalidates the common prefix, 'jobs'.
-export const jobKeys = {
-  lists: ['jobs', 'lists'],
-  counts: ['jobs', 'lists', 'counts'],
-  getList: (query: JobListQuery): readonly unknown[] => ['jobs', 'lists', 'rows', query],
-  getDetail: (jobId: string): readonly unknown[] => ['jobs', 'detail', jobId],
-} as const;
+import { jobKeys } from '@/stores/job-keys';
+import { usePollInterval } from '@/stores/live-updates-context';
 
 /** `data` holds the rows of every loaded page. */
 export function useJobList(query: JobListQuery): UseInfiniteQueryResult<JobSummary[]> {
@@ -37,13 +31,18 @@ export function useJobList(query: JobListQuery): UseInfiniteQueryResult<JobSumma
     // Rows stay while a search changes, but never show under another tab.
     placeholderData: (previousData, previousQuery) =>
       previousQuery?.meta?.tab === query.tab ? previousData : undefined,
-    meta: { tab: query.tab },
+    meta: { tab: query.tab, isPersisted: !query.search },
+    refetchInterval: usePollInterval(),
   });
 }
 
 export function useJobCounts(): UseQueryResult<JobCounts> {
   const client = useApiClient();
-  return useQuery({ queryKey: jobKeys.counts, queryFn: () => getJobCounts(client) });
+  return useQuery({
+    queryKey: jobKeys.counts,
+    queryFn: () => getJobCounts(client),
+    refetchInterval: usePollInterval(),
+  });
 }
 
 /** `data` is null after a 404, which evicts the cached job: it has left the user's scope. */
@@ -61,6 +60,7 @@ export function useJob(jobId: string): UseQueryResult<JobDetail | null> {
         return null;
       }
     },
+    refetchInterval: usePollInterval(),
   });
 }
 
@@ -94,6 +94,20 @@ export async function reconcileJob(
   }
 }
 
+/** Mutation for a write that answers with the job, which then replaces the cached one. */
+export function useJobUpdate<Body>(
+  jobId: string,
+  sendUpdate: (client: ApiClient, jobId: string, body: Body) => Promise<JobDetail>,
+): UseMutationResult<JobDetail, Error, Body> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: Body) => sendUpdate(client, jobId, body),
+    onSuccess: (updatedJob) => storeJob(queryClient, jobId, updatedJob),
+    onError: (error) => reconcileJob(queryClient, jobId, error),
+  });
+}
+
 /**
  * Mutation for a transition such as `acceptJob`. Its variables are the request body without
  * `from_status`, which is `job.status`, so that the server refuses an action on a stale job.
@@ -102,11 +116,7 @@ export function useJobAction<Body extends object>(
   job: Pick<JobDetail, 'id' | 'status'>,
   sendAction: (client: ApiClient, jobId: string, body: JobActionBody<Body>) => Promise<JobDetail>,
 ): UseMutationResult<JobDetail, Error, Body> {
-  const client = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body: Body) => sendAction(client, job.id, { ...body, from_status: job.status }),
-    onSuccess: (updatedJob) => storeJob(queryClient, job.id, updatedJob),
-    onError: (error) => reconcileJob(queryClient, job.id, error),
-  });
+  return useJobUpdate(job.id, (client, jobId, body: Body) =>
+    sendAction(client, jobId, { ...body, from_status: job.status }),
+  );
 }

@@ -26,4 +26,6 @@ export interface DocumentService {
   cacheBytes(bytes: Uint8Array<ArrayBuffer>, description: FileDescription): Promise<CachedFile>;
   /** Download a signed `url` without credentials, replacing a file of the same name. */
   cacheUrl(url: string, description: FileDescription): Promise<CachedFile>;
+  /** Delete every cached file and every cached remote image. */
+  clearCache(): Promise<void>;
 }

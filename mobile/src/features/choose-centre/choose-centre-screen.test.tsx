@@ -1,4 +1,4 @@
-import type { City, JobDetail, PaginatedCentreList } from '@sootline/api-client';
+import type { City, JobDetail, PaginatedCentreList, PickupDefaults } from '@sootline/api-client';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import {
@@ -7,17 +7,27 @@ import {
   createInMemoryApi,
   type InMemoryApi,
 } from '@/dev/in-memory-api';
+import { fillFields, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
 const location = { latitude: 19.88, longitude: 75.34 };
 const largerCity: City = { id: 1, name: 'Aurangabad', state: 'Maharashtra', ...location };
 const smallerCity: City = { id: 2, name: 'Aurangabad', state: 'Bihar', ...location };
 
+const DEFAULTS_ROUTE = 'GET /jobs/:id/pickup-defaults';
+const defaults: PickupDefaults = {
+  address: 'Plot 14, MIDC Bhosari',
+  contact_name: 'Asha Rao',
+  contact_phone: '+919876543210',
+  city: null,
+};
+
 let api: InMemoryApi;
 
 beforeEach(() => {
   api = createInMemoryApi();
   api.centres.push(buildCentre());
+  api.stubResponse(DEFAULTS_ROUTE, () => defaults);
 });
 
 function openChooseCentre(overrides: Partial<JobDetail> = {}) {
@@ -61,6 +71,34 @@ test('a centre shows its capacity status', async () => {
   await openChooseCentre();
 
   expect(await screen.findByRole('radio')).toHaveTextContent(/Busy/);
+});
+
+test('a centre shows its usual turnaround and pass rate', async () => {
+  api.centres.splice(0, 1, buildCentre({ usual_turnaround_days: 3, pass_rate_percent: 96.8 }));
+  await openChooseCentre();
+
+  expect(await screen.findByText('Usually 3 days · 97% pass')).toBeOnTheScreen();
+});
+
+test('an invalid pickup phone is named under its field', async () => {
+  await openChooseCentre();
+  await userEvent.press(await screen.findByText('Pickup from Plot 14, MIDC Bhosari'));
+  fillFields({ 'Contact’s phone': '12345' });
+
+  pressButton('Use these details');
+
+  expect(await screen.findByText(/such as 98765 43210/)).toBeOnTheScreen();
+});
+
+test('the job can be sent when the pickup defaults do not load', async () => {
+  api.stubError(DEFAULTS_ROUTE, 500, 'error');
+  await openChooseCentre();
+  await screen.findByText(/Your pickup address did not load/);
+  await selectCentre();
+
+  await userEvent.press(getSendButton());
+
+  expect(await screen.findByText('Sent to Chakan Service Centre')).toBeOnTheScreen();
 });
 
 test('a typed city gives distances from its best match', async () => {

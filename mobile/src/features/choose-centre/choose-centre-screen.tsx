@@ -1,4 +1,4 @@
-import { selectJobCentre, type Centre, type JobDetail } from '@sootline/api-client';
+import { selectJobCentre, type Centre, type JobDetail, type Pickup } from '@sootline/api-client';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +6,10 @@ import { CentreList } from '@/components/centre-list';
 import { JobLoader } from '@/components/job-loader';
 import {
   Button,
+  Card,
   EmptyState,
   FailedState,
+  ListRow,
   Notice,
   Screen,
   showToast,
@@ -22,7 +24,9 @@ import { joinDetails } from '@/lib/format';
 import { getErrorMessage } from '@/localization';
 
 import { CityField } from './city-field';
+import { PickupCard } from './pickup-card';
 import { formatCityName, useOriginCity } from './use-origin-city';
+import { usePickupDefaults } from './use-pickup-defaults';
 
 export function ChooseCentreScreen(): ReactElement {
   const { t } = useTranslation('choose-centre');
@@ -33,7 +37,10 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation(['choose-centre', 'common']);
   const goBack = useGoBack();
   const isOnline = useIsOnline();
-  const origin = useOriginCity();
+  const pickupDefaults = usePickupDefaults(job.id);
+  const [editedPickup, setEditedPickup] = useState<Pickup>();
+  const pickup = editedPickup ?? pickupDefaults.data;
+  const origin = useOriginCity(pickupDefaults.data?.city ?? undefined);
   const centres = useCentres(origin.city?.id);
   const selection = useJobAction(job, selectJobCentre);
   const [selectedCentreId, setSelectedCentreId] = useState<string>();
@@ -54,7 +61,15 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
 
   function sendJob(centre: Centre) {
     selection.mutate(
-      { centre_id: centre.id },
+      {
+        centre_id: centre.id,
+        pickup: pickup && {
+          address: pickup.address,
+          contact_name: pickup.contact_name,
+          contact_phone: pickup.contact_phone,
+          city_id: origin.city?.id ?? null,
+        },
+      },
       {
         onSuccess: () => {
           showToast(t('sent', { centre: centre.name }));
@@ -71,6 +86,28 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
       return t('offline');
     }
     return selectedCentre ? undefined : t('selectionRequired');
+  }
+
+  function renderPickup() {
+    if (pickup) return <PickupCard pickup={pickup} onChange={setEditedPickup} />;
+    if (!pickupDefaults.isError) {
+      return (
+        <Card>
+          <ListRow icon="truck" title={t('pickup.title')} isBusy />
+        </Card>
+      );
+    }
+    return (
+      <Notice
+        tone="warning"
+        message={t('pickup.loadFailed')}
+        action={{
+          label: t('common:actions.retry'),
+          isBusy: pickupDefaults.isFetching,
+          onPress: pickupDefaults.refetch,
+        }}
+      />
+    );
   }
 
   function renderCentres() {
@@ -146,6 +183,7 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
         </>
       }
     >
+      {renderPickup()}
       <CityField origin={origin} />
       {renderCentres()}
     </Screen>

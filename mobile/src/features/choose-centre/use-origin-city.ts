@@ -23,11 +23,13 @@ export function formatCityName(city: City): string {
   return `${city.name}, ${city.state}`;
 }
 
-export function useOriginCity(): OriginCityState {
+/** `rememberedCity` counts as selected until the user types. */
+export function useOriginCity(rememberedCity: City | undefined): OriginCityState {
   const client = useApiClient();
-  const [typedText, setTypedText] = useState('');
-  const [selectedCity, selectCity] = useState<City>();
-  const search = useDebouncedSearch(typedText);
+  const [typedText, setTypedText] = useState<string>();
+  const [pickedCity, selectCity] = useState<City>();
+  const selectedCity = typedText === undefined ? rememberedCity : pickedCity;
+  const search = useDebouncedSearch(typedText ?? '');
   const isSearching = selectedCity === undefined && search.length >= MIN_SEARCH_LENGTH;
   const query = useQuery({
     queryKey: ['cities', search],
@@ -35,11 +37,12 @@ export function useOriginCity(): OriginCityState {
     select: (page) => page.results.slice(0, MAX_SUGGESTION_COUNT),
     enabled: isSearching,
     placeholderData: keepPreviousData,
+    meta: { isPersisted: false },
   });
   const suggestions = isSearching ? query.data : undefined;
 
   return {
-    text: selectedCity ? formatCityName(selectedCity) : typedText,
+    text: selectedCity ? formatCityName(selectedCity) : (typedText ?? ''),
     setText: (text) => {
       setTypedText(text);
       selectCity(undefined);

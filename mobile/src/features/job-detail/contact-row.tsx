@@ -1,26 +1,45 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, ListRow, showToast } from '@/components/ui';
+import { IconButton, ListRow, Row, showToast } from '@/components/ui';
 import { useServices } from '@/services/services-context';
 
 interface ContactRowProps {
   name: string;
   detail: string;
-  /** In E.164 format, or empty when there is none. */
-  phone: string;
+  /** In E.164 format. Without it, the row has no call button. */
+  phone?: string;
+  /** Follows the call button. */
+  accessory?: ReactNode;
 }
 
-export function ContactRow({ name, detail, phone }: ContactRowProps): ReactNode {
+export function ContactRow({ name, detail, phone, accessory }: ContactRowProps): ReactNode {
   const { t } = useTranslation('job-detail');
   const { linking } = useServices();
 
-  function startCall() {
-    linking.openUrl(`tel:${phone}`).catch(() => showToast(t('callFailed', { phone }), 'error'));
+  function startCall(phoneNumber: string) {
+    linking
+      .openUrl(`tel:${phoneNumber}`)
+      .catch(() => showToast(t('callFailed', { phone: phoneNumber }), 'error'));
   }
 
-  const callButton = (
-    <IconButton icon="call" color="contact" label={t('call', { name })} onPress={startCall} />
+  return (
+    <ListRow
+      title={name}
+      subtitle={detail}
+      trailing={
+        <Row>
+          {phone ? (
+            <IconButton
+              icon="call"
+              color="contact"
+              label={t('call', { name })}
+              onPress={() => startCall(phone)}
+            />
+          ) : null}
+          {accessory}
+        </Row>
+      }
+    />
   );
-  return <ListRow title={name} subtitle={detail} trailing={phone ? callButton : undefined} />;
 }

@@ -7,7 +7,12 @@ import { Button, ConfirmDialog } from '@/components/ui';
 
 import { useStageAction } from './use-stage-action';
 
-export function DeliveredActions({ job }: { job: JobDetail }): ReactNode {
+interface DeliveredActionsProps {
+  job: JobDetail;
+  isDisabled: boolean;
+}
+
+export function DeliveredActions({ job, isDisabled }: DeliveredActionsProps): ReactNode {
   const { t } = useTranslation('job-detail');
   const router = useRouter();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -15,11 +20,16 @@ export function DeliveredActions({ job }: { job: JobDetail }): ReactNode {
 
   return (
     <>
-      <Button label={t('close.action')} onPress={() => setIsConfirming(true)} />
+      <Button
+        label={t('close.action')}
+        isDisabled={isDisabled}
+        onPress={() => setIsConfirming(true)}
+      />
       {job.allowed_actions.includes('dispute') && (
         <Button
           label={t('issue.action')}
           variant="secondary"
+          isDisabled={isDisabled}
           onPress={() => router.push(`/jobs/${job.id}/raise-issue`)}
         />
       )}

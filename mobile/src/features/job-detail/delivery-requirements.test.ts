@@ -2,7 +2,7 @@ import type { JobStatus, MissingRequirement } from '@sootline/api-client';
 
 import { buildJobDetail, buildJobFilter } from '@/dev/in-memory-api';
 
-import { getBlockedReason } from './delivery-requirements';
+import { describeMissingRequirements } from './delivery-requirements';
 
 const MISSING_REPORT: MissingRequirement = {
   code: 'missing_report',
@@ -39,9 +39,11 @@ it.each([
   [[], [MISSING_REPORT], 'The report is still needed.'],
   [[], [], undefined],
 ])('describes serials %j with requirements %j', (serials, otherRequirements, expectedReason) => {
-  expect(getBlockedReason(buildJob(serials, otherRequirements))).toBe(expectedReason);
+  expect(describeMissingRequirements(buildJob(serials, otherRequirements))).toBe(expectedReason);
 });
 
 it('does not block a stage before Delivery', () => {
-  expect(getBlockedReason(buildJob(['F-01'], [MISSING_REPORT], 'QualityCheck'))).toBeUndefined();
+  expect(
+    describeMissingRequirements(buildJob(['F-01'], [MISSING_REPORT], 'QualityCheck')),
+  ).toBeUndefined();
 });

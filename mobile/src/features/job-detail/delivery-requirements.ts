@@ -34,7 +34,7 @@ function formatSerials(serials: string[]): string {
 }
 
 /** Say why the job cannot advance to Delivery. Return undefined when nothing blocks its next stage. */
-export function getBlockedReason(job: JobDetail): string | undefined {
+export function describeMissingRequirements(job: JobDetail): string | undefined {
   if (job.next_status !== 'Delivery') return undefined;
   const serials = job.filters
     .filter((filter) => getFilterRequirement(job, filter) !== undefined)

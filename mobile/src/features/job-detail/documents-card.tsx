@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider, ListRow } from '@/components/ui';
 import { useFileActions } from '@/hooks/use-file-actions';
 import { useReportDownload } from '@/hooks/use-report-download';
-import { formatFileSize, formatTimestamp } from '@/lib/format';
+import { formatFileSize } from '@/lib/format';
 import { getAfterImages, getImagesOfKind, getPhotoViewerHref } from '@/lib/job-images';
+
+import { EarlierReportsRow, ReportRow } from './report-rows';
 
 export function DocumentsCard({ job, report }: { job: JobDetail; report: JobReport }): ReactNode {
   const { t } = useTranslation(['job-detail', 'common']);
@@ -27,12 +29,7 @@ export function DocumentsCard({ job, report }: { job: JobDetail; report: JobRepo
         onPress={() => runAction('share')}
       />
       <Divider />
-      <ListRow
-        icon="document"
-        title={t('documents.view')}
-        subtitle={formatTimestamp(report.created_at)}
-        onPress={() => router.push(`/jobs/${job.id}/report`)}
-      />
+      <ReportRow jobId={job.id} report={report} icon="document" title={t('documents.view')} />
       {firstAfterImage && (
         <>
           <Divider />
@@ -45,6 +42,7 @@ export function DocumentsCard({ job, report }: { job: JobDetail; report: JobRepo
           />
         </>
       )}
+      <EarlierReportsRow job={job} />
     </Card>
   );
 }

@@ -2,8 +2,10 @@ import type { JobDetail } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui';
+import { PhotoGrid } from '@/components/photo-grid';
+import { Card, Notice } from '@/components/ui';
 import { formatTimestamp } from '@/lib/format';
+import { getEventImages } from '@/lib/job-images';
 
 import { findExplainingEvent, getEventDetails, getEventTitle } from './job-events';
 
@@ -14,14 +16,22 @@ export function EventNotice({ job }: { job: JobDetail }): ReactNode {
   if (!event) return null;
   // The headline already names these two statuses.
   const hasEnded = job.status === 'Rejected' || job.status === 'Cancelled';
+  const images = getEventImages(job, event);
 
   return (
-    <Notice
-      tone={event.action === 'transfer' ? 'info' : 'warning'}
-      title={
-        hasEnded ? t('event.reasonFrom', { name: event.actor_name }) : getEventTitle(job, event)
-      }
-      message={getEventDetails(job, event) || formatTimestamp(event.occurred_at)}
-    />
+    <>
+      <Notice
+        tone={event.action === 'transfer' ? 'info' : 'warning'}
+        title={
+          hasEnded ? t('event.reasonFrom', { name: event.actor_name }) : getEventTitle(job, event)
+        }
+        message={getEventDetails(job, event) || formatTimestamp(event.occurred_at)}
+      />
+      {images.length > 0 && (
+        <Card title={t('photos.issueTitle')}>
+          <PhotoGrid jobId={job.id} images={images} />
+        </Card>
+      )}
+    </>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Card,
   Chip,
+  Divider,
   ListRow,
   Notice,
   RemoteImage,
@@ -15,10 +16,12 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, joinDetails } from '@/lib/format';
 import { getAfterImages, getImagesOfKind, getPhotoViewerHref } from '@/lib/job-images';
 import { formatMeasurement, formatReduction, getVerdictLabel } from '@/lib/qc-result-text';
 import { colors, radii, spacing } from '@/theme';
+
+import { EarlierRounds } from './earlier-rounds';
 
 interface FilterResultCardProps {
   job: JobDetail;
@@ -28,18 +31,32 @@ interface FilterResultCardProps {
 
 const PHOTO_COUNT = 2;
 
-/** An intake photo is known to show `filter` only when the job has no other filter. */
+/** An intake photo shows `filter` when it is tied to it, or when the job has no other filter. */
 function getResultImages(job: JobDetail, filter: JobFilter): JobImage[] {
-  const beforeImages = job.filters.length === 1 ? getImagesOfKind(job, 'intake').slice(0, 1) : [];
+  const intakeImages = getImagesOfKind(job, 'intake');
+  const tiedImages = intakeImages.filter((image) => image.filter_id === filter.id);
+  const isOnlyFilter = job.filters.length === 1;
+  const beforeImages = (tiedImages.length === 0 && isOnlyFilter ? intakeImages : tiedImages).slice(
+    0,
+    1,
+  );
   return [...beforeImages, ...getAfterImages(job, filter)].slice(0, PHOTO_COUNT);
 }
 
 export function FilterResultCard({ job, filter, hasQcLink }: FilterResultCardProps): ReactNode {
-  const { t } = useTranslation(['job-detail', 'job']);
+  const { t } = useTranslation(['job-detail', 'job', 'qc-entry']);
   const router = useRouter();
   const images = getResultImages(job, filter);
   const afterLabel = t(filter.is_not_cleaned ? 'results.inspection' : 'results.after');
   const isSinglePhoto = images.length === 1;
+  const method = filter.cleaning_method && t(`qc-entry:method.${filter.cleaning_method}`);
+  const roundDetails = joinDetails(
+    filter.round_number > 1 && t('job:round', { number: filter.round_number }),
+    method && t('results.method', { method }),
+    filter.checked_by_name && t('results.checkedBy', { name: filter.checked_by_name }),
+  );
+  // A filter's history lists only delivered cleanings.
+  const hasHistory = job.events.some((event) => event.to_status === 'Delivered');
 
   return (
     <Card
@@ -73,6 +90,11 @@ export function FilterResultCard({ job, filter, hasQcLink }: FilterResultCardPro
         })}
       </Row>
       <ResultTiles filter={filter} />
+      {roundDetails !== '' && (
+        <Text variant="caption" color="textSecondary">
+          {roundDetails}
+        </Text>
+      )}
       {filter.failure_reason && (
         <Notice
           tone="warning"
@@ -80,10 +102,20 @@ export function FilterResultCard({ job, filter, hasQcLink }: FilterResultCardPro
           message={filter.failure_note || t('results.failedAdvice')}
         />
       )}
+      <EarlierRounds job={job} filter={filter} />
+      {(hasQcLink || hasHistory) && <Divider />}
       {hasQcLink && (
         <ListRow
+          icon="jobs"
           title={t('results.viewQc')}
           onPress={() => router.push(`/jobs/${job.id}/filters/${filter.id}`)}
+        />
+      )}
+      {hasHistory && (
+        <ListRow
+          icon="history"
+          title={t('results.history')}
+          onPress={() => router.push(`/filters/${filter.serial}`)}
         />
       )}
     </Card>

@@ -8,7 +8,18 @@ import { Button, Notice, ReasonSheet, Row, useGoBack } from '@/components/ui';
 
 import { useStageAction } from './use-stage-action';
 
-export function IncomingActions({ job }: { job: JobDetail }): ReactNode {
+interface IncomingActionsProps {
+  job: JobDetail;
+  /** An ISO date, or empty for none. */
+  promisedDate: string;
+  isDisabled: boolean;
+}
+
+export function IncomingActions({
+  job,
+  promisedDate,
+  isDisabled,
+}: IncomingActionsProps): ReactNode {
   const { t } = useTranslation('job-detail');
   const router = useRouter();
   const goBack = useGoBack();
@@ -29,14 +40,17 @@ export function IncomingActions({ job }: { job: JobDetail }): ReactNode {
       <Button
         label={t('accept.action')}
         isBusy={acceptance.isBusy}
-        onPress={() => acceptance.sendAction({}, t('accept.done'))}
+        isDisabled={isDisabled}
+        onPress={() =>
+          acceptance.sendAction({ promised_date: promisedDate || null }, t('accept.done'))
+        }
       />
       <Row>
         {job.allowed_actions.includes('transfer') && (
           <Button
             label={t('transfer.action')}
             variant="secondary"
-            isDisabled={acceptance.isBusy}
+            isDisabled={isDisabled || acceptance.isBusy}
             onPress={() => router.push(`/jobs/${job.id}/transfer`)}
             style={styles.button}
           />
@@ -45,7 +59,7 @@ export function IncomingActions({ job }: { job: JobDetail }): ReactNode {
           <Button
             label={t('reject.action')}
             variant="secondary"
-            isDisabled={acceptance.isBusy}
+            isDisabled={isDisabled || acceptance.isBusy}
             onPress={() => setIsRejecting(true)}
             style={styles.button}
           />

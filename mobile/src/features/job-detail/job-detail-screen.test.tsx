@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildJobDetail,
   buildJobFilter,
+  buildJobImage,
   buildStageEvent,
   createInMemoryApi,
 } from '@/dev/in-memory-api';
@@ -43,6 +44,32 @@ describe('in progress', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Call Chakan Service Centre' }));
 
     expect(services.linking.openUrl).toHaveBeenCalledWith('tel:+912026123456');
+  });
+
+  it('counts the comments on the message button', async () => {
+    await renderJob('oem', buildCentreJob({ status: 'Accepted', comment_count: 3 }));
+
+    expect(await screen.findByRole('button', { name: 'Comments, 3' })).toBeVisible();
+  });
+
+  it('says when the promised date has passed', async () => {
+    await renderJob(
+      'oem',
+      buildCentreJob({ status: 'Processing', promised_date: '2024-03-07', is_overdue: true }),
+    );
+
+    expect(await screen.findByText(/^Expected by Thu, 7 Mar · \d+ days overdue$/)).toBeVisible();
+  });
+
+  it.each([
+    ['Submitted', 'Edit job'],
+    ['Rejected', 'Edit and resubmit'],
+  ] as const)('opens the form of a %s job on "%s"', async (status, label) => {
+    await renderJob('oem', buildJobDetail({ status, can_edit: true }));
+
+    fireEvent.press(await screen.findByRole('button', { name: label }));
+
+    expect(await screen.findByLabelText('Filter 1 serial')).toBeVisible();
   });
 
   it('shows no odometer for a machine that has only engine hours', async () => {
@@ -119,6 +146,40 @@ describe('delivered', () => {
 
     await screen.findByText('Both filters passed');
     expect(screen.queryByText('Before')).toBeNull();
+  });
+
+  it('shows the intake photo that is tied to a filter as its before photo', async () => {
+    const [tiedFilter, otherFilter] = [buildPassedFilter(), buildPassedFilter()];
+    const images = [buildJobImage({ filter_id: tiedFilter.id })];
+    await renderJob('oem', buildDeliveredJob({ filters: [tiedFilter, otherFilter], images }));
+
+    expect(await screen.findByLabelText(/^Before photo of/)).toHaveAccessibleName(
+      `Before photo of ${tiedFilter.serial}`,
+    );
+  });
+
+  it('shows the cleaning method and the earlier rounds of a filter', async () => {
+    const firstRound = buildPassedFilter({ qc_pass: false, failure_reason: 'still_restricted' });
+    const filter = buildPassedFilter({
+      round_number: 2,
+      cleaning_method: 'thermal',
+      earlier_rounds: [firstRound],
+    });
+    await renderJob('oem', buildDeliveredJob({ filters: [filter] }));
+
+    expect(await screen.findByText('Round 2 · Thermal cleaning')).toBeVisible();
+    expect(screen.getByText('Round 1 · Failed')).toBeVisible();
+  });
+
+  it('starts a new job from a closed one on Send again', async () => {
+    const job = buildDeliveredJob({ status: 'Closed', allowed_actions: [] });
+    await renderJob('oem', job);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Send again' }));
+
+    expect(await screen.findByLabelText('Filter 1 serial')).toHaveDisplayValue(
+      job.filters[0]!.serial,
+    );
   });
 
   it('sends nothing when closing is not confirmed', async () => {

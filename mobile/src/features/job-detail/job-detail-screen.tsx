@@ -1,19 +1,21 @@
-import type { JobDetail } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobLoader } from '@/components/job-loader';
-import { StageProgress } from '@/components/stage-progress';
-import { Button, Card, Column, Divider, Text } from '@/components/ui';
+import { Button, Card, Text } from '@/components/ui';
+import { useCurrentUser } from '@/hooks/use-current-user';
 
-import { ContactRow } from './contact-row';
 import { DeliveredActions } from './delivered-actions';
 import { EventNotice } from './event-notice';
+import { JobOptionsCard } from './job-options-card';
 import { JobResults } from './job-results';
 import { JobScreen, type LoadedJobProps } from './job-screen';
+import { CentreContactRow, ResultsHeadline, StatusCard } from './oem-status';
+import { PickupCard } from './pickup-card';
 import { StageTimeline } from './stage-timeline';
 import { FiltersCard, IntakePhotosCard, NotesCard, VehicleCard } from './submission-cards';
+import { useOfflineReason } from './use-blocked-reason';
 
 export function JobDetailScreen(): ReactNode {
   const { t } = useTranslation('job-detail');
@@ -27,21 +29,59 @@ export function JobDetailScreen(): ReactNode {
 function OemJobDetail({ job, refreshError }: LoadedJobProps) {
   const { t } = useTranslation('job-detail');
   const router = useRouter();
-  const isDelivered = job.status === 'Delivered' || job.status === 'Closed';
+  const canSubmitJobs = useCurrentUser().organisation?.status === 'Approved';
+  const offlineReason = useOfflineReason();
+  const isDisabled = offlineReason !== undefined;
+  const isClosed = job.status === 'Closed';
+  const isDelivered = job.status === 'Delivered' || isClosed;
   // The server sends an OEM no verdict until a round has reached Delivery.
   const hasResults = job.filters.some((filter) => filter.qc_pass !== null);
 
-  const footer = job.allowed_actions.includes('select_centre') ? (
-    <Button
-      label={t('chooseCentre')}
-      onPress={() => router.push(`/jobs/${job.id}/choose-centre`)}
-    />
-  ) : (
-    job.allowed_actions.includes('close') && <DeliveredActions job={job} />
-  );
+  function renderFooter() {
+    if (job.allowed_actions.includes('select_centre')) {
+      return (
+        <Button
+          label={t('chooseCentre')}
+          isDisabled={isDisabled}
+          onPress={() => router.push(`/jobs/${job.id}/choose-centre`)}
+        />
+      );
+    }
+    if (job.allowed_actions.includes('close')) {
+      return <DeliveredActions job={job} isDisabled={isDisabled} />;
+    }
+    if (canSubmitJobs && job.can_edit) {
+      const isRejected = job.status === 'Rejected';
+      return (
+        <Button
+          label={t(isRejected ? 'editAndResubmit' : 'edit')}
+          icon="edit"
+          variant={isRejected ? 'primary' : 'secondary'}
+          isDisabled={isDisabled}
+          onPress={() => router.push(`/jobs/${job.id}/edit`)}
+        />
+      );
+    }
+    if (canSubmitJobs && isClosed) {
+      return (
+        <Button
+          label={t('sendAgain')}
+          icon="repeat"
+          onPress={() => router.push({ pathname: '/jobs/new', params: { jobId: job.id } })}
+        />
+      );
+    }
+    return null;
+  }
 
   return (
-    <JobScreen job={job} refreshError={refreshError} footer={footer}>
+    <JobScreen
+      job={job}
+      refreshError={refreshError}
+      footer={renderFooter()}
+      // Send again starts a draft, which needs no connection.
+      footerHint={isClosed ? undefined : offlineReason}
+    >
       {isDelivered ? <ResultsHeadline job={job} /> : <StatusCard job={job} />}
       <EventNotice job={job} />
       {hasResults && !isDelivered && (
@@ -50,65 +90,18 @@ function OemJobDetail({ job, refreshError }: LoadedJobProps) {
         </Text>
       )}
       {hasResults && <JobResults job={job} />}
-      {isDelivered && job.centre && (
+      {isDelivered && (
         <Card>
-          <ContactRow name={job.centre.name} detail={job.centre.city} phone={job.centre.phone} />
+          <CentreContactRow job={job} />
         </Card>
       )}
       <StageTimeline job={job} />
+      <JobOptionsCard job={job} />
+      <PickupCard job={job} />
       <VehicleCard job={job} />
       {!hasResults && <FiltersCard job={job} />}
       <IntakePhotosCard job={job} title={t('photos.oemTitle')} />
       <NotesCard job={job} />
     </JobScreen>
   );
-}
-
-function Headline({ title, message }: { title: string; message: string }) {
-  return (
-    <Column gap="xs">
-      <Text variant="title" role="heading">
-        {title}
-      </Text>
-      <Text color="textSecondary">{message}</Text>
-    </Column>
-  );
-}
-
-function StatusCard({ job }: { job: JobDetail }) {
-  const { t } = useTranslation('job-detail');
-
-  return (
-    <Card>
-      <Headline
-        title={t(`oemStatus.${job.status}.title`)}
-        message={t(`oemStatus.${job.status}.message`)}
-      />
-      <StageProgress status={job.status} />
-      {job.centre && (
-        <>
-          <Divider />
-          <ContactRow name={job.centre.name} detail={job.centre.city} phone={job.centre.phone} />
-        </>
-      )}
-    </Card>
-  );
-}
-
-function ResultsHeadline({ job }: { job: JobDetail }) {
-  const { t } = useTranslation('job-detail');
-  const filterCount = job.filters.length;
-  const failedCount = job.filters.filter((filter) => filter.qc_pass === false).length;
-
-  function getTitle() {
-    if (failedCount > 0 && failedCount < filterCount) {
-      return t('results.someFailed', { failedCount, filterCount });
-    }
-    const verdict = failedCount === 0 ? 'Passed' : 'Failed';
-    return filterCount === 2
-      ? t(`results.both${verdict}`)
-      : t(`results.all${verdict}`, { count: filterCount });
-  }
-
-  return <Headline title={getTitle()} message={t(`oemStatus.${job.status}.message`)} />;
 }

@@ -1,6 +1,10 @@
-import type { JobDetail, JobStatus, StageEvent } from '@sootline/api-client';
+import type { JobDetail, JobStatus, PromisedDateChange, StageEvent } from '@sootline/api-client';
 
+import { formatTimestamp, joinDetails } from '@/lib/format';
+import { formatDay } from '@/lib/promised-date';
 import { i18n } from '@/localization';
+
+import { describeShipment } from './shipment';
 
 const STAGE_ORDER: JobStatus[] = [
   'Submitted',
@@ -60,6 +64,36 @@ export function getEventDetails(job: JobDetail, event: StageEvent): string {
     serials.length > 0 &&
     i18n.t('job-detail:event.filters', { count: serials.length, serials: serials.join(', ') });
   return [event.note, filterLine].filter(Boolean).join('\n');
+}
+
+function describeDateChange(change: PromisedDateChange): string {
+  const day = formatDay(change.promised_date);
+  const summary = change.previous_date
+    ? i18n.t('job-detail:promisedDate.timelineMoved', {
+        day,
+        previousDay: formatDay(change.previous_date),
+      })
+    : i18n.t('job-detail:promisedDate.timelineSet', { day });
+  return joinDetails(summary, change.reason);
+}
+
+/** Return the event's details, its shipment, and the date changes made until the next event. */
+export function getTimelineDetails(job: JobDetail, event: StageEvent): string {
+  const { shipment } = event;
+  const dateChanges = job.promised_date_changes.filter(
+    (change) =>
+      job.events.findLast(
+        ({ occurred_at }) => new Date(occurred_at) <= new Date(change.occurred_at),
+      ) === event,
+  );
+  const lines = [
+    shipment && describeShipment(shipment),
+    shipment?.corrected_at &&
+      i18n.t('job-detail:shipment.corrected', { time: formatTimestamp(shipment.corrected_at) }),
+    getEventDetails(job, event),
+    ...dateChanges.map(describeDateChange),
+  ];
+  return lines.filter(Boolean).join('\n');
 }
 
 /** Return the event whose reason explains the job's current state, if there is one. */

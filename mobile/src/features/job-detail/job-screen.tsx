@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobStatusChip } from '@/components/job-status-chip';
+import { PendingWriteCards } from '@/components/pending-write-cards';
 import { Notice, Screen, useGoBack } from '@/components/ui';
 import { refreshJob } from '@/hooks/job-queries';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorMessage } from '@/localization';
 
 export interface LoadedJobProps {
@@ -29,6 +31,7 @@ export function JobScreen({
   const { t } = useTranslation(['job-detail', 'common']);
   const queryClient = useQueryClient();
   const goBack = useGoBack();
+  const isOnline = useIsOnline();
   const refetchJob = () => refreshJob(queryClient, job.id);
 
   return (
@@ -40,7 +43,8 @@ export function JobScreen({
       onRefresh={refetchJob}
       {...footerProps}
     >
-      {refreshError && (
+      {/* Offline, the banner already says that the job may be out of date. */}
+      {refreshError && isOnline && (
         <Notice
           tone="warning"
           title={t('refreshFailed')}
@@ -48,6 +52,7 @@ export function JobScreen({
           action={{ label: t('common:actions.retry'), onPress: refetchJob }}
         />
       )}
+      <PendingWriteCards jobId={job.id} />
       {children}
     </Screen>
   );

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '@/dev/testing/interactions';
-import { buildDeliveredJob, renderJob } from '@/dev/testing/job-screens';
+import { buildDeliveredJob, renderJob, takePhoto } from '@/dev/testing/job-screens';
 
 const DISPUTE_ROUTE = 'POST /jobs/:id/dispute';
 
@@ -26,6 +26,7 @@ it('sends the reason and the selected filters, then returns to the job', async (
     from_status: 'Delivered',
     reason: 'The lamp is on again.',
     filter_ids: [job.filters[1]!.id],
+    image_ids: [],
   });
 });
 
@@ -54,6 +55,21 @@ it('keeps the reason when sending fails', async () => {
 
   await screen.findByRole('alert');
   expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue('The lamp is on again.');
+});
+
+it('uploads a photo once when sending is repeated', async () => {
+  const { api } = await openRaiseIssue();
+  const removeStub = api.stubError(DISPUTE_ROUTE, 500, 'error');
+  fillFields({ 'What is wrong?': 'The lamp is on again.' });
+  await takePhoto();
+  pressButton('Send Issue');
+  await screen.findByRole('alert');
+
+  removeStub();
+  pressButton('Send Issue');
+
+  await waitFor(() => expect(api.listRequests(DISPUTE_ROUTE)).toHaveLength(2));
+  expect(api.listRequests('POST /jobs/:id/images')).toHaveLength(1);
 });
 
 it('asks before discarding a typed reason', async () => {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { disputeJob, type JobDetail } from '@sootline/api-client';
+import { disputeJob, type DisputeRequest, type JobDetail } from '@sootline/api-client';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +7,19 @@ import { z } from 'zod';
 
 import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
 import { JobLoader } from '@/components/job-loader';
+import { PhotoPicker } from '@/components/photo-picker';
 import { Button, Card, FormTextField, Notice, Screen, Text, useGoBack } from '@/components/ui';
 import { useGoBackWhen } from '@/hooks/use-go-back-when';
 import { joinDetails } from '@/lib/format';
 import { createNoteSchema } from '@/lib/note-schema';
+import { useIsImportingPhotos } from '@/stores/submission-queue-context';
 
 import { FilterCheckboxes } from './filter-checkboxes';
+import { useAttachedPhotos } from './use-attached-photos';
+import { useOfflineReason } from './use-blocked-reason';
 import { useStageAction } from './use-stage-action';
+
+const MAX_PHOTO_COUNT = 10;
 
 export function RaiseIssueScreen(): ReactNode {
   const { t } = useTranslation('job-detail');
@@ -32,8 +38,17 @@ function RaiseIssueForm({ job }: { job: JobDetail }) {
   });
   const { isDirty } = useFormState({ control: form.control });
   const [isSent, setIsSent] = useState(false);
-  const { sendAction, isBusy, errorMessage } = useStageAction(job, disputeJob);
-  const isAllowed = job.allowed_actions.includes('dispute');
+  const { pickerProps, photoCount, uploadPhotos } = useAttachedPhotos(job.id, 'dispute');
+  const isImportingPhotos = useIsImportingPhotos();
+  const { sendAction, isBusy, errorMessage } = useStageAction<DisputeRequest>(
+    job,
+    async (client, jobId, body) =>
+      disputeJob(client, jobId, { ...body, image_ids: await uploadPhotos() }),
+  );
+  const offlineReason = useOfflineReason();
+  const disabledReason = job.allowed_actions.includes('dispute')
+    ? offlineReason
+    : t('issue.unavailable');
   useGoBackWhen(isSent);
 
   async function sendIssue({ reason }: { reason: string }) {
@@ -46,14 +61,14 @@ function RaiseIssueForm({ job }: { job: JobDetail }) {
       title={t('issue.action')}
       subtitle={joinDetails(job.vehicle_registration, job.ticket_number)}
       onBack={goBack}
-      footerHint={isAllowed ? undefined : t('issue.unavailable')}
+      footerHint={disabledReason}
       footer={
         <>
           {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
           <Button
             label={t('issue.submit')}
-            isBusy={isBusy}
-            isDisabled={!isAllowed}
+            isBusy={isBusy || isImportingPhotos}
+            isDisabled={disabledReason !== undefined}
             onPress={form.handleSubmit(sendIssue)}
           />
         </>
@@ -74,7 +89,13 @@ function RaiseIssueForm({ job }: { job: JobDetail }) {
           <FilterCheckboxes filters={job.filters} selectedIds={filterIds} onChange={setFilterIds} />
         </Card>
       )}
-      <DiscardChangesDialog hasChanges={isDirty && !isSent} />
+      <Card
+        title={t('issue.photos')}
+        accessory={t('issue.photoCount', { photoCount, maxCount: MAX_PHOTO_COUNT })}
+      >
+        <PhotoPicker {...pickerProps} maxCount={MAX_PHOTO_COUNT} />
+      </Card>
+      <DiscardChangesDialog hasChanges={(isDirty || photoCount > 0) && !isSent} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow, ReasonSheet } from '@/components/ui';
 
 import { FilterCheckboxes } from './filter-checkboxes';
+import { useBlockedReason } from './use-blocked-reason';
 import { useStageAction } from './use-stage-action';
 
 export function ReworkCard({ job }: { job: JobDetail }): ReactNode {
@@ -12,6 +13,7 @@ export function ReworkCard({ job }: { job: JobDetail }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [filterIds, setFilterIds] = useState(job.filters.map(({ id }) => id));
   const { sendAction, isBusy, errorMessage } = useStageAction(job, reworkJob);
+  const blockedReason = useBlockedReason(job);
 
   function sendRework(reason: string) {
     if (filterIds.length > 0) void sendAction({ reason, filter_ids: filterIds }, t('rework.done'));
@@ -22,8 +24,8 @@ export function ReworkCard({ job }: { job: JobDetail }): ReactNode {
       <ListRow
         icon="rework"
         title={t('rework.action')}
-        subtitle={t('rework.subtitle')}
-        onPress={() => setIsSheetOpen(true)}
+        subtitle={blockedReason ?? t('rework.subtitle')}
+        onPress={blockedReason === undefined ? () => setIsSheetOpen(true) : undefined}
       />
       <ReasonSheet
         isOpen={isSheetOpen}

@@ -1,21 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobLoader } from '@/components/job-loader';
 import { StageProgress } from '@/components/stage-progress';
-import { Card, Divider, Text } from '@/components/ui';
+import { Card, Divider, Notice, Text } from '@/components/ui';
 
 import { AdvanceAction } from './advance-action';
+import { CommentsButton } from './comments-button';
 import { ContactRow } from './contact-row';
 import { DeliveryChecklist } from './delivery-checklist';
-import { getBlockedReason } from './delivery-requirements';
+import { describeMissingRequirements } from './delivery-requirements';
 import { EventNotice } from './event-notice';
 import { IncomingActions } from './incoming-actions';
 import { JobResults } from './job-results';
 import { JobScreen, type LoadedJobProps } from './job-screen';
+import { PickupCard } from './pickup-card';
+import { PromisedDateField } from './promised-date-field';
+import { PromisedDateRow } from './promised-date-row';
 import { ReworkCard } from './rework-card';
 import { StageTimeline } from './stage-timeline';
 import { FiltersCard, IntakePhotosCard, NotesCard, VehicleCard } from './submission-cards';
+import { useBlockedReason } from './use-blocked-reason';
 
 export function StaffJobDetailScreen(): ReactNode {
   const { t } = useTranslation('job-detail');
@@ -28,10 +33,21 @@ export function StaffJobDetailScreen(): ReactNode {
 
 function StaffJobDetail({ job, refreshError }: LoadedJobProps) {
   const { t } = useTranslation('job-detail');
-  const blockedReason = getBlockedReason(job);
+  const blockedReason = useBlockedReason(job) ?? describeMissingRequirements(job);
+  const isIncoming = job.allowed_actions.includes('accept');
+  const [chosenDate, setChosenDate] = useState<string>();
+  const promisedDate = chosenDate ?? job.suggested_promised_date ?? '';
 
   function renderFooter() {
-    if (job.allowed_actions.includes('accept')) return <IncomingActions job={job} />;
+    if (isIncoming) {
+      return (
+        <IncomingActions
+          job={job}
+          promisedDate={promisedDate}
+          isDisabled={blockedReason !== undefined}
+        />
+      );
+    }
     if (!job.allowed_actions.includes('advance') || !job.next_status) return null;
     // The key closes the sheet when the status changes, so it never confirms another stage.
     return (
@@ -57,6 +73,14 @@ function StaffJobDetail({ job, refreshError }: LoadedJobProps) {
       footer={renderFooter()}
       footerHint={blockedReason}
     >
+      {job.is_vehicle_off_road && (
+        <Notice
+          tone="danger"
+          icon="offRoad"
+          title={t('offRoad.title')}
+          message={t('offRoad.staffMessage')}
+        />
+      )}
       <Card>
         <StageProgress status={job.status} />
         <Text variant="detail">{t(`staffStatus.${job.status}`)}</Text>
@@ -65,13 +89,32 @@ function StaffJobDetail({ job, refreshError }: LoadedJobProps) {
           name={job.organisation.name}
           detail={job.contact.name}
           phone={job.contact.phone}
+          accessory={<CommentsButton job={job} />}
         />
+        {isIncoming && (
+          <PromisedDateField
+            value={promisedDate}
+            onChange={setChosenDate}
+            suggestedDate={job.suggested_promised_date}
+            hint={t(
+              promisedDate === job.suggested_promised_date
+                ? 'promisedDate.suggestedHint'
+                : 'promisedDate.acceptHint',
+            )}
+            isOptional
+          />
+        )}
+        {/* The key closes and clears the sheet once the date has changed. */}
+        {job.can_change_promised_date && <PromisedDateRow key={job.promised_date} job={job} />}
       </Card>
       <EventNotice job={job} />
+      {/* The address comes first, except while the filters are on the bench. */}
+      {!job.can_edit_qc && <PickupCard job={job} canCall />}
       {renderFilters()}
       {job.allowed_actions.includes('rework') && <ReworkCard job={job} />}
       <IntakePhotosCard job={job} title={t('photos.staffTitle')} />
       <NotesCard job={job} />
+      {job.can_edit_qc && <PickupCard job={job} canCall />}
       <VehicleCard job={job} />
       <StageTimeline job={job} />
     </JobScreen>

@@ -1,13 +1,19 @@
-import type { JobDetail, JobStatus } from '@sootline/api-client';
-import type { ReactNode } from 'react';
+import type { JobDetail, JobStatus, StageEvent } from '@sootline/api-client';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { PhotoGrid } from '@/components/photo-grid';
 import { TimelineStep, type StepState } from '@/components/timeline-step';
-import { Card } from '@/components/ui';
+import { Button, Card } from '@/components/ui';
 import { formatTimestamp, joinDetails } from '@/lib/format';
+import { getEventImages } from '@/lib/job-images';
+import { spacing } from '@/theme';
 
-import { getEventDetails, getEventTitle, getUpcomingStages } from './job-events';
+import { getEventTitle, getTimelineDetails, getUpcomingStages } from './job-events';
+import { getShipmentKind } from './shipment';
+import { ShipmentSheet } from './shipment-sheet';
+import { useOfflineReason } from './use-blocked-reason';
 
 function getLatestStepState(status: JobStatus): StepState {
   if (status === 'Rejected' || status === 'Cancelled') return 'stopped';
@@ -22,16 +28,22 @@ export function StageTimeline({ job }: { job: JobDetail }): ReactNode {
   return (
     <Card title={t('timeline.title')}>
       <View>
-        {job.events.map((event) => (
-          <TimelineStep
-            key={event.id}
-            state={event === latestEvent ? getLatestStepState(job.status) : 'done'}
-            title={getEventTitle(job, event)}
-            caption={joinDetails(formatTimestamp(event.occurred_at), event.actor_name)}
-            details={getEventDetails(job, event)}
-            isLast={event === latestEvent && upcomingStages.length === 0}
-          />
-        ))}
+        {job.events.map((event) => {
+          const images = getEventImages(job, event);
+          return (
+            <TimelineStep
+              key={event.id}
+              state={event === latestEvent ? getLatestStepState(job.status) : 'done'}
+              title={getEventTitle(job, event)}
+              caption={joinDetails(formatTimestamp(event.occurred_at), event.actor_name)}
+              details={getTimelineDetails(job, event)}
+              isLast={event === latestEvent && upcomingStages.length === 0}
+            >
+              {images.length > 0 && <PhotoGrid jobId={job.id} images={images} />}
+              {event.can_edit_shipment && <ShipmentEditButton job={job} event={event} />}
+            </TimelineStep>
+          );
+        })}
         {upcomingStages.map((stage) => (
           <TimelineStep
             key={stage}
@@ -44,3 +56,41 @@ export function StageTimeline({ job }: { job: JobDetail }): ReactNode {
     </Card>
   );
 }
+
+function ShipmentEditButton({ job, event }: { job: JobDetail; event: StageEvent }) {
+  const { t } = useTranslation(['job-detail', 'common']);
+  const isOffline = useOfflineReason() !== undefined;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const kind = getShipmentKind(event.to_status);
+  if (!kind) return null;
+  const label = t(event.shipment ? 'shipment.correct' : 'shipment.add');
+
+  return (
+    <>
+      <Button
+        label={label}
+        accessibilityLabel={t('shipment.buttonLabel', {
+          label,
+          stage: t(`common:status.${event.to_status}`),
+        })}
+        variant="text"
+        isDisabled={isOffline}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.editButton}
+      />
+      {/* The key restarts the form from the saved values after each correction. */}
+      <ShipmentSheet
+        key={event.shipment?.corrected_at}
+        job={job}
+        event={event}
+        kind={kind}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  editButton: { alignSelf: 'flex-start', marginVertical: -spacing.sm },
+});

@@ -17,6 +17,7 @@ import {
 import { useCentres } from '@/hooks/use-centres';
 import { joinDetails } from '@/lib/format';
 
+import { useOfflineReason } from './use-blocked-reason';
 import { useStageAction } from './use-stage-action';
 
 export function TransferScreen(): ReactNode {
@@ -32,6 +33,7 @@ function TransferForm({ job }: { job: JobDetail }) {
   const [selectedCentre, setSelectedCentre] = useState<Centre | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { sendAction, isBusy, errorMessage } = useStageAction(job, transferJob);
+  const offlineReason = useOfflineReason();
   const otherCentres = centresQuery.data?.filter(({ id }) => id !== job.centre?.id);
 
   function getDisabledReason() {
@@ -77,7 +79,7 @@ function TransferForm({ job }: { job: JobDetail }) {
     );
   }
 
-  const disabledReason = getDisabledReason();
+  const disabledReason = offlineReason ?? getDisabledReason();
   return (
     <Screen
       title={t('transfer.title')}

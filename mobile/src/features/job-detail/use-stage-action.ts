@@ -1,28 +1,29 @@
-import { hasErrorCode } from '@sootline/api-client';
+import { hasErrorCode, type JobDetail } from '@sootline/api-client';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { showToast } from '@/components/ui';
-import { useJobAction } from '@/hooks/job-queries';
+import { useJobAction, useJobUpdate } from '@/hooks/job-queries';
 import { getErrorMessage } from '@/localization';
 
-interface StageAction<Body> {
+interface JobWrite<Body> {
   /** Resolve to true when the server applied the action. Never rejects. */
   sendAction: (body: Body, successMessage: string) => Promise<boolean>;
   isBusy: boolean;
   errorMessage: string | undefined;
 }
 
-/** `useJobAction` with the feedback that every action on a job screen gives. */
-export function useStageAction<Body extends object>(
-  ...parameters: Parameters<typeof useJobAction<Body>>
-): StageAction<Body> {
-  const { mutateAsync, isPending, error } = useJobAction(...parameters);
+function addFeedback<Body>(mutation: UseMutationResult<JobDetail, Error, Body>): JobWrite<Body> {
+  const { mutateAsync, isPending, error } = mutation;
 
   async function sendAction(body: Body, successMessage: string): Promise<boolean> {
     try {
       await mutateAsync(body);
     } catch (caughtError) {
       // The refetched job replaces the control that would have shown `errorMessage`.
-      if (hasErrorCode(caughtError, 'invalid_transition')) {
+      if (
+        hasErrorCode(caughtError, 'invalid_transition') ||
+        hasErrorCode(caughtError, 'job_locked')
+      ) {
         showToast(getErrorMessage(caughtError), 'error');
       }
       return false;
@@ -36,4 +37,18 @@ export function useStageAction<Body extends object>(
     isBusy: isPending,
     errorMessage: error ? getErrorMessage(error) : undefined,
   };
+}
+
+/** `useJobAction` with the feedback that every action on a job screen gives. */
+export function useStageAction<Body extends object>(
+  ...parameters: Parameters<typeof useJobAction<Body>>
+): JobWrite<Body> {
+  return addFeedback(useJobAction(...parameters));
+}
+
+/** `useJobUpdate` with the same feedback, for a change that keeps the job's status. */
+export function useJobChange<Body>(
+  ...parameters: Parameters<typeof useJobUpdate<Body>>
+): JobWrite<Body> {
+  return addFeedback(useJobUpdate(...parameters));
 }

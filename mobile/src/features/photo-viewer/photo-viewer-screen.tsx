@@ -4,20 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { JobLoader } from '@/components/job-loader';
 import { EmptyState, Screen, useGoBack } from '@/components/ui';
+import { useLoadedCommentImages } from '@/hooks/comment-queries';
 
 import { PhotoViewer } from './photo-viewer';
 
 export function PhotoViewerScreen(): ReactNode {
   const { t } = useTranslation('photo-viewer');
-  const { imageId } = useLocalSearchParams<{ imageId: string }>();
+  const { jobId, imageId } = useLocalSearchParams<{ jobId: string; imageId: string }>();
+  const commentImages = useLoadedCommentImages(jobId);
   const goBack = useGoBack();
 
   return (
     <JobLoader title={t('title')}>
       {(job) => {
-        const image = job.images.find(({ id }) => id === imageId);
+        const images = [...job.images, ...commentImages];
+        const image = images.find(({ id }) => id === imageId);
         return image ? (
-          <PhotoViewer job={job} initialImage={image} />
+          <PhotoViewer job={{ ...job, images }} initialImage={image} />
         ) : (
           <Screen title={t('title')} subtitle={job.ticket_number} onBack={goBack}>
             <EmptyState icon="image" title={t('missingTitle')} message={t('missingMessage')} />

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,19 +9,23 @@ import { ReportViewer } from './report-viewer';
 
 export function ReportViewerScreen(): ReactNode {
   const { t } = useTranslation('report-viewer');
+  const { revision } = useLocalSearchParams<{ revision?: string }>();
   const goBack = useGoBack();
 
   return (
     <JobLoader title={t('title')}>
-      {(job) =>
-        job.report ? (
-          <ReportViewer key={job.report.id} job={job} report={job.report} />
+      {(job) => {
+        const report =
+          job.earlier_reports.find((candidate) => String(candidate.revision) === revision) ??
+          job.report;
+        return report ? (
+          <ReportViewer key={report.id} job={job} report={report} />
         ) : (
           <Screen title={t('title')} subtitle={job.ticket_number} onBack={goBack}>
             <EmptyState icon="pdf" title={t('missingTitle')} message={t('missingMessage')} />
           </Screen>
-        )
-      }
+        );
+      }}
     </JobLoader>
   );
 }

@@ -27,7 +27,7 @@ interface ReportViewerProps {
 }
 
 export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
-  const { t } = useTranslation('report-viewer');
+  const { t } = useTranslation(['report-viewer', 'job']);
   const { PdfView } = useServices();
   const goBack = useGoBack();
   const [isUnreadable, setIsUnreadable] = useState(false);
@@ -35,21 +35,29 @@ export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
     queryKey: ['report-file', report.id],
     queryFn: useReportDownload(job.id, report),
     // A revision never changes, but the system may delete its file once this screen has closed.
-    staleTime: Infinity,
+    staleTime: 'static',
     gcTime: 0,
+    meta: { isPersisted: false },
   });
   const file = download.data;
+  const isSuperseded = report.id !== job.report?.id;
 
   return (
     <Screen
       title={t('title')}
-      subtitle={joinDetails(job.ticket_number, formatFileSize(report.size_bytes))}
+      subtitle={joinDetails(
+        job.ticket_number,
+        t('job:revision', { number: report.revision }),
+        formatFileSize(report.size_bytes),
+      )}
       onBack={goBack}
       isScrollable={false}
       footer={file && <FileButtons file={file} />}
     >
       <Column style={styles.content}>
-        {report.is_outdated && <Notice tone="warning" message={t('outdated')} />}
+        {(isSuperseded || report.is_outdated) && (
+          <Notice tone="warning" message={t(isSuperseded ? 'superseded' : 'outdated')} />
+        )}
         {download.isPending && (
           <Column style={styles.progress}>
             <ActivityIndicator size="large" color={colors.primary} />

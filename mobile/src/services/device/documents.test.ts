@@ -4,6 +4,7 @@ import { File } from 'expo-file-system';
 import { deviceDocuments } from './documents';
 
 jest.mock('expo-document-picker');
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 
 const REPORT = { name: 'DPF-2027-000001-report.pdf', mimeType: 'application/pdf' };
 
@@ -49,5 +50,15 @@ describe('cacheUrl', () => {
     const { uri } = await deviceDocuments.cacheUrl('https://api.test/file?token=1', description);
 
     expect(new File(uri)).toMatchObject({ name: description.name, exists: true });
+  });
+});
+
+describe('clearCache', () => {
+  it('deletes a cached file', async () => {
+    const { uri } = await deviceDocuments.cacheBytes(Uint8Array.of(1), REPORT);
+
+    await deviceDocuments.clearCache();
+
+    expect(new File(uri).exists).toBe(false);
   });
 });

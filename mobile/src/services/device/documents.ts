@@ -1,10 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { type DocumentService, PDF_MIME_TYPE } from '../documents';
 
+function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, 'downloads');
+}
+
 function getDownloadFile(name: string): File {
-  const directory = new Directory(Paths.cache, 'downloads');
+  const directory = getDownloadDirectory();
   directory.create({ idempotent: true });
   return new File(directory, name);
 }
@@ -29,5 +34,11 @@ export const deviceDocuments: DocumentService = {
     const destination = getDownloadFile(description.name);
     const file = await File.downloadFileAsync(url, destination, { idempotent: true });
     return { ...description, uri: file.uri };
+  },
+
+  async clearCache() {
+    const directory = getDownloadDirectory();
+    if (directory.exists) directory.delete();
+    await Image.clearDiskCache();
   },
 };

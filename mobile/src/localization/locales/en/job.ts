@@ -1,6 +1,10 @@
 /** Text that several job screens share. */
 export const job = {
   loadFailed: 'Could not load this job',
+  offline: {
+    title: 'This job is not on your phone',
+    message: 'It opens as soon as you are back online.',
+  },
   unavailable: {
     title: 'This job is not available',
     message: 'It may have moved to another centre, or it belongs to another account.',
@@ -8,6 +12,9 @@ export const job = {
   photo: {
     intake: 'Customer photo {{position}} of {{count}}',
     after: 'After photo {{position}} of {{count}}',
+    dispute: 'Issue photo {{position}} of {{count}}',
+    receipt: 'Delivery photo {{position}} of {{count}}',
+    comment: 'Comment photo {{position}} of {{count}}',
   },
   file: {
     save: 'Save to device',
@@ -27,5 +34,11 @@ export const job = {
     other: 'Other',
   },
   stepState: { done: 'Done', current: 'Current stage', stopped: 'Stopped', upcoming: 'To come' },
+  centre: {
+    turnaround_one: 'Usually {{count}} day',
+    turnaround_other: 'Usually {{count}} days',
+    passRate: '{{percent}}% pass',
+  },
+  revision: 'Revision {{number}}',
   round: 'Round {{number}}',
 } as const;

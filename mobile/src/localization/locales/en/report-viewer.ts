@@ -4,6 +4,7 @@ export const reportViewer = {
   downloading: 'Downloading the report',
   downloadFailed: 'Could not download the report',
   outdated: 'The QC results changed after this report was made.',
+  superseded: 'This is an earlier revision. A newer report replaces it.',
   missingTitle: 'No report yet',
   missingMessage: 'The centre adds the report before it starts the delivery.',
   unreadableTitle: 'Could not show this PDF',

@@ -1,0 +1,86 @@
+import { createComment, listJobs } from '@sootline/api-client';
+import { createJobScenario, getDemoAccount, moveJobToStatus } from '@sootline/test-support';
+import { randomUUID } from 'node:crypto';
+
+import { addPhotos, fillFields, pressButton } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { saveScreenshot } from '../support/screenshots';
+
+test('from an urgent incoming job to its receipt', async ({ openApp }) => {
+  test.slow();
+  const scenario = await createJobScenario('CentreSelected', {
+    submission: { is_vehicle_off_road: true },
+  });
+  const { oem, technician, job } = scenario;
+  const path = `/jobs/${job.id}`;
+  await createComment(oem.client, job.id, { id: randomUUID(), text: 'Use the north gate.' });
+  const page = await openApp({ account: technician, path });
+  await page.getByRole('combobox').click();
+  await saveScreenshot(page, 'app/staff-promised-date-choices');
+  await page.getByRole('radio', { name: /In 3 days/ }).click();
+  await saveScreenshot(page, 'app/staff-incoming-off-road');
+  await pressButton(page, 'Accept');
+
+  await pressButton(page, /^Due /);
+  await page.getByRole('combobox').click();
+  await page.getByRole('radio', { name: /In 5 days/ }).click();
+  await fillFields(page, { Reason: 'The oven is down until Monday.' });
+  await saveScreenshot(page, 'app/staff-promised-date-change');
+  await pressButton(page, 'Save Date');
+
+  await pressButton(page, 'Advance to Logistics');
+  await fillFields(page, {
+    Carrier: 'Own pickup',
+    'Docket number': '88410273',
+    'E-way bill number': '3510',
+  });
+  await pressButton(page, 'Advance Stage');
+  await saveScreenshot(page, 'app/staff-advance-shipment');
+  await fillFields(page, { 'E-way bill number': '3510 0123 4567' });
+  await pressButton(page, 'Advance Stage');
+  await pressButton(page, 'Correct details: Logistics');
+  await fillFields(page, { 'Delivery challan number': 'DC/27/0412' });
+  await saveScreenshot(page, 'app/staff-shipment-correction');
+  await pressButton(page, 'Save Details');
+  await expect(page.getByText('Details saved')).toBeVisible();
+
+  const oemPage = await openApp({ account: oem, path });
+  await expect(oemPage.getByText(/^Expected back by/)).toBeVisible();
+  await saveScreenshot(oemPage, 'app/job-detail-shipment', { height: 1500 });
+
+  await moveJobToStatus(scenario, 'Delivery');
+  await pressButton(page, 'Advance to Delivered');
+  await fillFields(page, { 'Received by': 'Sanjay More' });
+  await addPhotos(page, ['filter-after.jpg']);
+  await expect(page.getByRole('button', { name: 'View or remove photo 1' })).toBeVisible();
+  await saveScreenshot(page, 'app/staff-advance-receipt');
+  await pressButton(page, 'Advance Stage');
+  await page.getByRole('button', { name: 'Correct details: Delivered' }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'app/staff-timeline-receipt');
+});
+
+test('an incoming job offline, at 320 pt', async ({ openApp }) => {
+  const { technician, job } = await createJobScenario('CentreSelected');
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}`, width: 320 });
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeEnabled();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeDisabled();
+  await saveScreenshot(page, 'app/staff-job-detail-offline');
+});
+
+test('cancelling a job', async ({ openApp }) => {
+  const { oem, job } = await createJobScenario('Submitted');
+  const page = await openApp({ account: oem, path: `/jobs/${job.id}` });
+  await pressButton(page, /^Cancel job/);
+  await saveScreenshot(page, 'app/job-detail-cancel');
+});
+
+for (const role of ['oem', 'technician'] as const) {
+  test(`an overdue job, as ${role}`, async ({ openApp }) => {
+    const account = await getDemoAccount(role);
+    const { results } = await listJobs(account.client, { is_overdue: true });
+    const page = await openApp({ account, path: `/jobs/${results[0]!.id}` });
+    await expect(page.getByText(/days? overdue$/).last()).toBeVisible();
+    await saveScreenshot(page, `app/job-detail-overdue-${role}`);
+  });
+}

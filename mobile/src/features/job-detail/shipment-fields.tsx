@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PhotoPicker } from '@/components/photo-picker';
+import { Column, FormTextField, Text } from '@/components/ui';
+
+import type { ShipmentKind } from './shipment';
+import type { ShipmentForm } from './use-shipment-form';
+
+interface ShipmentFieldsProps {
+  kind: ShipmentKind;
+  shipmentForm: ShipmentForm;
+}
+
+export function ShipmentFields({ kind, shipmentForm }: ShipmentFieldsProps): ReactNode {
+  const { t } = useTranslation('job-detail', { keyPrefix: 'shipment' });
+  const { form, pickerProps } = shipmentForm;
+
+  if (kind === 'receipt') {
+    return (
+      <>
+        <FormTextField
+          form={form}
+          name="receiver_name"
+          label={t('receiver')}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        <Column gap="sm">
+          <Text variant="label">{t('photo')}</Text>
+          <PhotoPicker {...pickerProps} maxCount={1} />
+        </Column>
+      </>
+    );
+  }
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="carrier"
+        nextField="docket_number"
+        label={t('carrier')}
+        placeholder={t('carrierPlaceholder')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormTextField
+        form={form}
+        name="docket_number"
+        nextField="challan_number"
+        label={t('docket')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormTextField
+        form={form}
+        name="challan_number"
+        nextField="eway_bill_number"
+        label={t('challan')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormTextField
+        form={form}
+        name="eway_bill_number"
+        label={t('ewayBill')}
+        keyboardType="number-pad"
+        returnKeyType="done"
+      />
+    </>
+  );
+}
