@@ -1,23 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import type { JobSummary } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { JobCard, type JobCardText } from '@/components/job-card';
+import { PagedList } from '@/components/paged-list';
 import { PendingWriteCards } from '@/components/pending-write-cards';
-import {
-  EmptyState,
-  FailedState,
-  Notice,
-  SkeletonCards,
-  Text,
-  useRefreshControl,
-} from '@/components/ui';
-import { formatTimestamp } from '@/lib/format';
-import { getErrorMessage } from '@/localization';
-import { componentStyles, spacing } from '@/theme';
+import { EmptyState, Text } from '@/components/ui';
+import { spacing } from '@/theme';
 
 import type { JobListState } from './use-job-list-state';
 
@@ -31,134 +22,62 @@ type JobListProps = {
   bottomPadding?: number;
 };
 
-export function JobList({
-  state,
-  getCardText,
-  emptyState,
-  header,
-  bottomPadding,
-}: JobListProps): ReactElement {
-  const { t } = useTranslation(['job-list', 'common']);
-  const router = useRouter();
-  const refreshControl = useRefreshControl(state.refreshLists);
-  const { query, search, jobs, isOnline } = state;
-
-  function renderPlaceholder() {
-    if (!jobs && !isOnline) {
-      return (
-        <EmptyState
-          icon="offline"
-          title={t('offline.notSavedTitle')}
-          message={t('offline.notSaved')}
-        />
-      );
-    }
-    if (!jobs && query.isLoadingError) {
-      return (
-        <FailedState title={t('loadFailed')} error={query.error} onRetry={state.refreshLists} />
-      );
-    }
-    if (!jobs) {
-      return <SkeletonCards />;
-    }
-    if (search !== '') {
-      return (
-        <EmptyState
-          icon="search"
-          title={t('noMatch.title')}
-          message={t(isOnline ? 'noMatch.message' : 'offline.noMatch', { search })}
-          action={{
-            label: t('noMatch.action'),
-            variant: 'secondary',
-            onPress: () => state.setSearchText(''),
-          }}
-        />
-      );
-    }
-    return emptyState;
-  }
-
-  function renderFailure(title: string, onRetry: () => void) {
-    return (
-      <View style={styles.row}>
-        <Notice
-          tone="warning"
-          title={title}
-          message={getErrorMessage(query.error)}
-          action={{ label: t('common:actions.retry'), isBusy: query.isFetching, onPress: onRetry }}
-        />
-      </View>
-    );
-  }
-
-  function renderCaption(text: string) {
-    return (
-      <Text variant="caption" color="textSecondary" align="center" style={styles.row}>
-        {text}
-      </Text>
-    );
-  }
-
-  function renderFreshness() {
-    if (isOnline) {
-      return query.isRefetchError && renderFailure(t('refreshFailed'), state.refreshLists);
-    }
-    if (!jobs?.length) return null;
-    if (search !== '') return renderCaption(t('offline.search'));
-    const time = formatTimestamp(new Date(query.dataUpdatedAt).toISOString());
-    return renderCaption(t('offline.savedAt', { time }));
-  }
-
-  function renderFooter() {
-    if (!isOnline) {
-      return search === '' && query.hasNextPage ? renderCaption(t('offline.nextPage')) : null;
-    }
-    if (query.isFetchNextPageError) {
-      return renderFailure(t('nextPageFailed'), query.fetchNextPage);
-    }
-    return query.hasNextPage ? <SkeletonCards count={1} /> : null;
-  }
-
-  function loadNextPage() {
-    if (isOnline && query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
-  }
+function NoMatchState({ state }: { state: JobListState }): ReactElement {
+  const { t } = useTranslation('job-list');
+  const { search, offlineMatches } = state;
 
   return (
-    <FlashList
+    <EmptyState
+      icon="search"
+      title={t('noMatch.title')}
+      message={t(offlineMatches ? 'offline.noMatch' : 'noMatch.message', { search })}
+      action={{
+        label: t('noMatch.action'),
+        variant: 'secondary',
+        onPress: () => state.setSearchText(''),
+      }}
+    />
+  );
+}
+
+export function JobList(props: JobListProps): ReactElement {
+  const { state, getCardText, emptyState, header, bottomPadding } = props;
+  const { t } = useTranslation('job-list');
+  const router = useRouter();
+
+  return (
+    <PagedList
       // Another tab or search starts at its top.
-      key={`${state.tab}:${search}`}
-      data={jobs}
-      keyExtractor={(job) => job.id}
-      renderItem={({ item: job }) => (
-        <View style={[componentStyles.content, styles.row]}>
-          <JobCard job={job} {...getCardText(job)} onPress={() => router.push(`/jobs/${job.id}`)} />
-        </View>
+      key={`${state.tab}:${state.search}`}
+      query={state.query}
+      offlineRows={state.offlineMatches}
+      getKey={(job) => job.id}
+      renderRow={(job) => (
+        <JobCard job={job} {...getCardText(job)} onPress={() => router.push(`/jobs/${job.id}`)} />
       )}
-      ListHeaderComponent={
+      onRefresh={state.refreshLists}
+      failureTitles={{
+        load: t('loadFailed'),
+        refresh: t('refreshFailed'),
+        nextPage: t('nextPageFailed'),
+      }}
+      emptyState={state.search === '' ? emptyState : <NoMatchState state={state} />}
+      header={
         <>
-          {renderFreshness()}
+          {Boolean(state.offlineMatches?.length) && (
+            <Text variant="caption" color="textSecondary" align="center" style={styles.caption}>
+              {t('offline.search')}
+            </Text>
+          )}
           <PendingWriteCards />
           {header}
         </>
       }
-      ListHeaderComponentStyle={componentStyles.content}
-      ListEmptyComponent={<View style={componentStyles.content}>{renderPlaceholder()}</View>}
-      ListFooterComponent={renderFooter()}
-      ListFooterComponentStyle={componentStyles.content}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      refreshControl={refreshControl}
-      // By default the list would keep the old first row in view, and so hide a new job above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: bottomPadding ?? spacing.sm }}
+      bottomPadding={bottomPadding}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: spacing.md },
+  caption: { paddingBottom: spacing.md },
 });

@@ -3,15 +3,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildJobDetail, buildJobFilter, createInMemoryApi } from '@/dev/in-memory-api';
 import { findAndPressButton } from '@/dev/testing/new-job-actions';
 import { renderApp } from '@/dev/testing/render-app';
+import { waitForStoredCache } from '@/dev/testing/stored-cache';
 
 async function openJobs() {
   const api = createInMemoryApi();
   const job = buildJobDetail({ filters: [buildJobFilter({ serial: 'AB-1234' })] });
   api.jobs.push(job, buildJobDetail({ vehicle_registration: 'KA 51 AF 7710' }));
-  const { services } = await renderApp({ api, credentials: api.addUser() });
+  const { services, restartApp } = await renderApp({ api, credentials: api.addUser() });
   await screen.findByText(job.ticket_number);
   const setOnline = (isOnline: boolean) => act(async () => services.network.setOnline(isOnline));
-  return { api, job, setOnline };
+  return { api, job, services, restartApp, setOnline };
 }
 
 async function searchOffline(text: string) {
@@ -30,6 +31,17 @@ test('going offline replaces the failed refresh notice, and keeps the rows', asy
 
   expect(screen.queryByText('This list may be out of date')).toBeNull();
   expect(screen.getByText(job.ticket_number)).toBeOnTheScreen();
+});
+
+test('a cold start without a connection shows the saved rows and their time', async () => {
+  const { job, services, restartApp, setOnline } = await openJobs();
+  await waitForStoredCache(services.storage, job.ticket_number);
+  await setOnline(false);
+
+  await restartApp();
+
+  expect(await screen.findByText(job.ticket_number)).toBeOnTheScreen();
+  expect(screen.getByText(/^Last synced/)).toBeOnTheScreen();
 });
 
 test('a list that was never loaded waits for the connection', async () => {

@@ -20,7 +20,7 @@ export function OrganisationJobs({ onNewJob }: { onNewJob?: () => void }): React
   const unsentJobCount = useUnsentJobCount();
   const queuedJobCount = useQueuedJobs().length;
 
-  const isEmpty = state.search === '' && state.jobs?.length === 0;
+  const isEmpty = state.search === '' && state.query.data?.length === 0;
   const hasQueuedCards = unsentJobCount > 0 && state.search === '' && state.tab !== 'closed';
   const hasJobs = useHasJobs({ isEnabled: isEmpty });
   const isFirstUse = isEmpty && hasJobs.data === false && unsentJobCount === 0;

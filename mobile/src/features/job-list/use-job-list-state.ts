@@ -20,9 +20,8 @@ export type JobListState = {
   /** The debounced search that `query` answers. */
   search: string;
   query: ReturnType<typeof useJobList>;
-  /** The rows of `query`, or of the cache for an offline search. Undefined until loaded. */
-  jobs: JobSummary[] | undefined;
-  isOnline: boolean;
+  /** The cached jobs that match `search`. Undefined unless the user searches offline. */
+  offlineMatches: JobSummary[] | undefined;
   /** Refetches the rows and the tab counts. */
   refreshLists: () => Promise<void>;
 };
@@ -35,7 +34,8 @@ export function useJobListState(initialTab: JobTab): JobListState {
   // A search covers every tab: someone who holds a ticket number may not know the job's status.
   const query = useJobList(search === '' ? { tab } : { tab: 'all', search });
   const isOnline = useIsOnline();
-  const jobs = isOnline || search === '' ? query.data : searchSavedJobs(queryClient, search);
+  const offlineMatches =
+    isOnline || search === '' ? undefined : searchSavedJobs(queryClient, search);
 
   const refreshLists = useCallback(
     () => queryClient.invalidateQueries({ queryKey: jobKeys.lists }, { cancelRefetch: false }),
@@ -43,5 +43,5 @@ export function useJobListState(initialTab: JobTab): JobListState {
   );
   useFocusEffect(useCallback(() => void refreshLists(), [refreshLists]));
 
-  return { tab, setTab, searchText, setSearchText, search, query, jobs, isOnline, refreshLists };
+  return { tab, setTab, searchText, setSearchText, search, query, offlineMatches, refreshLists };
 }

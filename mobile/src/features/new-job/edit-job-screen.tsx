@@ -53,7 +53,7 @@ function EditJobForm({ job }: { job: JobDetail }): ReactElement {
   }
 
   function getSubmitLabel(): string {
-    if (editor.hasOtherEdit) return t('edit.overwrite');
+    if (job.can_edit && editor.hasOtherEdit) return t('edit.overwrite');
     return t(job.status === 'Rejected' ? 'edit.resubmit' : 'edit.save');
   }
 

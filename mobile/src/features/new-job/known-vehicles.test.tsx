@@ -6,6 +6,7 @@ import {
   enterText,
   fillJob,
   fillSerials,
+  fillVehicle,
   findAndPressButton,
   takePhotos,
 } from '@/dev/testing/new-job-actions';
@@ -91,6 +92,26 @@ describe('an odometer below the last reading', () => {
     );
     expect(api.listRequests('POST /jobs')).toEqual([]);
   });
+});
+
+it.each([
+  [{ qc_pass: true }, /^Cleaned 2 times, last on 8 Jan/],
+  [{ qc_pass: false }, /^Failed its last check, on 8 Jan/],
+])('a filter from another vehicle with %j shows %s', async (overrides, expectedText) => {
+  const { api } = await openNewJob();
+  const record = {
+    vehicle_registration: 'KA 51 AF 7710',
+    cleaning_count: 2,
+    last_delivered_at: '2027-01-08T12:00:00Z',
+    cleanings: [{ odometer_km: 100_000 }],
+    ...overrides,
+  };
+  api.stubResponse('GET /filters/:serial', () => ({ records: [record] }));
+  await fillVehicle();
+
+  await fillSerials(['AB-2002']);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('Send again submits a new job with the vehicle and filters of the closed one', async () => {

@@ -44,15 +44,20 @@ function CleaningNote({ form, record }: { form: JobForm; record: FilterRecord })
   const isSameVehicle = toSearchKey(registration) === toSearchKey(record.vehicle_registration);
   const distanceKm =
     isSameVehicle && odometer.ok && lastOdometerKm ? odometer.value - lastOdometerKm : 0;
-  const count = record.cleaning_count;
+
+  function getText(): string {
+    const count = record.cleaning_count;
+    const date = formatDate(record.last_delivered_at);
+    if (!record.qc_pass) return t('filters.failedDate', { date });
+    if (distanceKm <= 0) return t('filters.cleanedDate', { count, date });
+    return t('filters.cleanedDistance', { count, distance: formatNumber(distanceKm) });
+  }
 
   return (
     <Row>
       <Icon name="history" size={18} color="textSecondary" />
       <Text variant="caption" color="textSecondary">
-        {distanceKm > 0
-          ? t('filters.cleanedDistance', { count, distance: formatNumber(distanceKm) })
-          : t('filters.cleanedDate', { count, date: formatDate(record.last_delivered_at) })}
+        {getText()}
       </Text>
     </Row>
   );

@@ -15,12 +15,8 @@ export const jobList = {
     offRoad: 'Vehicle off road',
   },
   offline: {
-    savedAt: 'This list is from {{time}}',
-    notSavedTitle: 'This list is not on your phone yet',
-    notSaved: 'It loads by itself when you are back online.',
     search: 'Only jobs saved on this phone were searched.',
     noMatch: 'No job saved on this phone matches “{{search}}”. Connect to search all jobs.',
-    nextPage: 'Older jobs load when you are back online.',
   },
   tabs: {
     active: 'Active',

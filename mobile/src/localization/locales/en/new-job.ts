@@ -94,6 +94,7 @@ export const newJob = {
     openJobElsewhere: 'This serial has an open job elsewhere. Check it before you submit.',
     cleanedDistance_one: 'Cleaned once, {{distance}} km ago',
     cleanedDistance_other: 'Cleaned {{count}} times, last {{distance}} km ago',
+    failedDate: 'Failed its last check, on {{date}}',
     cleanedDate_one: 'Cleaned once, on {{date}}',
     cleanedDate_other: 'Cleaned {{count}} times, last on {{date}}',
   },

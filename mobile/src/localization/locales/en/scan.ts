@@ -39,7 +39,7 @@ export const scan = {
     },
     unreadable: {
       title: 'The photo could not be read',
-      message: 'Try again, or type the serial.',
+      message: 'Try again, or type the serial. The first scan on a phone may need a connection.',
     },
     no_serial: {
       title: 'No serial found',
