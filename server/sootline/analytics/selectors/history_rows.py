@@ -5,14 +5,14 @@ from collections.abc import Iterator
 from datetime import timedelta
 from itertools import groupby
 from operator import itemgetter
-from uuid import UUID
+from typing import Any
 
-from django.conf import settings
-from django.db.models import BooleanField, ExpressionWrapper, F, Func, Q, QuerySet, Sum, TextField
+from django.db.models import BooleanField, ExpressionWrapper, F, Func, Q, QuerySet, Sum
 
 from sootline.accounts.models import User
 from sootline.analytics.exports.columns import Cell, Row
 from sootline.analytics.results import FilterResult, RoundValues, combine_rounds
+from sootline.analytics.selectors.expressions import EqualsAnyUuid, LocalTimeText, convert_to_text
 from sootline.analytics.selectors.rounds import get_visible_result_condition
 from sootline.jobs.models import CleaningMethod, FailureReason, FilterType, Job, JobStatus, QcRound
 
@@ -26,15 +26,6 @@ METHOD_LABELS = {method.value: method.label for method in CleaningMethod}
 REASON_LABELS = {reason.value: reason.label.capitalize() for reason in FailureReason}
 
 EMPTY_RESULT_CELLS = (None,) * 10
-
-
-class LocalTimeText(Func):
-    """Formats a timestamp in PostgreSQL, which takes a fraction of the time that Python does."""
-
-    template = (
-        f"to_char(%(expressions)s AT TIME ZONE '{settings.TIME_ZONE}', 'YYYY-MM-DD HH24:MI:SS')"
-    )
-    output_field = TextField()
 
 
 # The job's cells between its status and its turnaround.
@@ -64,11 +55,17 @@ def iterate_history_batches(*, jobs: QuerySet[Job], actor: User) -> Iterator[lis
     Each batch is a query of its own, so no cursor or transaction waits for a slow client.
     """
     job_rows = jobs.order_by("-created_at", "-id").values_list(
-        "id", "created_at", "ticket_number", "status", TURNAROUND, *JOB_CELLS
+        *map(convert_to_text, ("id", "created_at")),
+        "ticket_number",
+        "status",
+        TURNAROUND,
+        *JOB_CELLS,
     )
+    round_rows = get_round_rows(actor=actor)
     remaining_rows = job_rows
     while batch := list(remaining_rows[:JOBS_PER_BATCH]):
-        cells_by_job = list_filter_cells(job_ids=[job_row[0] for job_row in batch], actor=actor)
+        is_in_batch = EqualsAnyUuid(F("filter__job_id"), [job_row[0] for job_row in batch])
+        cells_by_job = group_filter_cells(round_rows.filter(is_in_batch))
         rows: list[Row] = []
         for job_id, _, ticket_number, status, turnaround, *cells in batch:
             turnaround_days = None if turnaround is None else round(turnaround / DAY, 2)
@@ -81,16 +78,21 @@ def iterate_history_batches(*, jobs: QuerySet[Job], actor: User) -> Iterator[lis
         )
 
 
-def list_filter_cells(*, job_ids: list[UUID], actor: User) -> dict[UUID, list[tuple[Cell, ...]]]:
-    """Return each filter's cells by job id. Every filter has a round, if only an empty one."""
+def get_round_rows(*, actor: User) -> QuerySet[Any]:
     is_visible = ExpressionWrapper(get_visible_result_condition(actor=actor), BooleanField())
-    rows = (
-        QcRound.objects.filter(filter__job_id__in=job_ids)
-        .order_by("filter__job_id", "filter__position", "number")
-        .values_list(
-            "filter__serial", "filter__type", "filter__job_id", is_visible, *RoundValues._fields
-        )
+    rounds = QcRound.objects.order_by("filter__job_id", "filter__position", "number")
+    rows: QuerySet[Any] = rounds.values_list(
+        "filter__serial",
+        "filter__type",
+        convert_to_text("filter__job_id"),
+        is_visible,
+        *RoundValues._fields,
     )
+    return rows
+
+
+def group_filter_cells(rows: QuerySet[Any]) -> dict[str, list[tuple[Cell, ...]]]:
+    """Return each filter's cells by job id. Every filter has a round, if only an empty one."""
     cells_by_job = defaultdict(list)
     for (serial, filter_type, job_id), round_rows in groupby(rows, key=itemgetter(0, 1, 2)):
         rounds = [RoundValues._make(row[4:]) for row in round_rows if row[3]]
