@@ -8,8 +8,6 @@ import { renderApp } from '@/dev/testing/render-app';
 
 const POLL_INTERVAL_MS = 10_000;
 
-afterEach(() => jest.useRealTimers());
-
 it.each<['oem' | 'staff', string[], Partial<JobDetail>]>([
   ['oem', ['Choose Centre'], { status: 'Approved', allowed_actions: ['select_centre'] }],
   [
@@ -52,15 +50,14 @@ it('opens a job that is not on the phone once the connection returns', async () 
 });
 
 it('polls the job while the socket is down', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   const job = buildJobDetail();
   await renderJob('oem', job);
   await screen.findByText('Waiting for approval');
+
   job.status = 'Approved';
 
-  await act(() => jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS));
-
-  expect(screen.getByText('Choose a cleaning centre')).toBeVisible();
+  const waitOptions = { timeout: 2 * POLL_INTERVAL_MS, interval: 500 };
+  expect(await screen.findByText('Choose a cleaning centre', {}, waitOptions)).toBeVisible();
 });
 
 it('holds the report and the next stage while QC is queued', async () => {
