@@ -12,11 +12,11 @@ PICKUP = {"address": "Gate 2, Talegaon", "contact_name": "Asha", "contact_phone"
 
 @pytest.fixture
 def select_centre(oem_client, centre):
-    def select(job, **pickup):
+    def select_with_pickup(job, **pickup):
         body = {"centre_id": centre.id, "pickup": PICKUP | pickup}
         return post_action(oem_client, job, "select-centre", **body)
 
-    return select
+    return select_with_pickup
 
 
 def get_defaults(client, job):
