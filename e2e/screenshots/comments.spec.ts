@@ -50,6 +50,9 @@ test('a conversation that arrives live, then offline', async ({ openApp }) => {
   await fillFields(page, { Comment: 'Thank you. Please use gate 2.' });
   await expect(page.getByRole('button', { name: 'Send' })).toBeEnabled();
   await saveScreenshot(page, 'app/comments-composing');
+  await pressButton(page, 'View or remove photo 1');
+  await saveScreenshot(page, 'app/comments-photo');
+  await pressButton(page, 'Done');
   await pressButton(page, 'Send');
   await saveScreenshot(page, 'app/comments-queued');
   await pressButton(page, 'Discard');

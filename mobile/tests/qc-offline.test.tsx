@@ -40,7 +40,7 @@ test('QC saved offline is sent after a restart, once the phone reconnects', asyn
 
   reconnect();
 
-  await waitFor(() => expect(screen.queryByText(`QC for ${filter.serial}`)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(`QC for ${filter.serial}`)).not.toBeOnTheScreen());
   const job = await getJob(scenario.technician.client, scenario.job.id);
   expect(job.filters[0]).toMatchObject({ weight_before_kg: '14.820' });
   expect(job.images.filter(({ kind }) => kind === 'after')).toHaveLength(1);

@@ -20,5 +20,5 @@ export async function addAfterPhoto() {
 /** Wait until the checklist shows again, with no queued write. */
 export async function waitUntilSent() {
   await screen.findByText('Before delivery');
-  await waitFor(() => expect(screen.queryByText(/^Waiting to send/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Waiting to send/)).not.toBeOnTheScreen());
 }

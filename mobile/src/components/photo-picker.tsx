@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,18 @@ import { colors, radii, spacing } from '@/theme';
 
 import { PhotoTile, photoTileStyle } from './photo-tile';
 import type { PhotoTileProps } from './photo-tile';
-import { Button, Column, FieldError, Icon, Notice, Row, Sheet, Text, Touchable } from './ui';
+import {
+  Button,
+  Column,
+  FieldError,
+  Icon,
+  Notice,
+  RemoteImage,
+  Row,
+  Sheet,
+  Text,
+  Touchable,
+} from './ui';
 
 export type PickerPhoto = { id: string } & Pick<PhotoTileProps, 'uri' | 'badge' | 'hasError'>;
 
@@ -80,6 +90,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
         {photos.map(({ id, ...tileProps }, index) => (
           <PhotoTile
             key={id}
+            imageId={id}
             {...tileProps}
             label={t('photos.viewOrRemove', { number: index + 1 })}
             cornerIcon="close"
@@ -140,15 +151,23 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
           onClose={() => setOpenPhotoId(null)}
           title={t('photos.photo', { number: openPhotoIndex + 1 })}
           footer={
-            <Button
-              variant="danger"
-              icon="delete"
-              label={t('photos.remove')}
-              onPress={() => removePhoto(openPhoto.id)}
-            />
+            <>
+              <Button label={t('common:actions.done')} onPress={() => setOpenPhotoId(null)} />
+              <Button
+                variant="dangerText"
+                icon="delete"
+                label={t('photos.remove')}
+                onPress={() => removePhoto(openPhoto.id)}
+              />
+            </>
           }
         >
-          <Image source={openPhoto.uri} contentFit="contain" style={styles.preview} />
+          <RemoteImage
+            imageId={openPhoto.id}
+            url={openPhoto.uri}
+            contentFit="contain"
+            style={styles.preview}
+          />
           {renderPhotoOptions?.(openPhoto.id)}
         </Sheet>
       )}

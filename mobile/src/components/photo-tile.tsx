@@ -1,11 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ViewStyle } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
 
-import { Icon, Text, Touchable } from './ui';
+import { Icon, RemoteImage, Text, Touchable } from './ui';
 import type { IconName } from './ui';
 
 /** Four tiles fill a card's row on a 390 pt screen. */
@@ -13,6 +12,8 @@ export const photoTileStyle: ViewStyle = { width: 72, height: 72, borderRadius: 
 
 export interface PhotoTileProps {
   uri: string;
+  /** Identifies a server image, whose signed `uri` changes with each fetch. */
+  imageId?: string;
   label: string;
   badge?: string;
   cornerIcon?: IconName;
@@ -21,10 +22,10 @@ export interface PhotoTileProps {
 }
 
 export function PhotoTile(props: PhotoTileProps): ReactElement {
-  const { uri, label, badge, cornerIcon, hasError = false, onPress } = props;
+  const { uri, imageId = uri, label, badge, cornerIcon, hasError = false, onPress } = props;
   const content = (
     <>
-      <Image source={{ uri }} recyclingKey={uri} accessible={false} style={styles.image} />
+      <RemoteImage imageId={imageId} url={uri} style={styles.image} />
       {cornerIcon && (
         <View style={styles.corner}>
           <Icon name={cornerIcon} size={14} color="onInverse" />
@@ -53,7 +54,7 @@ export function PhotoTile(props: PhotoTileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  image: { flex: 1, borderRadius: radii.md, backgroundColor: colors.disabled },
+  image: { flex: 1, borderRadius: radii.md },
   corner: {
     position: 'absolute',
     top: spacing.xs,

@@ -224,7 +224,7 @@ describe('a version conflict', () => {
 
     pressButton('Keep the saved values');
 
-    await waitFor(() => expect(screen.queryByText('Discard my changes')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Discard my changes')).not.toBeOnTheScreen());
     expect(screen.getByLabelText('Weight before')).toHaveDisplayValue('14.900');
     expect(listSentValues()).toHaveLength(1);
   });
