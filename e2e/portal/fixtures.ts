@@ -52,7 +52,9 @@ export const test = base.extend<Fixtures>({
 });
 
 export async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The portal has no frames, so axe needs no second page to combine their results.
+  const builder = new AxeBuilder({ page }).setLegacyMode();
+  const { violations } = await builder.options({ resultTypes: ['violations'] }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));

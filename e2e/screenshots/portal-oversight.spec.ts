@@ -108,7 +108,7 @@ test('portal disputed job', async ({ page, openPortal }) => {
   await getButton(page, 'Keep job').click();
 
   await moveJobToStatus(scenario, 'Delivered');
-  await expect(page.getByText('Round 2')).toBeVisible();
+  await expect(page.getByText('Revision 2')).toBeVisible();
   await saveWholePage(page, 'job-two-rounds');
 });
 
@@ -120,7 +120,7 @@ test('portal submitted job and filter history', FAILED_REQUEST, async ({ page, o
 
   await page.goto(`/jobs/${(await findDemoJob({ search: 'KA 51 AF 7710' })).id}`);
   await page.getByRole('link', { name: 'History' }).first().click();
-  await expect(page.getByText('Next cleaning')).toBeVisible();
+  await expect(page.getByText('Next cleaning').first()).toBeVisible();
   await saveBothWidths(page, 'filter-history');
 
   await page.goto('/filters/UNKNOWN-1');

@@ -30,7 +30,7 @@ export function MonthlyJobsCard({ months }: { months: MonthJobCount[] }): ReactN
       aside={
         months.some((month) => month.is_current) && (
           <Text size="xs" fw={500} c="dimmed">
-            The last month is still running
+            The yellow bar is this month so far
           </Text>
         )
       }

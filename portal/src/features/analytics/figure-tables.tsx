@@ -1,6 +1,6 @@
-import { Group, Text } from '@mantine/core';
+import { Button, Center, Group, Text } from '@mantine/core';
 import type { CentreFigures, VehicleModelFigures } from '@sootline/api-client';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { SectionCard } from '@/components/ui/section-card';
@@ -10,6 +10,8 @@ import { colors } from '@/theme/tokens';
 
 import { Bar } from './bars';
 import { EmptyNote } from './chart-cards';
+
+const COLLAPSED_CENTRE_COUNT = 8;
 
 const CENTRE_COLUMNS: Column<CentreFigures>[] = [
   { header: 'Centre', renderCell: ({ name }) => <RowName>{name}</RowName> },
@@ -53,10 +55,22 @@ const MODEL_COLUMNS: Column<VehicleModelFigures & { id: string }>[] = [
 ];
 
 export function CentreTable({ centres }: { centres: CentreFigures[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rows = isExpanded ? centres : centres.slice(0, COLLAPSED_CENTRE_COUNT);
+
   if (centres.length === 0) return null;
   return (
     <Card p="xs">
-      <Table rowsLabel="results by centre" isCompact columns={CENTRE_COLUMNS} rows={centres} />
+      <Table rowsLabel="results by centre" isCompact columns={CENTRE_COLUMNS} rows={rows} />
+      {centres.length > COLLAPSED_CENTRE_COUNT && (
+        <Center p="xs">
+          <Button variant="default" onClick={() => setIsExpanded(!isExpanded)}>
+            {isExpanded
+              ? 'Show only the busiest'
+              : `Show all ${formatNumber(centres.length)} centres`}
+          </Button>
+        </Center>
+      )}
     </Card>
   );
 }

@@ -29,7 +29,7 @@ function toCityOption(city: CityChoice) {
   return { value: `${city.name} ${city.latitude} ${city.longitude}`, label: formatCity(city) };
 }
 
-export function CentreDialog({ centre, onClose }: CentreDialogProps): ReactNode {
+export default function CentreDialog({ centre, onClose }: CentreDialogProps): ReactNode {
   const client = useApiClient();
   const initialCity: CityChoice | null = centre
     ? { name: centre.city, latitude: centre.latitude, longitude: centre.longitude }

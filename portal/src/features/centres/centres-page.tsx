@@ -1,6 +1,6 @@
 import { Button } from '@mantine/core';
 import { formatPhone, listCentres, type Centre } from '@sootline/api-client';
-import { useState, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
 
 import { RecordActions } from '@/components/record-actions';
 import { CaptionedText } from '@/components/ui/captioned-text';
@@ -17,7 +17,8 @@ import { formatNumber } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
 
 import { CentreActivationDialog } from './centre-activation-dialog';
-import { CentreDialog } from './centre-dialog';
+
+const CentreDialog = lazy(() => import('./centre-dialog'));
 
 type OpenDialog = { type: 'form'; centre?: Centre } | { type: 'activation'; centre: Centre };
 
@@ -92,7 +93,11 @@ export default function CentresPage(): ReactNode {
             'Add your first centre so that customers can send jobs to it. Then add its staff under Employees.',
         }}
       />
-      {dialog?.type === 'form' && <CentreDialog centre={dialog.centre} onClose={closeDialog} />}
+      {dialog?.type === 'form' && (
+        <Suspense>
+          <CentreDialog centre={dialog.centre} onClose={closeDialog} />
+        </Suspense>
+      )}
       {dialog?.type === 'activation' && (
         <CentreActivationDialog centre={dialog.centre} onClose={closeDialog} />
       )}

@@ -28,7 +28,11 @@ interface EmployeeDialogProps {
   onClose: () => void;
 }
 
-export function EmployeeDialog({ employee, onCreated, onClose }: EmployeeDialogProps): ReactNode {
+export default function EmployeeDialog({
+  employee,
+  onCreated,
+  onClose,
+}: EmployeeDialogProps): ReactNode {
   const client = useApiClient();
   const { form, submission } = useApiForm({
     initialValues: {

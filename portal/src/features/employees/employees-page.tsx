@@ -7,7 +7,7 @@ import {
   type Employee,
 } from '@sootline/api-client';
 import { isPast } from 'date-fns';
-import { useState, type ReactNode } from 'react';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { ActivationDialog } from '@/components/activation-dialog';
@@ -28,8 +28,9 @@ import { useUrlFilters } from '@/hooks/use-url-filters';
 import { EMPLOYEE_ROLES, ROLE_LABELS } from '@/lib/labels';
 import { useApiClient } from '@/stores/api-context';
 
-import { EmployeeDialog } from './employee-dialog';
 import { TemporaryPasswordDialog } from './temporary-password-dialog';
+
+const EmployeeDialog = lazy(() => import('./employee-dialog'));
 
 type OpenDialog =
   | { type: 'form'; employee?: Employee }
@@ -140,7 +141,13 @@ export default function EmployeesPage(): ReactNode {
         }}
       />
       {dialog?.type === 'form' && (
-        <EmployeeDialog employee={dialog.employee} onCreated={showPassword} onClose={closeDialog} />
+        <Suspense>
+          <EmployeeDialog
+            employee={dialog.employee}
+            onCreated={showPassword}
+            onClose={closeDialog}
+          />
+        </Suspense>
       )}
       {dialog?.type === 'reset' && (
         <ConfirmDialog
