@@ -1,4 +1,5 @@
-import { createJobScenario } from '@sootline/test-support';
+import { generateReport } from '@sootline/api-client';
+import { completeFilterQc, createJobScenario, moveJobToStatus } from '@sootline/test-support';
 
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
@@ -24,6 +25,18 @@ test('Report Viewer', async ({ openApp }) => {
   await page.reload();
   await expect(page.getByText('Could not download the report')).toBeVisible();
   await saveScreenshot(page, 'app/report-viewer-failed');
+});
+
+test('Report Viewer with an earlier revision', async ({ openApp }) => {
+  const scenario = await createJobScenario('QualityCheck');
+  const { technician, job } = scenario;
+  for (const filter of job.filters) await completeFilterQc(scenario, filter);
+  await generateReport(technician.client, job.id);
+  await moveJobToStatus(scenario, 'Delivery');
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}/report?revision=1` });
+  await expect(page.getByRole('button', { name: 'Save to device' })).toBeVisible();
+  await page.waitForTimeout(PDF_RENDER_DURATION_MS);
+  await saveScreenshot(page, 'app/report-viewer-earlier');
 });
 
 test('Report Viewer before there is a report', async ({ openApp }) => {

@@ -106,13 +106,15 @@ describe('shipment details', () => {
     pressButton('Advance to Logistics');
     fillFields({ Carrier: 'VRL', 'Docket number': '8841', 'E-way bill number': '3510 0123 4567' });
     pressButton('Advance Stage');
-    await screen.findByText('VRL · Docket 8841 · E-way bill 351001234567');
+    await screen.findByText('Carrier: VRL\nDocket 8841\nE-way bill 351001234567');
 
     pressButton('Correct details: Logistics');
     fillFields({ 'Docket number': '8842' });
     pressButton('Save Details');
 
-    expect(await screen.findByText(/^VRL · Docket 8842 · E-way bill 351001234567/)).toBeVisible();
+    expect(
+      await screen.findByText(/^Carrier: VRL\sDocket 8842\sE-way bill 351001234567/),
+    ).toBeVisible();
   });
 
   it("keep the receiver's photo when the name is corrected", async () => {

@@ -1,7 +1,6 @@
 import { normalizeInput, type JobStatus, type Shipment } from '@sootline/api-client';
 import { z } from 'zod';
 
-import { joinDetails } from '@/lib/format';
 import { i18n } from '@/localization';
 
 export type ShipmentKind = 'transport' | 'receipt';
@@ -34,15 +33,11 @@ export const shipmentSchema = z.object({
 
 export type ShipmentValues = z.output<typeof shipmentSchema>;
 
-/** Return the recorded details as one line, which is empty when there are none. */
+/** Return one line for each recorded detail. The text is empty when there are none. */
 export function describeShipment(shipment: Shipment): string {
-  const fields = ['docket_number', 'challan_number', 'eway_bill_number', 'receiver_name'] as const;
-  return joinDetails(
-    shipment.carrier,
-    ...fields.map(
-      (field) =>
-        shipment[field] &&
-        i18n.t(`job-detail:shipment.summary.${field}`, { value: shipment[field] }),
-    ),
-  );
+  return shipmentSchema
+    .keyof()
+    .options.filter((field) => shipment[field] !== '')
+    .map((field) => i18n.t(`job-detail:shipment.summary.${field}`, { value: shipment[field] }))
+    .join('\n');
 }
