@@ -1,7 +1,13 @@
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
 function createProject(displayName, platform, options) {
+  const [, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE_PATTERN];
   return {
     displayName,
+    // Names the cache directory, so that the projects of one platform compile each module once.
+    id: `sootline-${platform}`,
     preset: `jest-expo/${platform}`,
+    transform: { [SOURCE_PATTERN]: ['<rootDir>/dev/testing/transformer.js', babelOptions] },
     // The builds that the preset would select for React Native cannot connect from Node.
     moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],

@@ -70,7 +70,7 @@ test('Notification settings', async ({ openApp }) => {
     path: '/profile/notifications',
     prepare: (page) => failRequests(page, PREFERENCES_URL),
   });
-  await expect(page.getByText('Your settings did not load')).toBeVisible();
+  await expect(page.getByText('This did not load')).toBeVisible();
   await saveScreenshot(page, 'app/notification-settings-failed');
 
   await page.unroute(PREFERENCES_URL);

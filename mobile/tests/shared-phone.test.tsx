@@ -46,7 +46,7 @@ describe.each([
     await waitForRequests('POST /push-devices', 2);
 
     await moveJobToStatus(scenario, 'Logistics');
-    await createJobScenario('Approved', { oem: nextOem, staffedCentre: scenario });
+    await createJobScenario('Approved', { oem: nextOem });
 
     expect(listServerPushes(services.push.token)).toMatchObject([
       { recipient_id: nextOem.user.id, kind: 'job_approved' },

@@ -35,7 +35,7 @@ it('saves a notification switch on the server', async () => {
   const oem = await createApprovedOem();
   await renderApp({ credentials: oem.credentials, url: '/profile/notifications' });
 
-  fireEvent(await screen.findByRole('switch', { name: 'Job progress' }), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Job progress'), 'valueChange', false);
 
   await waitFor(async () =>
     expect(await getNotificationPreferences(oem.client)).toEqual({

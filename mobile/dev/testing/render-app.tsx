@@ -25,6 +25,10 @@ export async function renderApp({
 }: RenderAppOptions = {}) {
   if (credentials) await createSessionStore(services).getState().signIn(credentials);
 
+  // The whole app runs on real timers and sockets, so it also updates while a test awaits something
+  // else, where no `act` scope can be open. `fireEvent` and `act` still flush their own updates.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
   async function startApp(initialUrl: string) {
     services.linking.launchUrl = initialUrl;
     render(<AppRoot services={services} initialUrl={initialUrl} />);

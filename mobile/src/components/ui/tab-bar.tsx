@@ -32,7 +32,7 @@ export function TabBar({
         if (!icon) {
           return null;
         }
-        const { title: label, tabBarBadge } = descriptors[route.key]?.options ?? {};
+        const { title: label = route.name, tabBarBadge } = descriptors[route.key]?.options ?? {};
         const badge = tabBarBadge ? formatBadgeCount(Number(tabBarBadge)) : null;
         const isSelected = index === state.index;
         const color = isSelected ? 'text' : 'textSecondary';

@@ -2,16 +2,8 @@ import type { NotificationPreferences } from '@sootline/api-client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  Divider,
-  FailedState,
-  Screen,
-  SkeletonCards,
-  SwitchField,
-  Text,
-  useGoBack,
-} from '@/components/ui';
+import { QueryPlaceholder } from '@/components/query-placeholder';
+import { Card, Divider, Screen, SwitchField, Text, useGoBack } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsPushDenied } from '@/hooks/use-push-permission';
@@ -22,19 +14,17 @@ import { useNotificationPreferences, useUpdatePreference } from './use-notificat
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation('updates');
   const goBack = useGoBack();
-  const { data: preferences, error, refetch } = useNotificationPreferences();
+  const query = useNotificationPreferences();
   const isPushDenied = useIsPushDenied();
-
-  function renderContent(): ReactElement {
-    if (preferences) return <PreferenceSwitches preferences={preferences} />;
-    if (!error) return <SkeletonCards count={1} />;
-    return <FailedState title={t('settings.loadFailed')} error={error} onRetry={refetch} />;
-  }
 
   return (
     <Screen title={t('settings.title')} onBack={goBack}>
       {isPushDenied && <PushDeniedNotice />}
-      {renderContent()}
+      {query.data ? (
+        <PreferenceSwitches preferences={query.data} />
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
     </Screen>
   );
 }

@@ -53,7 +53,6 @@ export const updates = {
   },
   settings: {
     title: 'Notifications',
-    loadFailed: 'Your settings did not load',
     heading: 'Notify me about',
     offline: 'Connect to the internet to change these.',
     footnote: 'These apply to all your phones. Everything still shows in Updates.',
