@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './colleagues';
 export * from './fixtures';
 export * from './identifiers';
 export * from './jobs';
