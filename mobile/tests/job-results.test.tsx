@@ -45,3 +45,14 @@ test('staff see the photo that the OEM sent with an issue', async () => {
   fireEvent.press(screen.getAllByLabelText('Issue photo 1 of 1')[0]!);
   expect(await screen.findByText('Sent with the issue')).toBeVisible();
 });
+
+test("a result card opens the filter's history", async () => {
+  const { job, oem, centre } = await createJobScenario('Delivered', {
+    serials: [createUniqueSerial()],
+  });
+  await renderApp({ credentials: oem.credentials, url: `/jobs/${job.id}` });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Filter history' }));
+
+  expect(await screen.findByText(new RegExp(`^${centre.name} · 310 g`))).toBeVisible();
+});

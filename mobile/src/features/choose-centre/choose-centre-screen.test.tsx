@@ -87,7 +87,7 @@ test('an invalid pickup phone is named under its field', async () => {
 
   pressButton('Use these details');
 
-  expect(await screen.findByText(/such as 98765 43210/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Enter 10 digits/)).toBeOnTheScreen();
 });
 
 test('the job can be sent when the pickup defaults do not load', async () => {

@@ -46,10 +46,12 @@ describe('in progress', () => {
     expect(services.linking.openUrl).toHaveBeenCalledWith('tel:+912026123456');
   });
 
-  it('counts the comments on the message button', async () => {
+  it('opens the comments from the button that counts them', async () => {
     await renderJob('oem', buildCentreJob({ status: 'Accepted', comment_count: 3 }));
 
-    expect(await screen.findByRole('button', { name: 'Comments, 3' })).toBeVisible();
+    fireEvent.press(await screen.findByRole('button', { name: 'Comments, 3' }));
+
+    expect(await screen.findByRole('heading', { name: 'Comments' })).toBeVisible();
   });
 
   it('says when the promised date has passed', async () => {

@@ -17,7 +17,7 @@ export const jobDetail = {
     },
     Rejected: {
       title: 'This job was not approved',
-      message: 'Correct it and submit it again, or leave it as it is.',
+      message: 'You can correct it and submit it again.',
     },
     CentreSelected: {
       title: 'Waiting for the centre',
