@@ -140,18 +140,27 @@ test('Existing Jobs', async ({ openApp }) => {
   await saveScreenshot(page, 'app/existing-jobs');
 });
 
-test('Queue with an off-road vehicle and an overdue job', async ({ openApp }) => {
-  const promised_date = new Date(Date.now() - 2 * 86_400_000).toISOString().slice(0, 10);
-  const changes = [{ is_vehicle_off_road: true }, { is_overdue: true, promised_date }];
-  const page = await openApp({ account: await getDemoAccount('technician') });
-  await changeJobList(page, /tab=in_progress/, (list) => ({
-    ...list,
-    results: list.results.map((job, index) => ({ ...job, ...changes[index] })),
-  }));
-  await selectTab(page, /In progress/);
-  await expect(page.getByText(/days overdue/).first()).toBeVisible();
-  await saveScreenshot(page, 'app/queue-urgent');
-});
+for (const [role, tab, name] of [
+  ['technician', /In progress/, 'queue-urgent'],
+  ['oem', /All/, 'jobs-urgent'],
+] as const) {
+  test(`an off-road vehicle and an overdue job, for the ${role}`, async ({ openApp }) => {
+    const status_changed_at = new Date(Date.now() - 3 * 86_400_000).toISOString();
+    const promised_date = status_changed_at.slice(0, 10);
+    const changes = [
+      { is_vehicle_off_road: true },
+      { status: 'Processing' as const, is_overdue: true, promised_date, status_changed_at },
+    ];
+    const page = await openApp({ account: await getDemoAccount(role) });
+    await changeJobList(page, /tab=(in_progress|all)/, (list) => ({
+      ...list,
+      results: list.results.map((job, index) => ({ ...job, ...changes[index] })),
+    }));
+    await selectTab(page, tab);
+    await expect(page.getByText(/days overdue/).first()).toBeVisible();
+    await saveScreenshot(page, `app/${name}`);
+  });
+}
 
 test('Queue', async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('technician') });
