@@ -3,11 +3,12 @@ import os
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 
+from sootline.core.logs import AccessLogMiddleware
 from sootline.core.middleware import BodySizeLimitMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-http_application = BodySizeLimitMiddleware(get_asgi_application())
+http_application = AccessLogMiddleware(BodySizeLimitMiddleware(get_asgi_application()))
 
 # This module imports models, so it must follow Django's setup in get_asgi_application.
 from sootline.notifications.routing import websocket_urlpatterns  # noqa: E402

@@ -13,11 +13,17 @@ BASE_DIR = Path(__file__).resolve().parent.parent
 
 
 def build_database_settings(database_url: str) -> dict[str, Any]:
-    database = env.db_url_config(database_url)
+    database = env.db_url_config(database_url, engine="sootline.core.postgresql")
+    options = database.setdefault("OPTIONS", {})
+    options.setdefault("connect_timeout", 5)
     # The pool replaces persistent connections, so CONN_MAX_AGE stays 0.
-    database.setdefault("OPTIONS", {})["pool"] = {
+    options["pool"] = {
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", default=25),
+        # Shorter than the clients' 15 s, so that they receive the 503.
+        "timeout": env.float("DATABASE_POOL_TIMEOUT_SECONDS", default=10),
+        # Ends the exponential backoff, which would otherwise outlast an outage by minutes.
+        "reconnect_timeout": 2,
     }
     return {"default": database}
 
@@ -81,7 +87,7 @@ AUDITLOG_STORE_JSON_CHANGES = True
 # An entry keeps a centre's or organisation's name as it was, instead of its id.
 AUDITLOG_USE_FK_STRING_REPRESENTATION = True
 
-CORS_EXPOSE_HEADERS = ["Content-Disposition", "Retry-After"]
+CORS_EXPOSE_HEADERS = ["Content-Disposition", "Retry-After", "X-Request-ID"]
 
 AUTH_USER_MODEL = "accounts.User"
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
@@ -152,6 +158,7 @@ SPECTACULAR_SETTINGS = {
         "Capability": "sootline.accounts.capabilities.Capability",
         "AuditAction": "sootline.audit.subjects.AuditAction",
         "AuditSubjectType": "sootline.audit.subjects.AuditSubjectType",
+        "ServiceStatus": "sootline.core.health.ServiceStatus",
         "Role": "sootline.core.roles.Role",
         "EmployeeRole": "sootline.accounts.serializers.users.EMPLOYEE_ROLE_CHOICES",
     },
@@ -164,6 +171,8 @@ SPECTACULAR_SETTINGS = {
 
 CELERY_TIMEZONE = TIME_ZONE
 CELERY_TASK_IGNORE_RESULT = True
+# The worker and beat keep LOGGING, and so its redaction.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # With the broker down, enqueueing fails within a second instead of blocking the request.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_BROKER_TRANSPORT_OPTIONS = {
@@ -222,10 +231,27 @@ if env.str("APNS_KEY_FILE", default=""):
 LOGGING: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
-    "root": {"handlers": ["console"], "level": "WARNING"},
+    "formatters": {
+        "redacting": {
+            "class": "sootline.core.logs.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s [%(request_id)s] %(name)s: %(message)s",
+        }
+    },
+    "handlers": {
+        "stderr": {"class": "logging.StreamHandler", "formatter": "redacting"},
+        "stdout": {
+            "class": "logging.StreamHandler",
+            "formatter": "redacting",
+            "stream": "ext://sys.stdout",
+        },
+    },
+    "root": {"handlers": ["stderr"], "level": "WARNING"},
     "loggers": {
-        # The server's access log already lists 4xx responses.
+        "sootline.access": {"handlers": ["stdout"], "level": "INFO", "propagate": False},
+        # sootline.access replaces uvicorn's access log, which would print signed image URLs.
+        "uvicorn.access": {"handlers": [], "propagate": False},
+        "uvicorn": {"handlers": ["stderr"], "propagate": False},
+        # The access log already lists 4xx responses.
         "django.request": {"level": "ERROR"},
         # httpx logs each URL, and an APNs URL holds the device token.
         "httpx": {"level": "WARNING"},

@@ -25,7 +25,8 @@ REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] |= dict.fromkeys(
     ["registration", "reset_request_address", "invitation"], "10000/hour"
 )
 
-if REDIS_URL := env.str("REDIS_URL", default=""):
+REDIS_URL = env.str("REDIS_URL", default="")
+if REDIS_URL:
     CHANNEL_LAYERS = build_channel_layer_settings(REDIS_URL)
     CELERY_BROKER_URL = REDIS_URL
 else:

@@ -1,5 +1,6 @@
 # Overrides for a process that must not share state through REDIS_URL or pay for password hashing.
 SELF_CONTAINED_SETTINGS = {
+    "REDIS_URL": "",
     "CHANNEL_LAYERS": {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}},
     "CELERY_BROKER_URL": "memory://",
     "CELERY_TASK_ALWAYS_EAGER": True,

@@ -44,6 +44,18 @@ class UnprocessableError(APIException):
     default_detail = "The resource lacks data that this action requires."
 
 
+class DatabaseUnavailableError(APIException):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_code = "database_unavailable"
+    default_detail = "The database is unavailable. Repeat the request later."
+
+
+class StorageUnavailableError(APIException):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_code = "storage_unavailable"
+    default_detail = "The file storage is unavailable. Repeat the request later."
+
+
 def build_error_body(error: APIException) -> dict[str, object]:
     """Return the standard body for a 4xx that is raised outside a DRF view."""
     return {

@@ -15,6 +15,7 @@ from dev.databases import use_temporary_database
 from dev.logins import create_demo_admin
 from dev.processes import HOST
 from dev.stand_ins import SELF_CONTAINED_SETTINGS
+from sootline.core.logs import access_logger
 
 STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
@@ -53,6 +54,8 @@ class Command(BaseCommand):
             timeout_keep_alive=3600,
         )
         config.load()
+        # Loading configures the logging again, so this must follow it.
+        access_logger.disabled = True
         # Connections wait in the listener's backlog until the event loop starts.
         self.stdout.write(f"Test server ready at http://{HOST}:{listener.getsockname()[1]}")
         self.stdout.flush()

@@ -1,6 +1,9 @@
+from uuid import uuid4
+
 import pytest
 
 from sootline.core.tests.assertions import assert_error
+from sootline.jobs.tests.files import build_image_file
 
 
 @pytest.mark.parametrize("path", ["/api/unknown", "/api/me/", "/api/employees/not-a-uuid"])
@@ -22,3 +25,13 @@ def test_json_of_the_wrong_type_returns_400(anonymous_client, body):
     response = anonymous_client.post("/api/auth/login", body, content_type="application/json")
 
     assert response.status_code == 400
+
+
+def test_unwritable_media_directory_returns_503(oem_client, settings):
+    settings.MEDIA_ROOT.write_text("A file, so that no directory can be created below it.")
+    oem_client.raise_request_exception = False
+    body = {"id": uuid4(), "kind": "intake", "file": build_image_file()}
+
+    response = oem_client.post(f"/api/jobs/{uuid4()}/images", body, format="multipart")
+
+    assert_error(response, 503, "storage_unavailable")
