@@ -1038,10 +1038,20 @@ paths:
   /api/health:
     get:
       operationId: getHealth
+      description: |-
+        Report each service. The status is 503 only when the database is unavailable.
+
+        The app treats any status but 200 as offline, and every route works without Redis.
       tags:
       - health
       responses:
         '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
           content:
             application/json:
               schema:
@@ -3910,10 +3920,13 @@ components:
     Health:
       type: object
       properties:
-        status:
-          type: string
+        database:
+          $ref: '#/components/schemas/ServiceStatus'
+        redis:
+          $ref: '#/components/schemas/ServiceStatus'
       required:
-      - status
+      - database
+      - redis
     HistoryExportSize:
       type: object
       description: Exports are streamed without a Content-Length, so progress is measured
@@ -5903,6 +5916,12 @@ components:
       - ticket_number
       - centre_name
       - serial
+    ServiceStatus:
+      enum:
+      - ok
+      - unavailable
+      - not_configured
+      type: string
     Shipment:
       type: object
       description: A detail that was not recorded is an empty string.
