@@ -6,6 +6,8 @@ const apiUrl = process.env.API_URL ?? 'http://127.0.0.1:8000';
 export default defineConfig({
   plugins: [react()],
   resolve: { tsconfigPaths: true },
+  // The server replaces this placeholder in each response.
+  html: { cspNonce: '__CSP_NONCE__' },
   // `vite preview` inherits the host and the proxy.
   server: {
     host: '127.0.0.1',

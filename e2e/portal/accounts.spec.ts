@@ -1,8 +1,9 @@
-import { getMe, updateOrganisation } from '@sootline/api-client';
+import { getMe, listInvitations, updateOrganisation } from '@sootline/api-client';
 import {
   approveOem,
   createApprovedOem,
   createPendingOem,
+  createUniqueEmail,
   createUniqueGstin,
 } from '@sootline/test-support';
 import { randomUUID } from 'node:crypto';
@@ -87,4 +88,18 @@ test('Make owner replaces the owner', async ({ page }) => {
 
   await expect(page.getByText(`${colleague.name} is now the owner`)).toBeVisible();
   expect((await getMe(oem.client)).is_owner).toBe(false);
+});
+
+test("the admin can invite an owner's successor", async ({ page }) => {
+  const { client, organisation } = await createApprovedOem();
+  const email = createUniqueEmail();
+  await getButton(page, 'All').click();
+  await searchForRow(page, organisation.gstin);
+
+  await getButton(page, 'Invite someone').click();
+  await page.getByLabel('Their e-mail').fill(email);
+  await getButton(page, 'Send invitation').click();
+
+  await expect(page.getByText(`Invitation sent to ${email}`)).toBeVisible();
+  expect((await listInvitations(client, organisation.id)).results).toMatchObject([{ email }]);
 });

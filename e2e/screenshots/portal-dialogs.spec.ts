@@ -130,6 +130,10 @@ test('portal approved and rejected accounts', async ({ page, openPortal }) => {
   await saveScreenshot(page, 'portal/account-make-owner');
   await getButton(page, 'Cancel').click();
 
+  await getButton(page, 'Invite someone').click();
+  await saveScreenshot(page, 'portal/account-invite');
+  await getButton(page, 'Cancel').click();
+
   await getButton(page, 'Revoke approval').click();
   await page.getByLabel('Reason').fill('The GSTIN was cancelled in December.');
   await saveScreenshot(page, 'portal/account-revoke');

@@ -129,6 +129,8 @@ test('portal submitted job and filter history', FAILED_REQUEST, async ({ page, o
   await saveWholePage(page, 'job-not-found');
   await page.goto('/jobs?view=overdue&status=Closed');
   await saveWholePage(page, 'jobs-filtered-no-match');
+  await page.goto('/accounts?status=all&search=malwa');
+  await saveWholePage(page, 'account-hindi-name');
   await page.goto('/jobs?view=overdue');
   await saveWholePage(page, 'jobs-overdue');
 });

@@ -6,6 +6,7 @@ import { BrowserRouter } from 'react-router';
 
 import { CrashPage } from '@/app/error-pages';
 import { PortalRoutes } from '@/app/portal-routes';
+import { styleNonce } from '@/lib/content-security-policy';
 import { ApiProvider } from '@/stores/api-context';
 import { resolveCssVariables, theme } from '@/theme/theme';
 
@@ -15,6 +16,7 @@ export function AppRoot(): ReactNode {
       theme={theme}
       cssVariablesResolver={resolveCssVariables}
       forceColorScheme="light"
+      getStyleNonce={() => styleNonce}
     >
       <Notifications position="bottom-center" limit={3} containerWidth={380} />
       <ErrorBoundary FallbackComponent={CrashPage}>

@@ -1,3 +1,5 @@
+// First, so that it runs before any schema is defined.
+import '@/lib/content-security-policy';
 import '@/theme/global.css';
 
 import { StrictMode } from 'react';

@@ -119,7 +119,7 @@ export function connectLiveUpdates(options: LiveUpdatesOptions): LiveUpdates {
       // Any authenticated request joins the client's shared refresh, or ends a revoked session.
       await getMe(options.client);
     } catch (error) {
-      if (hasErrorStatus(error, 401)) close();
+      if (hasErrorStatus(error, 401)) closeConnection();
     }
   }
 
@@ -129,13 +129,13 @@ export function connectLiveUpdates(options: LiveUpdatesOptions): LiveUpdates {
     else if (isConnected) sendPing();
   }
 
-  function close(): void {
+  function closeConnection(): void {
     isClosed = true;
     closeSocket();
   }
 
   openSocket();
-  return { checkConnection, close };
+  return { checkConnection, close: closeConnection };
 }
 
 /** Exponential backoff with jitter, so that clients do not all return at once after a restart. */

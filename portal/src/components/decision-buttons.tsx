@@ -55,7 +55,7 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
           }
         />
       )}
-      <Group grow gap="xs">
+      <Group grow preventGrowOverflow={false} wrap="nowrap" gap="xs">
         <Button
           variant="default"
           aria-keyshortcuts="R"

@@ -4,7 +4,7 @@ import { Fragment, useEffect, useRef, type KeyboardEvent, type ReactNode } from 
 import { Card } from '@/components/ui/card';
 import type { ReviewSelection } from '@/hooks/use-review-selection';
 
-const PANEL_WIDTH = 440;
+const PANEL_WIDTH = 428;
 
 interface ReviewLayoutProps<Row> {
   panelLabel: string;
@@ -43,9 +43,7 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
   }, [selectedId, hasSidePanel]);
 
   function handleShortcut(event: KeyboardEvent) {
-    // React also bubbles events from the dialogs that the panel opens.
-    const isOwnEvent = event.currentTarget.contains(event.target as Node);
-    if (!isOwnEvent || event.ctrlKey || event.metaKey || event.altKey) return;
+    if (isFromNestedDialog(event) || event.ctrlKey || event.metaKey || event.altKey) return;
     const key = event.key.toUpperCase();
     const buttons = panelRef.current?.querySelectorAll<HTMLElement>('[aria-keyshortcuts]') ?? [];
     const button = [...buttons].find((item) => item.getAttribute('aria-keyshortcuts') === key);
@@ -74,12 +72,6 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
     <Group align="flex-start" wrap="nowrap" gap={18}>
       <Box ref={listRef} flex={1} miw={0} onKeyDown={handleShortcut}>
         {children}
-        {hasDecisions && hasSidePanel && panel && (
-          <Text size="xs" fw={500} c="dimmed" mt="sm" px="lg">
-            From the list: <Kbd size="xs">J</Kbd> next · <Kbd size="xs">K</Kbd> previous ·{' '}
-            <Kbd size="xs">A</Kbd> approve · <Kbd size="xs">R</Kbd> reject
-          </Text>
-        )}
       </Box>
       {hasSidePanel && panel && (
         <Box
@@ -90,9 +82,15 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
           pos="sticky"
           top={20}
         >
-          <Card p="lg" pb={0} mah="calc(100dvh - 124px)" style={{ overflowY: 'auto' }}>
+          <Card p="lg" pb={0} mah="calc(100dvh - 140px)" style={{ overflowY: 'auto' }}>
             {panel}
           </Card>
+          {hasDecisions && (
+            <Text size="xs" fw={500} c="dimmed" mt="xs" ta="center">
+              Select a row, then <Kbd>J</Kbd> next · <Kbd>K</Kbd> previous · <Kbd>A</Kbd> approve ·{' '}
+              <Kbd>R</Kbd> reject
+            </Text>
+          )}
         </Box>
       )}
       {!hasSidePanel && (
@@ -117,4 +115,10 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
       )}
     </Group>
   );
+}
+
+/** React bubbles the events of a dialog to the panel that opened it. */
+function isFromNestedDialog({ target, currentTarget }: KeyboardEvent): boolean {
+  const findDialog = (element: Element) => element.closest('[role=dialog]');
+  return findDialog(target as Element) !== findDialog(currentTarget);
 }

@@ -24,6 +24,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 
   invalid_transition: 'This job has changed since you opened it.',
   version_conflict: 'The customer has just edited this job. Check it again.',
+  already_colleague: 'This person already belongs to the company.',
+  organisation_not_approved: 'This company is no longer approved.',
   not_a_colleague: 'This person has left the company.',
   invalid_organisation_status: 'Someone has already decided on this account.',
   gstin_changed: 'The company has just changed its GSTIN. Check the new one first.',

@@ -16,6 +16,10 @@
   box-shadow: 0 0 0 1px var(--input-bd);
 }
 
+.checkbox:not(:checked, :disabled) {
+  border-color: var(--color-input-border);
+}
+
 .label {
   margin-bottom: 6px;
   font-size: var(--mantine-font-size-sm);

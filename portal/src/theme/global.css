@@ -1,5 +1,7 @@
 @import './mantine.css';
 @import '@fontsource-variable/inter';
+/* Downloaded only by a page that shows a Devanagari name. */
+@import '@fontsource-variable/noto-sans-devanagari';
 
 body {
   background: var(--color-background);

@@ -3,7 +3,7 @@ import { colorsTuple, createTheme, rem, type CSSVariablesResolver } from '@manti
 import classes from './components.module.css';
 import { colors, tones } from './tokens';
 
-const FONT_FAMILY = '"Inter Variable", system-ui, sans-serif';
+const FONT_FAMILY = '"Inter Variable", "Noto Sans Devanagari Variable", system-ui, sans-serif';
 const FIELD_DEFAULTS = {
   defaultProps: { size: 'md', inputWrapperOrder: ['label', 'input', 'error', 'description'] },
 };
@@ -31,6 +31,8 @@ export const theme = createTheme({
   // Plain objects, because `Component.extend` would pull every component into the entry chunk.
   components: {
     Button: { defaultProps: { size: 'md' }, classNames: { root: classes.button } },
+    Checkbox: { defaultProps: { radius: 4 }, classNames: { input: classes.checkbox } },
+    Kbd: { defaultProps: { size: 'xs', bdrs: 4 } },
     Input: { classNames: { input: classes.input } },
     InputWrapper: {
       classNames: { label: classes.label, description: classes.hint, error: classes.hint },

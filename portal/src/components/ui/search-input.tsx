@@ -22,7 +22,7 @@ export function SearchInput({
       autoComplete="off"
       spellCheck={false}
       maxLength={MAX_SEARCH_LENGTH}
-      w={{ base: 250, lg: 310 }}
+      w={{ base: 280, lg: 310 }}
       leftSection={<Icon name="search" />}
       rightSection={text && <CloseButton aria-label="Clear" onClick={() => setText('')} />}
       value={text}

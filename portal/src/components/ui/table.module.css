@@ -69,6 +69,10 @@
   outline-offset: 4px;
 }
 
+.table :is(th, td):has([type='checkbox']) {
+  padding-right: 0;
+}
+
 .table[data-compact] td {
   height: 43px;
 }

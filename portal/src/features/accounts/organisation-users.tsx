@@ -11,6 +11,8 @@ import { QueryContent } from '@/components/ui/query-content';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useApiClient } from '@/stores/api-context';
 
+import { InviteButton } from './invite-button';
+
 export function OrganisationUsers({
   organisation,
 }: {
@@ -41,7 +43,10 @@ export function OrganisationUsers({
 
   return (
     <Stack gap="sm">
-      <Title order={3}>People</Title>
+      <Group justify="space-between">
+        <Title order={3}>People</Title>
+        {organisation.status === 'Approved' && <InviteButton organisation={organisation} />}
+      </Group>
       <QueryContent query={query} subject="the people" skeleton={<Skeleton h={38} />}>
         {({ results: users }) =>
           users.map((user) => (

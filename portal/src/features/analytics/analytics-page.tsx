@@ -92,10 +92,12 @@ function AnalyticsSections({ analytics }: { analytics: Analytics }) {
       <CentreTable centres={analytics.centres} />
       <ColumnLayout>
         <VehicleModelTable models={analytics.vehicle_models} />
-        <FailureReasonsCard
-          failures={analytics.failure_reasons}
-          filterCount={analytics.totals.filter_count}
-        />
+        <div>
+          <FailureReasonsCard
+            failures={analytics.failure_reasons}
+            filterCount={analytics.totals.filter_count}
+          />
+        </div>
       </ColumnLayout>
     </>
   );

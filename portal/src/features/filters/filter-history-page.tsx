@@ -42,6 +42,7 @@ const COLUMNS: Column<FilterCleaning & { id: string }>[] = [
   },
   {
     header: 'Vehicle',
+    width: '21%',
     renderCell: (cleaning) => (
       <CaptionedText caption={formatUsage(cleaning)}>{cleaning.vehicle_registration}</CaptionedText>
     ),

@@ -30,6 +30,7 @@ export default function PressureChart({ cleanings, height }: PressureChartProps)
         { name: 'After', color: colors.primary },
       ]}
       withLegend
+      legendProps={{ itemSorter: null }}
       withBarValueLabel
       valueFormatter={formatNumber}
       barProps={{ radius: 6, barSize: 28 }}

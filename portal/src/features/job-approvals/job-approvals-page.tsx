@@ -29,7 +29,7 @@ const COLUMNS: Column<JobSummary>[] = [
   },
   {
     header: 'Vehicle',
-    width: '30%',
+    width: '28%',
     renderCell: (job) => (
       <>
         <CaptionedText caption={`${job.make} ${job.model}`}>

@@ -35,7 +35,8 @@ export function JobSubmission({ job }: { job: JobDetail }): ReactNode {
       <JobNotes notes={job.notes} />
       <Text size="xs" fw={500} c="dimmed">
         Sent {formatTimestamp(job.status_changed_at)} by {job.contact.name} ·{' '}
-        {formatPhone(job.contact.phone)} ·{' '}
+        {formatPhone(job.contact.phone)}
+        <br />
         <TextLink to={`/jobs/${job.id}`}>
           {job.comment_count > 0 ? formatCount(job.comment_count, 'comment') : 'Open the job'}
         </TextLink>

@@ -28,17 +28,32 @@ import {
 
 const FINAL_STATUSES: JobStatus[] = ['Closed', 'Cancelled', 'Rejected'];
 
+const EMPTY_STATES = {
+  all: {
+    title: 'No jobs yet',
+    description: 'Every job that a customer submits in the app is listed here.',
+  },
+  overdue: {
+    title: 'No jobs are overdue',
+    description: 'A job appears here when its promised date passes before it is delivered.',
+  },
+  'off-road': {
+    title: 'No vehicles are off road',
+    description: 'A job appears here while its customer marks the vehicle as off road.',
+  },
+};
+
 const COLUMNS: Column<JobSummary>[] = [
   {
     header: 'Ticket',
-    width: '25%',
+    width: '23%',
     renderCell: (job) => (
       <CaptionedText caption={job.organisation_name}>{job.ticket_number}</CaptionedText>
     ),
   },
   {
     header: 'Vehicle',
-    width: '21%',
+    width: '18%',
     renderCell: (job) => (
       <CaptionedText caption={`${job.make} ${job.model}`}>{job.vehicle_registration}</CaptionedText>
     ),
@@ -63,13 +78,13 @@ const COLUMNS: Column<JobSummary>[] = [
   },
   {
     header: 'In stage',
-    width: 76,
+    width: 88,
     renderCell: ({ status, status_changed_at }) =>
       FINAL_STATUSES.includes(status) ? NO_VALUE : formatElapsedTime(status_changed_at, new Date()),
   },
   {
     header: 'Submitted',
-    width: 108,
+    width: 116,
     isWideOnly: true,
     renderCell: (job) => formatDate(job.created_at),
   },
@@ -85,13 +100,16 @@ export default function JobsPage(): ReactNode {
     listJobs(client, { ...criteria, cursor }),
   );
 
+  const { view, ...otherValues } = values;
+  const hasOtherFilters = Object.keys(otherValues).length > 0;
+
   return (
     <Page
       title="Jobs"
       subtitle="Every job, newest first"
       actions={
         <>
-          <SearchInput placeholder="Ticket, serial, vehicle or company" search={search} />
+          <SearchInput placeholder="Ticket, serial, vehicle, company" search={search} />
           <ExportButton criteria={criteria} />
         </>
       }
@@ -104,7 +122,7 @@ export default function JobsPage(): ReactNode {
             { value: 'overdue', label: 'Overdue' },
             { value: 'off-road', label: 'Off road' },
           ]}
-          value={values.view ?? ''}
+          value={view ?? ''}
           onChange={(value) => setValue('view', value)}
         />
         <FilterSelect
@@ -139,13 +157,9 @@ export default function JobsPage(): ReactNode {
         columns={COLUMNS}
         pagedRows={pagedRows}
         search={search}
-        filters={filters}
+        filters={{ isActive: hasOtherFilters, clear: filters.clear }}
         getRowPath={(job) => `/jobs/${job.id}`}
-        emptyState={{
-          icon: 'listAlt',
-          title: 'No jobs yet',
-          description: 'Every job that a customer submits in the app is listed here.',
-        }}
+        emptyState={{ icon: 'listAlt', ...EMPTY_STATES[view ?? 'all'] }}
       />
     </Page>
   );
