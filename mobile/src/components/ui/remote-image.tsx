@@ -1,6 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 
+import { getImageCacheKey } from '@/lib/image-cache-key';
 import { colors } from '@/theme';
 
 type RemoteImageProps = Pick<
@@ -20,12 +21,9 @@ export function RemoteImage({
   style,
   ...imageProps
 }: RemoteImageProps): ReactElement {
-  // The query holds a signature that changes hourly. The path tells a thumbnail from its original.
-  const [path] = url.split('?');
-
   return (
     <Image
-      source={{ uri: url, cacheKey: `${imageId}:${path}` }}
+      source={{ uri: url, cacheKey: getImageCacheKey(url) }}
       recyclingKey={imageId}
       cachePolicy="memory-disk"
       transition={150}
