@@ -34,7 +34,7 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({
         baseURL: origin,
         viewport: { width, height: PHONE_HEIGHT },
-        deviceScaleFactor: 2,
+        deviceScaleFactor: 1.5,
         hasTouch: true,
         storageState: { cookies: [], origins: [{ origin, localStorage }] },
       });
