@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { createEmployee, rejectOrganisation, updateOrganisation } from '@sootline/api-client';
 import {
   createApprovedOem,
@@ -10,14 +9,10 @@ import {
 } from '@sootline/test-support';
 
 import { fillFields, pressButton } from '../support/app';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
-
-async function captureWhenShown(page: Page, text: string, name: string, height?: number) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await saveScreenshot(page, `app/${name}`, { height });
-}
+import { captureWhenShown } from './capture';
 
 test('Sign-in', async ({ openApp }) => {
   const admin = await getDemoAccount('admin');
@@ -132,7 +127,7 @@ test('Awaiting Approval with existing jobs, at 320 pt', async ({ openApp }) => {
 
 test('Profile of an owner', async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('oem'), path: '/profile' });
-  await captureWhenShown(page, 'Account owner', 'profile-owner');
+  await captureWhenShown(page, 'Account owner', 'profile-owner', 1100);
 
   await pressButton(page, 'Sign out');
   await captureWhenShown(page, 'Sign out of Sootline?', 'sign-out');

@@ -5,14 +5,14 @@ import type { FormSubmit } from '@/hooks/use-form-submit';
 
 import { Button, Notice } from './ui';
 
-/** A form's main button, below the failure of its last attempt. */
-export function SubmitButton({
-  label,
-  submit,
-}: {
+interface SubmitButtonProps {
   label: string;
   submit: FormSubmit;
-}): ReactElement {
+  variant?: 'primary' | 'danger';
+}
+
+/** A form's main button, below the failure of its last attempt. */
+export function SubmitButton({ label, submit, variant }: SubmitButtonProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -20,6 +20,7 @@ export function SubmitButton({
       {submit.errorMessage !== undefined && <Notice tone="danger" message={submit.errorMessage} />}
       <Button
         label={submit.canRetry ? t('actions.retry') : label}
+        variant={variant}
         isBusy={submit.isSubmitting}
         onPress={submit.submitForm}
       />

@@ -18,6 +18,10 @@ export const emailSchema = z
   .string()
   .transform(toZodTransform(parseEmail, (code) => i18n.t(`auth:errors.email.${code}`)));
 
+export const passwordSchema = z
+  .string()
+  .min(1, { error: () => i18n.t('auth:errors.required.password') });
+
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH, {
   error: () => i18n.t('auth:errors.passwordLength', { length: MIN_PASSWORD_LENGTH }),
 });

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog } from '@/components/ui';
 import { useSession } from '@/stores/session-context';
-import { useUnsentJobCount } from '@/stores/submission-queue-context';
+import { useUnsentWorkCount } from '@/stores/submission-queue-context';
 
 export function SignOutButton({ variant }: { variant: 'text' | 'secondary' }): ReactElement {
   const { t } = useTranslation('auth');
   const signOut = useSession((state) => state.signOut);
-  const unsentJobCount = useUnsentJobCount();
+  const unsentWorkCount = useUnsentWorkCount();
   const [isConfirming, setIsConfirming] = useState(false);
-  const hasUnsentJobs = unsentJobCount > 0;
+  const hasUnsentWork = unsentWorkCount > 0;
 
   return (
     <>
@@ -19,11 +19,11 @@ export function SignOutButton({ variant }: { variant: 'text' | 'secondary' }): R
       <ConfirmDialog
         isOpen={isConfirming}
         title={
-          hasUnsentJobs ? t('signOut.unsentTitle', { count: unsentJobCount }) : t('signOut.title')
+          hasUnsentWork ? t('signOut.unsentTitle', { count: unsentWorkCount }) : t('signOut.title')
         }
-        message={t(hasUnsentJobs ? 'signOut.unsentMessage' : 'signOut.message')}
-        confirmLabel={t(hasUnsentJobs ? 'signOut.confirmUnsent' : 'signOut.confirm')}
-        isDestructive={hasUnsentJobs}
+        message={t(hasUnsentWork ? 'signOut.unsentMessage' : 'signOut.message')}
+        confirmLabel={t(hasUnsentWork ? 'signOut.confirmUnsent' : 'signOut.confirm')}
+        isDestructive={hasUnsentWork}
         onConfirm={() => signOut()}
         onCancel={() => setIsConfirming(false)}
       />

@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { useCurrentOrganisation, useCurrentUser } from '@/hooks/use-current-user';
 import { useHasJobs } from '@/hooks/use-has-jobs';
+import { useIsPushDenied } from '@/hooks/use-push-permission';
 import { useUserQuery } from '@/hooks/use-user-query';
 import { joinDetails } from '@/lib/format';
 import { getErrorMessage } from '@/localization';
@@ -30,6 +31,7 @@ export function AwaitingApprovalScreen(): ReactElement {
   const user = useCurrentUser();
   const organisation = useCurrentOrganisation();
   const userQuery = useUserQuery();
+  const isPushDenied = useIsPushDenied();
   const { data: hasSentJobs } = useHasJobs({ isEnabled: true });
   const hasJobs = useUnsentJobCount() > 0 || hasSentJobs;
   const statusCheck = useMutation({
@@ -84,7 +86,9 @@ export function AwaitingApprovalScreen(): ReactElement {
           <EmptyState
             icon="hourglass"
             title={t('approval.pendingTitle')}
-            message={t('approval.pendingMessage', { company: organisation.name })}
+            message={t(isPushDenied ? 'approval.pendingWithoutPush' : 'approval.pendingMessage', {
+              company: organisation.name,
+            })}
           />
           <ApprovalSteps registeredAt={organisation.created_at} />
         </>
@@ -113,6 +117,13 @@ export function AwaitingApprovalScreen(): ReactElement {
           title={t('approval.contact')}
           subtitle={joinDetails(user.name, formatPhone(user.phone))}
           onPress={() => router.push('/profile/contact')}
+        />
+        <Divider />
+        <ListRow
+          icon="settings"
+          title={t('approval.settings')}
+          subtitle={user.email}
+          onPress={() => router.push('/profile/settings')}
         />
       </Card>
     </Screen>

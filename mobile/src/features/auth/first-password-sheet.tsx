@@ -6,9 +6,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '@/components/account/account-schemas';
+import { newPasswordSchema } from '@/components/account/account-schemas';
+import { NewPasswordField } from '@/components/account/new-password-field';
 import { SubmitButton } from '@/components/submit-button';
-import { FormTextField, Sheet } from '@/components/ui';
+import { Sheet } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 
 import { useCredentialExchange } from './use-credential-exchange';
@@ -49,14 +50,10 @@ export function FirstPasswordSheet({
       description={t('firstPassword.description')}
       footer={<SubmitButton label={t('firstPassword.action')} submit={submit} />}
     >
-      <FormTextField
+      <NewPasswordField
         form={form}
         name="password"
         label={t('fields.newPassword')}
-        hint={t('fields.passwordHint', { length: MIN_PASSWORD_LENGTH })}
-        isPassword
-        autoComplete="new-password"
-        returnKeyType="go"
         onSubmitEditing={submit.submitForm}
       />
     </Sheet>

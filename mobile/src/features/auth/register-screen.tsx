@@ -10,17 +10,17 @@ import {
   companySchema,
   contactSchema,
   emailSchema,
-  MIN_PASSWORD_LENGTH,
   newPasswordSchema,
 } from '@/components/account/account-schemas';
 import { CompanyFields } from '@/components/account/company-fields';
 import { ContactFields } from '@/components/account/contact-fields';
+import { NewPasswordField } from '@/components/account/new-password-field';
 import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
 import { SubmitButton } from '@/components/submit-button';
 import { Card, FormTextField, Screen } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 
-import { emailInputProps } from './input-props';
+import { emailInputProps } from '@/components/account/input-props';
 import { useCredentialExchange } from './use-credential-exchange';
 
 const registrationSchema = companySchema
@@ -72,14 +72,10 @@ export function RegisterScreen(): ReactElement {
           label={t('fields.email')}
           {...emailInputProps}
         />
-        <FormTextField
+        <NewPasswordField
           form={form}
           name="password"
           label={t('fields.password')}
-          hint={t('fields.passwordHint', { length: MIN_PASSWORD_LENGTH })}
-          isPassword
-          autoComplete="new-password"
-          returnKeyType="go"
           onSubmitEditing={submit.submitForm}
         />
       </Card>

@@ -9,21 +9,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { emailSchema } from '@/components/account/account-schemas';
+import { emailSchema, passwordSchema } from '@/components/account/account-schemas';
 import { SubmitButton } from '@/components/submit-button';
 import { Button, Column, FormTextField, Logo, Notice, Screen, Text } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
-import { i18n } from '@/localization';
 import { useSession } from '@/stores/session-context';
 import { spacing } from '@/theme';
 
 import { FirstPasswordSheet } from './first-password-sheet';
-import { emailInputProps } from './input-props';
+import { emailInputProps } from '@/components/account/input-props';
 
-const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, { error: () => i18n.t('auth:errors.required.password') }),
-});
+const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
@@ -75,7 +71,18 @@ export function SignInScreen(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={submit.submitForm}
       />
-      <Column style={styles.submit}>
+      <Column gap="xs" style={styles.submit}>
+        <Button
+          label={t('signIn.forgotPassword')}
+          variant="text"
+          style={styles.forgotPassword}
+          onPress={() =>
+            router.push({
+              pathname: '/forgot-password',
+              params: { email: form.getValues('email') },
+            })
+          }
+        />
         <SubmitButton label={t('signIn.action')} submit={submit} />
       </Column>
       <Button
@@ -83,6 +90,7 @@ export function SignInScreen(): ReactElement {
         variant="secondary"
         onPress={() => router.push('/register')}
       />
+      <Button label={t('signIn.invitation')} variant="text" onPress={() => router.push('/join')} />
       {temporaryCredentials && (
         <FirstPasswordSheet
           credentials={temporaryCredentials}
@@ -95,5 +103,6 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', paddingTop: spacing.xxxl * 2, paddingBottom: spacing.xxl },
-  submit: { flexGrow: 1, paddingVertical: spacing.md },
+  submit: { flexGrow: 1, marginTop: -spacing.sm, paddingBottom: spacing.md },
+  forgotPassword: { alignSelf: 'flex-end' },
 });

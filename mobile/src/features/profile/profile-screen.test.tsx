@@ -32,6 +32,37 @@ it('offers no company editing to a colleague of the owner', async () => {
   expect(screen.queryByText('Edit company details')).toBeNull();
 });
 
+it("offers a technician neither account deletion nor the centre's figures", async () => {
+  await openProfile(buildStaffMe());
+
+  expect(screen.queryByText(/Delete account|Intake and figures/)).toBeNull();
+});
+
+it('opens the notification toggles', async () => {
+  const { api } = await openProfile();
+  api.stubResponse('GET /notification-preferences', () => ({
+    is_action_push_enabled: true,
+    is_progress_push_enabled: true,
+    is_account_push_enabled: true,
+  }));
+
+  pressButton('Notifications');
+
+  expect(await screen.findAllByRole('switch')).toHaveLength(3);
+});
+
+describe('change password', () => {
+  it('shows a wrong current password under its field', async () => {
+    const { api } = await openForm('Change password', 'Current password');
+    api.stubError('POST /me/change-password', 400, 'incorrect_password', 'current_password');
+
+    fillFields({ 'Current password': 'wrong', 'New password': 'soot and ash 42' });
+    pressButton('Save');
+
+    expect(await screen.findByHintText('This is not your current password.')).toBeOnTheScreen();
+  });
+});
+
 describe('contact details', () => {
   const openContactForm = () => openForm('Edit contact details', 'Your name');
 
@@ -109,7 +140,7 @@ describe('sign-out', () => {
 
     pressButton('Sign out');
 
-    expect(await screen.findByText('1 job has not been sent')).toBeOnTheScreen();
+    expect(await screen.findByText('1 item has not been sent')).toBeOnTheScreen();
   });
 
   it('returns to Sign-in after a confirmation', async () => {

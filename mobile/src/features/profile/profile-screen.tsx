@@ -8,10 +8,11 @@ import { Card, Chip, Divider, ListRow, Screen, Text } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useUserQuery } from '@/hooks/use-user-query';
 
+import { AccountSettingsCard } from './account-settings';
 import { ProfileDetail, ProfileIdentity } from './profile-details';
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation(['profile', 'auth']);
+  const { t } = useTranslation(['profile', 'auth', 'centre', 'colleagues']);
   const router = useRouter();
   const user = useCurrentUser();
   const { refetch } = useUserQuery();
@@ -38,6 +39,12 @@ export function ProfileScreen(): ReactElement {
             value={`${organisation.address}\n${getStateName(organisation.state_code)}`}
           />
           <Divider />
+          <ListRow
+            icon="people"
+            title={t('colleagues:title')}
+            onPress={() => router.push('/colleagues')}
+          />
+          <Divider />
           {user.is_owner ? (
             <ListRow
               icon="edit"
@@ -54,8 +61,19 @@ export function ProfileScreen(): ReactElement {
       {centre && (
         <Card title={t('centre')}>
           <ListRow icon="centre" title={centre.name} subtitle={centre.city} />
+          {user.role === 'centre_manager' && (
+            <>
+              <Divider />
+              <ListRow
+                icon="chart"
+                title={t('centre:link')}
+                onPress={() => router.push('/centre')}
+              />
+            </>
+          )}
         </Card>
       )}
+      <AccountSettingsCard />
       <SignOutButton variant="secondary" />
     </Screen>
   );

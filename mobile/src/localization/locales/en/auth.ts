@@ -8,7 +8,10 @@ export const auth = {
     phone: 'Phone',
     email: 'E-mail',
     password: 'Password',
+    currentPassword: 'Current password',
     newPassword: 'New password',
+    resetCode: 'Code',
+    invitationCode: 'Invitation code',
     passwordHint: 'At least {{length}} characters, and not only digits.',
   },
   errors: {
@@ -18,6 +21,7 @@ export const auth = {
       address: 'Enter the billing address.',
       name: 'Enter your name.',
       password: 'Enter your password.',
+      invitationCode: 'Enter the code from the e-mail.',
     },
     email: {
       required: 'Enter your e-mail address.',
@@ -35,6 +39,7 @@ export const auth = {
     },
     gstinLength: 'A GSTIN has {{length}} characters. You have typed {{typedLength}}.',
     passwordLength: 'Use at least {{length}} characters.',
+    resetCode: 'Enter the {{length}} digits from the e-mail.',
   },
   checksum: {
     title: 'This GSTIN may have a typo',
@@ -43,10 +48,16 @@ export const auth = {
   signIn: {
     tagline: 'Every filter, from pickup to proof.',
     action: 'Sign in',
+    forgotPassword: 'Forgot password?',
+    invitation: 'I have an invitation',
     endReason: {
       expired: {
         title: 'You have been signed out',
         message: 'Sign in again to continue. Anything you had not sent is still on this phone.',
+      },
+      deleted: {
+        title: 'Your account has been deleted',
+        message: 'Its data has been removed from this phone.',
       },
       admin: {
         title: 'Use the web portal',
@@ -59,6 +70,29 @@ export const auth = {
     description: 'The password you were given works only once. Choose one that only you know.',
     action: 'Save and sign in',
   },
+  reset: {
+    title: 'Forgot password',
+    emailMessage: 'Enter the address that you sign in with, and we will e-mail you a code.',
+    sendCode: 'Send code',
+    hasCode: 'I already have a code',
+    codeTitle: 'Check your e-mail',
+    codeMessage: 'If {{email}} has an account, we have sent it a code. It works for 15 minutes.',
+    action: 'Save and sign in',
+    requestCode: 'Get a new code',
+    saved: 'Password changed',
+  },
+  join: {
+    title: 'Join your company',
+    codeMessage: 'Enter the address that your invitation was sent to, and the code in it.',
+    codeHint: 'It looks like K7QM-2XHD.',
+    continue: 'Continue',
+    invitedBy: '{{name}} has invited you to join {{company}}.',
+    replacedTitle: 'Your own registration will be deleted',
+    replacedMessage:
+      'You registered {{company}}, which has not been approved. Joining replaces it.',
+    details: 'Your details',
+    action: 'Join',
+  },
   register: {
     title: 'Register your company',
     subtitle: 'We check your details before your first job',
@@ -69,7 +103,8 @@ export const auth = {
   },
   approval: {
     pendingTitle: 'We are checking your details',
-    pendingMessage: 'You can send filters for cleaning as soon as {{company}} is approved.',
+    pendingMessage: 'You will get a notification as soon as {{company}} is approved.',
+    pendingWithoutPush: 'You will get an e-mail as soon as {{company}} is approved.',
     rejectedTitle: 'Your details were not approved',
     rejectedOwner: 'Correct the details of {{company}} and we will check them again.',
     rejectedColleague: 'Ask the account owner of {{company}} to correct them and resubmit.',
@@ -84,6 +119,7 @@ export const auth = {
     existingJobsDetail: 'Jobs you have already sent carry on',
     company: 'Company details',
     contact: 'Contact details',
+    settings: 'Account settings',
     steps: {
       registered: 'Registered',
       review: 'Under review',
@@ -96,10 +132,10 @@ export const auth = {
     title: 'Sign out of Sootline?',
     message: 'You will need your e-mail and password to sign in again.',
     confirm: 'Yes, sign out',
-    unsentTitle_one: '{{count}} job has not been sent',
-    unsentTitle_other: '{{count}} jobs have not been sent',
+    unsentTitle_one: '{{count}} item has not been sent',
+    unsentTitle_other: '{{count}} items have not been sent',
     unsentMessage:
-      'Unsent jobs and drafts stay on this phone. They cannot be sent until you sign in here again.',
+      'Unsent jobs, drafts, QC values and comments stay on this phone. They cannot be sent until you sign in here again.',
     confirmUnsent: 'Sign out anyway',
   },
 } as const;

@@ -1,1 +1,52 @@
-export const colleagues = {} as const;
+export const colleagues = {
+  title: 'Colleagues',
+  people: 'People',
+  owner: 'Owner',
+  you: '{{name}} (you)',
+  readOnly: 'Only the account owner can invite or remove colleagues.',
+  alone: {
+    title: 'Work with your team',
+    message: 'Colleagues see all of your company’s jobs, and can cover for you when you are away.',
+  },
+  transfer: {
+    action: 'Make owner',
+    label: 'Make {{name}} the owner',
+    title: 'Make {{name}} the owner?',
+    message:
+      'They will manage colleagues and company details. You stay as a colleague, and cannot take this back yourself.',
+    confirm: 'Hand over',
+    done: '{{name}} is now the owner',
+  },
+  remove: {
+    action: 'Remove',
+    label: 'Remove {{name}}',
+    title: 'Remove {{name}}?',
+    message: 'They are signed out and lose access. Their jobs stay with your company.',
+    confirm: 'Remove colleague',
+    done: '{{name}} removed',
+  },
+  withdraw: {
+    action: 'Withdraw',
+    label: 'Withdraw the invitation to {{name}}',
+    title: 'Withdraw this invitation?',
+    message: 'The code sent to {{name}} will stop working.',
+    confirm: 'Withdraw invitation',
+    done: 'Invitation withdrawn',
+  },
+  invitations: {
+    title: 'Invitations',
+    expires: 'Expires on {{date}}',
+    expired: 'Expired on {{date}}',
+    resend: 'Send again',
+    resendLabel: 'Send the invitation to {{name}} again',
+  },
+  invite: {
+    title: 'Invite a colleague',
+    description: 'We e-mail them a code to enter in the Sootline app. It works once, for 7 days.',
+    email: 'Their e-mail',
+    emailRequired: 'Enter your colleague’s e-mail address.',
+    action: 'Send invitation',
+    sent: 'Invitation sent to {{email}}',
+    needsApproval: 'You can invite colleagues once your company is approved.',
+  },
+} as const;

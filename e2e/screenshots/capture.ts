@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+import { expect } from '../support/fixtures';
+import { saveScreenshot } from '../support/screenshots';
+
+/** Wait until the app shows `text`, and write `screenshots/app/<name>.png`. */
+export async function captureWhenShown(
+  page: Page,
+  text: string,
+  name: string,
+  height?: number,
+): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await saveScreenshot(page, `app/${name}`, { height });
+}

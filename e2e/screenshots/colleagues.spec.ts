@@ -1,0 +1,70 @@
+import { inviteColleague } from '@sootline/api-client';
+import {
+  createApprovedOem,
+  createColleague,
+  createPendingOem,
+  createUniqueEmail,
+  readMailedCode,
+} from '@sootline/test-support';
+
+import { fillFields, pressButton } from '../support/app';
+import { test } from '../support/fixtures';
+import { failRequests } from '../support/network';
+import { captureWhenShown } from './capture';
+
+test("an owner's Colleagues", async ({ openApp }) => {
+  const account = await createApprovedOem();
+  const page = await openApp({ account, path: '/colleagues' });
+  await captureWhenShown(page, 'Work with your team', 'colleagues-alone');
+
+  const colleague = await createColleague(account, 'Kiran Desai');
+  await pressButton(page, 'Invite a colleague');
+  await fillFields(page, { 'Their e-mail': colleague.user.email });
+  await pressButton(page, 'Send invitation');
+  await captureWhenShown(page, 'already your colleague', 'colleagues-invite-refused');
+
+  await fillFields(page, { 'Their e-mail': createUniqueEmail() });
+  await pressButton(page, 'Send invitation');
+  await captureWhenShown(page, 'Expires on', 'colleagues');
+
+  await pressButton(page, /Withdraw the invitation/);
+  await captureWhenShown(page, 'will stop working', 'colleagues-withdraw');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Make Kiran Desai the owner');
+  await captureWhenShown(page, 'cannot take this back', 'colleagues-hand-over');
+  await pressButton(page, 'Cancel');
+
+  await failRequests(page, `**/users/${colleague.user.id}`);
+  await pressButton(page, 'Remove Kiran Desai');
+  await pressButton(page, 'Remove colleague');
+  await captureWhenShown(page, 'Could not reach', 'colleagues-remove-failed');
+
+  await page.goto('/profile/delete');
+  await captureWhenShown(page, 'Hand ownership over first', 'delete-account-owner');
+});
+
+test('joining with an invitation, at 320 pt', async ({ openApp }) => {
+  const owner = await createApprovedOem();
+  const { email } = (await createPendingOem({ company_name: 'Desai Haulage' })).credentials;
+  await inviteColleague(owner.client, owner.organisation.id, { email });
+  const page = await openApp({ width: 320 });
+  await pressButton(page, 'I have an invitation');
+  await fillFields(page, { 'E-mail': email, 'Invitation code': 'K7QM-2XHD' });
+  await pressButton(page, 'Continue');
+  await captureWhenShown(page, 'This code is wrong', 'join-refused-narrow');
+
+  await fillFields(page, { 'Invitation code': await readMailedCode(email) });
+  await pressButton(page, 'Continue');
+  await captureWhenShown(page, 'will be deleted', 'join-details-narrow');
+
+  await fillFields(page, {
+    'Your name': 'Venkatanarasimha Rajuvaripeta Subramaniam',
+    Phone: '98220 12345',
+    'New password': 'soot and ash 42',
+  });
+  await pressButton(page, 'Join');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, /Colleagues/);
+  await captureWhenShown(page, 'can invite or remove', 'colleagues-read-only-narrow');
+});

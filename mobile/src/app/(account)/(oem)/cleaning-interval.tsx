@@ -1,0 +1,1 @@
+export { CleaningIntervalScreen as default } from '@/features/filters/cleaning-interval-screen';

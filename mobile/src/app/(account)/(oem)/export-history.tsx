@@ -1,0 +1,1 @@
+export { ExportHistoryScreen as default } from '@/features/filters/export-history-screen';

@@ -1,0 +1,1 @@
+export { FilterHistoryScreen as default } from '@/features/filters/filter-history-screen';

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { requestPasswordReset } from '@sootline/api-client';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { emailSchema } from '@/components/account/account-schemas';
+import { SubmitButton } from '@/components/submit-button';
+import { Button, Card, FormTextField, Screen, Text, useGoBack } from '@/components/ui';
+import { useFormSubmit } from '@/hooks/use-form-submit';
+import { useSession } from '@/stores/session-context';
+
+import { emailInputProps } from '@/components/account/input-props';
+
+const resetRequestSchema = z.object({ email: emailSchema });
+
+interface ResetEmailStepProps {
+  initialEmail: string;
+  onContinue: (email: string) => void;
+}
+
+export function ResetEmailStep({ initialEmail, onContinue }: ResetEmailStepProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const goBack = useGoBack();
+  const client = useSession((state) => state.anonymousClient);
+  const form = useForm({
+    resolver: zodResolver(resetRequestSchema),
+    defaultValues: { email: initialEmail },
+  });
+  const submit = useFormSubmit(form, async ({ email }) => {
+    await requestPasswordReset(client, { email });
+    onContinue(email);
+  });
+
+  return (
+    <Screen
+      title={t('reset.title')}
+      onBack={goBack}
+      footer={<SubmitButton label={t('reset.sendCode')} submit={submit} />}
+    >
+      <Card>
+        <Text color="textSecondary">{t('reset.emailMessage')}</Text>
+        <FormTextField
+          form={form}
+          name="email"
+          label={t('fields.email')}
+          {...emailInputProps}
+          returnKeyType="send"
+          onSubmitEditing={submit.submitForm}
+        />
+      </Card>
+      {/* Android can end the app while the user reads the e-mail, and a new code revokes that one. */}
+      <Button
+        label={t('reset.hasCode')}
+        variant="text"
+        onPress={form.handleSubmit(({ email }) => onContinue(email))}
+      />
+    </Screen>
+  );
+}

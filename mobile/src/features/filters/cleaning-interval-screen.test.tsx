@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+
+import { createInMemoryApi } from '@/dev/in-memory-api';
+import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { renderApp } from '@/dev/testing/render-app';
+
+async function saveInterval(textByLabel) {
+  const api = createInMemoryApi();
+  api.stubResponse('GET /cleaning-interval', () => ({ interval_km: 50_000, interval_hours: 4500 }));
+  api.stubResponse('PATCH /cleaning-interval', ({ body }) => body);
+  await renderApp({ api, credentials: api.addUser(), url: '/cleaning-interval' });
+  await screen.findByLabelText('Distance');
+  fillFields(textByLabel);
+  pressButton('Save');
+  return api;
+}
+
+it('saves a grouped number, and clears an emptied field', async () => {
+  const api = await saveInterval({ Distance: '1,20,000', 'Engine hours': ' ' });
+
+  await screen.findByText('Cleaning interval saved');
+  expect(api.listRequests('PATCH /cleaning-interval')[0].body).toEqual({
+    interval_km: 120_000,
+    interval_hours: null,
+  });
+});
+
+it('names the limits when the interval is zero', async () => {
+  await saveInterval({ Distance: '0' });
+
+  expect(await screen.findByText('Enter a whole number from 1 to 10,00,000.')).toBeOnTheScreen();
+});

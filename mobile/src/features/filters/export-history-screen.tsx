@@ -1,0 +1,67 @@
+import { hasErrorStatus } from '@sootline/api-client';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PeriodTabs } from '@/components/period-tabs';
+import { Button, Card, ChoiceButtons, Notice, Screen, Text, useGoBack } from '@/components/ui';
+import { getErrorCodeMessage, getErrorMessage } from '@/localization';
+
+import { ExportedFileButtons, ExportedFileCard, ExportProgressCard } from './export-status';
+import { useHistoryExport } from './use-history-export';
+import type { ExportOptions } from './use-history-export';
+
+const FORMATS = ['xlsx', 'csv'] as const;
+
+/** The response is read as bytes, so its error has a status but no code. */
+function getExportErrorMessage(error: Error): string {
+  return hasErrorStatus(error, 422) ? getErrorCodeMessage('too_many_rows') : getErrorMessage(error);
+}
+
+export function ExportHistoryScreen(): ReactElement {
+  const { t } = useTranslation(['filters', 'common']);
+  const goBack = useGoBack();
+  const [options, setOptions] = useState<ExportOptions>({ format: 'xlsx', period: 'all' });
+  const { startExport, resetExport, isRunning, progress, result, error } = useHistoryExport();
+  const hasRows = result !== undefined && result.rowCount > 0;
+
+  function changeOptions(changes: Partial<ExportOptions>): void {
+    resetExport();
+    setOptions({ ...options, ...changes });
+  }
+
+  function renderFooter() {
+    if (hasRows) return <ExportedFileButtons file={result.file} />;
+    if (isRunning) {
+      return (
+        <Button label={t('common:actions.cancel')} variant="secondary" onPress={resetExport} />
+      );
+    }
+    return (
+      <>
+        {error && <Notice tone="danger" message={getExportErrorMessage(error)} />}
+        {result && <Notice tone="warning" message={t('export.noRows')} />}
+        <Button label={t('export.action')} onPress={() => startExport(options)} />
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t('export.title')} onBack={goBack} footer={renderFooter()}>
+      <Card>
+        <Text color="textSecondary">{t('export.message')}</Text>
+        <Text variant="label">{t('export.period')}</Text>
+        <PeriodTabs value={options.period} onChange={(period) => changeOptions({ period })} />
+        <Text variant="label">{t('export.format')}</Text>
+        <ChoiceButtons
+          label={t('export.format')}
+          options={FORMATS.map((value) => ({ value, label: t(`export.formats.${value}`) }))}
+          value={options.format}
+          onChange={(format) => changeOptions({ format })}
+        />
+      </Card>
+      {isRunning && <ExportProgressCard progress={progress} />}
+      {hasRows && <ExportedFileCard {...result} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import type { HistoryProgress } from '@sootline/api-client';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BarRow } from '@/components/bar-row';
+import { Button, Card, ListRow } from '@/components/ui';
+import { useFileActions } from '@/hooks/use-file-actions';
+import { formatFileSize, formatNumber, joinDetails } from '@/lib/format';
+import type { CachedFile } from '@/services/documents';
+
+import type { ExportedHistory } from './use-history-export';
+
+export function ExportProgressCard({
+  progress,
+}: {
+  progress: HistoryProgress | null;
+}): ReactElement {
+  const { t } = useTranslation('filters', { keyPrefix: 'export' });
+  const fraction = progress?.fraction ?? 0;
+  const percent = Math.floor(fraction * 100);
+  const label = progress
+    ? t('exporting', { count: progress.rowCount, value: formatNumber(progress.rowCount) })
+    : t('preparing');
+
+  return (
+    <Card>
+      <BarRow
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        label={label}
+        value={`${percent}%`}
+        fraction={fraction}
+      />
+    </Card>
+  );
+}
+
+export function ExportedFileCard({ file, rowCount, byteCount }: ExportedHistory): ReactElement {
+  const { t } = useTranslation('filters', { keyPrefix: 'export' });
+
+  return (
+    <Card title={t('ready')}>
+      <ListRow
+        icon="spreadsheet"
+        iconColor="primary"
+        title={file.name}
+        subtitle={joinDetails(
+          t('rows', { count: rowCount, value: formatNumber(rowCount) }),
+          formatFileSize(byteCount),
+        )}
+      />
+    </Card>
+  );
+}
+
+export function ExportedFileButtons({ file }: { file: CachedFile }): ReactElement {
+  const { t } = useTranslation('job', { keyPrefix: 'file' });
+  const { runAction, pendingAction } = useFileActions(async () => file);
+
+  return (
+    <>
+      <Button
+        label={t('share')}
+        icon="share"
+        isBusy={pendingAction === 'share'}
+        isDisabled={pendingAction === 'save'}
+        onPress={() => runAction('share')}
+      />
+      <Button
+        label={t('save')}
+        icon="download"
+        variant="secondary"
+        isBusy={pendingAction === 'save'}
+        isDisabled={pendingAction === 'share'}
+        onPress={() => runAction('save')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { FilterSummary, NextCleaning, UsageUnit } from '@sootline/api-client';
+import { format, parseISO } from 'date-fns';
+
+import { formatNumber, joinDetails } from '@/lib/format';
+import { countOverdueDays } from '@/lib/promised-date';
+import { i18n } from '@/localization';
+
+export function formatReading(value: number, unit: UsageUnit): string {
+  return i18n.t(`filters:reading.${unit}`, { value: formatNumber(value) });
+}
+
+/** Format an ISO date or timestamp as "9 Jan 2027". A history spans years. */
+export function formatFullDate(isoDate: string): string {
+  return format(parseISO(isoDate), 'd MMM yyyy');
+}
+
+export function describeFilter({ type, vehicle_registration }: FilterSummary): string {
+  return joinDetails(
+    i18n.t(`filterType.${type}`),
+    i18n.t('filters:onVehicle', { vehicle: vehicle_registration }),
+  );
+}
+
+export function isOverdue({ due_date }: NextCleaning): boolean {
+  return due_date !== null && countOverdueDays(due_date) > 0;
+}
