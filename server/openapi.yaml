@@ -135,6 +135,23 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/auth/delete-removed-account:
+    post:
+      operationId: deleteRemovedAccount
+      description: Anonymise a user whose sign-in gets 401 `account_removed`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /api/auth/login:
     post:
       operationId: login
@@ -243,8 +260,8 @@ paths:
   /api/auth/request-password-reset:
     post:
       operationId: requestPasswordReset
-      description: Mail a code if an active account has the address. The response
-        is always the same.
+      description: Mail a code if an account has the address. The response is always
+        the same.
       tags:
       - auth
       requestBody:
@@ -1434,7 +1451,8 @@ paths:
   /api/jobs/{job_id}/comments:
     get:
       operationId: listComments
-      description: List the job's comments, newest first.
+      description: List the job's comments, newest first. A page of long comments
+        has fewer rows.
       parameters:
       - name: cursor
         required: false
