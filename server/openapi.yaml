@@ -148,8 +148,12 @@ paths:
               $ref: '#/components/schemas/LoginRequest'
         required: true
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletedAccount'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /api/auth/login:
@@ -3473,6 +3477,15 @@ components:
       - returned_job_count
       - continuing_job_count
       - active_staff_count
+    DeletedAccount:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The user whose local data the client now erases.
+      required:
+      - id
     DisputeRequest:
       type: object
       properties:
@@ -4858,7 +4871,7 @@ components:
           type: string
           format: date
           nullable: true
-          description: Null until two cleanings show the current vehicle's usage.
+          description: Null until two delivered jobs show the current vehicle's usage.
         is_due_soon:
           type: boolean
       required:
