@@ -1,23 +1,26 @@
 """Takes one planned job through the real services, each step at its own time."""
 
-from dataclasses import dataclass
 from datetime import datetime, timedelta
 from decimal import Decimal
 from random import Random
-from typing import Any, Literal
+from typing import Any
 from uuid import uuid4
 
 import time_machine
 from django.core.files.base import ContentFile
 
 from dev.demo.accounts import DemoAccounts
+from dev.demo.actions import COMMENTS, POSTPONEMENT_REASON, TRANSITIONS, Actor
 from dev.demo.directory import NAVI_MUMBAI
 from dev.demo.filter_images import FilterCondition, draw_filter_photo
+from dev.demo.logistics import generate_shipment, get_promised_date
 from dev.demo.plans import JobPlan, Outcome, Step
 from dev.demo.report_pdf import ReportRow, render_report
 from sootline.accounts.models import User
-from sootline.jobs.models import CleaningMethod, FilterType, JobAction, JobStatus
+from sootline.jobs.models import CleaningMethod, FilterType, JobAction
+from sootline.jobs.services.comments import create_comment
 from sootline.jobs.services.images import upload_after_image, upload_intake_image
+from sootline.jobs.services.promised_dates import change_promised_date
 from sootline.jobs.services.quality_check import update_qc_values
 from sootline.jobs.services.reports import upload_report
 from sootline.jobs.services.submission import JobSubmission, submit_job
@@ -30,51 +33,6 @@ ENGINE_HOURS_PER_DAY = 8
 # Older jobs get an uploaded report, which is much quicker to make.
 GENERATED_REPORT_MAX_AGE = timedelta(days=30)
 CLEANING_METHODS = (CleaningMethod.THERMAL, CleaningMethod.PNEUMATIC, CleaningMethod.AQUEOUS)
-
-Actor = Literal["owner", "admin", "manager", "technician", "busy_centre_manager"]
-
-
-@dataclass(frozen=True)
-class Transition:
-    actor: Actor
-    action: JobAction
-    to_status: JobStatus | None = None
-    note: str = ""
-
-
-TRANSITIONS = {
-    Step.APPROVE: Transition("admin", JobAction.APPROVE),
-    Step.REJECT: Transition(
-        "admin", JobAction.REJECT, note="The serial plate cannot be read in the photos."
-    ),
-    Step.CANCEL: Transition("owner", JobAction.CANCEL, note="Replaced under warranty instead."),
-    Step.SELECT_CENTRE: Transition("owner", JobAction.SELECT_CENTRE),
-    Step.SELECT_BUSY_CENTRE: Transition("owner", JobAction.SELECT_CENTRE),
-    Step.TRANSFER: Transition(
-        "busy_centre_manager", JobAction.TRANSFER, note="Our kiln is booked for the whole week."
-    ),
-    Step.RETURN: Transition(
-        "busy_centre_manager", JobAction.REJECT, note="Our bench has no adapter for this size."
-    ),
-    Step.ACCEPT: Transition("manager", JobAction.ACCEPT),
-    Step.START_LOGISTICS: Transition(
-        "manager", JobAction.ADVANCE, JobStatus.LOGISTICS, note="Own pickup from the workshop."
-    ),
-    Step.START_PROCESSING: Transition("technician", JobAction.ADVANCE, JobStatus.PROCESSING),
-    Step.START_QUALITY_CHECK: Transition("technician", JobAction.ADVANCE, JobStatus.QUALITY_CHECK),
-    Step.REWORK: Transition(
-        "technician", JobAction.REWORK, note="Still restricted. Needs a thermal cycle."
-    ),
-    Step.START_DELIVERY: Transition("manager", JobAction.ADVANCE, JobStatus.DELIVERY),
-    Step.DELIVER: Transition("manager", JobAction.ADVANCE, JobStatus.DELIVERED),
-    Step.DISPUTE: Transition(
-        "owner", JobAction.DISPUTE, note="The warning lamp came back after 200 km."
-    ),
-    Step.DECLINE_DISPUTE: Transition(
-        "admin", JobAction.DECLINE_DISPUTE, note="The fault was in the pressure sensor."
-    ),
-    Step.CLOSE: Transition("owner", JobAction.CLOSE),
-}
 
 
 class JobRunner:
@@ -111,12 +69,24 @@ class JobRunner:
                 generate_report(job_id=self.job_id, actor=self.actors["technician"])
             else:
                 self._upload_report()
+        elif step is Step.POSTPONE:
+            change_promised_date(
+                job_id=self.job_id,
+                promised_date=get_promised_date(self.plan) + timedelta(days=2),
+                actor=self.actors["manager"],
+                reason=POSTPONEMENT_REASON,
+            )
+        elif step in COMMENTS:
+            author, text = COMMENTS[step]
+            create_comment(
+                job_id=self.job_id, comment_id=uuid4(), actor=self.actors[author], text=text
+            )
         else:
             self._apply_transition(step)
 
     def _submit_job(self) -> None:
         vehicle, owner = self.plan.vehicle, self.actors["owner"]
-        image_ids = [uuid4() for _ in range(self.plan.photo_count)]
+        image_ids = [uuid4() for _ in range(max(self.plan.photo_count, len(vehicle.serials)))]
         photos = self._create_photos(FilterCondition.SOOTY, len(image_ids))
         for image_id, photo in zip(image_ids, photos, strict=True):
             upload_intake_image(job_id=self.job_id, image_id=image_id, file=photo, actor=owner)
@@ -132,6 +102,7 @@ class JobRunner:
             "engine_hours": vehicle.engine_hours
             and vehicle.engine_hours - days_ago * ENGINE_HOURS_PER_DAY,
             "notes": self.plan.notes,
+            "is_vehicle_off_road": self.plan.is_vehicle_off_road,
             "filters": [
                 {
                     "id": filter_id,
@@ -154,12 +125,15 @@ class JobRunner:
         if transition.action in (JobAction.REWORK, JobAction.DISPUTE):
             self.unchecked_serials = [self.plan.vehicle.serials[0]]
             arguments["filter_ids"] = [self.filter_ids[self.plan.vehicle.serials[0]]]
+        if step is Step.ACCEPT:
+            arguments["promised_date"] = get_promised_date(self.plan)
         transition_job(
             job_id=self.job_id,
             actor=self.actors[transition.actor],
             action=transition.action,
             to_status=transition.to_status,
             note=transition.note,
+            shipment=generate_shipment(step, self.random),
             **arguments,
         )
 

@@ -30,6 +30,10 @@ class Step(Enum):
     DISPUTE = auto()
     DECLINE_DISPUTE = auto()
     CLOSE = auto()
+    POSTPONE = auto()
+    ASK_QUESTION = auto()
+    ANSWER_QUESTION = auto()
+    ADD_REMARK = auto()
 
 
 Steps = tuple[Step, ...]
@@ -51,6 +55,8 @@ DELIVERY = (*QUALITY_CHECK, Step.CHECK_FILTERS, Step.START_DELIVERY)
 DELIVERED = (*PROCESSING, *_COMPLETION)
 DISPUTED = (*DELIVERED, Step.DISPUTE)
 CLOSED = (*DELIVERED, Step.CLOSE)
+
+CONVERSATION = (Step.ASK_QUESTION, Step.ANSWER_QUESTION)
 
 CLOSED_AFTER_TRANSFER = (*TRANSFERRED, *_COLLECTION, *_COMPLETION, Step.CLOSE)
 CLOSED_AFTER_REWORK = (*QUALITY_CHECK, Step.CHECK_FILTERS, Step.REWORK, *_COMPLETION, Step.CLOSE)
@@ -86,3 +92,6 @@ class JobPlan:
     odometer_km: int | None = None
     photo_count: int = 1
     notes: str = ""
+    is_vehicle_off_road: bool = False
+    # From acceptance to the promised date. By default it follows the centre's speed.
+    promised_days: int | None = None

@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 from datetime import timedelta
+from itertools import cycle
 from random import Random
 
 from dev.demo import plans, vehicles
@@ -21,7 +22,9 @@ from dev.demo.vehicles import Vehicle, generate_vehicle
 
 MINUTE, HOUR, DAY = timedelta(minutes=1), timedelta(hours=1), timedelta(days=1)
 
-FLEET_SIZES = {DECCAN: 12, NARMADA: 6, KONKAN: 6, MALWA: 4}
+FLEET_PATTERN = (DECCAN, NARMADA, DECCAN, KONKAN, DECCAN, MALWA, DECCAN, NARMADA, KONKAN)
+MIN_DAYS_SINCE_CLEANING, MAX_DAYS_SINCE_CLEANING = 6, 188
+CLEANING_INTERVAL_DAYS = 180
 USUAL_CENTRES = {
     DECCAN: (CHAKAN, CHAKAN, HOSUR),
     NARMADA: (CHAKAN, NAVI_MUMBAI, HOSUR),
@@ -46,7 +49,6 @@ def build_job_plans(random: Random) -> list[JobPlan]:
     recent_plans = [replace(plan, photo_count=3) for plan in _build_recent_plans(random)]
     return [
         *_build_history_plans(random),
-        *_build_due_filter_plans(random),
         *_build_returning_filter_plans(),
         *recent_plans,
     ]
@@ -67,11 +69,24 @@ def _build_recent_plans(random: Random) -> list[JobPlan]:
         JobPlan(get_vehicle(DECCAN), (*plans.SUBMITTED, Step.REJECT), 2 * DAY),
         JobPlan(get_vehicle(DECCAN), (*plans.CENTRE_SELECTED, Step.CANCEL), 4 * DAY),
         JobPlan(get_vehicle(DECCAN), plans.CENTRE_SELECTED, 35 * MINUTE),
-        JobPlan(get_vehicle(MALWA), plans.TRANSFERRED, 2 * HOUR, notes="गाड़ी खड़ी है, जल्दी चाहिए।"),
+        JobPlan(
+            get_vehicle(MALWA),
+            plans.TRANSFERRED,
+            2 * HOUR,
+            notes="गाड़ी खड़ी है, जल्दी चाहिए।",
+            is_vehicle_off_road=True,
+        ),
         JobPlan(get_vehicle(DECCAN), plans.ACCEPTED, 6 * HOUR),
-        JobPlan(get_vehicle(DECCAN), plans.LOGISTICS, 14 * HOUR),
-        JobPlan(vehicles.VOLVO_1264, plans.LOGISTICS, DAY),
-        JobPlan(vehicles.LEYLAND_6605, plans.PROCESSING, 2 * HOUR, notes=warning_note),
+        JobPlan(
+            get_vehicle(DECCAN), plans.LOGISTICS, 3 * DAY, promised_days=2, is_vehicle_off_road=True
+        ),
+        JobPlan(vehicles.VOLVO_1264, (*plans.LOGISTICS, Step.POSTPONE), DAY),
+        JobPlan(
+            vehicles.LEYLAND_6605,
+            (*plans.PROCESSING, *plans.CONVERSATION, Step.ADD_REMARK),
+            2 * HOUR,
+            notes=warning_note,
+        ),
         JobPlan(vehicles.EXCAVATOR_17, plans.PROCESSING, 2 * DAY),
         JobPlan(
             vehicles.EICHER_0937,
@@ -80,7 +95,7 @@ def _build_recent_plans(random: Random) -> list[JobPlan]:
             first_outcome=Outcome(16.2, 4.2, 270),
         ),
         JobPlan(get_vehicle(KONKAN), (*plans.QUALITY_CHECK, Step.CHECK_FILTERS), HOUR),
-        JobPlan(get_vehicle(DECCAN), plans.DELIVERY, 9 * HOUR),
+        JobPlan(get_vehicle(DECCAN), (*plans.DELIVERY, *plans.CONVERSATION), 9 * HOUR),
         JobPlan(get_vehicle(DECCAN), plans.DELIVERED, 3 * DAY, first_outcome=plans.CRACKED),
         JobPlan(get_vehicle(DECCAN), plans.DISPUTED, 7 * HOUR),
         JobPlan(get_vehicle(NARMADA), plans.CENTRE_SELECTED, HOUR, HOSUR),
@@ -101,32 +116,20 @@ def _build_returning_filter_plans() -> list[JobPlan]:
     ]
 
 
-def _build_due_filter_plans(random: Random) -> list[JobPlan]:
-    """Two cleanings each of a vehicle that is due in two weeks, and of one that is overdue."""
-    due_vehicle, overdue_vehicle = (generate_vehicle(DECCAN, random) for _ in range(2))
-    return [
-        JobPlan(due_vehicle, plans.CLOSED, 350 * DAY),
-        JobPlan(due_vehicle, plans.CLOSED, 165 * DAY),
-        JobPlan(overdue_vehicle, plans.CLOSED, 340 * DAY),
-        JobPlan(overdue_vehicle, plans.CLOSED, 176 * DAY),
-    ]
-
-
 def _build_history_plans(random: Random) -> list[JobPlan]:
+    """Two cleanings of each vehicle, at even steps. The longest ago are due soon or overdue."""
     history = [
         JobPlan(vehicles.SIGNA_4821, plans.CLOSED, 190 * DAY),
-        JobPlan(vehicles.SIGNA_2204, plans.CLOSED, 214 * DAY),
-        JobPlan(vehicles.EICHER_0937, plans.CLOSED, 168 * DAY),
-        JobPlan(vehicles.JCB_5512, plans.CLOSED, 150 * DAY),
+        JobPlan(vehicles.SIGNA_2204, plans.CLOSED, 265 * DAY),
+        JobPlan(vehicles.EICHER_0937, plans.CLOSED, 130 * DAY),
+        JobPlan(vehicles.JCB_5512, plans.CLOSED, 95 * DAY),
     ]
-    for organisation, fleet_size in FLEET_SIZES.items():
-        for _ in range(fleet_size):
-            vehicle = generate_vehicle(organisation, random)
-            days_ago = random.randint(6, 170)
-            while days_ago < 365:
-                centre = random.choice(USUAL_CENTRES[organisation])
-                history.append(JobPlan(vehicle, plans.CLOSED, days_ago * DAY, centre))
-                days_ago += random.randint(150, 220)
+    days_since_cleaning = range(MAX_DAYS_SINCE_CLEANING, MIN_DAYS_SINCE_CLEANING, -6)
+    for days_ago, organisation in zip(days_since_cleaning, cycle(FLEET_PATTERN)):
+        vehicle = generate_vehicle(organisation, random)
+        for age in (days_ago, days_ago + CLEANING_INTERVAL_DAYS + random.randint(-2, 2)):
+            centre = random.choice(USUAL_CENTRES[organisation])
+            history.append(JobPlan(vehicle, plans.CLOSED, age * DAY, centre))
 
     # A transfer starts at the busy centre, so it cannot also end there.
     indexes = [index for index, plan in enumerate(history) if plan.centre is not NAVI_MUMBAI]

@@ -10,8 +10,10 @@ from django.utils import timezone
 from dev.demo.directory import CHAKAN, DECCAN
 from dev.logins import load_logins
 from dev.stand_ins import SELF_CONTAINED_SETTINGS
-from sootline.accounts.models import Organisation
+from sootline.accounts.models import Organisation, User
+from sootline.analytics.selectors.filter_list import list_summary_rows
 from sootline.jobs.models import STATUSES_WITHOUT_CENTRE, Job, JobStatus, StageEvent
+from sootline.jobs.selectors.criteria import build_overdue_condition
 
 pytestmark = [
     pytest.mark.django_db,
@@ -51,6 +53,16 @@ def test_first_centre_has_a_job_in_every_status_that_has_a_centre():
     jobs = Job.objects.filter(centre__name=CHAKAN.name)
 
     assert {job.status for job in jobs} == set(JobStatus) - set(STATUSES_WITHOUT_CENTRE)
+
+
+def test_exactly_one_job_is_overdue():
+    assert Job.objects.filter(build_overdue_condition()).count() == 1
+
+
+def test_first_organisation_has_filters_that_are_due_soon():
+    owner = User.objects.get(email=DECCAN.owner.email)
+
+    assert list_summary_rows(actor=owner, search="", is_due_soon=True).exists()
 
 
 def test_events_are_in_order_and_in_the_past():
