@@ -755,6 +755,11 @@ paths:
         description: Selects the open jobs that have been in their status at least
           this long.
       - in: query
+        name: organisation_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
         name: search
         schema:
           type: string
@@ -846,6 +851,11 @@ paths:
         description: Selects the open jobs that have been in their status at least
           this long.
       - in: query
+        name: organisation_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
         name: search
         schema:
           type: string
@@ -900,7 +910,8 @@ paths:
   /api/exports/history.xlsx:
     get:
       operationId: downloadHistoryXlsx
-      description: Stream one row for each filter of the user's jobs that match.
+      description: The CSV's rows. The first byte follows the last row, so poll the
+        progress.
       parameters:
       - in: query
         name: centre_id
@@ -920,6 +931,14 @@ paths:
           format: date
         description: The last day of submission, in India's time zone.
       - in: query
+        name: export_id
+        schema:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
+        description: Any unused number. It enables getExportProgress.
+      - in: query
         name: is_overdue
         schema:
           type: boolean
@@ -937,6 +956,11 @@ paths:
           minimum: 0
         description: Selects the open jobs that have been in their status at least
           this long.
+      - in: query
+        name: organisation_id
+        schema:
+          type: string
+          format: uuid
       - in: query
         name: search
         schema:
@@ -986,6 +1010,28 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /api/exports/progress/{export_id}:
+    get:
+      operationId: getExportProgress
+      parameters:
+      - in: path
+        name: export_id
+        schema:
+          type: integer
+        required: true
+      tags:
+      - exports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportProgress'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1159,6 +1205,11 @@ paths:
           - created_at
           type: string
           minLength: 1
+      - in: query
+        name: organisation_id
+        schema:
+          type: string
+          format: uuid
       - name: page_size
         required: false
         in: query
@@ -3620,6 +3671,13 @@ components:
       - own_intervals
       - organisation_interval
       type: string
+    ExportProgress:
+      type: object
+      properties:
+        written_row_count:
+          type: integer
+      required:
+      - written_row_count
     FailureCount:
       type: object
       properties:
@@ -4751,6 +4809,11 @@ components:
       - status_changed_at
       - updated_at
       - created_at
+    Language:
+      enum:
+      - en
+      - hi
+      type: string
     LoginRequest:
       type: object
       properties:
@@ -5712,6 +5775,11 @@ components:
           minLength: 1
           maxLength: 1024
           pattern: ^[A-Za-z0-9_:-]+$
+        language:
+          allOf:
+          - $ref: '#/components/schemas/Language'
+          default: en
+          description: Register again to change it.
       required:
       - id
       - platform
