@@ -23,9 +23,17 @@ Environment = dict[str, str]
 Process = subprocess.Popen[bytes]
 
 
+_assigned_ports: set[int] = set()
+
+
 def find_free_port() -> int:
-    with socket.create_server((HOST, 0)) as listener:
-        return int(listener.getsockname()[1])
+    """Return a port that no earlier call returned, since that caller may not have bound it yet."""
+    while True:
+        with socket.create_server((HOST, 0)) as listener:
+            port = int(listener.getsockname()[1])
+        if port not in _assigned_ports:
+            _assigned_ports.add(port)
+            return port
 
 
 def wait_until(condition: Callable[[], object], *, timeout_seconds: float) -> None:
@@ -60,7 +68,7 @@ def run_redis_server(port: int) -> Iterator[Process]:
     with TemporaryDirectory() as directory:
         options = ["--bind", HOST, "--port", str(port), "--dir", directory, "--save", ""]
         with _run_process(["redis-server", *options]) as process:
-            _wait_for_listener(process, port)
+            wait_for_listener(process, port)
             yield process
 
 
@@ -77,7 +85,7 @@ def run_api_process(environment: Environment, port: int) -> Iterator[Process]:
     options = ["--host", HOST, "--port", str(port), "--lifespan", "off", "--log-level", "warning"]
     command = [sys.executable, "-m", "uvicorn", "config.asgi:application", *options]
     with _run_process(command, environment) as process:
-        _wait_for_listener(process, port)
+        wait_for_listener(process, port)
         yield process
 
 
@@ -119,7 +127,7 @@ def _run_process(command: list[str], environment: Environment | None = None) -> 
             process.wait()
 
 
-def _wait_for_listener(process: Process, port: int) -> None:
+def wait_for_listener(process: Process, port: int) -> None:
     def is_listening() -> bool:
         if process.poll() is not None:
             raise RuntimeError(f"{process.args!r} exited with status {process.returncode}.")
