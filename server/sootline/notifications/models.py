@@ -103,6 +103,11 @@ class PushPlatform(models.TextChoices):
     IOS = "ios"
 
 
+class Language(models.TextChoices):
+    ENGLISH = "en"
+    HINDI = "hi"
+
+
 class PushDevice(BaseModel):
     """A phone's push token. It is deleted with its session, so a revocation also ends pushes.
 
@@ -113,6 +118,7 @@ class PushDevice(BaseModel):
     session = models.OneToOneField(Session, on_delete=models.CASCADE, related_name="push_device")
     platform = models.CharField(max_length=10, choices=PushPlatform.choices)
     token = models.CharField(max_length=1024, unique=True)
+    language = models.CharField(max_length=8, choices=Language.choices, db_default="en")
 
     def __str__(self) -> str:
         return f"{self.platform} device of session {self.session_id}"

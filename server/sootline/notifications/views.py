@@ -73,6 +73,7 @@ class PushRegistrationView(APIView):
             session_id=get_session_id(request),
             platform=registration["platform"],
             token=registration["token"],
+            language=registration["language"],
         )
         return Response(status=status.HTTP_204_NO_CONTENT)
 

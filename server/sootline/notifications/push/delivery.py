@@ -77,7 +77,6 @@ def _is_deliverable(notification: Notification) -> bool:
 def _send_to_devices(notification: Notification) -> timedelta | None:
     """Return the longest delay that a provider asked for, or None if no device needs a retry."""
     unread_count = count_unread_notifications(actor=notification.recipient)
-    message = build_push_message(notification, unread_count=unread_count)
     devices = (
         get_signed_in_devices(user=notification.recipient)
         .filter(platform__in=list(settings.PUSH_BACKENDS))
@@ -85,6 +84,9 @@ def _send_to_devices(notification: Notification) -> timedelta | None:
     )
     retry_delays = []
     for device in devices:
+        message = build_push_message(
+            notification, language=device.language, unread_count=unread_count
+        )
         try:
             get_push_backend(device.platform).send_message(token=device.token, message=message)
         except UnregisteredTokenError:

@@ -1,15 +1,37 @@
+from string import Formatter
+
 import pytest
 
-from sootline.notifications.models import Notification, NotificationKind
+from sootline.notifications.models import Language, Notification, NotificationKind
+from sootline.notifications.push.catalogues import CATALOGUES
 from sootline.notifications.push.messages import build_push_message, format_body
 
 
-def test_promised_date_is_written_in_words():
+def list_placeholders(template):
+    return sorted(name for _, name, _, _ in Formatter().parse(template) if name)
+
+
+@pytest.mark.parametrize("kind", NotificationKind)
+def test_hindi_template_has_the_english_placeholders(kind):
+    hindi_template = CATALOGUES["hi"].body_templates[kind]
+    english_template = CATALOGUES["en"].body_templates[kind]
+
+    assert list_placeholders(hindi_template) == list_placeholders(english_template)
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_body"),
+    [
+        ("en", "Now expected back by Thu, 14 Jan. Kiln repair."),
+        ("hi", "अब वापसी गुरु, 14 जन तक होगी। Kiln repair."),
+    ],
+)
+def test_promised_date_is_written_in_words(language, expected_body):
     parameters = {"promised_date": "2027-01-14", "reason": "Kiln repair."}
 
-    body = format_body(NotificationKind.JOB_PROMISED_DATE_CHANGED, parameters)
+    body = format_body(NotificationKind.JOB_PROMISED_DATE_CHANGED, parameters, language=language)
 
-    assert body == "Now expected back by Thu, 14 Jan. Kiln repair."
+    assert body == expected_body
 
 
 @pytest.mark.parametrize(
@@ -19,11 +41,12 @@ def test_promised_date_is_written_in_words():
 def test_comment_body_holds_its_text_or_mentions_the_photo(comment_text, expected_body):
     parameters = {"author_name": "Ravi", "comment_text": comment_text}
 
-    assert format_body(NotificationKind.JOB_COMMENTED, parameters) == expected_body
+    assert format_body(NotificationKind.JOB_COMMENTED, parameters, language="en") == expected_body
 
 
+@pytest.mark.parametrize("language", Language)
 @pytest.mark.parametrize("kind", NotificationKind)
-def test_message_of_every_kind_fits_a_payload_at_the_input_limits(kind):
+def test_message_of_every_kind_fits_a_payload_at_the_input_limits(kind, language):
     parameters = {
         "ticket_number": "DPF-2027-000131",
         "vehicle_registration": "क" * 40,
@@ -38,6 +61,6 @@ def test_message_of_every_kind_fits_a_payload_at_the_input_limits(kind):
     }
     notification = Notification(kind=kind, parameters=parameters)
 
-    message = build_push_message(notification, unread_count=1)
+    message = build_push_message(notification, language=language, unread_count=1)
 
     assert 0 < len(f"{message.title}{message.body}".encode()) < 3000
