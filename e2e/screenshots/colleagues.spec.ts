@@ -1,4 +1,4 @@
-import { inviteColleague } from '@sootline/api-client';
+import { inviteColleague, removeColleague } from '@sootline/api-client';
 import {
   createApprovedOem,
   createColleague,
@@ -67,4 +67,14 @@ test('joining with an invitation, at 320 pt', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'Profile' }).click();
   await pressButton(page, /Colleagues/);
   await captureWhenShown(page, 'can invite or remove', 'colleagues-read-only-narrow');
+});
+
+test('Sign-in of a removed colleague', async ({ openApp }) => {
+  const owner = await createApprovedOem();
+  const { credentials, user } = await createColleague(owner);
+  await removeColleague(owner.client, owner.organisation.id, user.id);
+  const page = await openApp();
+  await fillFields(page, { 'E-mail': credentials.email, Password: credentials.password });
+  await pressButton(page, 'Sign in');
+  await captureWhenShown(page, 'You were removed', 'sign-in-removed');
 });

@@ -20,15 +20,21 @@ test("an OEM's filters", async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('oem'), path: '/filters' });
   await captureWhenShown(page, 'Last on', 'filters');
 
-  await page.getByRole('tab', { name: 'Due soon' }).click();
-  await captureWhenShown(page, 'Due near', 'filters-due-soon');
-
   await page.getByPlaceholder('Serial or vehicle').fill('ZZ 99');
   await captureWhenShown(page, 'No filter found', 'filters-no-match');
 
   await page.getByPlaceholder('Serial or vehicle').fill(REPEAT_SERIAL);
   await pressButton(page, new RegExp(REPEAT_SERIAL));
   await captureWhenShown(page, 'Next cleaning due', 'filter-history', 950);
+});
+
+test('filters that are due soon', async ({ openApp }) => {
+  const page = await openApp({ account: await getDemoAccount('oem', 1), path: '/filters' });
+  await page.getByRole('tab', { name: 'Due soon' }).click();
+  await captureWhenShown(page, 'Due near', 'filters-due-soon');
+
+  await pressButton(page, /Due near/);
+  await captureWhenShown(page, 'Next cleaning due', 'filter-history-due-soon');
 });
 
 test("a centre's filters, at 320 pt", async ({ openApp }) => {
@@ -95,6 +101,8 @@ test('Filters without data', async ({ openApp }) => {
   await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
   await saveScreenshot(page, 'app/filter-history-loading');
 
+  // The browser fetches a font at its first use.
+  await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
   await page.context().setOffline(true);
   await captureWhenShown(page, 'not on your phone', 'filter-history-offline');
 });

@@ -25,7 +25,7 @@ test("Profile leads a manager to the centre's figures", async () => {
 test('a paused centre is no longer offered to OEMs', async () => {
   await renderApp({ credentials: manager.credentials, url: '/centre' });
 
-  fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Accept new jobs'), 'valueChange', false);
 
   await screen.findByText('Intake paused');
   const { results } = await listCentres(scenario.oem.client);

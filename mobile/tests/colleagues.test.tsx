@@ -9,6 +9,7 @@ import {
 } from '@sootline/test-support';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { submitSignIn } from '@/dev/testing/account-actions';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
@@ -86,4 +87,19 @@ test("a removed colleague's next request returns to Sign-in", async () => {
   fireEvent.press(filtersTab);
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test("a removed colleague deletes the account, and the phone's copies, from Sign-in", async () => {
+  const owner = await createApprovedOem();
+  const { credentials, user } = await createColleague(owner);
+  await removeColleague(owner.client, owner.organisation.id, user.id);
+  const { services } = await renderApp();
+  await services.storage.setItem(`account/${user.id}/drafts`, '[]');
+
+  await submitSignIn(credentials);
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete my account' }));
+  pressButton('Delete for good');
+
+  await screen.findByText('Your account has been deleted');
+  expect(JSON.stringify([...services.storage.items])).not.toContain(user.id);
 });

@@ -17,6 +17,7 @@ import { useSession } from '@/stores/session-context';
 import { spacing } from '@/theme';
 
 import { FirstPasswordSheet } from './first-password-sheet';
+import { RemovedAccountNotice } from './removed-account-notice';
 import { emailInputProps } from '@/components/account/input-props';
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
@@ -27,16 +28,20 @@ export function SignInScreen(): ReactElement {
   const signIn = useSession((state) => state.signIn);
   const endReason = useSession((state) => state.endReason);
   const [temporaryCredentials, setTemporaryCredentials] = useState<LoginRequest | null>(null);
+  const [removedCredentials, setRemovedCredentials] = useState<LoginRequest | null>(null);
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
-  const submit = useFormSubmit(form, (credentials) =>
-    signIn(credentials).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'password_change_required')) throw error;
-      setTemporaryCredentials(credentials);
-    }),
-  );
+  const submit = useFormSubmit(form, async (credentials) => {
+    setRemovedCredentials(null);
+    await signIn(credentials).catch((error: unknown) => {
+      if (hasErrorCode(error, 'password_change_required'))
+        return setTemporaryCredentials(credentials);
+      if (hasErrorCode(error, 'account_removed')) return setRemovedCredentials(credentials);
+      throw error;
+    });
+  });
 
   return (
     <Screen background="surface">
@@ -53,6 +58,12 @@ export function SignInScreen(): ReactElement {
         <Notice
           title={t(`signIn.endReason.${endReason}.title`)}
           message={t(`signIn.endReason.${endReason}.message`)}
+        />
+      )}
+      {removedCredentials && (
+        <RemovedAccountNotice
+          credentials={removedCredentials}
+          onDeleted={() => setRemovedCredentials(null)}
         />
       )}
       <FormTextField

@@ -18,7 +18,12 @@ const CENTRE_STAGES: JobStatus[] = [
   'Delivery',
 ];
 
+const HOURS_PER_DAY = 24;
+
 function formatDays(dayCount: number): string {
+  if (dayCount < 1) {
+    return i18n.t('centre:figures.hours', { value: formatNumber(dayCount * HOURS_PER_DAY, 1) });
+  }
   const value = formatNumber(dayCount, 1);
   return i18n.t('centre:figures.days', { count: Number(dayCount.toFixed(1)), value });
 }

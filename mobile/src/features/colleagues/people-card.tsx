@@ -4,9 +4,10 @@ import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Chip, Divider, ListRow } from '@/components/ui';
+import { Card, Divider, ListRow } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useStoreUser } from '@/hooks/use-user-query';
+import { joinDetails } from '@/lib/format';
 
 import { ConfirmedActionButton } from './confirmed-action-button';
 import { RowActions } from './row-actions';
@@ -46,10 +47,9 @@ export function PeopleCard({ people }: { people: OrganisationUser[] }): ReactEle
         <Fragment key={person.id}>
           {index > 0 && <Divider />}
           <ListRow
-            icon="profile"
+            icon={person.is_owner ? 'owner' : 'profile'}
             title={person.id === user.id ? t('you', { name: person.name }) : person.name}
-            subtitle={`${person.email}\n${formatPhone(person.phone)}`}
-            trailing={person.is_owner && <Chip tone="info" label={t('owner')} />}
+            subtitle={`${joinDetails(person.is_owner && t('owner'), formatPhone(person.phone))}\n${person.email}`}
           />
           {user.is_owner && person.id !== user.id && <OwnerActions colleague={person} />}
         </Fragment>

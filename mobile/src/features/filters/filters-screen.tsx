@@ -45,6 +45,11 @@ export function FiltersScreen(): ReactElement {
   // A search covers every filter, whichever tab was selected.
   const query = useFilterList(search ? { search } : { is_due_soon: tab === 'dueSoon' });
 
+  function showAllFilters(): void {
+    setSearchText('');
+    setTab('all');
+  }
+
   const emptyState = search ? (
     <EmptyState
       icon="search"
@@ -53,7 +58,7 @@ export function FiltersScreen(): ReactElement {
       action={{
         label: t('noMatch.action'),
         variant: 'secondary',
-        onPress: () => setSearchText(''),
+        onPress: showAllFilters,
       }}
     />
   ) : (

@@ -1,7 +1,7 @@
 import { ApiError, deleteAccount, getMe, hasErrorStatus } from '@sootline/api-client';
 import type { AccountDeletionRequest, ApiClient } from '@sootline/api-client';
 
-import { getAccountDirectory } from '@/services/local-photos';
+import { eraseAccountData } from '@/services/account-erasure';
 import { useServices } from '@/services/services-context';
 import { useAccount } from '@/stores/account-context';
 import { useSession } from '@/stores/session-context';
@@ -16,7 +16,7 @@ function isSessionRevoked(client: ApiClient): Promise<boolean> {
 /** Return a function that deletes the account on the server, and then its data on this phone. */
 export function useAccountDeletion(): (body: AccountDeletionRequest) => Promise<void> {
   const { user, client, storage } = useAccount();
-  const { localFiles, documents } = useServices();
+  const services = useServices();
   const signOut = useSession((state) => state.signOut);
 
   return async (body) => {
@@ -25,11 +25,7 @@ export function useAccountDeletion(): (body: AccountDeletionRequest) => Promise<
       const mayBeDeleted = error instanceof ApiError && error.isTransient;
       if (!(mayBeDeleted && (await isSessionRevoked(client)))) throw error;
     });
-    await Promise.all([
-      storage.erase(),
-      localFiles.deleteDirectory(getAccountDirectory(user.id)),
-      documents.clearCache(),
-    ]);
+    await eraseAccountData(services, user.id, storage);
     await signOut('deleted');
   };
 }

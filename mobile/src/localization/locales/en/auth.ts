@@ -65,6 +65,11 @@ export const auth = {
       },
     },
   },
+  removed: {
+    title: 'You were removed from your company',
+    description:
+      'Ask its account owner for a new invitation, or delete your account to free your e-mail address.',
+  },
   firstPassword: {
     title: 'Choose your password',
     description: 'The password you were given works only once. Choose one that only you know.',

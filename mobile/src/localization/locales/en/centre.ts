@@ -33,6 +33,7 @@ export const centre = {
     failures: 'Why filters failed',
     days_one: '{{value}} day',
     days_other: '{{value}} days',
+    hours: '{{value}} hr',
     percent: '{{value}}%',
   },
 } as const;

@@ -30,6 +30,8 @@ export const errors = {
     token_not_valid: 'Your session has ended. Sign in again.',
     invalid_credentials: 'The e-mail or password is not right.',
     account_deactivated: 'This account has been deactivated. Contact your administrator.',
+    account_removed:
+      'You were removed from your company’s account. Ask its owner for a new invitation, or sign in to delete your account.',
     temporary_password_expired:
       'This temporary password has expired. Ask your administrator for a new one.',
     password_too_short: 'Use at least 8 characters.',
