@@ -8,6 +8,7 @@ import { getApiUrl } from '@/config/api-url';
 import { expoPushAdapter } from '@/notifications/expo-push-adapter';
 import { deviceDocuments } from '@/services/device/documents';
 import { deviceHaptics } from '@/services/device/haptics';
+import { getDeviceLanguageCodes } from '@/services/device/language';
 import { deviceLinking } from '@/services/device/linking';
 import { deviceLocalFiles } from '@/services/device/local-files';
 import { createDeviceNetwork } from '@/services/device/network';
@@ -28,6 +29,7 @@ const services: Services = {
   storage: AsyncStorage,
   network: createDeviceNetwork(apiUrl),
   createId: randomUUID,
+  getLanguageCodes: getDeviceLanguageCodes,
   haptics: deviceHaptics,
   linking: deviceLinking,
   localFiles: deviceLocalFiles,

@@ -7,6 +7,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { AppRoot } from '@/app-root';
 import { getApiUrl } from '@/config/api-url';
+import { getDeviceLanguageCodes } from '@/services/device/language';
 import type { Services } from '@/services/services';
 
 import { browserDocuments } from './browser/documents';
@@ -31,6 +32,7 @@ const services: Services = {
   storage: AsyncStorage,
   network: browserNetwork,
   createId: randomUUID,
+  getLanguageCodes: getDeviceLanguageCodes,
   haptics: { notifySuccess() {}, notifyError() {}, notifySelection() {} },
   linking: browserLinking,
   localFiles: browserLocalFiles,

@@ -1,5 +1,3 @@
-import '@/localization';
-
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
@@ -12,9 +10,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
+import { subscribeToResume } from '@/lib/app-resume';
 import { routeContext } from '@/navigation/route-context';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/services-context';
+import { LanguageStoreContext } from '@/stores/language-context';
+import { createLanguageStore } from '@/stores/language-store';
 import { PushProvider } from '@/stores/push-context';
 import { SessionStoreContext } from '@/stores/session-context';
 import { createSessionStore } from '@/stores/session-store';
@@ -31,13 +32,21 @@ interface AppRootProps {
 export function AppRoot({ services, initialUrl }: AppRootProps): ReactElement | null {
   const [sessionStore] = useState(() => createSessionStore(services));
   const isSessionRestored = useStore(sessionStore, (state) => state.isRestored);
+  const [languageStore] = useState(() => createLanguageStore(services));
+  const isLanguageRestored = useStore(languageStore, (state) => state.isRestored);
   // After a font error the system font is better than a splash screen that never ends.
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  const isReady = isSessionRestored && isLanguageRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     void sessionStore.getState().restoreSession();
   }, [sessionStore]);
+
+  useEffect(() => {
+    const { restorePreference, refreshDeviceLanguage } = languageStore.getState();
+    void restorePreference();
+    return subscribeToResume(refreshDeviceLanguage);
+  }, [languageStore]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -57,14 +66,16 @@ export function AppRoot({ services, initialUrl }: AppRootProps): ReactElement | 
   return (
     <ServicesContext value={services}>
       <SessionStoreContext value={sessionStore}>
-        <GestureHandlerRootView>
-          <KeyboardProvider>
-            <StatusBar style="dark" />
-            <PushProvider>
-              <ExpoRoot context={routeContext} location={initialUrl} />
-            </PushProvider>
-          </KeyboardProvider>
-        </GestureHandlerRootView>
+        <LanguageStoreContext value={languageStore}>
+          <GestureHandlerRootView>
+            <KeyboardProvider>
+              <StatusBar style="dark" />
+              <PushProvider>
+                <ExpoRoot context={routeContext} location={initialUrl} />
+              </PushProvider>
+            </KeyboardProvider>
+          </GestureHandlerRootView>
+        </LanguageStoreContext>
       </SessionStoreContext>
     </ServicesContext>
   );

@@ -33,6 +33,7 @@ export function createFakePush(
 
     hasPermission: async () => fake.isPermitted,
     requestPermission: async () => void (fake.promptCount += 1),
+    async updateChannel() {},
     async getToken() {
       tokenListener?.(fake.token);
       return fake.token;

@@ -32,6 +32,7 @@ export function createFakeServices(api?: { adapter: AxiosAdapter }) {
     storage: createFakeStorage(),
     network,
     createId: randomUUID,
+    getLanguageCodes: jest.fn(() => ['en']),
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
     linking: createFakeLinking(),
     localFiles,

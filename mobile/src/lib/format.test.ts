@@ -1,3 +1,5 @@
+import { applyLanguage } from '@/localization';
+
 import {
   formatElapsedTime,
   formatFileSize,
@@ -67,4 +69,31 @@ test.each([
 
 test('joinDetails skips absent parts', () => {
   expect(joinDetails('Tata', null, '', false, '2 filters')).toBe('Tata · 2 filters');
+});
+
+describe('in Hindi', () => {
+  beforeAll(() => applyLanguage('hi'));
+  afterAll(() => applyLanguage('en'));
+
+  test.each([
+    ['2027-01-11T07:40:00', 'आज, 7:40 am'],
+    ['2026-12-30T12:15:00', '30 दिस 2026, 12:15 pm'],
+  ])('formatTimestamp shows %s as %s', (timestamp, expected) => {
+    expect(formatTimestamp(timestamp, now)).toBe(expected);
+  });
+
+  test.each([
+    ['2027-01-11T14:48:00', '12 मिनट पहले'],
+    ['2027-01-11T14:00:00', '1 घंटे पहले'],
+    ['2027-01-08T22:00:00', '3 दिन पहले'],
+  ])('formatRelativeTime shows %s as %s', (timestamp, expected) => {
+    expect(formatRelativeTime(timestamp, now)).toBe(expected);
+  });
+
+  test.each([
+    ['2027-01-11T14:00:00', '1 घंटा'],
+    ['2027-01-11T10:30:00', '4 घंटे'],
+  ])('formatElapsedTime shows the time since %s as %s', (timestamp, expected) => {
+    expect(formatElapsedTime(timestamp, now)).toBe(expected);
+  });
 });

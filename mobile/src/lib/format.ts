@@ -68,14 +68,17 @@ export function formatRelativeTime(timestamp: string, now = new Date()): string 
   if (minuteCount < 1) {
     return i18n.t('time.justNow');
   }
+  if (minuteCount < MINUTES_PER_HOUR) {
+    return i18n.t('time.minutesAgo', { count: minuteCount });
+  }
   if (dayCount === 0 || minuteCount < MINUTES_PER_DAY / 2) {
-    return i18n.t('time.ago', { duration: formatElapsedTime(timestamp, now) });
+    return i18n.t('time.hoursAgo', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
   }
   if (dayCount === 1) {
     return i18n.t('time.yesterday');
   }
   if (dayCount <= MAX_RELATIVE_DAY_COUNT) {
-    return i18n.t('time.ago', { duration: i18n.t('time.days', { count: dayCount }) });
+    return i18n.t('time.daysAgo', { count: dayCount });
   }
   return formatDate(timestamp, now);
 }

@@ -1,7 +1,14 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { setDefaultOptions } from 'date-fns';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { DATE_LOCALES } from './date-locales';
+import { FALLBACK_LANGUAGE, type Language } from './languages';
 import { en } from './locales/en';
+import { hi } from './locales/hi';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,13 +19,18 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-// Hermes has no Intl.PluralRules. i18next then uses `_one` for 1 and `_other` for the rest, which
-// is the English rule. A language with another rule needs a polyfill.
 void i18n.use(initReactI18next).init({
-  lng: 'en',
-  resources: { en },
+  lng: FALLBACK_LANGUAGE,
+  fallbackLng: FALLBACK_LANGUAGE,
+  resources: { en, hi },
   defaultNS: 'common',
   initAsync: false,
   // React Native's Text renders no markup, so escaping would show "&amp;" for "&".
   interpolation: { escapeValue: false },
 });
+
+/** Switch i18next and date-fns. This is synchronous, because every catalogue is bundled. */
+export function applyLanguage(language: Language): void {
+  setDefaultOptions({ locale: DATE_LOCALES[language] });
+  void i18n.changeLanguage(language);
+}

@@ -1,2 +1,3 @@
 export { getErrorCodeMessage, getErrorMessage } from './error-message';
-export { i18n } from './i18n';
+export { applyLanguage, i18n } from './i18n';
+export { findSupportedLanguage, LANGUAGE_NAMES, LANGUAGES, type Language } from './languages';

@@ -5,6 +5,7 @@ import { isAwaitingApproval, useCurrentUser } from '@/hooks/use-current-user';
 import { usePushPermissionPrompt } from '@/hooks/use-push-permission';
 import { useUserQuery } from '@/hooks/use-user-query';
 
+import { renderLanguageLayout } from './language-layout';
 import { canOpenRoute, listRouteNames } from './route-access';
 import { routeContext } from './route-context';
 import { stackOptions } from './stack-options';
@@ -23,7 +24,7 @@ export function AccountNavigator(): ReactElement {
   const forbiddenRouteNames = routeNames.filter((name) => !canOpenRoute(user, name));
 
   return (
-    <Stack screenOptions={stackOptions}>
+    <Stack screenOptions={stackOptions} screenLayout={renderLanguageLayout}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="jobs/[jobId]/photos" options={{ animation: 'fade' }} />
       <Stack.Protected guard={false}>

@@ -6,6 +6,8 @@ import { TabBar } from '@/components/ui';
 import { useUnreadCount } from '@/hooks/notification-queries';
 import { isAwaitingApproval, useCurrentUser } from '@/hooks/use-current-user';
 
+import { renderLanguageLayout } from './language-layout';
+
 const TAB_ICONS = {
   index: 'jobs',
   filters: 'history',
@@ -23,6 +25,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={renderLanguageLayout}
       tabBar={(props) => hasTabs && <TabBar {...props} icons={TAB_ICONS} />}
     >
       <Tabs.Screen name="index" options={{ title: t(`tabs.${homeTab}`) }} />

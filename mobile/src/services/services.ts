@@ -26,6 +26,8 @@ export interface Services {
   network: NetworkService;
   /** Return a random UUID. */
   createId(): string;
+  /** Return the ISO 639 codes of the user's languages, most preferred first. */
+  getLanguageCodes(): (string | null)[];
   haptics: HapticsService;
   linking: LinkingService;
   localFiles: LocalFileService;

@@ -1,11 +1,24 @@
-// The package root would bundle all 18 font files.
+// A package's root would bundle all of its font files.
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
+import { NotoSansDevanagari_500Medium } from '@expo-google-fonts/noto-sans-devanagari/500Medium';
+import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
+import { NotoSansDevanagari_700Bold } from '@expo-google-fonts/noto-sans-devanagari/700Bold';
 import type { TextStyle } from 'react-native';
 
-export const fontAssets = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+export const fontAssets = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  NotoSansDevanagari_400Regular,
+  NotoSansDevanagari_500Medium,
+  NotoSansDevanagari_600SemiBold,
+  NotoSansDevanagari_700Bold,
+};
 
 // Each weight is its own family, because Android ignores fontWeight for fonts loaded at run time.
 export const typography = {
@@ -22,6 +35,34 @@ export const typography = {
 } as const satisfies Record<string, TextStyle & { fontFamily: keyof typeof fontAssets }>;
 
 export type TextVariant = keyof typeof typography;
+
+const DEVANAGARI_PATTERN = /[\u0900-\u097F]/;
+const DEVANAGARI_FONT_FAMILIES = {
+  Inter_400Regular: 'NotoSansDevanagari_400Regular',
+  Inter_500Medium: 'NotoSansDevanagari_500Medium',
+  Inter_600SemiBold: 'NotoSansDevanagari_600SemiBold',
+  Inter_700Bold: 'NotoSansDevanagari_700Bold',
+} as const satisfies Record<string, keyof typeof fontAssets>;
+// The font needs 1.3 em for the marks above and below its letters, and Android clips what overflows.
+const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
+
+/**
+ * Return the style of `variant` for the script of `text`. Inter has no Devanagari, and React Native
+ * takes one font family. The script decides, not the language: a name can be in either.
+ */
+export function getTextStyle(variant: TextVariant, text: string): TextStyle {
+  const style = typography[variant];
+  if (!DEVANAGARI_PATTERN.test(text)) return style;
+  // No letterSpacing: it breaks the line that joins the letters of a word.
+  return {
+    fontFamily: DEVANAGARI_FONT_FAMILIES[style.fontFamily],
+    fontSize: style.fontSize,
+    lineHeight: Math.max(
+      style.lineHeight,
+      Math.floor(style.fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
+    ),
+  };
+}
 
 export const MAX_FONT_SCALE = 2;
 

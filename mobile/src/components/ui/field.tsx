@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 
-import { colors, componentStyles, spacing, typography } from '@/theme';
+import { colors, componentStyles, getTextStyle, spacing, typography } from '@/theme';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -72,6 +72,11 @@ export const inputTextStyle: TextStyle = {
   outlineStyle: 'solid',
   outlineWidth: 0,
 };
+
+/** Return `inputTextStyle` with a font that has the script of `value` and `placeholder`. */
+export function getInputTextStyle(value = '', placeholder = ''): TextStyle {
+  return { ...inputTextStyle, fontFamily: getTextStyle('body', value + placeholder).fontFamily };
+}
 
 const styles = StyleSheet.create({
   field: { gap: 6 },

@@ -54,6 +54,8 @@ export const iconSymbols = {
   pdf: { ios: 'doc.richtext', material: 'picture_as_pdf' },
   people: { ios: 'person.2', material: 'group' },
   profile: { ios: 'person', material: 'person' },
+  radioChecked: { ios: 'largecircle.fill.circle', material: 'radio_button_checked' },
+  radioUnchecked: { ios: 'circle', material: 'radio_button_unchecked' },
   refresh: { ios: 'arrow.clockwise', material: 'refresh' },
   rejected: { ios: 'xmark.circle', material: 'cancel' },
   removePerson: { ios: 'person.badge.minus', material: 'person_remove' },

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, componentStyles, MAX_FIXED_FONT_SCALE, sizes, spacing } from '@/theme';
 
-import { inputTextStyle } from './field';
+import { getInputTextStyle } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 
@@ -47,7 +47,7 @@ export function SearchField({
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
-        style={inputTextStyle}
+        style={getInputTextStyle(value, placeholder)}
       />
       {value === '' ? (
         accessory

@@ -52,8 +52,8 @@ export function SelectField<Value extends string>({
   const selectedOption = options.find((option) => option.value === value);
   const displayText = selectedOption?.label ?? placeholder ?? t('field.choose');
   const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
-  const matchingOptions = options.filter((option) =>
-    option.label.toLowerCase().includes(search.trim().toLowerCase()),
+  const matchingOptions = options.filter(({ label: optionLabel, description = '' }) =>
+    `${optionLabel} ${description}`.toLowerCase().includes(search.trim().toLowerCase()),
   );
 
   useImperativeHandle(ref, () => ({

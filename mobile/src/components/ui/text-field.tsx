@@ -11,7 +11,7 @@ import {
 
 import { colors, MAX_FONT_SCALE, spacing } from '@/theme';
 
-import { Field, getInputFrameStyle, inputTextStyle } from './field';
+import { Field, getInputFrameStyle, getInputTextStyle } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import type { IconName } from './icon-symbols';
@@ -77,7 +77,10 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[inputTextStyle, inputProps.multiline && styles.multiline]}
+            style={[
+              getInputTextStyle(inputProps.value, inputProps.placeholder),
+              inputProps.multiline && styles.multiline,
+            ]}
             {...inputProps}
           />
           {suffix !== undefined && (

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/theme';
+import { colors, getTextStyle, MAX_FONT_SCALE, type ColorName, type TextVariant } from '@/theme';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -19,11 +19,15 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
+  const text = Children.toArray(textProps.children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
+        getTextStyle(variant, text),
         { color: colors[color], textAlign: align, flexShrink: 1 },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,

@@ -4,14 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, ListRow, Screen, useGoBack } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
+import { LANGUAGE_NAMES } from '@/localization';
+import { useLanguage } from '@/stores/language-context';
 
 export function AccountSettingsCard(): ReactElement {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'language']);
   const router = useRouter();
   const { role } = useCurrentUser();
+  const language = useLanguage((state) => state.language);
 
   return (
     <Card>
+      <ListRow
+        icon="language"
+        title={t('language:title')}
+        subtitle={LANGUAGE_NAMES[language]}
+        onPress={() => router.push('/language')}
+      />
+      <Divider />
       <ListRow
         icon="notifications"
         title={t('notifications')}

@@ -9,12 +9,14 @@ import { filters } from './filters';
 import { job } from './job';
 import { jobDetail } from './job-detail';
 import { jobList } from './job-list';
+import { language } from './language';
 import { newJob } from './new-job';
 import { photoViewer } from './photo-viewer';
 import { profile } from './profile';
 import { qcEntry } from './qc-entry';
 import { reportViewer } from './report-viewer';
 import { scan } from './scan';
+import { states } from './states';
 import { updates } from './updates';
 
 /** English text by namespace. Each feature has the namespace of its directory's name. */
@@ -30,11 +32,13 @@ export const en = {
   job,
   'job-detail': jobDetail,
   'job-list': jobList,
+  language,
   'new-job': newJob,
   'photo-viewer': photoViewer,
   profile,
   'qc-entry': qcEntry,
   'report-viewer': reportViewer,
   scan,
+  states,
   updates,
 } as const;

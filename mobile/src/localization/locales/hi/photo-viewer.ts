@@ -1,0 +1,15 @@
+export const photoViewer = {
+  title: 'फ़ोटो',
+  position: '{{count}} में से {{position}}',
+  intake: 'सफ़ाई से पहले',
+  after: 'सफ़ाई के बाद',
+  dispute: 'शिकायत के साथ भेजी गई',
+  receipt: 'डिलीवरी के समय',
+  comment: 'कमेंट से',
+  inspection: 'जाँच के समय',
+  previous: 'पिछली फ़ोटो',
+  next: 'अगली फ़ोटो',
+  loadFailed: 'यह फ़ोटो लोड नहीं हुई।',
+  missingTitle: 'यह फ़ोटो उपलब्ध नहीं है',
+  missingMessage: 'हो सकता है इसे जॉब से हटा दिया गया हो।',
+} as const;
