@@ -1,21 +1,18 @@
-import { getGstinStateCode, GST_STATES, hasGstinChecksumWarning } from '@sootline/api-client';
+import { getGstinStateCode, hasGstinChecksumWarning } from '@sootline/api-client';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSelectField, FormTextField, Notice } from '@/components/ui';
+import { useStateOptions } from '@/hooks/use-state-options';
 
 import type { CompanyValues } from './account-schemas';
-
-const STATE_OPTIONS = GST_STATES.map(({ code, name }) => ({
-  value: code,
-  label: `${name} (${code})`,
-}));
 
 /** The fields of `companySchema`, bound to the nearest FormProvider. */
 export function CompanyFields(): ReactElement {
   const { t } = useTranslation('auth');
   const form = useFormContext<CompanyValues>();
+  const stateOptions = useStateOptions();
   const gstin = useWatch({ control: form.control, name: 'gstin' });
 
   function selectStateOfGstin(input: string): void {
@@ -51,7 +48,7 @@ export function CompanyFields(): ReactElement {
         form={form}
         name="state_code"
         label={t('fields.state')}
-        options={STATE_OPTIONS}
+        options={stateOptions}
       />
       <FormTextField
         form={form}

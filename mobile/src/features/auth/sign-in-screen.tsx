@@ -13,6 +13,8 @@ import { emailSchema, passwordSchema } from '@/components/account/account-schema
 import { SubmitButton } from '@/components/submit-button';
 import { Button, Column, FormTextField, Logo, Notice, Screen, Text } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
+import { joinDetails } from '@/lib/format';
+import { LANGUAGE_NAMES } from '@/localization';
 import { useSession } from '@/stores/session-context';
 import { spacing } from '@/theme';
 
@@ -43,8 +45,21 @@ export function SignInScreen(): ReactElement {
     });
   });
 
+  function openLanguagePicker(): void {
+    // The form holds its messages as text, which would stay in the earlier language.
+    form.clearErrors();
+    router.push('/language');
+  }
+
   return (
     <Screen background="surface">
+      <Button
+        label={joinDetails(...Object.values(LANGUAGE_NAMES))}
+        variant="text"
+        icon="language"
+        style={styles.language}
+        onPress={openLanguagePicker}
+      />
       <Column gap="sm" style={styles.brand}>
         <Logo />
         <Text variant="brand" role="heading">
@@ -113,7 +128,8 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', paddingTop: spacing.xxxl * 2, paddingBottom: spacing.xxl },
+  language: { alignSelf: 'flex-end' },
+  brand: { alignItems: 'center', paddingBottom: spacing.xxl },
   submit: { flexGrow: 1, marginTop: -spacing.sm, paddingBottom: spacing.md },
   forgotPassword: { alignSelf: 'flex-end' },
 });

@@ -1,4 +1,4 @@
-import { formatPhone, getStateName } from '@sootline/api-client';
+import { formatPhone } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { AccountSettingsCard } from './account-settings';
 import { ProfileDetail, ProfileIdentity } from './profile-details';
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation(['profile', 'auth', 'centre', 'colleagues']);
+  const { t } = useTranslation(['profile', 'auth', 'centre', 'colleagues', 'states']);
   const router = useRouter();
   const user = useCurrentUser();
   const { refetch } = useUserQuery();
@@ -36,7 +36,7 @@ export function ProfileScreen(): ReactElement {
           <ProfileDetail label={t('auth:fields.gstin')} value={organisation.gstin} />
           <ProfileDetail
             label={t('auth:fields.address')}
-            value={`${organisation.address}\n${getStateName(organisation.state_code)}`}
+            value={`${organisation.address}\n${t(`states:${organisation.state_code}`)}`}
           />
           <Divider />
           <ListRow
