@@ -12,6 +12,7 @@ from sootline.reports.pdf.document import (
     HEADING,
     LABEL,
     MARGIN,
+    MISSING_GLYPH_MARK,
     STRONG,
     SURFACE,
     TITLE,
@@ -189,4 +190,9 @@ def write_declaration(pdf: Document, certificate: Certificate) -> None:
     )
     if certificate.revision > 1:
         statement += " It replaces every earlier revision."
+    if pdf.has_missing_glyphs:
+        statement += (
+            f" {MISSING_GLYPH_MARK} stands for a character that this certificate cannot print."
+            " The job in Sootline shows the full text."
+        )
     pdf.write_text(statement, DETAIL)

@@ -1,13 +1,34 @@
 """The page, fonts and colours of a report. Lengths are in millimetres."""
 
+import unicodedata
 from pathlib import Path
 from typing import NamedTuple
 
 from fpdf import FPDF, Align, XPos, YPos
+from fpdf.fonts import TTFFont
 
 FONT_DIRECTORY = Path(__file__).parent.parent / "fonts"
-FONT_FAMILIES = ("Inter", "NotoSansDevanagari")
+MAIN_FAMILY = "Inter"
+# By the first word of a character's Unicode name.
+SCRIPT_FAMILIES = {
+    script.upper(): f"NotoSans{script}"
+    for script in (
+        "Arabic",
+        "Bengali",
+        "Devanagari",
+        "Gujarati",
+        "Gurmukhi",
+        "Kannada",
+        "Malayalam",
+        "Oriya",
+        "Tamil",
+        "Telugu",
+    )
+}
 FONT_WEIGHTS = {"": "400Regular", "B": "700Bold"}
+MISSING_GLYPH_MARK = "\u25a1"
+# Control and format characters.
+INVISIBLE_CATEGORIES = ("Cc", "Cf")
 
 MARGIN = 16
 FOOTER_HEIGHT = 20
@@ -50,11 +71,10 @@ class Document(FPDF):
     def __init__(self, *, footer_text: str) -> None:
         super().__init__(format="A4")
         self.footer_text = footer_text
-        for family in FONT_FAMILIES:
-            for emphasis, weight in FONT_WEIGHTS.items():
-                self.add_font(family, emphasis, FONT_DIRECTORY / f"{family}_{weight}.ttf")
-        self.set_fallback_fonts(FONT_FAMILIES[1:])
-        # Devanagari needs shaping for its conjuncts and vowel signs. Inter's contextual
+        self.script_families: list[str] = []
+        self.has_missing_glyphs = False
+        self.add_family(MAIN_FAMILY)
+        # Indic scripts need shaping for their conjuncts and vowel signs. Inter's contextual
         # alternates would change the hyphens and brackets that a search of the PDF looks for.
         self.set_text_shaping(True, features={"calt": False})
         self.set_margins(MARGIN, MARGIN)
@@ -70,8 +90,28 @@ class Document(FPDF):
         self.cell(text=self.footer_text)
         self.cell(0, text=f"Page {self.page_no()} of {PAGE_COUNT_ALIAS}", align=Align.R)
 
+    def add_family(self, family: str) -> None:
+        for emphasis, weight in FONT_WEIGHTS.items():
+            self.add_font(family, emphasis, FONT_DIRECTORY / f"{family}_{weight}.ttf")
+
+    def prepare_character(self, character: str) -> str:
+        """Load the font that `character` needs, or return a visible mark if none has it."""
+        family = SCRIPT_FAMILIES.get(unicodedata.name(character, "").partition(" ")[0])
+        if family and family not in self.script_families:
+            self.add_family(family)
+            self.script_families.append(family)
+            self.set_fallback_fonts(self.script_families)
+        if any(
+            ord(character) in font.cmap for font in self.fonts.values() if isinstance(font, TTFFont)
+        ):
+            return character
+        if unicodedata.category(character) in INVISIBLE_CATEGORIES:
+            return ""
+        self.has_missing_glyphs = True
+        return MISSING_GLYPH_MARK
+
     def set_style(self, style: TextStyle) -> None:
-        self.set_font(FONT_FAMILIES[0], style.emphasis, style.size)
+        self.set_font(MAIN_FAMILY, style.emphasis, style.size)
         self.set_text_color(style.colour)
 
     def write_text(
@@ -89,7 +129,7 @@ class Document(FPDF):
         self.multi_cell(
             width,
             style.size * LINE_HEIGHT_PER_POINT,
-            " ".join(text.split()),
+            "".join(map(self.prepare_character, " ".join(text.split()))),
             align=align,
             new_x=XPos.LMARGIN,
             new_y=YPos.NEXT,
