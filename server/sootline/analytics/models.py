@@ -5,7 +5,7 @@ from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
 
-from sootline.accounts.models import Organisation
+from sootline.accounts.models import Organisation, User
 from sootline.centres.models import Centre
 from sootline.jobs.models import FailureReason, FilterType, Job, JobStatus
 
@@ -93,6 +93,8 @@ class FilterSummary(models.Model):
     interval = models.PositiveIntegerField(null=True)
     interval_count = models.PositiveSmallIntegerField(default=0)
     due_date = models.DateField(null=True)
+    # Whether the vehicle's readings can turn the organisation's interval into a `due_date`.
+    has_usage_rate = models.BooleanField(default=False)
 
     class Meta:
         indexes = (
@@ -149,3 +151,14 @@ class CleaningInterval(models.Model):
 
     def __str__(self) -> str:
         return f"Cleaning interval of organisation {self.organisation_id}"
+
+
+class ExportProgress(models.Model):
+    """How far a user's latest workbook is. Any server process can then answer a poll."""
+
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
+    export_id = models.BigIntegerField()
+    written_row_count = models.PositiveIntegerField()
+
+    def __str__(self) -> str:
+        return f"Progress of export {self.export_id}"

@@ -1,117 +1,68 @@
-"""A one-sheet workbook (ECMA-376), sent while it is written.
-
-XlsxWriter and openpyxl give no byte until the last row is in, which for a whole history is longer
-than a proxy waits. Text goes into inline strings, which a spreadsheet never evaluates or converts.
-"""
-
-import re
-from collections.abc import Callable, Iterable, Iterator
-from datetime import datetime, timedelta
-from functools import lru_cache
+from collections.abc import Iterable, Iterator
+from datetime import datetime
 from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import Any
-from xml.sax.saxutils import escape
-from zipfile import ZIP_DEFLATED, ZipFile
+
+from xlsxwriter import Workbook
 
 from sootline.analytics.exports.columns import COLUMNS, CellType, Row
 
 # A sheet has 1,048,576 rows, and the first holds the headings.
 MAX_XLSX_ROWS = 1_048_575
-
-PARTS_DIRECTORY = Path(__file__).parent / "xlsx_parts"
-FIXED_PARTS = {
-    "[Content_Types].xml": "content_types.xml",
-    "_rels/.rels": "package_relationships.xml",
-    "xl/workbook.xml": "workbook.xml",
-    "xl/_rels/workbook.xml.rels": "workbook_relationships.xml",
-    "xl/styles.xml": "styles.xml",
-}
-# Indexes into cellXfs of styles.xml.
-HEADING_STYLE, TEXT_STYLE, TIME_STYLE = 1, 2, 3
-
-EXCEL_EPOCH = datetime.fromisoformat("1899-12-30")
-DAY = timedelta(days=1)
-# Characters that XML forbids, and the underscore of text that would read as an _xHHHH_ escape.
-NEEDS_ESCAPE = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]|_(?=x[0-9A-Fa-f]{4}_)")
+CHUNK_SIZE = 256 * 1024
 
 
-class ChunkBuffer:
-    """A stream without `seek`, so that ZipFile never returns to bytes that were already sent."""
+class HistorySheet:
+    """Calls the writer of each cell's type, since `write` would turn "=A1" into a formula."""
 
-    def __init__(self) -> None:
-        self.chunks: list[bytes] = []
+    def __init__(self, workbook: Workbook) -> None:
+        self.sheet = workbook.add_worksheet("History")
+        self.text_format = workbook.add_format({"num_format": "@"})
+        self.time_format = workbook.add_format({"num_format": "yyyy-mm-dd hh:mm"})
+        self.row_index = 0
+        writers = {
+            CellType.TEXT: self.write_text,
+            CellType.NUMBER: self.sheet.write_number,
+            CellType.TIME: self.write_time,
+        }
+        self.cell_writers: list[Any] = [writers[column.cell_type] for column in COLUMNS]
 
-    def write(self, data: bytes, /) -> int:
-        self.chunks.append(data)
-        return len(data)
+        heading_format = workbook.add_format({"bold": True})
+        self.sheet.freeze_panes(1, 0)
+        for index, column in enumerate(COLUMNS):
+            self.sheet.set_column(index, index, column.width)
+            self.sheet.write_string(0, index, column.heading, heading_format)
 
-    def flush(self) -> None:
-        """Required by ZipFile. `drain_bytes` hands the bytes on."""
+    def append_row(self, row: Row) -> None:
+        self.row_index += 1
+        for index, value in enumerate(row):
+            if value is not None:
+                self.cell_writers[index](self.row_index, index, value)
 
-    def close(self) -> None:
-        """Required by ZipFile."""
+    def write_text(self, row_index: int, index: int, text: str) -> None:
+        if text.startswith("<r>") and text.endswith("</r>"):
+            # `write_string` would insert such a text as markup. Fragments are escaped.
+            self.sheet.write_rich_string(row_index, index, *text[:2], text[2:], self.text_format)
+        else:
+            self.sheet.write_string(row_index, index, text, self.text_format)
 
-    def drain_bytes(self) -> bytes:
-        content, self.chunks = b"".join(self.chunks), []
-        return content
+    def write_time(self, row_index: int, index: int, time: str) -> None:
+        self.sheet.write_datetime(row_index, index, datetime.fromisoformat(time), self.time_format)
 
 
 def encode_xlsx(batches: Iterable[list[Row]]) -> Iterator[bytes]:
-    buffer = ChunkBuffer()
-    with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
-        for part_name, file_name in FIXED_PARTS.items():
-            archive.writestr(part_name, (PARTS_DIRECTORY / file_name).read_bytes())
-        with archive.open("xl/worksheets/sheet1.xml", "w") as sheet:
-            sheet.write(build_sheet_start().encode())
-            yield buffer.drain_bytes()
-            for rows in batches:
-                sheet.write("".join(map(build_row, rows)).encode())
-                yield buffer.drain_bytes()
-            sheet.write(b"</sheetData></worksheet>")
-    yield buffer.drain_bytes()
-
-
-def build_sheet_start() -> str:
-    widths = "".join(
-        f'<col min="{number}" max="{number}" width="{column.width}" customWidth="1"/>'
-        for number, column in enumerate(COLUMNS, start=1)
-    )
-    headings = "".join(build_text_cell(column.heading, HEADING_STYLE) for column in COLUMNS)
-    return (
-        '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>'
-        '<worksheet xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main">'
-        '<sheetViews><sheetView workbookViewId="0">'
-        '<pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>'
-        f"</sheetView></sheetViews><cols>{widths}</cols><sheetData><row>{headings}</row>"
-    )
-
-
-@lru_cache(maxsize=1024)
-def build_text_cell(text: str, style: int = TEXT_STYLE) -> str:
-    content = escape(NEEDS_ESCAPE.sub(lambda match: f"_x{ord(match[0]):04X}_", text))
-    return f'<c s="{style}" t="inlineStr"><is><t>{content}</t></is></c>'
-
-
-def build_number_cell(number: float) -> str:
-    return f"<c><v>{number}</v></c>"
-
-
-@lru_cache(maxsize=1024)
-def build_time_cell(time: str) -> str:
-    return f'<c s="{TIME_STYLE}"><v>{(datetime.fromisoformat(time) - EXCEL_EPOCH) / DAY}</v></c>'
-
-
-BUILDERS_BY_TYPE: dict[CellType, Callable[[Any], str]] = {
-    CellType.TEXT: build_text_cell,
-    CellType.NUMBER: build_number_cell,
-    CellType.TIME: build_time_cell,
-}
-CELL_BUILDERS = [BUILDERS_BY_TYPE[column.cell_type] for column in COLUMNS]
-
-
-def build_row(row: Row) -> str:
-    cells = [
-        "<c/>" if value is None else build_cell(value)
-        for build_cell, value in zip(CELL_BUILDERS, row, strict=True)
-    ]
-    return f"<row>{''.join(cells)}</row>"
+    """Write the workbook to disk, then yield it. Meanwhile, each batch yields an empty chunk."""
+    with TemporaryDirectory(prefix="sootline-export-") as directory:
+        path = Path(directory) / "history.xlsx"
+        workbook = Workbook(path, {"constant_memory": True, "tmpdir": directory})
+        sheet = HistorySheet(workbook)
+        for rows in batches:
+            for row in rows:
+                sheet.append_row(row)
+            # Lets the server stop the export when the client disconnects.
+            yield b""
+        workbook.close()
+        with path.open("rb") as file:
+            while chunk := file.read(CHUNK_SIZE):
+                yield chunk

@@ -5,11 +5,15 @@ from uuid import UUID
 from django.db.models import Q
 
 from sootline.accounts.models import User
-from sootline.analytics.estimates import get_due_soon_cutoff, summarise_cleanings
+from sootline.analytics.estimates import get_due_soon_cutoff
 from sootline.analytics.grouping import group_items
 from sootline.analytics.models import CleaningInterval
 from sootline.analytics.selectors.cleanings import Cleaning, iterate_cleanings
-from sootline.analytics.selectors.filter_list import describe_summary
+from sootline.analytics.selectors.filter_list import (
+    describe_summary,
+    get_visible_summaries,
+    select_summary_rows,
+)
 from sootline.analytics.selectors.rounds import get_visible_result_condition
 from sootline.core.errors import NotFoundError
 from sootline.jobs.models import Job
@@ -36,12 +40,13 @@ def get_filter_history(*, serial: str, actor: User) -> dict[str, Any]:
     if not cleanings:
         raise NotFoundError(f"Serial {serial} has no delivered cleaning.")
     groups = group_items(cleanings, lambda cleaning: cleaning.organisation_id)
-    return {"serial": serial, "records": [describe_record(group) for group in groups.values()]}
+    rows = select_summary_rows(get_visible_summaries(actor=actor).filter(serial=serial))
+    summaries = {row["organisation_id"]: row for row in rows}
+    records = [describe_record(summaries[key], group) for key, group in groups.items()]
+    return {"serial": serial, "records": records}
 
 
-def describe_record(cleanings: list[Cleaning]) -> dict[str, Any]:
-    summary = summarise_cleanings(cleanings)
-    summary |= get_cleaning_interval(organisation_id=summary["organisation_id"])
+def describe_record(summary: dict[str, Any], cleanings: list[Cleaning]) -> dict[str, Any]:
     latest_first = cleanings[::-1]
     vehicle_groups = group_items(latest_first, lambda cleaning: cleaning.vehicle_key)
     return {

@@ -51,7 +51,11 @@ def list_summary_rows(*, actor: User, search: str, is_due_soon: bool) -> QuerySe
         summaries = summaries.filter(build_search_condition(key)) if key else summaries.none()
     if is_due_soon:
         summaries = summaries.filter(IS_NOT_SENT_IN, due_date__lte=get_due_soon_cutoff())
-    rows: QuerySet[Any] = summaries.order_by("due_date" if is_due_soon else "serial", "id").values(
+    return select_summary_rows(summaries.order_by("due_date" if is_due_soon else "serial", "id"))
+
+
+def select_summary_rows(summaries: QuerySet[FilterSummary]) -> QuerySet[Any]:
+    rows: QuerySet[Any] = summaries.values(
         *RESPONSE_COLUMNS,
         *ESTIMATE_COLUMNS,
         interval_km=F("organisation__cleaning_interval__interval_km"),
@@ -61,7 +65,7 @@ def list_summary_rows(*, actor: User, search: str, is_due_soon: bool) -> QuerySe
 
 
 def describe_summary(row: dict[str, Any], due_soon_cutoff: date) -> dict[str, Any]:
-    """Convert a row of `list_summary_rows` to a FilterSummary response."""
+    """Convert a row of `select_summary_rows` to a FilterSummary response."""
     return {
         **{column: row[column] for column in RESPONSE_COLUMNS},
         "next_cleaning": describe_next_cleaning(row, due_soon_cutoff),

@@ -27,7 +27,7 @@ class NextCleaningSerializer(serializers.Serializer[Any]):
         help_text="How many of the filter's own intervals `interval` is the mean of."
     )
     due_date = serializers.DateField(
-        allow_null=True, help_text="Null until two cleanings show the current vehicle's usage."
+        allow_null=True, help_text="Null until two delivered jobs show the current vehicle's usage."
     )
     is_due_soon = serializers.BooleanField()
 

@@ -26,6 +26,12 @@ ROWS = [
     build_row("GET", "/api/exports/history-size", EXPORTERS),
     build_row("GET", "/api/exports/history.csv", EXPORTERS),
     build_row("GET", "/api/exports/history.xlsx", EXPORTERS),
+    PermissionRow(
+        "GET",
+        "/api/exports/progress/{export_id}",
+        lambda records: RouteRequest("/api/exports/progress/1"),
+        EXPORTERS,
+    ),
     build_row("GET", "/api/filters", build_statuses(default=200)),
     PermissionRow(
         "GET",

@@ -148,7 +148,7 @@ def test_csv_quotes_text_that_would_run_as_a_formula(formula, submit_job, admin_
     assert read_csv(admin_client)[0]["Model"] == f"'{formula}"
 
 
-@pytest.mark.parametrize("text", ["=SUM(A1)", "<b>R&D</b>", "bell\x07", "_x0041_"])
+@pytest.mark.parametrize("text", ["=SUM(A1)", "<b>R&D</b>", "bell\x07", "_x0041_", "<r>R&D</r>"])
 def test_xlsx_keeps_text_as_it_was_typed(text, submit_job, admin_client):
     submit_job("2026-06-01", model=text)
 
@@ -182,6 +182,28 @@ def test_xlsx_is_refused_beyond_a_worksheets_rows(submit_job, admin_client, monk
     submit_job("2026-06-01", serials=["AB-1001", "AB-1002"])
 
     assert_error(admin_client.get("/api/exports/history.xlsx"), 422, "too_many_rows")
+
+
+def get_written_row_count(client, export_id):
+    return client.get(f"/api/exports/progress/{export_id}").json()["written_row_count"]
+
+
+def test_progress_counts_the_rows_of_each_batch(submit_job, admin_client, monkeypatch):
+    monkeypatch.setattr(history_rows, "JOBS_PER_BATCH", 1)
+    for _ in range(2):
+        submit_job("2026-06-01", serials=["AB-1001", "AB-1002"])
+
+    download_history(admin_client, "xlsx", export_id=7)
+
+    assert get_written_row_count(admin_client, 7) == 4
+
+
+def test_progress_is_zero_for_another_export_or_user(submit_job, admin_client, oem_client):
+    submit_job("2026-06-01")
+
+    download_history(admin_client, "xlsx", export_id=7)
+
+    assert get_written_row_count(admin_client, 8) == get_written_row_count(oem_client, 7) == 0
 
 
 def test_empty_export_has_only_headings(admin_client):

@@ -16,7 +16,8 @@ from sootline.analytics.models import JobFigures
 from sootline.analytics.serializers.figures import AnalyticsSerializer
 from sootline.analytics.tests.scenarios import NOT_CLEANED, build_values
 from sootline.core.tests.assertions import assert_error
-from sootline.jobs.models import JobAction
+from sootline.jobs.models import CentrePerformance, JobAction
+from sootline.jobs.selectors.performance import MIN_JOB_COUNT
 from sootline.jobs.tests.test_response_schema import assert_matches_serializer
 
 SERIALS = ["AB-1001", "AB-1002"]
@@ -222,6 +223,16 @@ def test_rebuild_restores_the_figures(history, admin_client):
     call_command("rebuild_figures")
 
     assert get_analytics(admin_client) == expected
+
+
+def test_rebuild_restores_the_centres_performance(deliver_filter, centre):
+    for _ in range(MIN_JOB_COUNT):
+        deliver_filter()
+    CentrePerformance.objects.all().delete()
+
+    call_command("rebuild_figures")
+
+    assert CentrePerformance.objects.get(centre=centre).usual_turnaround_days == 4
 
 
 def test_analytics_matches_its_serializer(history, admin_client):

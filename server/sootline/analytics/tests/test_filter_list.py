@@ -134,3 +134,60 @@ def test_concurrent_deliveries_of_one_serial_are_all_counted(oem_user, technicia
     )
 
     assert {summary.cleaning_count for summary in FilterSummary.objects.all()} == {3}
+
+
+@pytest.fixture
+def deliver_on_one_vehicle(deliver_filter):
+    """AB-1001 is cleaned once. Another filter's job shows that the vehicle does 400 km a day."""
+
+    def deliver_jobs(odometer_km=90_000, **fields):
+        deliver_filter("2026-07-01", odometer_km=50_000)
+        deliver_filter("2026-10-09", serial="ZZ-9999", odometer_km=odometer_km, **fields)
+
+    return deliver_jobs
+
+
+def get_due_date(client):
+    return list_filters(client)[0]["next_cleaning"]["due_date"]
+
+
+def test_later_reading_of_the_vehicle_puts_a_filter_in_due_soon(deliver_on_one_vehicle, oem_client):
+    oem_client.patch("/api/cleaning-interval", {"interval_km": 80_000})
+    deliver_on_one_vehicle()
+
+    [row] = list_filters(oem_client, is_due_soon="true")
+
+    assert (row["serial"], row["next_cleaning"]["due_date"]) == ("AB-1001", "2027-01-17")
+
+
+def test_new_organisation_interval_moves_the_due_date(deliver_on_one_vehicle, oem_client):
+    deliver_on_one_vehicle()
+
+    oem_client.patch("/api/cleaning-interval", {"interval_km": 20_000})
+
+    assert get_due_date(oem_client) == "2026-08-20"
+
+
+def test_cleared_organisation_interval_empties_due_soon(deliver_on_one_vehicle, oem_client):
+    oem_client.patch("/api/cleaning-interval", {"interval_km": 20_000})
+    deliver_on_one_vehicle()
+
+    oem_client.patch("/api/cleaning-interval", {"interval_km": None})
+
+    assert list_serials(oem_client, is_due_soon="true") == []
+
+
+def test_later_reading_that_fell_gives_no_due_date(deliver_on_one_vehicle, oem_client):
+    oem_client.patch("/api/cleaning-interval", {"interval_km": 80_000})
+    deliver_on_one_vehicle(odometer_km=9000)
+
+    assert get_due_date(oem_client) is None
+
+
+def test_staff_get_no_due_date_from_another_centres_reading(
+    deliver_on_one_vehicle, oem_client, technician_client, other_technician
+):
+    oem_client.patch("/api/cleaning-interval", {"interval_km": 80_000})
+    deliver_on_one_vehicle(staff_user=other_technician)
+
+    assert get_due_date(technician_client) is None

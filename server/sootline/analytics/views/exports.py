@@ -14,8 +14,14 @@ from sootline.accounts.authentication import get_actor
 from sootline.analytics.exports.columns import Row
 from sootline.analytics.exports.csv_file import encode_csv
 from sootline.analytics.exports.xlsx_file import MAX_XLSX_ROWS, encode_xlsx
+from sootline.analytics.selectors.export_progress import get_written_row_count
 from sootline.analytics.selectors.history_rows import count_history_rows, iterate_history_batches
-from sootline.analytics.serializers.exports import HistoryExportSizeSerializer
+from sootline.analytics.serializers.exports import (
+    ExportProgressSerializer,
+    HistoryExportSizeSerializer,
+    WorkbookQuerySerializer,
+)
+from sootline.analytics.services.export_progress import record_progress
 from sootline.core.errors import UnprocessableError
 from sootline.core.permissions import RolePermission
 from sootline.core.roles import Role
@@ -84,14 +90,27 @@ class HistoryCsvView(HistoryView):
 class HistoryXlsxView(HistoryView):
     @extend_schema(
         operation_id="downloadHistoryXlsx",
-        parameters=[JobCriteriaSerializer],
+        parameters=[JobCriteriaSerializer, WorkbookQuerySerializer],
         responses={(200, XLSX_TYPE): OpenApiTypes.BINARY},
     )
     def get(self, request: Request) -> StreamingHttpResponse:
-        """Stream one row for each filter of the user's jobs that match."""
+        """The CSV's rows. The first byte follows the last row, so poll the progress."""
+        query = validate_input(WorkbookQuerySerializer, request.query_params)
         if count_history_rows(self.get_jobs()) > MAX_XLSX_ROWS:
             raise TooManyRowsError
-        return build_download_response(encode_xlsx(self.iterate_batches()), "xlsx", XLSX_TYPE)
+        batches = self.iterate_batches()
+        if query:
+            batches = record_progress(batches, actor=get_actor(request), **query)
+        return build_download_response(encode_xlsx(batches), "xlsx", XLSX_TYPE)
+
+
+class ExportProgressView(APIView):
+    permission_classes = [CanExportHistory]
+
+    @extend_schema(operation_id="getExportProgress", responses=ExportProgressSerializer)
+    def get(self, request: Request, export_id: int) -> Response:
+        row_count = get_written_row_count(export_id=export_id, actor=get_actor(request))
+        return Response({"written_row_count": row_count})
 
 
 def estimate_file_size(encode: Encoder, sample: list[Row], row_count: int) -> int:

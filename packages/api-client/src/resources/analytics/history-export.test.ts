@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { createApiClient } from '../../client';
 import { downloadHistory } from './history-export';
@@ -20,6 +20,8 @@ function createExportClient(loadedByteCounts = []) {
   });
 }
 
+afterEach(() => vi.useRealTimers());
+
 describe('downloadHistory', () => {
   it("returns the file under the server's name", async () => {
     const file = await downloadHistory(createExportClient(), 'xlsx');
@@ -30,10 +32,32 @@ describe('downloadHistory', () => {
   it('completes the progress only at the end, even if the size was underestimated', async () => {
     const fractions = [];
 
-    await downloadHistory(createExportClient([100, 500]), 'xlsx', undefined, {
+    await downloadHistory(createExportClient([250, 1200]), 'csv', undefined, {
       onProgress: ({ fraction }) => fractions.push(fraction),
     });
 
     expect(fractions).toEqual([0, 0.25, 0.99, 1]);
+  });
+
+  it('follows the written rows while the server prepares a workbook', async () => {
+    vi.useFakeTimers();
+    const client = createApiClient({
+      baseUrl: '',
+      adapter: async (config) => {
+        if (config.url === '/exports/history.xlsx') {
+          await new Promise((resolve) => setTimeout(resolve, 1500));
+        }
+        const data = config.url?.includes('progress') ? { written_row_count: 20 } : SIZE;
+        return { config, status: 200, statusText: '', headers: HEADERS, data };
+      },
+    });
+    const fractions = [];
+
+    void downloadHistory(client, 'xlsx', undefined, {
+      onProgress: ({ fraction }) => fractions.push(fraction),
+    });
+    await vi.advanceTimersByTimeAsync(5000);
+
+    expect(fractions).toEqual([0, 0.4, 1]);
   });
 });

@@ -7,7 +7,7 @@ from sootline.analytics.services.stored_figures import (
 
 
 class Command(BaseCommand):
-    help = "Recompute the stored figures and filter summaries, after a change to their rules."
+    help = "Recompute the figures of jobs, centres and filters, after a change to their rules."
 
     def handle(self, *args: object, **options: object) -> None:
         rebuild_job_figures()
