@@ -18,7 +18,17 @@ export default defineConfig({
     },
   },
   test: {
-    environment: 'jsdom',
-    setupFiles: 'src/testing/setup.ts',
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'source',
+          include: ['src/**/*.test.{ts,tsx}'],
+          environment: 'jsdom',
+          setupFiles: 'src/testing/setup.ts',
+        },
+      },
+      { test: { name: 'bundle', include: ['tests/*.test.ts'] } },
+    ],
   },
 });

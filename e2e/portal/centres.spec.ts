@@ -1,4 +1,4 @@
-import { getJob, listCentres } from '@sootline/api-client';
+import { getJob, listCentres, updateCentre } from '@sootline/api-client';
 import { createJobScenario, createStaffedCentre, getDemoAccount } from '@sootline/test-support';
 import { randomUUID } from 'node:crypto';
 
@@ -12,7 +12,7 @@ async function findCentre(name: string) {
 
 test('a new centre takes its coordinates from the gazetteer', async ({ page, openPortal }) => {
   const name = `Whitefield ${randomUUID().slice(0, 8)}`;
-  await openPortal('/centres');
+  await openPortal(`/centres?search=${name}`);
 
   await getButton(page, 'Add centre').click();
   await page.getByLabel('Name', { exact: true }).fill(name);
@@ -23,9 +23,9 @@ test('a new centre takes its coordinates from the gazetteer', async ({ page, ope
   expect((await findCentre(name)).latitude).toBeCloseTo(12.97, 1);
 });
 
-test('an edit changes only the edited field', async ({ page, openPortal }) => {
+test('an edit changes only the edited field', async ({ page, openSearch }) => {
   const { centre } = await createStaffedCentre();
-  await openPortal('/centres');
+  await openSearch('/centres', centre.name);
 
   await getButton(page, `Edit ${centre.name}`).click();
   await page.getByLabel('Capacity').fill('35');
@@ -35,9 +35,9 @@ test('an edit changes only the edited field', async ({ page, openPortal }) => {
   expect(await findCentre(centre.name)).toEqual({ ...centre, capacity: 35 });
 });
 
-test('a failed save keeps the typed values', FAILED_REQUEST, async ({ page, openPortal }) => {
+test('a failed save keeps the typed values', FAILED_REQUEST, async ({ page, openSearch }) => {
   const { centre } = await createStaffedCentre();
-  await openPortal('/centres');
+  await openSearch('/centres', centre.name);
   await getButton(page, `Edit ${centre.name}`).click();
   await page.getByLabel('Capacity').fill('35');
   await failRequests(page, '**/api/centres/*');
@@ -50,7 +50,7 @@ test('a failed save keeps the typed values', FAILED_REQUEST, async ({ page, open
 
 test('a new centre takes typed coordinates', async ({ page, openPortal }) => {
   const name = `Quarry ${randomUUID().slice(0, 8)}`;
-  await openPortal('/centres');
+  await openPortal(`/centres?search=${name}`);
 
   await getButton(page, 'Add centre').click();
   await page.getByLabel('Name', { exact: true }).fill(name);
@@ -63,9 +63,9 @@ test('a new centre takes typed coordinates', async ({ page, openPortal }) => {
   expect(await findCentre(name)).toMatchObject({ latitude: 18.71, longitude: 73.79 });
 });
 
-test('deactivation first counts the jobs that it returns', async ({ page, openPortal }) => {
+test('deactivation first counts the jobs that it returns', async ({ page, openSearch }) => {
   const { centre, job, oem } = await createJobScenario('CentreSelected');
-  await openPortal('/centres');
+  await openSearch('/centres', centre.name);
 
   await getButton(page, `Deactivate ${centre.name}`).click();
   await expect(page.getByRole('dialog')).toContainText('1not yet accepted');
@@ -86,4 +86,39 @@ test('closing a dialog returns focus to the button that opened it', async ({
   await page.keyboard.press('Escape');
 
   await expect(getButton(page, 'Add centre')).toBeFocused();
+});
+
+test('an edit keeps what was changed since the dialog opened', async ({ page, openSearch }) => {
+  const { centre } = await createStaffedCentre();
+  await openSearch('/centres', centre.name);
+  await getButton(page, `Edit ${centre.name}`).click();
+  await page.getByLabel('Capacity').fill('35');
+  await updateCentre((await getDemoAccount('admin')).client, centre.id, {
+    is_accepting_jobs: false,
+  });
+
+  await getButton(page, 'Save changes').click();
+
+  await expect(getRow(page, centre.name)).toContainText('0 of 35');
+  expect((await findCentre(centre.name)).is_accepting_jobs).toBe(false);
+});
+
+test('a deactivated centre can be reactivated', async ({ page, openSearch }) => {
+  const { centre } = await createStaffedCentre();
+  await updateCentre((await getDemoAccount('admin')).client, centre.id, { is_active: false });
+  const row = await openSearch('/centres', centre.name);
+
+  await getButton(row, `Reactivate ${centre.name}`).click();
+  await getButton(page, 'Reactivate').click();
+
+  await expect(row).toContainText('Has space');
+});
+
+test("a tall dialog's buttons stay in view on a short window", async ({ page, openSearch }) => {
+  await page.setViewportSize({ width: 1280, height: 600 });
+  await openSearch('/centres', 'Chakan Service Centre');
+
+  await getButton(page, 'Add centre').click();
+
+  await expect(getButton(page.getByRole('dialog'), 'Add centre')).toBeInViewport({ ratio: 1 });
 });

@@ -7,17 +7,7 @@ import {
   getDemoAccount,
 } from '@sootline/test-support';
 
-import {
-  chooseOption,
-  expect,
-  FAILED_REQUEST,
-  getButton,
-  getRow,
-  searchForRow,
-  test,
-} from './fixtures';
-
-test.beforeEach(({ openPortal }) => openPortal('/employees'));
+import { chooseOption, expect, FAILED_REQUEST, getButton, getRow, test } from './fixtures';
 
 async function submitNewTechnician(page: Page, email: string, centreName: string) {
   await getButton(page, 'Add employee').click();
@@ -27,9 +17,10 @@ async function submitNewTechnician(page: Page, email: string, centreName: string
   await getButton(page.getByRole('dialog'), 'Add employee').click();
 }
 
-test('the server recognises the temporary password that is shown', async ({ page }) => {
+test('the server recognises the temporary password that is shown', async ({ page, openPortal }) => {
   const { centre } = await createStaffedCentre();
   const email = createUniqueEmail();
+  await openPortal(`/employees?centre_id=${centre.id}`);
 
   await submitNewTechnician(page, email, centre.name);
 
@@ -39,22 +30,27 @@ test('the server recognises the temporary password that is shown', async ({ page
   });
 });
 
-test('a taken e-mail address is reported at its field', FAILED_REQUEST, async ({ page }) => {
-  const { centre, technician } = await createStaffedCentre();
+test(
+  'a taken e-mail address is reported at its field',
+  FAILED_REQUEST,
+  async ({ page, openPortal }) => {
+    const { centre, technician } = await createStaffedCentre();
+    await openPortal(`/employees?centre_id=${centre.id}`);
 
-  await submitNewTechnician(page, technician.user.email.toUpperCase(), centre.name);
+    await submitNewTechnician(page, technician.user.email.toUpperCase(), centre.name);
 
-  const emailInput = page.getByLabel('E-mail', { exact: true });
-  await expect(emailInput).toHaveAccessibleDescription(/already has an account/);
-  await expect(emailInput).toBeFocused();
-});
+    const emailInput = page.getByLabel('E-mail', { exact: true });
+    await expect(emailInput).toHaveAccessibleDescription(/already has an account/);
+    await expect(emailInput).toBeFocused();
+  },
+);
 
-test('an edit assigns another role and centre', async ({ page }) => {
+test('an edit assigns another role and centre', async ({ page, openSearch }) => {
   const [{ technician }, { centre }] = await Promise.all([
     createStaffedCentre(),
     createStaffedCentre(),
   ]);
-  const row = await searchForRow(page, technician.user.email);
+  const row = await openSearch('/employees', technician.user.email);
 
   await getButton(row, `Edit ${technician.user.name}`).click();
   await chooseOption(page, 'Role', 'Centre manager');
@@ -68,9 +64,9 @@ test('an edit assigns another role and centre', async ({ page }) => {
   });
 });
 
-test("deactivation refuses the employee's next request", async ({ page }) => {
+test("deactivation refuses the employee's next request", async ({ page, openSearch }) => {
   const { technician } = await createStaffedCentre();
-  const row = await searchForRow(page, technician.user.email);
+  const row = await openSearch('/employees', technician.user.email);
 
   await getButton(row, `Deactivate ${technician.user.name}`).click();
   await getButton(page, 'Deactivate').click();
@@ -79,21 +75,20 @@ test("deactivation refuses the employee's next request", async ({ page }) => {
   await expect(getMe(technician.client)).rejects.toMatchObject({ status: 401 });
 });
 
-test('Show more loads the next page from the server', async ({ page }) => {
+test('Show more loads the next page from the server', async ({ page, openPortal }) => {
   await page.route('**/api/employees?*', (route) =>
     route.continue({ url: `${route.request().url()}&page_size=2` }),
   );
-  await page.reload();
-  await expect(getButton(page, 'Show more')).toBeVisible();
+  await openPortal('/employees');
 
   await getButton(page, 'Show more').click();
 
   await expect(page.locator('tbody tr')).toHaveCount(4);
 });
 
-test('a password reset shows a new temporary password', async ({ page }) => {
+test('a password reset shows a new temporary password', async ({ page, openSearch }) => {
   const { name, email } = (await createStaffedCentre()).technician.user;
-  const row = await searchForRow(page, email);
+  const row = await openSearch('/employees', email);
 
   await getButton(row, `Reset password ${name}`).click();
   await getButton(page, 'Reset password').click();
@@ -104,19 +99,19 @@ test('a password reset shows a new temporary password', async ({ page }) => {
   });
 });
 
-test('the audit log names who changed a role', async ({ page }) => {
+test('the audit log names who changed a role', async ({ page, openPortal }) => {
   const admin = await getDemoAccount('admin');
   const { user } = (await createStaffedCentre()).technician;
   await updateEmployee(admin.client, user.id, { role: 'centre_manager' });
 
-  await page.goto(`/audit-log?subject_id=${user.id}`);
+  await openPortal(`/audit-log?subject_id=${user.id}`);
 
   await expect(getRow(page, 'Technician → Centre manager')).toContainText(admin.user.name);
 });
 
-test('the Roles page lists the holders of the chosen role', async ({ page }) => {
+test('the Roles page lists the holders of the chosen role', async ({ page, openPortal }) => {
   const manager = await getDemoAccount('centre_manager');
-  await page.getByRole('link', { name: 'Roles' }).click();
+  await openPortal('/roles');
 
   await page.getByRole('button', { name: /^Centre manager/ }).click();
 

@@ -1,7 +1,6 @@
-import { getDemoAccount, startTestServer } from '@sootline/test-support';
+import { getDemoAccount, startTestServer, type RunningServer } from '@sootline/test-support';
 
 import {
-  test as base,
   blockLiveUpdates,
   chooseOption,
   expect,
@@ -9,27 +8,31 @@ import {
   getButton,
   getRow,
   submitSignIn,
+  test,
 } from './fixtures';
 
-/** `page` is signed in to a server of its own, whose database holds only the first admin. */
-const test = base.extend({
-  page: async ({ page, baseURL }, use) => {
-    const server = await startTestServer();
-    try {
-      await page.route(`${baseURL}/api/**`, async (route) => {
-        const url = route.request().url().replace(baseURL!, server.url);
-        await route.fulfill({ response: await route.fetch({ url }) });
-      });
-      await blockLiveUpdates(page);
-      await page.goto('/');
-      await submitSignIn(page, (await getDemoAccount('admin')).credentials);
-      await use(page);
-      await page.unrouteAll({ behavior: 'wait' });
-    } finally {
-      await server.stop();
-    }
-  },
+let server: RunningServer;
+
+// One worker runs both tests, so that they share one server, whose database holds only the admin.
+test.describe.configure({ mode: 'default' });
+
+test.beforeAll(async () => {
+  server = await startTestServer();
 });
+
+test.afterAll(() => server.stop());
+
+test.beforeEach(async ({ page, baseURL }) => {
+  await page.route(`${baseURL}/api/**`, async (route) => {
+    const url = route.request().url().replace(baseURL!, server.url);
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
+  await blockLiveUpdates(page);
+  await page.goto('/');
+  await submitSignIn(page, (await getDemoAccount('admin')).credentials);
+});
+
+test.afterEach(({ page }) => page.unrouteAll({ behavior: 'wait' }));
 
 test('the first admin adds a centre and its technician', async ({ page }) => {
   const dialog = page.getByRole('dialog');
@@ -55,7 +58,9 @@ test('the first admin adds a centre and its technician', async ({ page }) => {
 test('the last admin cannot be deactivated', FAILED_REQUEST, async ({ page }) => {
   await page.getByRole('link', { name: 'Employees' }).click();
 
-  await page.getByRole('button', { name: /^Deactivate / }).click();
+  await getRow(page, 'Administrator')
+    .getByRole('button', { name: /^Deactivate / })
+    .click();
   await getButton(page, 'Deactivate').click();
 
   await expect(page.getByRole('alert')).toContainText('the only active administrator');

@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { getDemoAccount, type Account } from '@sootline/test-support';
 
 import { test as base, expect } from '../support/fixtures';
+import { findSeriousViolations } from './accessibility';
 
 export { expect };
 
@@ -14,6 +14,8 @@ export const EXPECTED_CRASH = { tag: '@expected-crash' };
 interface Fixtures {
   /** Open `path` signed in as `account`, by default the demo admin. */
   openPortal(path: string, account?: Account): Promise<void>;
+  /** Open the table at `path` searched for `term`, which leaves out the rows of parallel tests. */
+  openSearch(path: string, term: string): Promise<Locator>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -49,16 +51,15 @@ export const test = base.extend<Fixtures>({
       await script.dispose();
     });
   },
-});
 
-export async function findSeriousViolations(page: Page): Promise<string[]> {
-  // The portal has no frames, so axe needs no second page to combine their results.
-  const builder = new AxeBuilder({ page }).setLegacyMode();
-  const { violations } = await builder.options({ resultTypes: ['violations'] }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
-}
+  openSearch: async ({ page, openPortal }, use) => {
+    await use(async (path, term) => {
+      const separator = path.includes('?') ? '&' : '?';
+      await openPortal(`${path}${separator}search=${encodeURIComponent(term)}`);
+      return waitForOnlyRow(page, term);
+    });
+  },
+});
 
 export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', { name, exact: true });
@@ -68,9 +69,13 @@ export function getRow(page: Page, text: string): Locator {
   return page.getByRole('row').filter({ hasText: text });
 }
 
-/** Search the page's table and wait until one row remains below its header. */
 export async function searchForRow(page: Page, term: string): Promise<Locator> {
   await page.getByRole('searchbox').fill(term);
+  return waitForOnlyRow(page, term);
+}
+
+/** Wait until the table has one row below its header, and that row contains `term`. */
+async function waitForOnlyRow(page: Page, term: string): Promise<Locator> {
   await expect(page.getByRole('row')).toHaveCount(2);
   await expect(getRow(page, term)).toBeVisible();
   return getRow(page, term);
@@ -86,6 +91,18 @@ export async function chooseOption(page: Page, label: string, option: string, se
 export async function waitUntilLoaded(page: Page) {
   await expect(page.getByRole('main').getByRole('heading', { level: 1 })).toBeVisible();
   await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
+}
+
+/** Limit the download rate, so that a small export shows its progress. */
+export async function throttleDownloads(page: Page, bytesPerSecond: number) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: bytesPerSecond,
+    uploadThroughput: -1,
+  });
 }
 
 /** Leave the socket unanswered, so that the page learns of changes only by polling. */

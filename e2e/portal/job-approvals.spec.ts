@@ -2,9 +2,9 @@ import { approveJob, getJob } from '@sootline/api-client';
 import type { JobDetail } from '@sootline/api-client';
 import { createApprovedOem, createSubmittedJob, getDemoAccount } from '@sootline/test-support';
 
+import { stallRequests } from '../support/network';
 import {
   test as base,
-  blockLiveUpdates,
   expect,
   FAILED_REQUEST,
   getButton,
@@ -16,10 +16,9 @@ import { changeOdometer, createWaitingJobs } from './scenarios';
 
 /** `job` is a new Submitted job, open in the review panel. */
 const test = base.extend<{ job: JobDetail }>({
-  job: async ({ page, openPortal }, use) => {
+  job: async ({ page, openSearch }, use) => {
     const job = await createSubmittedJob(await createApprovedOem());
-    await openPortal('/job-approvals');
-    await (await searchForRow(page, job.ticket_number)).click();
+    await (await openSearch('/job-approvals', job.ticket_number)).click();
     await expect(page.getByText(job.filters[0].serial, { exact: true })).toBeVisible();
     await use(job);
   },
@@ -56,7 +55,9 @@ test('Reject stores the reason', async ({ page, job }) => {
 test('a job that another admin decides leaves the list', async ({ page, job }) => {
   await approveJob((await getDemoAccount('admin')).client, job.id, { from_status: 'Submitted' });
 
-  await expect(getRow(page, job.ticket_number)).toBeHidden({ timeout: 5000 });
+  await expect(getRow(page, job.ticket_number)).toBeHidden();
+  // The page polls only while it shows this.
+  await expect(page.getByText('Reconnecting…')).toBeHidden();
 });
 
 test(
@@ -65,9 +66,9 @@ test(
   async ({ page, openPortal }) => {
     const oem = await createApprovedOem();
     const job = await createSubmittedJob(oem);
-    await blockLiveUpdates(page);
     await openPortal(`/job-approvals?search=${job.ticket_number}`);
     await expect(getButton(page, 'Approve')).toBeVisible();
+    await stallRequests(page, `**/api/jobs/${job.id}`);
     await changeOdometer(oem, job);
 
     await getButton(page, 'Approve').click();
@@ -88,6 +89,23 @@ test('several jobs are approved at once', async ({ page, openPortal }) => {
 
   await expect(page.getByText('2 jobs approved')).toBeVisible();
   expect(await getStatuses(jobs)).toEqual(['Approved', 'Submitted', 'Approved']);
+});
+
+test('a job that is edited during a bulk approval is named and left waiting', async ({
+  page,
+  openPortal,
+}) => {
+  const { oem, jobs, path } = await createWaitingJobs(2);
+  await openPortal(path);
+  await expect(getRow(page, jobs[1].ticket_number)).toBeVisible();
+  await page.getByLabel('Select all').check();
+  await getButton(page, 'Approve 2 selected').click();
+  await changeOdometer(oem, jobs[1]);
+
+  await getButton(page, 'Approve 2 jobs').click();
+
+  await expect(page.getByRole('alert')).toContainText(jobs[1].ticket_number);
+  expect(await getStatuses(jobs)).toEqual(['Approved', 'Submitted']);
 });
 
 for (const width of [1280, 768]) {

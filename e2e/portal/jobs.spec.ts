@@ -9,7 +9,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { expect, FAILED_REQUEST, getButton, getRow, test } from './fixtures';
+import { expect, FAILED_REQUEST, getButton, getRow, test, throttleDownloads } from './fixtures';
 import { findDemoJob } from './scenarios';
 
 async function downloadFile(page: Page, buttonName: string) {
@@ -40,6 +40,23 @@ test('unknown filter values in the URL are ignored', async ({ page, openPortal }
   await openPortal('/jobs?search=Deccan&status=Lost&centre_id=7&period=2026-13-01_2026-01-01');
 
   await expect(getRow(page, 'Deccan Motors').first()).toBeVisible();
+});
+
+test('the Overdue view says how late each job is', async ({ page, openPortal }) => {
+  await openPortal('/jobs?view=overdue');
+
+  await expect(getRow(page, 'Deccan Motors')).toContainText(/\d+ days? overdue/);
+});
+
+test('a job in quality check says what its delivery needs', async ({ page, openPortal }) => {
+  const { job } = await createJobScenario('QualityCheck');
+  const [{ serial }] = job.filters;
+
+  await openPortal(`/jobs/${job.id}`);
+
+  await expect(page.getByText(/^Still needed/)).toContainText(
+    `results for ${serial}, an after photo for ${serial}`,
+  );
 });
 
 test('a declined dispute returns the job to Delivered', async ({ page, openPortal }) => {
@@ -136,4 +153,15 @@ test('Analytics exports a workbook', async ({ page, openPortal }) => {
 
   expect(name).toMatch(/\.xlsx$/);
   expect(text).toContain('xl/workbook.xml');
+});
+
+test('a slow export shows its progress', async ({ page, openPortal }) => {
+  await openPortal('/jobs?status=Closed');
+  await getButton(page, 'Export').click();
+  await expect(getButton(page, 'Download CSV')).toBeVisible();
+  await throttleDownloads(page, 8000);
+
+  await getButton(page, 'Download CSV').click();
+
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
 });

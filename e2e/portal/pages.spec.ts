@@ -1,23 +1,25 @@
 import type { Page } from '@playwright/test';
 
-import { expect, findSeriousViolations, test, waitUntilLoaded } from './fixtures';
+import { findSeriousViolations } from './accessibility';
+import { expect, test, waitUntilLoaded } from './fixtures';
 
+// The searches select demo rows, which parallel tests neither change nor push off the first page.
 const PAGES = [
   { path: '/job-approvals', text: 'waiting, oldest first' },
   { path: '/accounts', text: 'waiting, oldest first' },
-  { path: '/jobs?search=Deccan', text: 'KA 51 AF 7710' },
-  { path: '/filters', text: 'Deccan Motors' },
+  { path: '/jobs?search=KA 51 AF 7710', text: 'Deccan Motors' },
+  { path: '/filters?search=KA 51 AF 7710', text: 'Deccan Motors' },
   { path: '/centres?search=Chakan', text: 'Chakan Service Centre' },
-  { path: '/employees', text: 'Technician' },
+  { path: '/employees?search=Chakan', text: 'ravi@chakan.example' },
   { path: '/roles', text: 'What each role may do' },
   { path: '/analytics', text: 'accepted to delivered' },
-  { path: '/audit-log', text: 'Administrator' },
+  { path: '/audit-log?search=Chakan Service', text: 'Centre added' },
   { path: '/change-password', text: 'Current password' },
 ];
 
 const ROW_PAGES = [
   { listPath: '/jobs?search=KA 51 AF 7710&status=Delivered', text: 'less back-pressure' },
-  { listPath: '/filters', text: 'Back-pressure at each cleaning' },
+  { listPath: '/filters?search=KA 51 AF 7710', text: 'Back-pressure at each cleaning' },
 ];
 
 /** The `page` fixture runs axe again on the final state, which is the narrow one. */

@@ -1,12 +1,9 @@
-import { acceptInvitation, editJob, inviteColleague, listJobs } from '@sootline/api-client';
+import { editJob, listJobs } from '@sootline/api-client';
 import type { JobDetail, JobListQuery, JobSubmissionRequest } from '@sootline/api-client';
 import {
-  createAnonymousClient,
   createApprovedOem,
   createSubmittedJob,
-  createUniqueEmail,
   getDemoAccount,
-  readMailedCode,
   type OemAccount,
 } from '@sootline/test-support';
 import { randomUUID } from 'node:crypto';
@@ -32,14 +29,6 @@ export async function changeOdometer(oem: OemAccount, job: JobDetail) {
     filters: job.filters.map(({ id, serial, type }) => ({ id, serial, type })),
     image_ids: job.images.map((image) => image.id),
   });
-}
-
-export async function createColleague(owner: OemAccount) {
-  const colleague = { name: 'Farhan Shaikh', email: createUniqueEmail(), phone: '9876500011' };
-  await inviteColleague(owner.client, owner.organisation.id, { email: colleague.email });
-  const code = await readMailedCode(colleague.email);
-  await acceptInvitation(createAnonymousClient(), { ...colleague, code, password: randomUUID() });
-  return colleague;
 }
 
 /** Return the first demo customer's newest job that matches `query`. */

@@ -1,7 +1,12 @@
-import { createApprovedOem, createPendingOem, createUniqueEmail } from '@sootline/test-support';
+import {
+  createApprovedOem,
+  createColleague,
+  createPendingOem,
+  createUniqueEmail,
+} from '@sootline/test-support';
 
 import { chooseOption, expect, FAILED_REQUEST, getButton, getRow, test } from '../portal/fixtures';
-import { changeOdometer, createColleague, createWaitingJobs } from '../portal/scenarios';
+import { changeOdometer, createWaitingJobs } from '../portal/scenarios';
 import { failRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -121,7 +126,7 @@ test('portal approval of several jobs', async ({ page, openPortal }) => {
 
 test('portal approved and rejected accounts', async ({ page, openPortal }) => {
   const oem = await createApprovedOem();
-  const colleague = await createColleague(oem);
+  const colleague = (await createColleague(oem)).user;
   await openPortal(`/accounts?status=all&search=${oem.organisation.gstin}`);
   await expect(page.getByText(colleague.name)).toBeVisible();
   await saveScreenshot(page, 'portal/account-approved');
@@ -131,7 +136,14 @@ test('portal approved and rejected accounts', async ({ page, openPortal }) => {
   await getButton(page, 'Cancel').click();
 
   await getButton(page, 'Invite someone').click();
+  await page.getByLabel('Their e-mail').fill(createUniqueEmail());
   await saveScreenshot(page, 'portal/account-invite');
+  await getButton(page, 'Send invitation').click();
+  await expect(page.getByText(/^Invited by/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await saveScreenshot(page, 'portal/account-invited');
+  await page.getByRole('button', { name: /^Withdraw:/ }).click();
+  await saveScreenshot(page, 'portal/account-withdraw-invitation');
   await getButton(page, 'Cancel').click();
 
   await getButton(page, 'Revoke approval').click();

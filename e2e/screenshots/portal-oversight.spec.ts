@@ -19,9 +19,16 @@ import {
 } from '@sootline/test-support';
 import { randomUUID } from 'node:crypto';
 
-import { expect, FAILED_REQUEST, getButton, test, waitUntilLoaded } from '../portal/fixtures';
+import {
+  expect,
+  FAILED_REQUEST,
+  getButton,
+  test,
+  throttleDownloads,
+  waitUntilLoaded,
+} from '../portal/fixtures';
 import { findDemoJob } from '../portal/scenarios';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
 const DAY_MS = 86_400_000;
@@ -132,7 +139,20 @@ test('portal submitted job and filter history', FAILED_REQUEST, async ({ page, o
   await page.goto('/accounts?status=all&search=malwa');
   await saveWholePage(page, 'account-hindi-name');
   await page.goto('/jobs?view=overdue');
-  await saveWholePage(page, 'jobs-overdue');
+  await saveBothWidths(page, 'jobs-overdue');
+  await page.getByRole('table').getByRole('link').first().click();
+  await expect(page.getByText('Timeline')).toBeVisible();
+  await saveWholePage(page, 'job-overdue');
+
+  await page.getByRole('link', { name: /^Deccan Motors/ }).click();
+  await expect(page.getByText('People')).toBeVisible();
+  await saveWholePage(page, 'account-linked');
+  await page.getByRole('link', { name: 'See its jobs' }).click();
+  await expect(page.getByText(/^Only Deccan/)).toBeVisible();
+  await saveScreenshot(page, 'portal/jobs-of-account');
+
+  await page.goto(`/jobs/${(await findDemoJob({ status: ['QualityCheck'] })).id}`);
+  await saveWholePage(page, 'job-quality-check');
 });
 
 test('portal analytics and export', FAILED_REQUEST, async ({ page, openPortal }) => {
@@ -145,11 +165,15 @@ test('portal analytics and export', FAILED_REQUEST, async ({ page, openPortal })
   await getButton(page, 'Download Excel').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await saveScreenshot(page, 'portal/export-failed');
-  await stallRequests(page, '**/history.csv*');
+  await throttleDownloads(page, 4000);
   await getButton(page, 'Download CSV').click();
+  await expect(page.getByText(/[1-9]\d% downloaded/)).toBeVisible();
   await saveScreenshot(page, 'portal/export-progress');
   await getButton(page, 'Cancel export').click();
+});
 
+test('portal analytics without results', async ({ page, openPortal }) => {
+  await openPortal('/analytics');
   await page.getByLabel('Period').selectOption('Choose dates…');
   await page.getByLabel('Last day').fill('2015-03-31');
   await getButton(page, 'Apply').click();

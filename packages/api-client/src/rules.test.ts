@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { getIndiaDate, hasOdometer } from './rules';
+import { countOverdueDays, getIndiaDate, hasOdometer } from './rules';
 
 it.each([
   ['2026-12-31T18:29:59Z', '2026-12-31'],
@@ -15,4 +15,8 @@ it.each([
   [0, 5120, false],
 ])('hasOdometer with %s km and %s hours is %s', (odometer_km, engine_hours, expected) => {
   expect(hasOdometer({ odometer_km, engine_hours })).toBe(expected);
+});
+
+it('countOverdueDays counts from midnight in India', () => {
+  expect(countOverdueDays('2026-12-30', new Date('2026-12-31T18:30:00Z'))).toBe(2);
 });

@@ -105,7 +105,11 @@ function ExportOptions({ criteria, rowCount, onClose }: ExportOptionsProps) {
       )}
       {download.isPending ? (
         <>
-          <Progress aria-label="Export progress" value={percent} size="lg" radius="xl" />
+          {percent === 0 ? (
+            <Skeleton h={12} radius="xl" />
+          ) : (
+            <Progress aria-label="Export progress" value={percent} size="lg" radius="xl" />
+          )}
           <Group justify="space-between">
             <Text size="sm" fw={600}>
               {percent === 0 ? 'Preparing the file…' : `${percent}% downloaded`}

@@ -1,7 +1,9 @@
 import type { JobStatus, JobSummary, QcRound } from '@sootline/api-client';
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/chip';
+import { formatCount, getIndiaDate } from '@/lib/format';
 import { STATUS_LABELS } from '@/lib/labels';
 import type { Tone } from '@/theme/tokens';
 
@@ -25,13 +27,18 @@ export function JobStatusChip({ status }: { status: JobStatus }): ReactNode {
   return <Chip tone={STATUS_TONES[status]}>{STATUS_LABELS[status]}</Chip>;
 }
 
-export function UrgencyChips({ job }: { job: JobSummary }): ReactNode {
-  return (
-    <>
-      {job.is_vehicle_off_road && <Chip tone="danger">Vehicle off road</Chip>}
-      {job.is_overdue && <Chip tone="danger">Overdue</Chip>}
-    </>
+export function OffRoadChip({ job }: { job: JobSummary }): ReactNode {
+  return job.is_vehicle_off_road && <Chip tone="danger">Vehicle off road</Chip>;
+}
+
+export function OverdueChip({ job }: { job: JobSummary }): ReactNode {
+  if (!job.is_overdue || !job.promised_date) return null;
+  const dayCount = differenceInCalendarDays(
+    parseISO(getIndiaDate(new Date())),
+    parseISO(job.promised_date),
   );
+  // The server decides what is overdue, even if this computer's clock is behind.
+  return <Chip tone="danger">{formatCount(Math.max(dayCount, 1), 'day')} overdue</Chip>;
 }
 
 type Verdict = Pick<QcRound, 'qc_pass'> & Partial<Pick<QcRound, 'is_not_cleaned'>>;

@@ -2,9 +2,11 @@ import { Group, Stack, Text, Title } from '@mantine/core';
 import type { JobDetail, JobFilter } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
+import { TextLink } from '@/components/ui/details';
 import { Figure } from '@/components/ui/figure';
 import { Notice } from '@/components/ui/notice';
 import { formatNumber } from '@/lib/format';
+import { buildSearchPath } from '@/lib/paths';
 
 export function VehicleFigures({ job }: { job: JobDetail }): ReactNode {
   const { odometer_km: odometerKm, engine_hours: engineHours } = job;
@@ -37,8 +39,12 @@ export function OpenJobWarning({ filter }: { filter: JobFilter }): ReactNode {
   if (!otherJob) return null;
   return (
     <Notice tone="warning" title={`${serial} is on another open job`}>
-      {otherJob.ticket_number},{' '}
-      {otherJob.centre_name ? `at ${otherJob.centre_name}` : 'not yet at a centre'}.
+      {otherJob.ticket_number && (
+        <TextLink to={buildSearchPath('/jobs', otherJob.ticket_number)}>
+          {otherJob.ticket_number}
+        </TextLink>
+      )}
+      , {otherJob.centre_name ? `at ${otherJob.centre_name}` : 'not yet at a centre'}.
     </Notice>
   );
 }

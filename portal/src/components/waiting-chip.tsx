@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { formatElapsedTime } from '@/lib/format';
 
-const OVERDUE_HOURS = 4;
+const HIGHLIGHT_AFTER_HOURS = 4;
 const TICK_INTERVAL_MS = 30_000;
 
 /** The time since `since`, highlighted once it reaches half a working day. */
@@ -14,7 +14,7 @@ export function WaitingChip({ since }: { since: string }): ReactNode {
   useInterval(() => setNow(new Date()), TICK_INTERVAL_MS, { autoInvoke: true });
 
   return (
-    <Chip tone={differenceInHours(now, since) >= OVERDUE_HOURS ? 'warning' : 'neutral'}>
+    <Chip tone={differenceInHours(now, since) >= HIGHLIGHT_AFTER_HOURS ? 'warning' : 'neutral'}>
       {formatElapsedTime(since, now)}
     </Chip>
   );

@@ -1,4 +1,3 @@
-import { parseEmail, parsePhone, toZodTransform } from '@sootline/api-client';
 import { z } from 'zod';
 
 import { formatNumber } from './format';
@@ -20,18 +19,3 @@ export function createOptionalTextSchema(maxLength: number): z.ZodString {
 export function createTextSchema(requiredMessage: string, maxLength: number): z.ZodString {
   return createOptionalTextSchema(maxLength).min(1, requiredMessage);
 }
-
-export const emailSchema = z
-  .string()
-  .transform(
-    toZodTransform(parseEmail, (code) =>
-      code === 'required'
-        ? 'Enter an e-mail address.'
-        : 'Enter an e-mail address like name@company.in.',
-    ),
-  );
-
-export const optionalPhoneSchema = z.string().transform((input, context) => {
-  const getMessage = () => 'Enter a 10-digit mobile number, or a landline with its area code.';
-  return input.trim() && toZodTransform(parsePhone, getMessage)(input, context);
-});

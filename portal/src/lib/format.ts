@@ -82,3 +82,8 @@ export function formatDays(days: number | null): string {
   if (minutes < MINUTES_PER_HOUR) return `${Math.round(minutes)} min`;
   return days < 1 ? `${(minutes / MINUTES_PER_HOUR).toFixed(1)} hr` : `${days.toFixed(1)} days`;
 }
+
+/** Join the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -38,3 +38,8 @@
   line-height: var(--mantine-line-height-xl);
   overflow-wrap: anywhere;
 }
+
+/* A focused field scrolls clear of the dialog's sticky header and footer. */
+.dialogContent {
+  scroll-padding-block: 120px;
+}

@@ -40,7 +40,7 @@ export const theme = createTheme({
     TextInput: FIELD_DEFAULTS,
     PasswordInput: FIELD_DEFAULTS,
     Textarea: FIELD_DEFAULTS,
-    Select: FIELD_DEFAULTS,
+    Select: { defaultProps: { ...FIELD_DEFAULTS.defaultProps, comboboxProps: { shadow: 'md' } } },
     Modal: {
       defaultProps: {
         centered: true,
@@ -48,7 +48,7 @@ export const theme = createTheme({
         padding: 24,
         closeButtonProps: { 'aria-label': 'Close', size: 'lg' },
       },
-      classNames: { title: classes.dialogTitle },
+      classNames: { title: classes.dialogTitle, content: classes.dialogContent },
     },
   },
 });

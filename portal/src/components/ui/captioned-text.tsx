@@ -4,13 +4,15 @@ import type { ReactNode } from 'react';
 interface CaptionedTextProps {
   children: ReactNode;
   caption?: ReactNode;
+  /** Keeps a short value, such as a ticket number or a date, on one line. */
+  isSingleLine?: boolean;
 }
 
 /** A value above its secondary line, for table cells and short lists. */
-export function CaptionedText({ children, caption }: CaptionedTextProps): ReactNode {
+export function CaptionedText({ children, caption, isSingleLine }: CaptionedTextProps): ReactNode {
   return (
     <Box miw={0} style={{ overflowWrap: 'anywhere' }}>
-      <Text size="sm" fw={600}>
+      <Text size="sm" fw={600} style={{ whiteSpace: isSingleLine ? 'nowrap' : undefined }}>
         {children}
       </Text>
       <Text size="xs" fw={500} c="dimmed" style={{ fontVariantNumeric: 'normal' }}>

@@ -1,6 +1,7 @@
-import { Button, Center } from '@mantine/core';
+import { Button, Center, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 
+import { Link } from 'react-router';
 import type { PagedRows } from '@/hooks/use-paged-rows';
 import type { Search } from '@/hooks/use-search';
 
@@ -15,6 +16,8 @@ interface DataTableProps<Row> extends Omit<TableProps<Row>, 'rows' | 'isBusy'> {
   pagedRows: PagedRows<Row>;
   search?: Search;
   filters?: { isActive: boolean; clear: () => void };
+  /** Where to repeat a search that finds nothing, if this table lists only some of the records. */
+  widerSearch?: { label: string; path: string };
   emptyState: MessageStateProps;
 }
 
@@ -43,7 +46,7 @@ export function DataTable<Row extends { id: string | number }>(
 }
 
 function TableContent<Row extends { id: string | number }>(props: DataTableProps<Row>) {
-  const { pagedRows, search, filters, emptyState, ...tableProps } = props;
+  const { pagedRows, search, filters, widerSearch, emptyState, ...tableProps } = props;
   const { rowsLabel } = tableProps;
   const { rows, error, isStale, retry } = pagedRows;
 
@@ -58,9 +61,16 @@ function TableContent<Row extends { id: string | number }>(props: DataTableProps
       title={`No ${rowsLabel} match`}
       description={description}
       action={
-        <Button variant="default" onClick={onClear}>
-          {clearLabel}
-        </Button>
+        <Group gap="xs" justify="center">
+          <Button variant="default" onClick={onClear}>
+            {clearLabel}
+          </Button>
+          {widerSearch && search?.term && (
+            <Button component={Link} to={widerSearch.path}>
+              {widerSearch.label}
+            </Button>
+          )}
+        </Group>
       }
     />
   );

@@ -62,7 +62,11 @@ export function FormDialog(props: FormDialogProps): ReactNode {
 
   return (
     <Dialog title={title} onClose={requestClose}>
-      <Form submission={submission} actions={isConfirmingDiscard ? discardActions : submitActions}>
+      <Form
+        hasStickyFooter
+        submission={submission}
+        actions={isConfirmingDiscard ? discardActions : submitActions}
+      >
         {children}
       </Form>
     </Dialog>

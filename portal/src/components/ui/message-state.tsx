@@ -20,7 +20,7 @@ export function MessageState({ icon, title, description, action }: MessageStateP
         <Icon name={icon} size={40} />
       </Center>
       <Title order={2}>{title}</Title>
-      <Text c="dimmed" maw={400} mb="xs">
+      <Text c="dimmed" maw={420} mb="xs" style={{ textWrap: 'balance' }}>
         {description}
       </Text>
       {action}

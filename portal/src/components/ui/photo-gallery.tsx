@@ -1,4 +1,4 @@
-import { ActionIcon, Group, Image, Modal, SimpleGrid, UnstyledButton } from '@mantine/core';
+import { ActionIcon, Anchor, Group, Image, Modal, SimpleGrid, UnstyledButton } from '@mantine/core';
 import type { ImageProps } from '@mantine/core';
 import { useState, type KeyboardEvent, type ReactNode } from 'react';
 
@@ -67,26 +67,31 @@ export function PhotoGallery({
           radius="md"
           bg={colors.text}
         />
-        {photos.length > 1 && (
-          <Group justify="center" mt="md" gap="sm">
-            <ActionIcon
-              variant="default"
-              size={44}
-              aria-label="Previous photo"
-              onClick={() => moveBy(-1)}
-            >
-              <Icon name="chevronLeft" size={24} />
-            </ActionIcon>
-            <ActionIcon
-              variant="default"
-              size={44}
-              aria-label="Next photo"
-              onClick={() => moveBy(1)}
-            >
-              <Icon name="chevronRight" size={24} />
-            </ActionIcon>
-          </Group>
-        )}
+        <Group justify="space-between" mt="md">
+          <Anchor href={openPhoto?.url} target="_blank" size="sm" fw={500} underline="always">
+            Open at full size
+          </Anchor>
+          {photos.length > 1 && (
+            <Group gap="sm">
+              <ActionIcon
+                variant="default"
+                size={44}
+                aria-label="Previous photo"
+                onClick={() => moveBy(-1)}
+              >
+                <Icon name="chevronLeft" size={24} />
+              </ActionIcon>
+              <ActionIcon
+                variant="default"
+                size={44}
+                aria-label="Next photo"
+                onClick={() => moveBy(1)}
+              >
+                <Icon name="chevronRight" size={24} />
+              </ActionIcon>
+            </Group>
+          )}{' '}
+        </Group>
       </Modal>
     </>
   );

@@ -29,7 +29,7 @@ export function QueryContent<Data>(props: QueryContentProps<Data>): ReactNode {
       </>
     );
   }
-  if (!error) return <div aria-busy>{skeleton}</div>;
+  if (!error) return skeleton && <div aria-busy>{skeleton}</div>;
   return (
     <Card>
       {notFoundState && hasErrorStatus(error, 404) ? (

@@ -91,3 +91,8 @@
   position: absolute;
   inset: 0;
 }
+
+/* The rows of the previous search stay until the next ones arrive. */
+.table[aria-busy='true'] thead {
+  box-shadow: inset 0 -2px var(--color-accent);
+}

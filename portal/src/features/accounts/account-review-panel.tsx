@@ -15,11 +15,11 @@ import { Figure } from '@/components/ui/figure';
 import { Notice } from '@/components/ui/notice';
 import { ReasonDialog } from '@/components/ui/reason-dialog';
 import { formatTimestamp } from '@/lib/format';
-import { buildSearchPath } from '@/lib/paths';
 import { useApiClient } from '@/stores/api-context';
 
 import { AccountStatusChip } from './account-status-chip';
 import { getGstinFlags } from './gstin-flags';
+import { OrganisationInvitations } from './organisation-invitations';
 import { OrganisationUsers } from './organisation-users';
 
 interface OrganisationProps {
@@ -61,8 +61,9 @@ export function AccountReviewPanel({ organisation }: OrganisationProps): ReactNo
         }}
       />
       <OrganisationUsers organisation={organisation} />
+      {status === 'Approved' && <OrganisationInvitations organisationId={id} />}
       <Group fz="sm" fw={500}>
-        <TextLink to={buildSearchPath('/jobs', name)}>Find its jobs</TextLink>
+        <TextLink to={`/jobs?organisation_id=${id}`}>See its jobs</TextLink>
         <TextLink to={`/audit-log?subject_id=${id}`}>See its changes</TextLink>
       </Group>
     </ReviewPanel>

@@ -1,5 +1,10 @@
 import { Group } from '@mantine/core';
-import { getStateName, listOrganisations, type OrganisationReview } from '@sootline/api-client';
+import {
+  getOrganisation,
+  getStateName,
+  listOrganisations,
+  type OrganisationReview,
+} from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
@@ -8,6 +13,7 @@ import { CaptionedText } from '@/components/ui/captioned-text';
 import { Chip } from '@/components/ui/chip';
 import { DataTable } from '@/components/ui/data-table';
 import { Page } from '@/components/ui/page';
+import { RecordFilter } from '@/components/ui/record-filter';
 import { SearchInput } from '@/components/ui/search-input';
 import { SegmentedFilter } from '@/components/ui/segmented-filter';
 import type { Column } from '@/components/ui/table';
@@ -18,13 +24,14 @@ import { useReviewSelection } from '@/hooks/use-review-selection';
 import { useSearch } from '@/hooks/use-search';
 import { useUrlFilters } from '@/hooks/use-url-filters';
 import { formatNumber } from '@/lib/format';
+import { buildSearchPath } from '@/lib/paths';
 import { useApiClient } from '@/stores/api-context';
 
 import { AccountReviewPanel } from './account-review-panel';
 import { AccountStatusChip } from './account-status-chip';
 import { getGstinFlags } from './gstin-flags';
 
-const FILTER_SCHEMAS = { status: z.enum(['Pending', 'Approved', 'Rejected', 'all']) };
+const FILTER_SCHEMAS = { status: z.enum(['Pending', 'Approved', 'Rejected', 'all']), id: z.guid() };
 
 const EMPTY_STATES = {
   Pending: {
@@ -72,15 +79,21 @@ export default function AccountsPage(): ReactNode {
   const client = useApiClient();
   const search = useSearch();
   const filters = useUrlFilters(FILTER_SCHEMAS);
-  const { status = 'Pending' } = filters.values;
+  const { status = 'Pending', id } = filters.values;
   const isPending = status === 'Pending';
+  // A search or another tab takes precedence over the account that a link opened.
+  const linkedId = status === 'all' && !search.term ? id : undefined;
   const counts = useOrganisationCounts();
-  const pagedRows = usePagedRows(['organisations', status, search.term], (cursor) =>
-    listOrganisations(client, {
-      status: status === 'all' ? undefined : status,
-      search: search.term,
-      cursor,
-    }),
+  const pagedRows = usePagedRows(
+    ['organisations', 'list', status, linkedId, search.term],
+    async (cursor) => {
+      if (linkedId) return { results: [await getOrganisation(client, linkedId)], next: null };
+      return listOrganisations(client, {
+        status: status === 'all' ? undefined : status,
+        search: search.term,
+        cursor,
+      });
+    },
   );
   const selection = useReviewSelection(pagedRows.rows);
 
@@ -92,30 +105,46 @@ export default function AccountsPage(): ReactNode {
           ? `${formatNumber(counts.pending)} waiting, oldest first`
           : 'Check each company before its first job'
       }
-      actions={<SearchInput placeholder="Company or GSTIN" search={search} />}
+      actions={<SearchInput placeholder="Company, GSTIN, name, phone" search={search} />}
     >
-      <SegmentedFilter
-        label="Status"
-        segments={[
-          { value: 'Pending', label: 'Waiting', count: counts?.pending },
-          { value: 'Approved', label: 'Approved', count: counts?.approved },
-          { value: 'Rejected', label: 'Rejected', count: counts?.rejected },
-          { value: 'all', label: 'All' },
-        ]}
-        value={status}
-        onChange={(value) => filters.setValue('status', value)}
-      />
       <ReviewLayout
         hasDecisions={isPending}
         panelLabel="Review account"
         selection={selection}
         renderPanel={(organisation) => <AccountReviewPanel organisation={organisation} />}
       >
+        <Group gap="xs" mb={18}>
+          <SegmentedFilter
+            label="Status"
+            segments={[
+              { value: 'Pending', label: 'Waiting', count: counts?.pending },
+              { value: 'Approved', label: 'Approved', count: counts?.approved },
+              { value: 'Rejected', label: 'Rejected', count: counts?.rejected },
+              { value: 'all', label: 'All' },
+            ]}
+            value={status}
+            onChange={(value) => filters.setValue('status', value)}
+          />
+          {linkedId && (
+            <RecordFilter
+              name={pagedRows.rows?.[0]?.name}
+              onRemove={() => filters.setValue('id', '')}
+            />
+          )}
+        </Group>
         <DataTable
           rowsLabel="accounts"
           columns={[...COLUMNS, isPending ? WAITING_COLUMN : STATUS_COLUMN]}
           pagedRows={pagedRows}
           search={search}
+          widerSearch={
+            status === 'all'
+              ? undefined
+              : {
+                  label: 'Search all accounts',
+                  path: buildSearchPath('/accounts', search.term, { status: 'all' }),
+                }
+          }
           selectedId={selection.selectedRow?.id}
           onSelect={selection.selectRow}
           emptyState={{ icon: 'domain', ...EMPTY_STATES[status] }}

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { FormDialog } from '@/components/ui/form-dialog';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useApiForm } from '@/hooks/use-api-form';
-import { emailSchema } from '@/lib/field-schemas';
+import { emailSchema } from '@/lib/contact-schemas';
 import { useApiClient } from '@/stores/api-context';
 
 const invitationSchema = z.object({ email: emailSchema });

@@ -1,5 +1,5 @@
 import { Button, Group, Skeleton, Stack, Title } from '@mantine/core';
-import { listOrganisationUsers, transferOwnership } from '@sootline/api-client';
+import { formatPhone, listOrganisationUsers, transferOwnership } from '@sootline/api-client';
 import type { OrganisationReview, OrganisationUser } from '@sootline/api-client';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { Chip } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { QueryContent } from '@/components/ui/query-content';
 import { showSuccessToast } from '@/components/ui/toast';
+import { joinDetails } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
 
 import { InviteButton } from './invite-button';
@@ -51,7 +52,9 @@ export function OrganisationUsers({
         {({ results: users }) =>
           users.map((user) => (
             <Group key={user.id} justify="space-between" wrap="nowrap" gap="sm">
-              <CaptionedText caption={user.email}>{user.name}</CaptionedText>
+              <CaptionedText caption={joinDetails(user.email, formatPhone(user.phone))}>
+                {user.name}
+              </CaptionedText>
               {renderStatus(user)}
             </Group>
           ))

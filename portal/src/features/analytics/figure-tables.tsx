@@ -1,4 +1,4 @@
-import { Button, Center, Group, Text } from '@mantine/core';
+import { Box, Button, Center, Group, Text } from '@mantine/core';
 import type { CentreFigures, VehicleModelFigures } from '@sootline/api-client';
 import { useState, type ReactNode } from 'react';
 
@@ -87,12 +87,15 @@ export function VehicleModelTable({ models }: { models: VehicleModelFigures[] })
       }
     >
       {rows.length > 0 ? (
-        <Table
-          rowsLabel="results by make and model"
-          isCompact
-          columns={MODEL_COLUMNS}
-          rows={rows}
-        />
+        // Aligns the cells' text with the card's title.
+        <Box mx={-12}>
+          <Table
+            rowsLabel="results by make and model"
+            isCompact
+            columns={MODEL_COLUMNS}
+            rows={rows}
+          />
+        </Box>
       ) : (
         <EmptyNote>No job was delivered in this period.</EmptyNote>
       )}

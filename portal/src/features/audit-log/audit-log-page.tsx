@@ -1,4 +1,4 @@
-import { Button, Group, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { listAuditEntries } from '@sootline/api-client';
 import type { AuditAction, AuditEntry, AuditSubjectType } from '@sootline/api-client';
 import type { ReactNode } from 'react';
@@ -8,8 +8,8 @@ import { PeriodFilter } from '@/components/period-filter';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { DataTable } from '@/components/ui/data-table';
 import { FilterSelect } from '@/components/ui/filter-select';
-import { Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
+import { RecordFilter } from '@/components/ui/record-filter';
 import { SearchInput } from '@/components/ui/search-input';
 import type { Column } from '@/components/ui/table';
 import { usePagedRows } from '@/hooks/use-paged-rows';
@@ -109,13 +109,10 @@ export default function AuditLogPage(): ReactNode {
           onChange={(value) => filters.setValue('period', value)}
         />
         {criteria.subject_id && (
-          <Button
-            variant="default"
-            rightSection={<Icon name="close" />}
-            onClick={() => filters.setValue('subject_id', '')}
-          >
-            Only {pagedRows.rows?.[0]?.subject_name ?? 'one record'}
-          </Button>
+          <RecordFilter
+            name={pagedRows.rows?.[0]?.subject_name}
+            onRemove={() => filters.setValue('subject_id', '')}
+          />
         )}
       </Group>
       <DataTable
@@ -140,7 +137,7 @@ function ChangeList({ entry: { changes, action } }: { entry: AuditEntry }) {
     <Text
       key={change.field}
       // A new record lists every field, so those share lines.
-      component={isUpdate ? 'div' : 'span'}
+      display={isUpdate ? 'block' : 'inline-block'}
       size={isUpdate ? 'sm' : 'xs'}
       mr="xs"
       style={{ overflowWrap: 'anywhere', fontVariantNumeric: 'normal' }}
@@ -148,7 +145,7 @@ function ChangeList({ entry: { changes, action } }: { entry: AuditEntry }) {
       <Text span inherit c="dimmed">
         {change.field_label}:
       </Text>{' '}
-      {describeChange(change, action)}{' '}
+      {describeChange(change, action)}
     </Text>
   ));
 }

@@ -11,3 +11,9 @@ it.each([
 ] as const)('describes %s from %s to %s as "%s"', (action, before, after, expected) => {
   expect(describeChange({ field: '', field_label: '', before, after }, action)).toBe(expected);
 });
+
+it('groups the digits of a phone number', () => {
+  const change = { field: 'phone', field_label: 'Phone', before: null, after: '+919876543210' };
+
+  expect(describeChange(change, 'update')).toBe('empty → +91 98765 43210');
+});

@@ -8,7 +8,8 @@ import { Form } from '@/components/ui/form';
 import { StandalonePage } from '@/components/ui/standalone-page';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
 import { useApiForm } from '@/hooks/use-api-form';
-import { createTextSchema, emailSchema } from '@/lib/field-schemas';
+import { emailSchema } from '@/lib/contact-schemas';
+import { createTextSchema } from '@/lib/field-schemas';
 import { useApiClient } from '@/stores/api-context';
 import { startSession } from '@/stores/session-store';
 

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { PasswordField } from '@/components/ui/password-field';
 import { StandalonePage } from '@/components/ui/standalone-page';
 import { useApiForm } from '@/hooks/use-api-form';
-import { emailSchema } from '@/lib/field-schemas';
+import { emailSchema } from '@/lib/contact-schemas';
 import { useApiClient } from '@/stores/api-context';
 import { startSession, useSessionStore } from '@/stores/session-store';
 

@@ -15,7 +15,7 @@ import { showSuccessToast } from '@/components/ui/toast';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useApiClient } from '@/stores/api-context';
 
-import { centreSchema, formatCity, type CityChoice } from './centre-schema';
+import { centreSchema, formatCity, getCentreChanges, type CityChoice } from './centre-schema';
 
 const DEFAULT_CAPACITY = 20;
 
@@ -48,7 +48,10 @@ export default function CentreDialog({ centre, onClose }: CentreDialogProps): Re
       is_accepting_jobs: centre?.is_accepting_jobs ?? true,
     },
     schema: centreSchema,
-    send: (body) => (centre ? updateCentre(client, centre.id, body) : createCentre(client, body)),
+    send: (body) =>
+      centre
+        ? updateCentre(client, centre.id, getCentreChanges(body, centre))
+        : createCentre(client, body),
     onSuccess: ({ name }) => {
       showSuccessToast(`${name} ${centre ? 'saved' : 'added'}`);
       onClose();

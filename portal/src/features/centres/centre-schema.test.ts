@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { centreSchema } from './centre-schema';
+import { getCentreChanges, centreSchema } from './centre-schema';
 
 const VALUES = {
   name: ' Chakan Service Centre ',
@@ -63,4 +63,13 @@ it.each([
   const { error } = centreSchema.safeParse({ ...VALUES, has_typed_location: true, coordinates });
 
   expect(error?.issues[0]?.message).toContain(expected);
+});
+
+it('sends both coordinates when only one has changed', () => {
+  const centre = { name: 'Chakan', city: 'Chakan', latitude: 18.76, longitude: 73.86 };
+
+  expect(getCentreChanges({ ...centre, latitude: 18.77 }, centre)).toEqual({
+    latitude: 18.77,
+    longitude: 73.86,
+  });
 });

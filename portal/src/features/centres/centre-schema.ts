@@ -2,11 +2,9 @@ import { parseGstin, parseWholeNumber, toZodTransform } from '@sootline/api-clie
 import type { CentreInputRequest } from '@sootline/api-client';
 import { z, type ZodType } from 'zod';
 
-import {
-  createOptionalTextSchema,
-  createTextSchema,
-  optionalPhoneSchema,
-} from '@/lib/field-schemas';
+import { pickChangedFields } from '@/lib/changed-fields';
+import { optionalPhoneSchema } from '@/lib/contact-schemas';
+import { createOptionalTextSchema, createTextSchema } from '@/lib/field-schemas';
 import { formatNumber } from '@/lib/format';
 
 import { parseCoordinates, type CoordinatesErrorCode } from './coordinates';
@@ -76,3 +74,13 @@ export const centreSchema: ZodType<CentreInputRequest> = z
     const { latitude, longitude } = values.has_typed_location ? values.coordinates : values.city;
     return { name, address, phone, gstin, capacity, is_accepting_jobs, city, latitude, longitude };
   });
+
+/** Return the changed fields. The server takes the two coordinates only as a pair. */
+export function getCentreChanges(
+  body: CentreInputRequest,
+  centre: CentreInputRequest,
+): Partial<CentreInputRequest> {
+  const changes = pickChangedFields(body, centre);
+  const hasMoved = 'latitude' in changes || 'longitude' in changes;
+  return hasMoved ? { ...changes, latitude: body.latitude, longitude: body.longitude } : changes;
+}

@@ -91,6 +91,11 @@ export default function CentresPage(): ReactNode {
           title: 'No centres yet',
           description:
             'Add your first centre so that customers can send jobs to it. Then add its staff under Employees.',
+          action: (
+            <Button variant="default" onClick={() => setDialog({ type: 'form' })}>
+              Add the first centre
+            </Button>
+          ),
         }}
       />
       {dialog?.type === 'form' && (

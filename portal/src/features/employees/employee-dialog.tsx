@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { RemoteSelect } from '@/components/ui/remote-select';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useApiForm } from '@/hooks/use-api-form';
+import { pickChangedFields } from '@/lib/changed-fields';
 import { EMPLOYEE_ROLES, ROLE_LABELS } from '@/lib/labels';
 import { useApiClient } from '@/stores/api-context';
 
@@ -44,7 +45,9 @@ export default function EmployeeDialog({
     },
     schema: employeeSchema,
     send: (body): Promise<Employee | CreatedEmployee> =>
-      employee ? updateEmployee(client, employee.id, body) : createEmployee(client, body),
+      employee
+        ? updateEmployee(client, employee.id, pickChangedFields(body, employee))
+        : createEmployee(client, body),
     onSuccess: (savedEmployee) => {
       if ('temporary_password' in savedEmployee) return onCreated(savedEmployee);
       showSuccessToast(`${savedEmployee.name} saved`);

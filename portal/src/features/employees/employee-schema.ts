@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { createTextSchema, emailSchema, optionalPhoneSchema } from '@/lib/field-schemas';
+import { emailSchema, optionalPhoneSchema } from '@/lib/contact-schemas';
+import { createTextSchema } from '@/lib/field-schemas';
 import { EMPLOYEE_ROLES } from '@/lib/labels';
 
 export const employeeSchema = z

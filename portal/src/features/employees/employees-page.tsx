@@ -17,6 +17,7 @@ import { CaptionedText } from '@/components/ui/captioned-text';
 import { Chip } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { DataTable } from '@/components/ui/data-table';
+import { PhoneLink } from '@/components/ui/details';
 import { FilterSelect } from '@/components/ui/filter-select';
 import { Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
@@ -25,6 +26,7 @@ import type { Column } from '@/components/ui/table';
 import { usePagedRows } from '@/hooks/use-paged-rows';
 import { useSearch } from '@/hooks/use-search';
 import { useUrlFilters } from '@/hooks/use-url-filters';
+import { NO_VALUE } from '@/lib/format';
 import { EMPLOYEE_ROLES, ROLE_LABELS } from '@/lib/labels';
 import { useApiClient } from '@/stores/api-context';
 
@@ -56,6 +58,12 @@ const COLUMNS: Column<Employee>[] = [
     renderCell: ({ role, centre }) => (
       <CaptionedText caption={centre?.name}>{ROLE_LABELS[role]}</CaptionedText>
     ),
+  },
+  {
+    header: 'Phone',
+    width: 150,
+    isWideOnly: true,
+    renderCell: ({ phone }) => (phone ? <PhoneLink phone={phone} /> : NO_VALUE),
   },
   {
     header: 'Status',
@@ -102,7 +110,7 @@ export default function EmployeesPage(): ReactNode {
       subtitle="Staff and administrators"
       actions={
         <>
-          <SearchInput placeholder="Name, e-mail or centre" search={search} />
+          <SearchInput placeholder="Name, e-mail, phone, centre" search={search} />
           <Button leftSection={<Icon name="add" />} onClick={() => setDialog({ type: 'form' })}>
             Add employee
           </Button>

@@ -20,9 +20,10 @@ import {
   formatDate,
   formatMeasurement,
   formatPercent,
+  joinDetails,
 } from '@/lib/format';
 import { CLEANING_METHOD_LABELS, FAILURE_REASON_LABELS, FILTER_TYPE_LABELS } from '@/lib/labels';
-import { buildSearchPath } from '@/lib/paths';
+import { buildAccountPath, buildSearchPath } from '@/lib/paths';
 import { useApiClient } from '@/stores/api-context';
 
 import { describeNextCleaning } from './describe-next-cleaning';
@@ -35,7 +36,10 @@ const COLUMNS: Column<FilterCleaning & { id: string }>[] = [
   {
     header: 'Job',
     renderCell: (cleaning) => (
-      <CaptionedText caption={`${formatDate(cleaning.delivered_at)} · ${cleaning.centre_name}`}>
+      <CaptionedText
+        isSingleLine
+        caption={`${formatDate(cleaning.delivered_at)} · ${cleaning.centre_name}`}
+      >
         {cleaning.ticket_number}
       </CaptionedText>
     ),
@@ -104,7 +108,10 @@ function OrganisationRecord({ record }: { record: FilterRecord }) {
   return (
     <Stack gap={18} mb="sm">
       <Title order={2}>
-        {record.organisation_name} · {FILTER_TYPE_LABELS[record.type]}
+        <TextLink to={buildAccountPath(record.organisation_id)}>
+          {record.organisation_name}
+        </TextLink>{' '}
+        · {FILTER_TYPE_LABELS[record.type]}
       </Title>
       <ColumnLayout>
         <SectionCard title="Back-pressure at each cleaning, in kPa">
@@ -148,13 +155,11 @@ function formatUsage({ odometer_km: odometerKm, engine_hours: engineHours }: Fil
 
 function formatOutcome(cleaning: FilterCleaning) {
   const { back_pressure_reduction_percent: reduction, mass_removed_grams: grams } = cleaning;
-  return [
+  return joinDetails(
     cleaning.failure_reason && FAILURE_REASON_LABELS[cleaning.failure_reason],
     reduction !== null && `${formatPercent(reduction)} less`,
     grams !== null && `${formatMeasurement(grams, 'g')} removed`,
     cleaning.cleaning_method && CLEANING_METHOD_LABELS[cleaning.cleaning_method],
     cleaning.round_count > 1 && formatCount(cleaning.round_count, 'round'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

@@ -16,7 +16,7 @@ import { useSearch } from '@/hooks/use-search';
 import { useUrlFilters } from '@/hooks/use-url-filters';
 import { formatCount, formatDate } from '@/lib/format';
 import { FILTER_TYPE_LABELS } from '@/lib/labels';
-import { buildFilterPath } from '@/lib/paths';
+import { buildFilterPath, buildSearchPath } from '@/lib/paths';
 import { useApiClient } from '@/stores/api-context';
 
 import { describeNextCleaning } from './describe-next-cleaning';
@@ -43,7 +43,7 @@ const COLUMNS: Column<FilterSummary & { id: string }>[] = [
     header: 'Last cleaned',
     width: '16%',
     renderCell: (filter) => (
-      <CaptionedText caption={formatCount(filter.cleaning_count, 'cleaning')}>
+      <CaptionedText isSingleLine caption={formatCount(filter.cleaning_count, 'cleaning')}>
         {formatDate(filter.last_delivered_at)}
       </CaptionedText>
     ),
@@ -103,6 +103,11 @@ export default function FiltersPage(): ReactNode {
         columns={COLUMNS}
         pagedRows={pagedRows}
         search={search}
+        widerSearch={
+          isDueSoonView
+            ? { label: 'Search all filters', path: buildSearchPath('/filters', search.term) }
+            : { label: 'Search jobs', path: buildSearchPath('/jobs', search.term) }
+        }
         getRowPath={({ serial }) => buildFilterPath(serial)}
         emptyState={{
           icon: 'filterAlt',

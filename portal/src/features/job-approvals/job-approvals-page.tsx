@@ -1,9 +1,8 @@
 import { listJobs, type JobSummary } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
-import { UrgencyChips } from '@/components/job-chips';
+import { TicketCell, VehicleCell } from '@/components/job-cells';
 import { ReviewLayout } from '@/components/review-layout';
-import { CaptionedText } from '@/components/ui/captioned-text';
 import { DataTable } from '@/components/ui/data-table';
 import { Page } from '@/components/ui/page';
 import { SearchInput } from '@/components/ui/search-input';
@@ -14,6 +13,7 @@ import { usePagedRows } from '@/hooks/use-paged-rows';
 import { useReviewSelection } from '@/hooks/use-review-selection';
 import { useSearch } from '@/hooks/use-search';
 import { formatNumber } from '@/lib/format';
+import { buildSearchPath } from '@/lib/paths';
 import { useApiClient } from '@/stores/api-context';
 
 import { BulkApprovalButton, createCheckboxColumn } from './bulk-approval';
@@ -23,21 +23,12 @@ import { useCheckedJobs } from './use-checked-jobs';
 const COLUMNS: Column<JobSummary>[] = [
   {
     header: 'Ticket',
-    renderCell: (job) => (
-      <CaptionedText caption={job.organisation_name}>{job.ticket_number}</CaptionedText>
-    ),
+    renderCell: (job) => <TicketCell job={job} />,
   },
   {
     header: 'Vehicle',
     width: '28%',
-    renderCell: (job) => (
-      <>
-        <CaptionedText caption={`${job.make} ${job.model}`}>
-          {job.vehicle_registration}
-        </CaptionedText>
-        <UrgencyChips job={job} />
-      </>
-    ),
+    renderCell: (job) => <VehicleCell job={job} />,
   },
   { header: 'Filters', width: 48, renderCell: (job) => job.filter_count },
   {
@@ -88,6 +79,7 @@ export default function JobApprovalsPage(): ReactNode {
           columns={[createCheckboxColumn(checked, pagedRows.rows?.length ?? 0), ...COLUMNS]}
           pagedRows={pagedRows}
           search={search}
+          widerSearch={{ label: 'Search all jobs', path: buildSearchPath('/jobs', search.term) }}
           selectedId={selection.selectedRow?.id}
           onSelect={selection.selectRow}
           emptyState={{

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { findDraftProblem } from './comment-draft';
+import { getDraftError } from './comment-draft';
 
 function createFile(name: string, type: string, size = 1) {
   return new File([new Uint8Array(size)], name, { type });
@@ -9,7 +9,7 @@ function createFile(name: string, type: string, size = 1) {
 const PHOTO = createFile('core.jpg', 'image/jpeg');
 
 it('accepts a photo without text', () => {
-  expect(findDraftProblem('', [PHOTO])).toBeUndefined();
+  expect(getDraftError('', [PHOTO])).toBeUndefined();
 });
 
 it.each([
@@ -19,5 +19,5 @@ it.each([
   ['a.heic is not a JPEG, PNG or WebP photo.', '', [createFile('a.heic', 'image/heic')]],
   ['b.png is larger than 10 MB.', '', [createFile('b.png', 'image/png', 11_000_000)]],
 ])('reports "%s"', (expected, text, files) => {
-  expect(findDraftProblem(text, files)).toBe(expected);
+  expect(getDraftError(text, files)).toBe(expected);
 });

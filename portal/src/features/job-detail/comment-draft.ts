@@ -6,7 +6,7 @@ const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 /** Return what stops a comment from being sent, in the admin's words. */
-export function findDraftProblem(text: string, files: File[]): string | undefined {
+export function getDraftError(text: string, files: File[]): string | undefined {
   if (!text.trim() && files.length === 0) return 'Write a comment or add a photo.';
   if (text.trim().length > MAX_TEXT_LENGTH) {
     return `Use at most ${formatNumber(MAX_TEXT_LENGTH)} characters.`;

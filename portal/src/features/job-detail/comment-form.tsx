@@ -9,7 +9,7 @@ import { getErrorMessage } from '@/lib/error-messages';
 import { useApiClient } from '@/stores/api-context';
 import { colors } from '@/theme/tokens';
 
-import { findDraftProblem, PHOTO_TYPES } from './comment-draft';
+import { getDraftError, PHOTO_TYPES } from './comment-draft';
 
 const EDITED_RETRY_MESSAGE = 'Your first attempt did arrive. Send again to add this as well.';
 
@@ -55,12 +55,12 @@ export function CommentForm({ jobId, userId }: { jobId: string; userId: string }
 
   function handleSubmit(event: SubmitEvent) {
     event.preventDefault();
-    const problem = findDraftProblem(
+    const draftError = getDraftError(
       text,
       photos.map(({ file }) => file),
     );
-    setErrorMessage(problem);
-    if (!problem) submission.mutate();
+    setErrorMessage(draftError);
+    if (!draftError) submission.mutate();
   }
 
   function addPhotos(files: File[]) {

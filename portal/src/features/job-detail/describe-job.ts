@@ -1,6 +1,13 @@
-import type { JobAction, JobDetail, JobStatus, StageEvent } from '@sootline/api-client';
+import type {
+  JobAction,
+  JobDetail,
+  JobStatus,
+  MissingRequirement,
+  RequirementCode,
+  StageEvent,
+} from '@sootline/api-client';
 
-import { formatDate, formatTimestamp } from '@/lib/format';
+import { formatDate, formatTimestamp, joinDetails } from '@/lib/format';
 import { STATUS_LABELS } from '@/lib/labels';
 import type { Tone } from '@/theme/tokens';
 
@@ -29,16 +36,30 @@ const ACTION_TITLES: Partial<Record<JobAction, string>> = {
   decline_dispute: 'Dispute declined',
 };
 
+const REQUIREMENT_LABELS: Record<RequirementCode, string> = {
+  missing_qc_values: 'results',
+  missing_after_image: 'an after photo',
+  missing_report: 'the report',
+  outdated_report: 'a new report',
+};
+
+export function describeMissingRequirements(requirements: MissingRequirement[]): string {
+  const items = requirements.map(({ code, serial }) =>
+    serial ? `${REQUIREMENT_LABELS[code]} for ${serial}` : REQUIREMENT_LABELS[code],
+  );
+  return `Still needed: ${items.join(', ')}.`;
+}
+
 /** Say what happens next and who has to do it. */
 export function describeNextStep(job: JobDetail): { tone: Tone; title: string; detail: string } {
   const [tone, title] = NEXT_STEPS[job.status];
   const reason = STATUSES_WITH_REASON.includes(job.status) && job.events.at(-1)?.note;
-  const details = [
+  const detail = joinDetails(
     reason && `“${reason}”`,
     `Since ${formatTimestamp(job.status_changed_at)}`,
     job.promised_date && `Promised for ${formatDate(job.promised_date)}`,
-  ];
-  return { tone, title, detail: details.filter(Boolean).join(' · ') };
+  );
+  return { tone, title, detail };
 }
 
 export function getEventTitle(

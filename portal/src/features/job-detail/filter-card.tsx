@@ -9,7 +9,13 @@ import { Figure } from '@/components/ui/figure';
 import { Notice } from '@/components/ui/notice';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
 import { SectionCard } from '@/components/ui/section-card';
-import { formatChange, formatMeasurement, formatPercent, formatTimestamp } from '@/lib/format';
+import {
+  formatChange,
+  formatMeasurement,
+  formatPercent,
+  formatTimestamp,
+  joinDetails,
+} from '@/lib/format';
 import { CLEANING_METHOD_LABELS, FAILURE_REASON_LABELS, FILTER_TYPE_LABELS } from '@/lib/labels';
 import { buildFilterPath } from '@/lib/paths';
 
@@ -63,10 +69,10 @@ export function FilterCard({
 function RoundResult({ round }: { round: QcRound }) {
   const pressures = [round.back_pressure_before_kpa, round.back_pressure_after_kpa] as const;
   const weights = [round.weight_before_kg, round.weight_after_kg] as const;
-  const footnotes = [
+  const footnote = joinDetails(
     round.cleaning_method && `${CLEANING_METHOD_LABELS[round.cleaning_method]} cleaning`,
     round.checked_at && `Checked by ${round.checked_by_name}, ${formatTimestamp(round.checked_at)}`,
-  ];
+  );
 
   return (
     <>
@@ -91,9 +97,9 @@ function RoundResult({ round }: { round: QcRound }) {
           {round.failure_note}
         </Notice>
       )}
-      {footnotes.some(Boolean) && (
+      {footnote && (
         <Text size="xs" fw={500} c="dimmed">
-          {footnotes.filter(Boolean).join(' · ')}
+          {footnote}
         </Text>
       )}
     </>

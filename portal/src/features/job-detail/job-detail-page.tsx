@@ -3,10 +3,11 @@ import type { JobDetail } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
-import { JobStatusChip, UrgencyChips } from '@/components/job-chips';
+import { JobStatusChip, OffRoadChip, OverdueChip } from '@/components/job-chips';
 import { JobDecision } from '@/components/job-decision';
 import { JobNotes, VehicleFigures } from '@/components/job-intake';
 import { ColumnLayout } from '@/components/ui/column-layout';
+import { TextLink } from '@/components/ui/details';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
@@ -15,7 +16,7 @@ import { SectionCard } from '@/components/ui/section-card';
 import { useJob } from '@/hooks/use-job';
 
 import { Comments } from './comments';
-import { describeNextStep } from './describe-job';
+import { describeMissingRequirements, describeNextStep } from './describe-job';
 import { FilterCard } from './filter-card';
 import { JobActions } from './job-actions';
 import { JobParties } from './job-parties';
@@ -36,7 +37,8 @@ export default function JobDetailPage(): ReactNode {
           <Group gap="xs" mt={2}>
             {job.vehicle_registration} · {job.organisation_name}
             <JobStatusChip status={job.status} />
-            <UrgencyChips job={job} />
+            <OverdueChip job={job} />
+            <OffRoadChip job={job} />
           </Group>
         )
       }
@@ -54,7 +56,8 @@ export default function JobDetailPage(): ReactNode {
         notFoundState={{
           icon: 'searchOff',
           title: 'There is no such job',
-          description: 'The link may be mistyped. Search for its ticket under Jobs.',
+          description: 'The link may be mistyped.',
+          action: <TextLink to="/jobs">Search for its ticket</TextLink>,
         }}
       >
         {(loadedJob) => <JobSections job={loadedJob} />}
@@ -70,6 +73,11 @@ function JobSections({ job }: { job: JobDetail }) {
       <Notice tone={nextStep.tone} title={nextStep.title} action={<JobDecision job={job} />}>
         {nextStep.detail}
       </Notice>
+      {job.status === 'QualityCheck' && job.missing_requirements.length > 0 && (
+        <Notice tone="warning" title="The centre cannot send the filters back yet">
+          {describeMissingRequirements(job.missing_requirements)}
+        </Notice>
+      )}
       <ColumnLayout>
         <Stack gap={18}>
           <JobParties job={job} />

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 
 import { Details, PhoneLink, TextLink } from '@/components/ui/details';
 import { SectionCard } from '@/components/ui/section-card';
-import { buildSearchPath } from '@/lib/paths';
+import { buildAccountPath } from '@/lib/paths';
 
 export function JobParties({ job }: { job: JobDetail }): ReactNode {
   const { organisation, contact, pickup, centre } = job;
-  const accountPath = `${buildSearchPath('/accounts', organisation.gstin)}&status=all`;
 
   return (
     <SectionCard title="Customer and centre">
@@ -15,7 +14,8 @@ export function JobParties({ job }: { job: JobDetail }): ReactNode {
         items={{
           Customer: (
             <>
-              <TextLink to={accountPath}>{organisation.name}</TextLink> · {organisation.gstin}
+              <TextLink to={buildAccountPath(organisation.id)}>{organisation.name}</TextLink> ·{' '}
+              {organisation.gstin}
             </>
           ),
           'Sent by': <Contact name={contact.name} phone={contact.phone} />,

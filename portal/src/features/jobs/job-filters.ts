@@ -20,6 +20,7 @@ export const JOB_FILTER_SCHEMAS = {
   view: z.enum(['overdue', 'off-road']),
   status: createKeySchema(STATUS_OPTIONS),
   centre_id: z.guid(),
+  organisation_id: z.guid(),
   period: periodSchema,
   in_stage: createKeySchema(STAGE_TIME_OPTIONS),
 };
@@ -30,11 +31,12 @@ type JobFilterValues = {
 
 /** Convert the URL's filters to the criteria that the list and the export share. */
 export function toJobCriteria(values: JobFilterValues): JobListQuery {
-  const { view, status, centre_id, period, in_stage: stageTime } = values;
+  const { view, status, centre_id, organisation_id, period, in_stage: stageTime } = values;
   return {
     ...(status === 'open' ? { tab: 'active' } : { status: status && [status] }),
     ...getDateRange(period),
     centre_id,
+    organisation_id,
     min_stage_hours: stageTime && STAGE_HOURS[stageTime],
     is_overdue: view === 'overdue' || undefined,
     is_vehicle_off_road: view === 'off-road' || undefined,

@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 
 import { CentreFilter } from '@/components/centre-filter';
 import { ExportButton } from '@/components/export-button';
-import { JobStatusChip, UrgencyChips } from '@/components/job-chips';
+import { TicketCell, VehicleCell } from '@/components/job-cells';
+import { JobStatusChip, OverdueChip } from '@/components/job-chips';
 import { PeriodFilter } from '@/components/period-filter';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { DataTable } from '@/components/ui/data-table';
 import { FilterSelect } from '@/components/ui/filter-select';
 import { Page } from '@/components/ui/page';
+import { RecordFilter } from '@/components/ui/record-filter';
 import { SearchInput } from '@/components/ui/search-input';
 import { SegmentedFilter } from '@/components/ui/segmented-filter';
 import type { Column } from '@/components/ui/table';
@@ -17,6 +19,7 @@ import { usePagedRows } from '@/hooks/use-paged-rows';
 import { useSearch } from '@/hooks/use-search';
 import { useUrlFilters } from '@/hooks/use-url-filters';
 import { formatDate, formatElapsedTime, NO_VALUE } from '@/lib/format';
+import { buildSearchPath } from '@/lib/paths';
 import { useApiClient } from '@/stores/api-context';
 
 import {
@@ -47,16 +50,12 @@ const COLUMNS: Column<JobSummary>[] = [
   {
     header: 'Ticket',
     width: '23%',
-    renderCell: (job) => (
-      <CaptionedText caption={job.organisation_name}>{job.ticket_number}</CaptionedText>
-    ),
+    renderCell: (job) => <TicketCell job={job} />,
   },
   {
     header: 'Vehicle',
-    width: '18%',
-    renderCell: (job) => (
-      <CaptionedText caption={`${job.make} ${job.model}`}>{job.vehicle_registration}</CaptionedText>
-    ),
+    width: '21%',
+    renderCell: (job) => <VehicleCell job={job} />,
   },
   {
     header: 'Centre',
@@ -72,7 +71,7 @@ const COLUMNS: Column<JobSummary>[] = [
     renderCell: (job) => (
       <Group gap={4}>
         <JobStatusChip status={job.status} />
-        <UrgencyChips job={job} />
+        <OverdueChip job={job} />
       </Group>
     ),
   },
@@ -146,6 +145,12 @@ export default function JobsPage(): ReactNode {
           value={values.in_stage}
           onChange={(value) => setValue('in_stage', value)}
         />
+        {values.organisation_id && (
+          <RecordFilter
+            name={pagedRows.rows?.[0]?.organisation_name}
+            onRemove={() => setValue('organisation_id', '')}
+          />
+        )}
         {filters.isActive && (
           <Button variant="transparent" px="xs" onClick={filters.clear}>
             Reset
@@ -158,6 +163,11 @@ export default function JobsPage(): ReactNode {
         pagedRows={pagedRows}
         search={search}
         filters={{ isActive: hasOtherFilters, clear: filters.clear }}
+        widerSearch={
+          filters.isActive
+            ? { label: 'Search all jobs', path: buildSearchPath('/jobs', search.term) }
+            : undefined
+        }
         getRowPath={(job) => `/jobs/${job.id}`}
         emptyState={{ icon: 'listAlt', ...EMPTY_STATES[view ?? 'all'] }}
       />

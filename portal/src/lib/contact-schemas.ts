@@ -1,0 +1,17 @@
+import { parseEmail, parsePhone, toZodTransform } from '@sootline/api-client';
+import { z } from 'zod';
+
+export const emailSchema = z
+  .string()
+  .transform(
+    toZodTransform(parseEmail, (code) =>
+      code === 'required'
+        ? 'Enter an e-mail address.'
+        : 'Enter an e-mail address like name@company.in.',
+    ),
+  );
+
+export const optionalPhoneSchema = z.string().transform((input, context) => {
+  const getMessage = () => 'Enter a 10-digit mobile number, or a landline with its area code.';
+  return input.trim() && toZodTransform(parsePhone, getMessage)(input, context);
+});
