@@ -1,24 +1,12 @@
 import { listJobs, logout } from '@sootline/api-client';
 import { createAnonymousClient, createApprovedOem } from '@sootline/test-support';
 import type { Account } from '@sootline/test-support';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { signOutFromProfile, submitSignIn } from '@/dev/testing/account-actions';
 import { enterText, findAndPressButton, submitNewJob } from '@/dev/testing/new-job-actions';
 import { renderApp } from '@/dev/testing/render-app';
 import { createSessionStorage } from '@/stores/session-storage';
-
-async function signInAs({ credentials }: Account) {
-  await enterText('E-mail', credentials.email);
-  await enterText('Password', credentials.password);
-  await findAndPressButton('Sign in');
-}
-
-async function signOut(confirmLabel: string) {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
-  await findAndPressButton('Sign out');
-  await findAndPressButton(confirmLabel);
-  await screen.findByLabelText('Password');
-}
 
 async function listRegistrations({ client }: Account) {
   return (await listJobs(client)).results.map((job) => job.vehicle_registration);
@@ -43,7 +31,7 @@ test('a job queued when the session expires is sent after the next sign-in', asy
   act(() => services.network.setOnline(true));
   await screen.findByText('You have been signed out');
 
-  await signInAs(oem);
+  await submitSignIn(oem.credentials);
 
   await screen.findByText('Submitted');
   expect(await listRegistrations(oem)).toEqual(['MH 12 RT 2204']);
@@ -56,9 +44,9 @@ describe('after an offline sign-out with a queued job and a draft', () => {
     await findAndPressButton('New Job');
     await enterText('Registration', 'KA 51 AF 7710');
     await findAndPressButton('Back');
-    await signOut('Sign out anyway');
+    await signOutFromProfile('Sign out anyway');
     act(() => services.network.setOnline(true));
-    await signInAs(otherOem);
+    await submitSignIn(otherOem.credentials);
     await screen.findByText('No jobs yet');
     return { oem, otherOem };
   }
@@ -76,9 +64,9 @@ describe('after an offline sign-out with a queued job and a draft', () => {
 
   test('the first person gets both back', async () => {
     const { oem } = await switchToOtherAccount();
-    await signOut('Yes, sign out');
+    await signOutFromProfile();
 
-    await signInAs(oem);
+    await submitSignIn(oem.credentials);
 
     await screen.findByText('Submitted');
     expect(screen.getByText('KA 51 AF 7710')).toBeOnTheScreen();

@@ -22,6 +22,7 @@ function BarcodeCamera({ onScan }: BarcodeCameraProps): null {
 export const browserScanner: ScannerService = {
   readBarcodes: async () => [],
   readText: async () => [localStorage.getItem(SCANNED_TEXT_KEY) ?? ''],
-  requestCameraPermission: async () => localStorage.getItem('deniedPhotoSource') !== 'camera',
+  hasCameraPermission: async () => localStorage.getItem('deniedPhotoSource') !== 'camera',
+  requestCameraPermission: () => browserScanner.hasCameraPermission(),
   BarcodeCamera,
 };

@@ -2,6 +2,7 @@ import type { PushAdapter, PushMessage } from '@/notifications/push-adapter';
 
 export interface FakePush extends PushAdapter {
   isPermitted: boolean;
+  isMuted: boolean;
   promptCount: number;
   token: string;
   badgeCount: number;
@@ -26,6 +27,7 @@ export function createFakePush(
   const fake: FakePush = {
     platform,
     isPermitted: true,
+    isMuted: false,
     promptCount: 0,
     token: createId(),
     badgeCount: 0,
@@ -33,7 +35,6 @@ export function createFakePush(
 
     hasPermission: async () => fake.isPermitted,
     requestPermission: async () => void (fake.promptCount += 1),
-    async updateChannel() {},
     async getToken() {
       tokenListener?.(fake.token);
       return fake.token;
@@ -44,6 +45,7 @@ export function createFakePush(
     },
     // The token stays, as it does on an Android phone without a connection.
     async deleteToken() {},
+    setMuted: async (isMuted) => void (fake.isMuted = isMuted),
     onMessage(handler) {
       messageHandler = handler;
       return () => (messageHandler = null);

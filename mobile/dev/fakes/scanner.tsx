@@ -18,7 +18,8 @@ export function createFakeScanner(photos: FakePhotos): FakeScanner {
     textLines: [],
     readBarcodes: async () => scanner.barcodes,
     readText: async () => scanner.textLines,
-    requestCameraPermission: async () => !photos.deniedSources.includes('camera'),
+    hasCameraPermission: async () => !photos.deniedSources.includes('camera'),
+    requestCameraPermission: () => scanner.hasCameraPermission(),
     BarcodeCamera: ({ isTorchOn }) => (
       <View testID="barcode-camera" aria-label={isTorchOn ? 'Torch is on' : 'Torch is off'} />
     ),

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { renderApp } from './render-app';
 
 export async function findAndPressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
@@ -34,6 +36,15 @@ export async function takePhotos(photoCount: number) {
     await selectPhotoSource('Take photo');
     await screen.findByLabelText(`View or remove photo ${number}`);
   }
+}
+
+/** Open the camera, and restart the app before the photo is returned, as Android can. */
+export async function endAppInCamera(app: Awaited<ReturnType<typeof renderApp>>) {
+  const selectSpy = jest.spyOn(app.services.photos, 'selectPhotos');
+  app.services.photos.interruptNextSelection();
+  await selectPhotoSource('Take photo');
+  await waitFor(() => expect(selectSpy).toHaveBeenCalled());
+  await app.restartApp();
 }
 
 interface JobInput {

@@ -7,8 +7,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from './ui';
 
+interface DiscardChangesDialogProps {
+  hasChanges: boolean;
+  /** Called before the screen is left without its changes. */
+  onDiscard?: () => void;
+}
+
 /** While `hasChanges` is true, ask before the screen is left by button, swipe or Android's Back. */
-export function DiscardChangesDialog({ hasChanges }: { hasChanges: boolean }): ReactElement {
+export function DiscardChangesDialog({
+  hasChanges,
+  onDiscard,
+}: DiscardChangesDialogProps): ReactElement {
   const { t } = useTranslation('profile', { keyPrefix: 'discard' });
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
@@ -17,6 +26,7 @@ export function DiscardChangesDialog({ hasChanges }: { hasChanges: boolean }): R
 
   function leaveScreen(): void {
     setPendingAction(null);
+    onDiscard?.();
     if (pendingAction) navigation.dispatch(pendingAction);
   }
 

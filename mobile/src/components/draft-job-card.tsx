@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useSubmissionStores } from '@/stores/submission-queue-context';
 
@@ -15,14 +16,19 @@ interface DraftJobCardProps {
 export function DraftJobCard({ draftId, canEdit }: DraftJobCardProps): ReactElement {
   const { t } = useTranslation('new-job');
   const router = useRouter();
-  // Only this field: the card stays mounted under New Job, which saves on every keystroke.
-  const registration = useStore(
+  // Only these fields: the card stays mounted under New Job, which saves on every keystroke.
+  const { registration, editedJobId } = useStore(
     useSubmissionStores().drafts.state,
-    ({ value }) => value.find((draft) => draft.localId === draftId)?.payload.vehicleRegistration,
+    useShallow(({ value }) => {
+      const draft = value.find(({ localId }) => localId === draftId);
+      return { registration: draft?.payload.vehicleRegistration, editedJobId: draft?.edit?.jobId };
+    }),
   );
+  const actionText = t(editedJobId ? 'draft.continueEdit' : 'draft.continue');
 
   function openDraft(): void {
-    router.push({ pathname: '/jobs/new', params: { draftId } });
+    if (editedJobId) router.push(`/jobs/${editedJobId}/edit`);
+    else router.push({ pathname: '/jobs/new', params: { draftId } });
   }
 
   return (
@@ -30,7 +36,7 @@ export function DraftJobCard({ draftId, canEdit }: DraftJobCardProps): ReactElem
       <ListRow
         icon="edit"
         title={registration?.trim() || t('draft.untitled')}
-        subtitle={t(canEdit ? 'draft.continue' : 'draft.needsApproval')}
+        subtitle={canEdit ? actionText : t('draft.needsApproval')}
         trailing={<Chip label={t('draft.status')} />}
         onPress={canEdit ? openDraft : undefined}
       />

@@ -61,6 +61,9 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
   const canAdd = pendingCount === 0 && photos.length < maxCount;
   const hasTiles = !renderAddControl || photos.length + pendingCount > 0;
 
+  // The picker has closed by the time that its photos are being resized.
+  if (isSourceSheetOpen && pendingCount > 0) setIsSourceSheetOpen(false);
+
   useImportedPhotos(targetKey, (photo) => {
     if (!photos.some(({ id }) => id === photo.id)) onAdd(photo);
   });
@@ -129,7 +132,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
       )}
       {renderAddControl?.(openSourceSheet, canAdd)}
       <Sheet
-        isOpen={isSourceSheetOpen && pendingCount === 0}
+        isOpen={isSourceSheetOpen}
         onClose={() => setIsSourceSheetOpen(false)}
         title={t('photos.addPhoto')}
       >

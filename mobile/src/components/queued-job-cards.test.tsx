@@ -91,6 +91,16 @@ it('sends queued photos at launch after the system cleared the cache directory',
   expect(api.jobs.map((job) => job.images.length)).toEqual([2]);
 });
 
+it('lists a job that arrived just before the signal was lost', async () => {
+  const { api, faults } = await openJobs();
+  await screen.findByText('No jobs yet');
+  faults.droppedRequests = () => api.jobs.length > 0;
+
+  await submitNewJob();
+
+  expect(await findTicketNumber()).toBeOnTheScreen();
+});
+
 describe('a refused job', () => {
   async function editRefusedJob(
     route: 'POST /jobs' | 'POST /jobs/:id/images',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useEditableDraftIds, useQueuedJobs } from '@/stores/submission-queue-context';
@@ -19,7 +20,9 @@ export function QueuedJobCards(): ReactElement | null {
   return (
     <Column style={{ paddingBottom: spacing.md }}>
       {queuedJobs.map((item) => (
-        <QueuedJobCard key={item.id} item={item} canEdit={canEdit} />
+        <Animated.View key={item.id} entering={FadeIn}>
+          <QueuedJobCard item={item} canEdit={canEdit} />
+        </Animated.View>
       ))}
       {draftIds.map((draftId) => (
         <DraftJobCard key={draftId} draftId={draftId} canEdit={canEdit} />

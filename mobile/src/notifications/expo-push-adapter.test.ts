@@ -4,13 +4,15 @@ import { Platform } from 'react-native';
 import { buildMe, createSampleId } from '@/dev/in-memory-api';
 import { buildPushMessage } from '@/dev/testing/sample-notifications';
 
+import appConfig from '../../app.json';
 import { expoPushAdapter } from './expo-push-adapter';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   PermissionStatus: { GRANTED: 'granted' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  deleteNotificationChannelAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(async () => ({ type: 'ios', data: 'apns-token' })),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -44,6 +46,21 @@ it("creates the server's Android channel before the permission prompt", async ()
   expect(setNotificationChannelAsync).toHaveBeenCalledWith('updates', expect.anything());
   expect(setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     requestPermissionsAsync.mock.invocationCallOrder[0],
+  );
+});
+
+it("mutes Android by leaving FCM only the app's default channel, turned off", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const [, { defaultChannel }] = appConfig.expo.plugins.find(
+    ([name]) => name === 'expo-notifications',
+  );
+
+  await expoPushAdapter.setMuted(true);
+
+  expect(Notifications.deleteNotificationChannelAsync).toHaveBeenCalledWith('updates');
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+    defaultChannel,
+    expect.objectContaining({ importance: Notifications.AndroidImportance.NONE }),
   );
 });
 

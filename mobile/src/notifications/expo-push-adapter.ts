@@ -8,6 +8,8 @@ import type { PushAdapter, PushMessage } from './push-adapter';
 
 /** The server names this channel in each FCM message. */
 const ANDROID_CHANNEL_ID = 'updates';
+/** app.json's `defaultChannel`, which FCM uses for a message whose own channel does not exist. */
+const MUTED_CHANNEL_ID = 'muted';
 
 const messageSchema = z.object({
   notification_id: z.string(),
@@ -20,6 +22,23 @@ function parseMessage(notification: Notifications.Notification): PushMessage | u
   return messageSchema.safeParse(notification.request.content.data).data;
 }
 
+// iOS needs none of this: it deletes its token without a connection, which Android cannot.
+async function setMuted(isMuted: boolean): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  if (isMuted) {
+    await Notifications.setNotificationChannelAsync(MUTED_CHANNEL_ID, {
+      name: i18n.t('updates:androidMutedChannelName'),
+      importance: Notifications.AndroidImportance.NONE,
+    });
+    await Notifications.deleteNotificationChannelAsync(ANDROID_CHANNEL_ID);
+  } else {
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+      name: i18n.t('updates:androidChannelName'),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
 export const expoPushAdapter: PushAdapter = {
   platform: Platform.OS === 'ios' ? 'ios' : 'android',
 
@@ -29,12 +48,7 @@ export const expoPushAdapter: PushAdapter = {
 
   async requestPermission() {
     // Android 13 shows its prompt only after the app has a channel.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-        name: i18n.t('updates:androidChannelName'),
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    await setMuted(false);
     await Notifications.requestPermissionsAsync();
   },
 
@@ -46,6 +60,8 @@ export const expoPushAdapter: PushAdapter = {
   },
 
   deleteToken: () => Notifications.unregisterForNotificationsAsync(),
+
+  setMuted,
 
   onMessage(handler) {
     Notifications.setNotificationHandler({

@@ -21,6 +21,8 @@ export interface PushAdapter {
   /** `listener` also hears of each token that `getToken` returns. */
   onToken(listener: (token: string) => void): Unsubscribe;
   deleteToken(): Promise<void>;
+  /** Stop or resume showing pushes, without a connection. Resuming also translates the channel. */
+  setMuted(isMuted: boolean): Promise<void>;
   /** Handle the pushes that arrive in the foreground. One is shown only if `handler` returns true. */
   onMessage(handler: (message: PushMessage) => boolean): Unsubscribe;
   /** Handle each tap once, including one from before the subscription, which launched the app. */

@@ -2,6 +2,7 @@ import { registerPushDevice, unregisterPushDevice } from '@sootline/api-client';
 import type { ApiClient } from '@sootline/api-client';
 
 import { createSerialExecutor } from '@/lib/serial-executor';
+import type { Language } from '@/localization';
 import type { Services } from '@/services/services';
 
 import type { PushMessage, Unsubscribe } from './push-adapter';
@@ -21,8 +22,8 @@ interface PushSession {
 }
 
 export interface PushService {
-  /** Have the server send the signed-in user's pushes to `token`. */
-  register(token: string): Promise<void>;
+  /** Have the server send the signed-in user's pushes to `token`, worded in `language`. */
+  register(token: string, language: Language): Promise<void>;
   /** Handle the signed-in user's pushes in the foreground. Anybody else's are not shown. */
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
   /** Handle taps on the signed-in user's pushes. */
@@ -41,7 +42,7 @@ export function createPushService(options: PushServiceOptions): PushService {
   const { push, storage, createId, anonymousClient, getSession } = options;
   // A slow registration must not reach the server after the unregistration that follows it.
   const runSerially = createSerialExecutor();
-  let registeredToken: string | null = null;
+  let registration: { token: string; language: Language } | null = null;
 
   async function loadIds(): Promise<DeviceIds> {
     const json = await storage.getItem(DEVICE_IDS_KEY);
@@ -64,16 +65,17 @@ export function createPushService(options: PushServiceOptions): PushService {
   }
 
   return {
-    register(token) {
+    register(token, language) {
       const session = getSession();
       return runSerially(async () => {
-        if (!session || token === registeredToken) return;
+        if (!session || (registration?.token === token && registration.language === language))
+          return;
         const { activeId, endedIds } = await loadIds();
         const id = activeId ?? createId();
         // Stored first, so that a registration whose response is lost can still be deleted.
         await saveIds({ activeId: id, endedIds });
-        await registerPushDevice(session.client, { id, platform: push.platform, token });
-        registeredToken = token;
+        await registerPushDevice(session.client, { id, platform: push.platform, token, language });
+        registration = { token, language };
       });
     },
 
@@ -91,11 +93,11 @@ export function createPushService(options: PushServiceOptions): PushService {
 
     unregister: () =>
       runSerially(async () => {
-        registeredToken = null;
+        registration = null;
         const { activeId, endedIds } = await loadIds();
         if (activeId === null) return;
         await saveIds({ activeId: null, endedIds: [...endedIds, activeId] });
-        // Deleting the token stops an iPhone's pushes even offline. On Android it then fails.
+        // Deleting the token stops an iPhone's pushes even offline. On Android, `setMuted` does.
         void Promise.allSettled([push.deleteToken(), push.dismissAll(), push.setBadgeCount(0)]);
         await sendUnregistrations();
       }),

@@ -14,6 +14,7 @@ export interface ScannerService {
   readBarcodes(uri: string): Promise<string[]>;
   /** Return the text in the upright image at `uri`. One item can hold several lines. */
   readText(uri: string): Promise<string[]>;
+  hasCameraPermission(): Promise<boolean>;
   /** Prompt if the system still allows it, and return whether the permission is granted. */
   requestCameraPermission(): Promise<boolean>;
   /** The back camera's preview, which fills its parent. It needs the camera permission. */

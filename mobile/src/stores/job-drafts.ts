@@ -4,6 +4,7 @@ import type { LocalFileService } from '@/services/local-files';
 import { deleteLocalPhotos } from '@/services/local-photos';
 import type { KeyValueStorage } from '@/services/storage';
 
+import { areJobFormValuesEqual } from './job-form-values';
 import type { JobFormValues } from './job-form-values';
 import { createPersistedStore } from './persisted-store';
 import type { PersistedStore } from './persisted-store';
@@ -17,21 +18,29 @@ export interface DraftReturn {
   failedPhotoIds: string[];
 }
 
+/** Marks a draft as the unsaved changes to a job that the server has. It is never queued. */
+export interface DraftEdit {
+  jobId: string;
+  /** The job's values when the editing began. */
+  baseValues: JobFormValues;
+}
+
 /**
  * A draft owns its photo files and stays until the server confirms its job, so that a queued job
  * returns to the form as it was typed. The user does not see a draft while its job is queued.
  */
 export interface JobDraft {
-  /** Also the job's id, which is why submitting a draft twice cannot make two jobs. */
+  /** Also a new job's id, which is why submitting a draft twice cannot make two jobs. */
   localId: string;
   payload: JobFormValues;
   updatedAt: string;
   returned?: DraftReturn;
+  edit?: DraftEdit;
 }
 
 export interface JobDrafts extends Pick<PersistedStore<JobDraft[]>, 'state' | 'load'> {
-  /** Save the draft. One in which nothing is entered is removed instead. */
-  saveDraft(localId: string, payload: JobFormValues): Promise<void>;
+  /** Save the draft. One in which nothing is entered or changed is removed instead. */
+  saveDraft(localId: string, payload: JobFormValues, edit?: DraftEdit): Promise<void>;
   markReturned(localId: string, returned: DraftReturn): Promise<void>;
   /** Delete the draft and its photo files. */
   deleteDraft(localId: string): Promise<void>;
@@ -50,13 +59,14 @@ export function createJobDrafts(storage: KeyValueStorage, localFiles: LocalFileS
     state: store.state,
     load: store.load,
 
-    saveDraft: (localId, payload) =>
+    saveDraft: (localId, payload, edit) =>
       store.update((drafts) => {
         const otherDrafts = drafts.filter((draft) => draft.localId !== localId);
-        if (isBlank(payload)) return otherDrafts;
+        const isEmpty = edit ? areJobFormValuesEqual(payload, edit.baseValues) : isBlank(payload);
+        if (isEmpty) return otherDrafts;
         const returned = drafts.find((draft) => draft.localId === localId)?.returned;
         return [
-          { localId, payload, returned, updatedAt: new Date().toISOString() },
+          { localId, payload, returned, edit, updatedAt: new Date().toISOString() },
           ...otherDrafts,
         ];
       }),

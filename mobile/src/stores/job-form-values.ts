@@ -20,3 +20,7 @@ export interface JobFormValues {
   filterIdsByPhotoId: Record<string, string>;
   notes: string;
 }
+
+export function areJobFormValuesEqual(first: JobFormValues, second: JobFormValues): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}

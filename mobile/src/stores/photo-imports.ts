@@ -1,3 +1,4 @@
+import { differenceInDays } from 'date-fns';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
@@ -20,7 +21,7 @@ export type PhotoImportError =
   | 'not_saved';
 
 /** A saved photo that the form identified by `targetKey` has not claimed yet. */
-type ImportedPhoto = LocalPhoto & { targetKey: string };
+type ImportedPhoto = LocalPhoto & { targetKey: string; importedAt: string };
 
 /**
  * Carries photos from the camera or gallery to a form through storage, because the form may be
@@ -35,7 +36,7 @@ export interface PhotoImports {
     source: PhotoSource,
     limit: number,
   ): Promise<PhotoImportError | null>;
-  /** Import the selection that was open when the app ended. Call it at launch. */
+  /** At launch: import the selection that was open when the app ended, and delete expired photos. */
   recoverPhotos(): Promise<void>;
   claimPhoto(photoId: string): Promise<void>;
   /** Call before opening the camera for another purpose, so that no form recovers that photo. */
@@ -49,6 +50,7 @@ interface Dependencies extends Pick<Services, 'createId' | 'localFiles' | 'photo
 
 const UNCLAIMED_PHOTOS_KEY = 'unclaimed-photos/v1';
 const LAST_TARGET_KEY = 'last-photo-target/v1';
+const MAX_UNCLAIMED_DAYS = 30;
 
 export function createPhotoImports(dependencies: Dependencies): PhotoImports {
   const { accountId, storage, createId, localFiles, photos } = dependencies;
@@ -67,7 +69,8 @@ export function createPhotoImports(dependencies: Dependencies): PhotoImports {
     const path = `${getAccountDirectory(accountId)}/photos/${id}.jpg`;
     try {
       await localFiles.saveFile(resizedPhoto.uri, path);
-      await unclaimedPhotos.update((current) => [...current, { id, path, targetKey }]);
+      const photo = { id, path, targetKey, importedAt: new Date().toISOString() };
+      await unclaimedPhotos.update((current) => [...current, photo]);
       return null;
     } catch {
       return 'not_saved';
@@ -83,6 +86,18 @@ export function createPhotoImports(dependencies: Dependencies): PhotoImports {
       addPendingCount(-1);
     }
     return lastError;
+  }
+
+  function removePhoto(photoId: string): Promise<void> {
+    return unclaimedPhotos.update((current) => current.filter((photo) => photo.id !== photoId));
+  }
+
+  async function deleteExpiredPhotos(): Promise<void> {
+    for (const photo of await unclaimedPhotos.load()) {
+      if (differenceInDays(new Date(), photo.importedAt) < MAX_UNCLAIMED_DAYS) continue;
+      await localFiles.deleteFile(photo.path);
+      await removePhoto(photo.id);
+    }
   }
 
   return {
@@ -104,14 +119,13 @@ export function createPhotoImports(dependencies: Dependencies): PhotoImports {
     },
 
     async recoverPhotos() {
-      await unclaimedPhotos.load();
+      await deleteExpiredPhotos();
       const uris = await photos.takePendingPhotoUris();
       const targetKey = await storage.getItem(LAST_TARGET_KEY);
       if (targetKey) await savePhotos(targetKey, uris);
     },
 
-    claimPhoto: (photoId) =>
-      unclaimedPhotos.update((current) => current.filter((photo) => photo.id !== photoId)),
+    claimPhoto: removePhoto,
 
     clearTarget: () => storage.removeItem(LAST_TARGET_KEY),
   };

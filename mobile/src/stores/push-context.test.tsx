@@ -36,7 +36,12 @@ describe('registration', () => {
     act(() => services.push.rotateToken());
 
     const [, registration] = await waitForRegistrations(2);
-    expect(registration).toEqual({ id, platform: 'ios', token: services.push.token });
+    expect(registration).toEqual({
+      id,
+      platform: 'ios',
+      token: services.push.token,
+      language: 'en',
+    });
   });
 
   it('registers on reconnect after an offline launch', async () => {
@@ -104,6 +109,33 @@ describe('a push in the foreground', () => {
     await signOutFromProfile();
 
     await waitFor(() => expect(services.push.shownMessages).toEqual([]));
+  });
+});
+
+describe('after an offline sign-out', () => {
+  async function signOutOffline() {
+    const phone = preparePhone();
+    await renderApp({ services: phone.services, credentials: phone.credentials });
+    await phone.waitForRegistrations(1);
+    act(() => phone.services.network.setOnline(false));
+    await signOutFromProfile();
+    return phone;
+  }
+
+  it('mutes pushes', async () => {
+    const { services } = await signOutOffline();
+
+    await waitFor(() => expect(services.push.isMuted).toBe(true));
+  });
+
+  it('shows pushes again from the next sign-in', async () => {
+    const { services, credentials, waitForRegistrations } = await signOutOffline();
+    act(() => services.network.setOnline(true));
+
+    await submitSignIn(credentials);
+
+    await waitForRegistrations(2);
+    expect(services.push.isMuted).toBe(false);
   });
 });
 

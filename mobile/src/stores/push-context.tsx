@@ -7,6 +7,7 @@ import { createPushService } from '@/notifications/push-service';
 import type { PushService } from '@/notifications/push-service';
 import { useServices } from '@/services/services-context';
 
+import { useLanguage } from './language-context';
 import { SessionStoreContext, useSession } from './session-context';
 
 const PushContext = createContext<PushService | null>(null);
@@ -20,6 +21,7 @@ export function PushProvider({ children }: PropsWithChildren): ReactElement {
   const { push, storage, createId } = useServices();
   const sessionStore = useRequiredContext(SessionStoreContext);
   const isSignedIn = useSession((state) => state.session !== null);
+  const language = useLanguage((state) => state.language);
   const [pushService] = useState(() =>
     createPushService({
       push,
@@ -44,10 +46,16 @@ export function PushProvider({ children }: PropsWithChildren): ReactElement {
     if (!isSignedIn) pushService.unregister().catch(ignoreFailure);
   }, [isSignedIn, pushService]);
 
+  // The server keeps sending after an offline sign-out, until the app next runs with a connection.
+  useEffect(() => {
+    push.setMuted(!isSignedIn).catch(ignoreFailure);
+  }, [isSignedIn, language, push]);
+
   // Registered whatever the permission, so that allowing it in Settings takes effect at once.
   useEffect(() => {
     if (!isSignedIn) return undefined;
-    const register = (token: string) => void pushService.register(token).catch(ignoreFailure);
+    const register = (token: string) =>
+      void pushService.register(token, language).catch(ignoreFailure);
     const registerCurrentToken = () => void push.getToken().then(register, ignoreFailure);
     registerCurrentToken();
     const unsubscribeFromTokens = push.onToken(register);
@@ -56,7 +64,7 @@ export function PushProvider({ children }: PropsWithChildren): ReactElement {
       unsubscribeFromTokens();
       unsubscribeFromResume();
     };
-  }, [isSignedIn, push, pushService]);
+  }, [isSignedIn, language, push, pushService]);
 
   return <PushContext value={pushService}>{children}</PushContext>;
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJobDetail, createInMemoryApi } from '@/dev/in-memory-api';
 import { findAndPressButton } from '@/dev/testing/new-job-actions';
@@ -121,5 +122,18 @@ describe('scanning live', () => {
     await findAndPressButton('Open Settings');
 
     expect(services.linking.openSettings).toHaveBeenCalled();
+  });
+
+  it('starts the camera on return from the settings with the permission granted', async () => {
+    const { services } = await openApp('/');
+    services.photos.deniedSources = ['camera'];
+    await findAndPressButton('Scan a barcode');
+    await findAndPressButton('Open Settings');
+    act(() => focusManager.setFocused(false));
+
+    services.photos.deniedSources = [];
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByTestId('barcode-camera')).toBeOnTheScreen();
   });
 });

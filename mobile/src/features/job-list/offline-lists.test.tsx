@@ -44,6 +44,16 @@ test('a cold start without a connection shows the saved rows and their time', as
   expect(screen.getByText(/^Last synced/)).toBeOnTheScreen();
 });
 
+test('a cold start shows the saved rows before any response', async () => {
+  const { job, services, restartApp } = await openJobs();
+  await waitForStoredCache(services.storage, job.ticket_number);
+  services.httpAdapter = () => new Promise(() => {});
+
+  await restartApp();
+
+  expect(await screen.findByText(job.ticket_number)).toBeOnTheScreen();
+});
+
 test('a list that was never loaded waits for the connection', async () => {
   const { job, setOnline } = await openJobs();
   await setOnline(false);

@@ -9,6 +9,7 @@ import { getErrorCodeMessage } from '@/localization';
 import type { JobDraft } from '@/stores/job-drafts';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
 
+import { CurrentVehicleProvider } from './current-vehicle-context';
 import { DiscardDraftButton } from './discard-draft-button';
 import { useJobForm } from './job-form';
 import type { JobPayload } from './job-form';
@@ -40,26 +41,28 @@ export function DraftEditor({ draft }: { draft: InitialDraft }): ReactElement {
   });
 
   return (
-    <JobFormScreen
-      form={form}
-      title={t('title')}
-      subtitle={t(`draft.${draftStatus}`)}
-      headerAccessory={draftStatus === 'saved' && <DiscardDraftButton localId={localId} />}
-      notice={
-        refusalCode && (
-          <Notice
-            tone="danger"
-            title={t('queue.refusedTitle')}
-            message={getErrorCodeMessage(refusalCode)}
-          />
-        )
-      }
-      // A blank form has no saved draft, so its id does not survive a restart.
-      photoTargetKey={returned ? `job:${localId}` : 'new-job'}
-      failedPhotoIds={returned?.failedPhotoIds}
-      submitLabel={t('submit')}
-      isBusy={enqueueJob.isPending || enqueueJob.isSuccess}
-      onSubmit={enqueueJob.mutate}
-    />
+    <CurrentVehicleProvider form={form}>
+      <JobFormScreen
+        form={form}
+        title={t('title')}
+        subtitle={t(`draft.${draftStatus}`)}
+        headerAccessory={draftStatus === 'saved' && <DiscardDraftButton localId={localId} />}
+        notice={
+          refusalCode && (
+            <Notice
+              tone="danger"
+              title={t('queue.refusedTitle')}
+              message={getErrorCodeMessage(refusalCode)}
+            />
+          )
+        }
+        // A blank form has no saved draft, so its id does not survive a restart.
+        photoTargetKey={draftStatus === 'saved' ? `job:${localId}` : 'new-job'}
+        failedPhotoIds={returned?.failedPhotoIds}
+        submitLabel={t('submit')}
+        isBusy={enqueueJob.isPending || enqueueJob.isSuccess}
+        onSubmit={enqueueJob.mutate}
+      />
+    </CurrentVehicleProvider>
   );
 }

@@ -2,7 +2,12 @@ import type { JobDetail } from '@sootline/api-client';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobDetail, buildStageEvent, createInMemoryApi } from '@/dev/in-memory-api';
-import { enterText, findAndPressButton } from '@/dev/testing/new-job-actions';
+import {
+  endAppInCamera,
+  enterText,
+  findAndPressButton,
+  takePhotos,
+} from '@/dev/testing/new-job-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 const NOTES_LABEL = 'Notes (optional)';
@@ -77,4 +82,77 @@ test('asks before the changes are discarded', async () => {
   await findAndPressButton('Back');
 
   expect(await screen.findByRole('button', { name: /^Discard/ })).toBeOnTheScreen();
+});
+
+describe('unsaved changes', () => {
+  const CARD_NAME = /Changes not saved yet/;
+
+  async function restartWithChanges() {
+    const app = await openEditor();
+    await takePhotos(1);
+    await app.restartApp();
+    return app;
+  }
+
+  test('are restored with the photo when Android ends the app in the camera', async () => {
+    await endAppInCamera(await openEditor());
+
+    await findAndPressButton(CARD_NAME);
+
+    expect(await screen.findByLabelText(NOTES_LABEL)).toHaveDisplayValue('Lamp stays on');
+    expect(await screen.findByLabelText('View or remove photo 1')).toBeOnTheScreen();
+  });
+
+  test('do not replace a later edit without a notice', async () => {
+    const { job } = await restartWithChanges();
+    Object.assign(job, { version: 2, make: 'Eicher' });
+
+    await findAndPressButton(CARD_NAME);
+
+    expect(await screen.findByText('This job has newer details')).toBeOnTheScreen();
+    expect(screen.getByLabelText(NOTES_LABEL)).toHaveDisplayValue('Lamp stays on');
+  });
+
+  test('do not open as a new job', async () => {
+    await restartWithChanges();
+
+    await findAndPressButton('New Job');
+
+    expect(await screen.findByLabelText(NOTES_LABEL)).toHaveDisplayValue('');
+  });
+
+  test('leave the phone when they are discarded', async () => {
+    const { services } = await restartWithChanges();
+    await findAndPressButton(CARD_NAME);
+    await screen.findByLabelText(NOTES_LABEL);
+
+    await findAndPressButton('Back');
+    await findAndPressButton(/^Discard/);
+
+    await screen.findByRole('button', { name: 'New Job' });
+    await waitFor(() => expect(screen.queryByText(CARD_NAME)).toBeNull());
+    expect(services.localFiles.listSavedPaths()).toEqual([]);
+  });
+
+  test('leave the phone when they are saved', async () => {
+    const { api, job, services } = await restartWithChanges();
+    api.stubResponse('PUT /jobs/:id', () => Object.assign(job, { notes: 'Lamp stays on' }));
+    await findAndPressButton(CARD_NAME);
+
+    await findAndPressButton('Save changes');
+
+    await screen.findByRole('button', { name: 'New Job' });
+    await waitFor(() => expect(screen.queryByText(CARD_NAME)).toBeNull());
+    expect(services.localFiles.listSavedPaths()).toEqual([]);
+  });
+
+  test('are not kept once they are typed back', async () => {
+    const { job, restartApp } = await openEditor();
+    await enterText(NOTES_LABEL, job.notes);
+
+    await restartApp();
+
+    await screen.findByText(job.ticket_number);
+    expect(screen.queryByText(CARD_NAME)).toBeNull();
+  });
 });

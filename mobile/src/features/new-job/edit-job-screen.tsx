@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui';
 import { useGoBackWhen } from '@/hooks/use-go-back-when';
 import { useIsOnline } from '@/hooks/use-is-online';
 
+import { DraftsLoader } from './drafts-loader';
 import { JobFormScreen } from './job-form-screen';
 import { useJobEditor } from './use-job-editor';
 import type { JobEditor } from './use-job-editor';
@@ -31,7 +32,7 @@ function EditNotices({ job, editor }: { job: JobDetail; editor: JobEditor }): Re
           tone="warning"
           title={t('edit.otherEditTitle')}
           message={t('edit.otherEditMessage')}
-          action={{ label: t('edit.loadLatest'), onPress: editor.loadLatestValues }}
+          action={{ label: t('edit.loadLatest'), onPress: editor.discardChanges }}
         />
       )}
       {job.status === 'Rejected' && rejection && (
@@ -71,12 +72,21 @@ function EditJobForm({ job }: { job: JobDetail }): ReactElement {
         isBusy={editor.isSaving || editor.isDone}
         onSubmit={editor.saveJob}
       />
-      <DiscardChangesDialog hasChanges={editor.hasChanges && !editor.isDone} />
+      <DiscardChangesDialog
+        hasChanges={editor.hasChanges && !editor.isDone}
+        onDiscard={editor.discardChanges}
+      />
     </>
   );
 }
 
 export function EditJobScreen(): ReactElement {
   const { t } = useTranslation('new-job');
-  return <JobLoader title={t('edit.title')}>{(job) => <EditJobForm job={job} />}</JobLoader>;
+  const title = t('edit.title');
+
+  return (
+    <DraftsLoader title={title}>
+      {() => <JobLoader title={title}>{(job) => <EditJobForm job={job} />}</JobLoader>}
+    </DraftsLoader>
+  );
 }

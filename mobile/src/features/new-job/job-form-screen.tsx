@@ -8,9 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, Screen, useGoBack } from '@/components/ui';
 import type { ScreenScrollView } from '@/components/ui';
 import { formatNumber } from '@/lib/format';
+import { useServices } from '@/services/services-context';
 import type { JobFormValues } from '@/stores/job-form-values';
 import { useIsImportingPhotos } from '@/stores/submission-queue-context';
 
+import { useCurrentVehicle } from './current-vehicle-context';
 import { FiltersSection } from './filters-section';
 import { findDuplicateSerials } from './job-form';
 import type { JobForm, JobPayload } from './job-form';
@@ -18,7 +20,6 @@ import { findLowReading } from './low-reading';
 import type { LowReading } from './low-reading';
 import { NotesSection } from './notes-section';
 import { PhotosSection } from './photos-section';
-import { useKnownVehicles } from './use-known-vehicles';
 import { VehicleSection } from './vehicle-section';
 
 interface JobFormScreenProps {
@@ -47,8 +48,8 @@ export function JobFormScreen(props: JobFormScreenProps): ReactElement {
   const goBack = useGoBack();
   const scrollRef = useRef<ScreenScrollView>(null);
   const isImportingPhotos = useIsImportingPhotos();
-  // An edited job is its vehicle's last job, and a correction may well lower its reading.
-  const knownVehicles = useKnownVehicles(form, !editedJob);
+  const { haptics } = useServices();
+  const vehicle = useCurrentVehicle();
   const [unconfirmed, setUnconfirmed] = useState<LowReading & { payload: JobPayload }>();
   // With `compute`, a keystroke renders this component only when the result changes.
   const duplicateOfIndexes = useWatch({
@@ -57,13 +58,13 @@ export function JobFormScreen(props: JobFormScreenProps): ReactElement {
     compute: findDuplicateSerials,
   });
 
-  // The form scrolls to an invalid input by focusing it, and the photos have no input.
-  function revealPhotoError(errors: FieldErrors<JobFormValues>): void {
+  function revealErrors(errors: FieldErrors<JobFormValues>): void {
+    haptics.notifyError();
+    // The form scrolls to an invalid input by focusing it, and the photos have no input.
     if (errors.photos && Object.keys(errors).length === 1) scrollRef.current?.scrollToEnd();
   }
 
   function submitUnlessReadingIsLow(payload: JobPayload): void {
-    const vehicle = knownVehicles.current;
     const lowReading = vehicle && findLowReading(payload, form.getValues('hasNoOdometer'), vehicle);
     if (lowReading) setUnconfirmed({ ...lowReading, payload });
     else onSubmit(payload);
@@ -100,12 +101,12 @@ export function JobFormScreen(props: JobFormScreenProps): ReactElement {
           label={props.submitLabel}
           isDisabled={blockedReason !== undefined}
           isBusy={props.isBusy}
-          onPress={() => form.handleSubmit(submitUnlessReadingIsLow, revealPhotoError)()}
+          onPress={() => form.handleSubmit(submitUnlessReadingIsLow, revealErrors)()}
         />
       }
     >
       {props.notice}
-      <VehicleSection form={form} knownVehicles={knownVehicles} />
+      <VehicleSection form={form} hasSuggestions={!editedJob} />
       <FiltersSection form={form} duplicateOfIndexes={duplicateOfIndexes} jobId={editedJob?.id} />
       <PhotosSection
         form={form}

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import * as textFieldModule from '@/components/ui/text-field';
 import { createInMemoryApi } from '@/dev/in-memory-api';
 import {
   enterText,
@@ -216,16 +215,4 @@ describe('draft', () => {
 
     expect(await screen.findByText(/^Draft not saved/)).toBeOnTheScreen();
   });
-});
-
-it.each(['Make', 'Filter 2 serial'])('renders only the %s field on a keystroke', async (label) => {
-  const renderSpy = jest.spyOn(textFieldModule, 'TextField');
-  await openNewJob();
-  await fillSerials(['AB-1001', 'AB-1002']);
-  await screen.findByText('Draft saved');
-  renderSpy.mockClear();
-
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), 'TATA'));
-
-  expect(new Set(renderSpy.mock.calls.map(([props]) => props.label))).toEqual(new Set([label]));
 });

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobLoader } from '@/components/job-loader';
-import { Screen, SkeletonCards, useGoBack } from '@/components/ui';
 import { useServices } from '@/services/services-context';
-import { useEditableDraftIds, useSubmissionStores } from '@/stores/submission-queue-context';
+import { useSubmissionStores } from '@/stores/submission-queue-context';
 
 import { DraftEditor } from './draft-editor';
 import type { InitialDraft } from './draft-editor';
+import { DraftsLoader } from './drafts-loader';
 import { createBlankValues, createRepeatValues } from './form-values';
 
 function SavedDraftEditor({ editableDraftIds }: { editableDraftIds: string[] }): ReactElement {
@@ -22,7 +22,7 @@ function SavedDraftEditor({ editableDraftIds }: { editableDraftIds: string[] }):
   const [draft] = useState((): InitialDraft => {
     const editableDrafts = drafts.state
       .getState()
-      .value.filter(({ localId }) => editableDraftIds.includes(localId));
+      .value.filter(({ localId, edit }) => !edit && editableDraftIds.includes(localId));
     return (
       editableDrafts.find(({ localId }) => localId === draftId) ??
       editableDrafts.find(({ returned }) => !returned) ?? {
@@ -51,17 +51,14 @@ function RepeatDraftEditor({ job }: { job: JobDetail }): ReactElement {
  */
 export function NewJobScreen(): ReactElement {
   const { t } = useTranslation('new-job');
-  const goBack = useGoBack();
   const { jobId } = useLocalSearchParams<{ jobId?: string }>();
-  const editableDraftIds = useEditableDraftIds();
 
   if (jobId) {
     return <JobLoader title={t('title')}>{(job) => <RepeatDraftEditor job={job} />}</JobLoader>;
   }
-  if (editableDraftIds) return <SavedDraftEditor editableDraftIds={editableDraftIds} />;
   return (
-    <Screen title={t('title')} onBack={goBack}>
-      <SkeletonCards />
-    </Screen>
+    <DraftsLoader title={t('title')}>
+      {(draftIds) => <SavedDraftEditor editableDraftIds={draftIds} />}
+    </DraftsLoader>
   );
 }

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createInMemoryApi } from '@/dev/in-memory-api';
+import { buildJobDetail, createInMemoryApi } from '@/dev/in-memory-api';
 import {
+  endAppInCamera,
+  enterText,
   fillVehicle,
   findAndPressButton,
   selectPhotoSource,
@@ -92,11 +94,7 @@ describe('when Android ends the app while the camera is open', () => {
     const app = await openNewJob();
     await fillVehicle();
     await takePhotos(1);
-    const selectSpy = jest.spyOn(app.services.photos, 'selectPhotos');
-    app.services.photos.interruptNextSelection();
-    await selectPhotoSource('Take photo');
-    await waitFor(() => expect(selectSpy).toHaveBeenCalled());
-    await app.restartApp();
+    await endAppInCamera(app);
     return app;
   }
 
@@ -118,6 +116,32 @@ describe('when Android ends the app while the camera is open', () => {
 
     await screen.findByRole('button', { name: 'Submit' });
     expect(countPhotos()).toBe(2);
+  });
+
+  it("does not add the photo to another vehicle's draft", async () => {
+    const api = createInMemoryApi();
+    const job = buildJobDetail({ status: 'Closed' });
+    api.jobs.push(job);
+    const app = await renderApp({ api, credentials: api.addUser(), url: '/jobs/new' });
+    await enterText('Registration', 'KA 51 AF 7710');
+    await app.restartApp(`/jobs/new?jobId=${job.id}`);
+    await enterText('Odometer', '1,90,000');
+    await screen.findByText('Draft saved');
+    await endAppInCamera(app);
+
+    await findAndPressButton(/KA 51 AF 7710/);
+    await findAndPressButton('Back');
+    await findAndPressButton(job.vehicle_registration);
+
+    await waitFor(() => expect(countPhotos()).toBe(1));
+  });
+
+  it('adds the photo to the next blank form when nothing was typed', async () => {
+    await endAppInCamera(await openNewJob());
+
+    await findAndPressButton('New Job');
+
+    await waitFor(() => expect(countPhotos()).toBe(1));
   });
 
   it('keeps the photo through another restart before the form is opened', async () => {

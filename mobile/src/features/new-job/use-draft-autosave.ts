@@ -1,6 +1,8 @@
-import { useLayoutEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import type { DraftEdit } from '@/stores/job-drafts';
+import type { JobFormValues } from '@/stores/job-form-values';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
 
 import type { JobForm } from './job-form';
@@ -8,12 +10,19 @@ import type { JobForm } from './job-form';
 export type DraftStatus = 'new' | 'saved' | 'notSaved';
 
 /** Save the form as the draft `localId` on each change, without rendering the caller each time. */
-export function useDraftAutosave(form: JobForm, localId: string): DraftStatus {
+export function useDraftAutosave(form: JobForm, localId: string, edit?: DraftEdit): DraftStatus {
   const { drafts } = useSubmissionStores();
   const isSaved = useStore(drafts.state, ({ value }) =>
     value.some((draft) => draft.localId === localId),
   );
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+  const saveValues = useEffectEvent((values: JobFormValues) => {
+    drafts.saveDraft(localId, values, edit).then(
+      () => setHasSaveFailed(false),
+      () => setHasSaveFailed(true),
+    );
+  });
 
   // A layout effect subscribes before the photo picker's effect adds a recovered photo.
   useLayoutEffect(() => {
@@ -26,13 +35,10 @@ export function useDraftAutosave(form: JobForm, localId: string): DraftStatus {
         if (json === lastJson) return;
         lastJson = json;
         // Parsed to a copy, because the form mutates `values`.
-        drafts.saveDraft(localId, JSON.parse(json)).then(
-          () => setHasSaveFailed(false),
-          () => setHasSaveFailed(true),
-        );
+        saveValues(JSON.parse(json));
       },
     });
-  }, [form, drafts, localId]);
+  }, [form]);
 
   if (hasSaveFailed) return 'notSaved';
   return isSaved ? 'saved' : 'new';

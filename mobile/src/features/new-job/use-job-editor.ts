@@ -7,14 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui';
 import { useJobAction } from '@/hooks/job-queries';
 import { getErrorMessage } from '@/localization';
-import type { LocalFileService } from '@/services/local-files';
-import { uploadLocalPhoto } from '@/services/local-photos';
+import { deleteLocalPhotos, uploadLocalPhoto } from '@/services/local-photos';
 import { useServices } from '@/services/services-context';
+import { areJobFormValuesEqual } from '@/stores/job-form-values';
+import { useSubmissionStores } from '@/stores/submission-queue-context';
 
 import { createEditValues, listPhotoIds } from './form-values';
 import { useJobForm } from './job-form';
 import type { JobForm, JobPayload } from './job-form';
 import { showFieldErrors } from './refusal-errors';
+import { useDraftAutosave } from './use-draft-autosave';
 
 export interface JobEditor {
   form: JobForm;
@@ -23,23 +25,31 @@ export interface JobEditor {
   hasOtherEdit: boolean;
   isSaving: boolean;
   isDone: boolean;
-  /** Replace the form's values with the job's current ones. */
-  loadLatestValues: () => void;
+  /** Replace the form's values with the job's current ones, and delete the draft. */
+  discardChanges: () => void;
   /** Save over the job as it is now shown, and resubmit it if it is Rejected. */
   saveJob: (payload: JobPayload) => Promise<void>;
 }
 
-function deletePhotoFiles(form: JobForm, localFiles: LocalFileService): void {
-  for (const { path } of form.getValues('photos')) void localFiles.deleteFile(path);
-}
-
-/** An edit is sent at once and never queued: by the time a queue sent it, it could be too late. */
+/**
+ * An edit is kept as a draft, but never queued: by the time a queue sent it, it could be too late.
+ * Call this once the drafts are loaded.
+ */
 export function useJobEditor(job: JobDetail): JobEditor {
   const { t } = useTranslation('new-job');
   const { localFiles } = useServices();
   const latestValues = createEditValues(job);
-  const form = useJobForm(latestValues);
-  const { isDirty, defaultValues } = useFormState({ control: form.control });
+  const { drafts } = useSubmissionStores();
+  // Not the job's id, which still names its queued draft after a lost response.
+  const localId = `edit:${job.id}`;
+  const [restoredDraft, setRestoredDraft] = useState(() =>
+    drafts.state.getState().value.find((draft) => draft.localId === localId),
+  );
+  const [baseValues, setBaseValues] = useState(restoredDraft?.edit?.baseValues ?? latestValues);
+  const form = useJobForm(restoredDraft?.payload ?? latestValues);
+  useDraftAutosave(form, localId, { jobId: job.id, baseValues });
+  const { isDirty } = useFormState({ control: form.control });
+  const hasChanges = isDirty || restoredDraft !== undefined;
   const [progress, setProgress] = useState<'editing' | 'saving' | 'done'>('editing');
 
   const resubmit = useJobAction(job, resubmitJob);
@@ -52,18 +62,19 @@ export function useJobEditor(job: JobDetail): JobEditor {
     return editJob(client, jobId, body);
   });
 
-  useEffect(() => () => deletePhotoFiles(form, localFiles), [form, localFiles]);
-
   function resetForm(sourceJob: JobDetail): void {
-    deletePhotoFiles(form, localFiles);
-    form.reset(createEditValues(sourceJob));
+    const values = createEditValues(sourceJob);
+    void deleteLocalPhotos(localFiles, form.getValues('photos'));
+    setRestoredDraft(undefined);
+    setBaseValues(values);
+    form.reset(values);
+    void drafts.deleteDraft(localId);
   }
 
-  const hasOtherEdit =
-    progress === 'editing' && JSON.stringify(latestValues) !== JSON.stringify(defaultValues);
+  const hasOtherEdit = progress === 'editing' && !areJobFormValuesEqual(latestValues, baseValues);
 
   const followOtherEdit = useEffectEvent(() => {
-    if (!isDirty) return resetForm(job);
+    if (!hasChanges) return resetForm(job);
     // The server has deleted the images that the other edit removed.
     const imageIds = form
       .getValues('uploadedImageIds')
@@ -96,11 +107,11 @@ export function useJobEditor(job: JobDetail): JobEditor {
 
   return {
     form,
-    hasChanges: isDirty,
+    hasChanges,
     hasOtherEdit,
     isSaving: progress === 'saving',
     isDone: progress === 'done',
-    loadLatestValues: () => resetForm(job),
+    discardChanges: () => resetForm(job),
     saveJob,
   };
 }

@@ -9,29 +9,27 @@ import { useApiClient } from '@/stores/account-context';
 
 import type { JobForm } from './job-form';
 
-export interface KnownVehicles {
+interface KnownVehicles {
   /** The vehicles whose registration contains the typed text, the latest submitted first. */
   matches: Vehicle[];
   /** The vehicle with exactly the typed registration. */
   current: Vehicle | undefined;
 }
 
-function useVehicleSearch(search: string, isEnabled: boolean): Vehicle[] | undefined {
+function useVehicleSearch(search: string): Vehicle[] | undefined {
   const client = useApiClient();
-  const { data } = useQuery({
+  return useQuery({
     queryKey: ['jobs', 'vehicles', search],
     queryFn: async () => (await listVehicles(client, { search })).results,
-    enabled: isEnabled,
     meta: { isPersisted: search === '' },
-  });
-  return isEnabled ? data : undefined;
+  }).data;
 }
 
 /** Look up the form's registration among the vehicles of the organisation's earlier jobs. */
-export function useKnownVehicles(form: JobForm, isEnabled: boolean): KnownVehicles {
+export function useKnownVehicles(form: JobForm): KnownVehicles {
   const registration = useWatch({ control: form.control, name: 'vehicleRegistration' });
-  const recentVehicles = useVehicleSearch('', isEnabled);
-  const foundVehicles = useVehicleSearch(useDebouncedSearch(registration), isEnabled);
+  const recentVehicles = useVehicleSearch('');
+  const foundVehicles = useVehicleSearch(useDebouncedSearch(registration));
 
   // The recent vehicles answer while a search is pending, and offline.
   const matches = (foundVehicles ?? recentVehicles ?? []).filter((vehicle) =>

@@ -3,19 +3,20 @@ import type { ReactElement } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button, Card, FormTextField, Icon, Column, Row, SwitchField, Text } from '@/components/ui';
 import { formatNumber, joinDetails } from '@/lib/format';
 import { spacing } from '@/theme';
 
+import { useCurrentVehicle } from './current-vehicle-context';
 import { parseVehicle, VEHICLE_FIELDS } from './job-form';
 import type { JobForm } from './job-form';
-import type { KnownVehicles } from './use-known-vehicles';
 import { VehicleSuggestions } from './vehicle-suggestions';
 
 interface VehicleSectionProps {
   form: JobForm;
-  knownVehicles: KnownVehicles;
+  hasSuggestions: boolean;
 }
 
 function VehicleSummary(props: { form: JobForm; onEdit: () => void }): ReactElement | null {
@@ -54,7 +55,8 @@ function VehicleSummary(props: { form: JobForm; onEdit: () => void }): ReactElem
 }
 
 function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): ReactElement {
-  const { form, knownVehicles, onDone } = props;
+  const { form, hasSuggestions, onDone } = props;
+  const currentVehicle = useCurrentVehicle();
   const { t } = useTranslation(['new-job', 'common']);
   const { field: noOdometerField } = useController({
     control: form.control,
@@ -92,7 +94,7 @@ function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): Rea
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <VehicleSuggestions form={form} knownVehicles={knownVehicles} />
+      {hasSuggestions && <VehicleSuggestions form={form} />}
       <Row wrap gap="md" style={styles.fieldRow}>
         <FormTextField
           form={form}
@@ -129,7 +131,7 @@ function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): Rea
             nextField="engineHours"
             label={t('vehicle.odometer')}
             suffix={t('vehicle.odometerUnit')}
-            hint={getReadingHint(knownVehicles.current?.odometer_km)}
+            hint={getReadingHint(currentVehicle?.odometer_km)}
             inputMode="numeric"
             style={styles.halfField}
           />
@@ -146,7 +148,7 @@ function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): Rea
         name="engineHours"
         label={t(hasNoOdometer ? 'vehicle.engineHours' : 'vehicle.engineHoursOptional')}
         suffix={t('vehicle.engineHoursUnit')}
-        hint={getReadingHint(knownVehicles.current?.engine_hours)}
+        hint={getReadingHint(currentVehicle?.engine_hours)}
         inputMode="numeric"
         returnKeyType="done"
         onSubmitEditing={onDone}
@@ -156,7 +158,7 @@ function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): Rea
 }
 
 /** A vehicle that is already valid starts as a summary. An error in it opens the fields. */
-export function VehicleSection({ form, knownVehicles }: VehicleSectionProps): ReactElement {
+export function VehicleSection({ form, hasSuggestions }: VehicleSectionProps): ReactElement {
   const [isCollapsed, setIsCollapsed] = useState(() => Boolean(parseVehicle(form.getValues())));
   const { errors } = useFormState({ control: form.control, name: VEHICLE_FIELDS });
   if (isCollapsed && VEHICLE_FIELDS.some((name) => errors[name])) setIsCollapsed(false);
@@ -166,9 +168,11 @@ export function VehicleSection({ form, knownVehicles }: VehicleSectionProps): Re
   }
 
   return isCollapsed ? (
-    <VehicleSummary form={form} onEdit={() => setIsCollapsed(false)} />
+    <Animated.View entering={FadeIn}>
+      <VehicleSummary form={form} onEdit={() => setIsCollapsed(false)} />
+    </Animated.View>
   ) : (
-    <VehicleFields form={form} knownVehicles={knownVehicles} onDone={collapseIfValid} />
+    <VehicleFields form={form} hasSuggestions={hasSuggestions} onDone={collapseIfValid} />
   );
 }
 

@@ -12,17 +12,12 @@ import { colors, radii, spacing } from '@/theme';
 
 import { copyFilterValues, getVehicleValues } from './form-values';
 import type { JobForm } from './job-form';
-import type { KnownVehicles } from './use-known-vehicles';
+import { useKnownVehicles } from './use-known-vehicles';
 
 const MAX_SUGGESTION_COUNT = 3;
 
-interface VehicleSuggestionsProps {
-  form: JobForm;
-  knownVehicles: KnownVehicles;
-}
-
-export function VehicleSuggestions(props: VehicleSuggestionsProps): ReactElement | null {
-  const { form, knownVehicles } = props;
+export function VehicleSuggestions({ form }: { form: JobForm }): ReactElement | null {
+  const knownVehicles = useKnownVehicles(form);
   const { t } = useTranslation(['new-job', 'common']);
   const { createId, haptics } = useServices();
   const [suggestedSerials, setSuggestedSerials] = useState<string[]>([]);

@@ -31,6 +31,7 @@ export const deviceScanner: ScannerService = {
   // iOS finds only QR codes in a still image.
   readBarcodes: async (uri) => (await scanFromURLAsync(uri, BARCODE_TYPES)).map(getContent),
   readText: extractTextFromImage,
+  hasCameraPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   requestCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
   BarcodeCamera,
 };

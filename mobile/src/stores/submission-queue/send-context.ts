@@ -5,6 +5,7 @@ import type { LocalFileService } from '@/services/local-files';
 import { uploadLocalPhoto } from '@/services/local-photos';
 import type { PhotoUpload } from '@/services/local-photos';
 
+import { requireResponseId } from './handler-steps';
 import type { SendContext } from './item-handler';
 import type { QueuedPhoto, QueueItem, QueueItemProgress } from './queue-item';
 
@@ -40,10 +41,11 @@ export function createSendContext(item: QueueItem, dependencies: Dependencies): 
     }
     setUploadProgress({ photoId, fraction: 0 });
     try {
-      await uploadLocalPhoto(client, localFiles, upload, {
+      const image = await uploadLocalPhoto(client, localFiles, upload, {
         signal,
         onUploadProgress: ({ progress = 0 }) => setUploadProgress({ photoId, fraction: progress }),
       });
+      requireResponseId(image, photoId);
       await setPhotoStatus([photoId], 'sent');
     } finally {
       setUploadProgress(null);

@@ -226,6 +226,15 @@ it('keeps a job when a captive portal answers its submission with 200', async ()
   expect(listItems()).toHaveLength(1);
 });
 
+it('does not count a photo as sent when a captive portal answers its upload with 200', async () => {
+  const { api, submitSample, listItems } = await createFixture();
+  api.stubResponse('POST /jobs/:id/images', () => '<html>Sign in to this network</html>');
+
+  await submitSample();
+
+  expect(listItems()[0].photos).toMatchObject([{ status: 'failed' }]);
+});
+
 it('queues a draft once when it is submitted twice', async () => {
   const { queue, services, submitDraft, listItems } = await createFixture();
   queue.pause();

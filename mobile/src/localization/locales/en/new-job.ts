@@ -36,6 +36,7 @@ export const newJob = {
     saved: 'Draft saved',
     notSaved: 'Draft not saved. Free some storage on this phone.',
     continue: 'Continue this draft',
+    continueEdit: 'Changes not saved yet',
     needsApproval: 'Kept until your company is approved',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',

@@ -31,6 +31,7 @@ const kinds = {
 
 export const updates = {
   title: 'Updates',
+  androidMutedChannelName: 'Signed-out accounts',
   androidChannelName: 'Job and account updates',
   unreadCount: '{{unreadCount}} unread',
   allRead: 'Nothing unread',

@@ -1,5 +1,6 @@
 export const updates = {
   title: 'अपडेट',
+  androidMutedChannelName: 'साइन आउट किए गए अकाउंट',
   androidChannelName: 'जॉब और अकाउंट के अपडेट',
   unreadCount: '{{unreadCount}} बिना पढ़े',
   allRead: 'सब पढ़ लिए',
