@@ -2,6 +2,7 @@ from collections.abc import Iterable, Sequence
 from typing import Any
 
 from django.core.exceptions import ValidationError
+from django.db import DataError
 from django.db.models import QuerySet
 from django.http import QueryDict
 from rest_framework.exceptions import NotFound
@@ -33,7 +34,7 @@ class OpaqueCursorPagination(CursorPagination):
     ) -> list[Any] | None:
         try:
             return super().paginate_queryset(queryset, request, view)
-        except (NotFound, ValidationError, ValueError) as error:
+        except (DataError, NotFound, ValidationError, ValueError) as error:
             raise InvalidFieldError(
                 field="cursor", code="invalid", detail="cursor is not a value of `next`."
             ) from error

@@ -35,3 +35,11 @@ def test_unwritable_media_directory_returns_503(oem_client, settings):
     response = oem_client.post(f"/api/jobs/{uuid4()}/images", body, format="multipart")
 
     assert_error(response, 503, "storage_unavailable")
+
+
+def test_error_that_quotes_a_lone_surrogate_is_rendered(admin_client):
+    path = f"/api/employees/{uuid4()}"
+
+    response = admin_client.patch(path, r'{"role": "\ud800"}', content_type="application/json")
+
+    assert_error(response, 400, "invalid_choice", "role")

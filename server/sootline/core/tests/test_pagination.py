@@ -34,3 +34,13 @@ def test_invalid_cursor_returns_400(admin_client, cursor):
     response = admin_client.get("/api/organisations", {"cursor": cursor})
 
     assert_error(response, 400, "invalid", "cursor")
+
+
+@pytest.mark.parametrize(
+    ("path", "position"),
+    [("/api/jobs", b"p=2026-01-01T00:00:00-23:00"), ("/api/filters", b"p=%00")],
+)
+def test_cursor_that_postgresql_refuses_returns_400(admin_client, path, position):
+    response = admin_client.get(path, {"cursor": b64encode(position).decode()})
+
+    assert_error(response, 400, "invalid", "cursor")
