@@ -35,6 +35,12 @@ class AccountDeactivatedError(APIException):
     default_detail = "The account is deactivated."
 
 
+class AccountRemovedError(APIException):
+    status_code = status.HTTP_401_UNAUTHORIZED
+    default_code = "account_removed"
+    default_detail = "The user was removed from the organisation."
+
+
 class TemporaryPasswordExpiredError(APIException):
     status_code = status.HTTP_401_UNAUTHORIZED
     default_code = "temporary_password_expired"

@@ -1,3 +1,4 @@
+import re
 from uuid import UUID
 
 from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet
@@ -8,6 +9,20 @@ from sootline.accounts.errors import OwnerRequiredError
 from sootline.accounts.models import Invitation, Organisation, OrganisationStatus, User
 from sootline.core.gstin import normalize_gstin
 from sootline.core.roles import EMPLOYEE_ROLES, Role
+from sootline.jobs.search import normalize_typed_text
+
+PHONE_SEPARATORS = re.compile(r"[\s()+.-]")
+# Fewer digits would match most numbers. A country code or trunk prefix precedes the last ten.
+PHONE_SEARCH_PATTERN = re.compile(r"[0-9]*?([0-9]{5,10})")
+
+
+def build_person_condition(search: str) -> Q:
+    """Match a user's name or e-mail address, or the phone number if `search` looks like one."""
+    condition = Q(name__icontains=search) | Q(email__icontains=search)
+    digits = PHONE_SEPARATORS.sub("", normalize_typed_text(search))
+    if match := PHONE_SEARCH_PATTERN.fullmatch(digits):
+        condition |= Q(phone__contains=match[1])
+    return condition
 
 
 def get_visible_organisations(*, actor: User) -> QuerySet[Organisation]:
@@ -31,6 +46,11 @@ def is_gstin_approved(gstin: str) -> bool:
     return Organisation.objects.filter(gstin=gstin, status=OrganisationStatus.APPROVED).exists()
 
 
+def filter_resettable_users(*, email: str) -> QuerySet[User]:
+    """A removed colleague can reset a password too, because deleting the account needs it."""
+    return User.objects.filter(Q(is_active=True) | Q(role=Role.OEM), email=email)
+
+
 def list_organisations(
     *, actor: User, status: str | None = None, search: str = ""
 ) -> QuerySet[Organisation]:
@@ -39,7 +59,7 @@ def list_organisations(
     if status:
         organisations = organisations.filter(status=status)
     if search:
-        contacts = User.objects.filter(Q(name__icontains=search) | Q(email__icontains=search))
+        contacts = User.objects.filter(build_person_condition(search))
         organisations = organisations.filter(
             Q(name__icontains=search)
             | Q(gstin__contains=normalize_gstin(search) or search)
@@ -86,9 +106,7 @@ def list_employees(
     employees = User.objects.filter(role__in=[role] if role else EMPLOYEE_ROLES)
     if search:
         employees = employees.filter(
-            Q(name__icontains=search)
-            | Q(email__icontains=search)
-            | Q(centre__name__icontains=search)
+            build_person_condition(search) | Q(centre__name__icontains=search)
         )
     if centre_id:
         employees = employees.filter(centre_id=centre_id)

@@ -27,7 +27,8 @@ class AddressThrottle(SimpleRateThrottle):
     failure_errors: tuple[type[Exception], ...] = ()
 
     def get_subject(self, request: Request) -> str:
-        return self.get_ident(request)
+        # A connection through a Unix socket has no address.
+        return self.get_ident(request) or ""
 
     def get_cache_key(self, request: Request, view: APIView) -> str:
         subject = self.get_subject(request).encode(errors="replace")

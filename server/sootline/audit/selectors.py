@@ -39,8 +39,8 @@ def list_audit_entries(
     return entries.select_related("actor", "content_type").order_by("-id")
 
 
-def get_known_phones(*, user: User) -> set[str]:
-    """Return the user's current phone number and every former one."""
-    changes = LogEntry.objects.get_for_object(user).values_list("changes__phone", flat=True)
-    phones = {phone for change in changes if change for phone in change}
-    return {phone for phone in (*phones, user.phone) if phone}
+def get_known_values(*, user: User, field: str) -> set[str]:
+    """Return the current value of the user's `field` and every former one, without blanks."""
+    changes = LogEntry.objects.get_for_object(user).values_list(f"changes__{field}", flat=True)
+    former_values = [value for change in changes if change for value in change]
+    return {value for value in (*former_values, getattr(user, field)) if value}

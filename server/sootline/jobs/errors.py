@@ -50,8 +50,8 @@ class FileTooLargeError(PayloadTooLargeError):
 class TooManyPixelsError(PayloadTooLargeError):
     default_code = "too_many_pixels"
 
-    def __init__(self, *, max_pixels: int) -> None:
-        super().__init__(f"The image has more than {max_pixels} pixels.")
+    def __init__(self, *, max_pixels: int, max_side: int) -> None:
+        super().__init__(f"The image has more than {max_pixels} pixels, or {max_side} on a side.")
 
 
 class MissingRequirementsError(UnprocessableError):

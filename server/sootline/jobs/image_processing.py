@@ -1,22 +1,25 @@
-"""Validation and re-encoding of uploaded images."""
+"""Re-encoding of uploaded images. A child process imports this module, so it uses no Django."""
 
-import struct
+from concurrent.futures import ProcessPoolExecutor, ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
+from multiprocessing import get_context
+from threading import Lock
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import Image, ImageOps
 
-from sootline.core.errors import InvalidFieldError
-from sootline.jobs.errors import TooManyPixelsError
-from sootline.jobs.limits import MAX_IMAGE_PIXELS
+from sootline.jobs.limits import MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_STORED_SIZE = (2000, 2000)
+MAX_STORED_SIDE = 2000
 JPEG_QUALITY = 80
-
 MAX_THUMBNAIL_BYTES = 20_000
 # (longest side, JPEG quality), best first. The last fits the limit even for random noise.
 THUMBNAIL_SETTINGS = ((400, 70), (320, 60), (256, 50), (160, 50))
+
+# Each request has its own thread. These keep simultaneous uploads from multiplying the memory.
+small_image_executor = ThreadPoolExecutor(max_workers=1)
+large_image_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -28,49 +31,62 @@ class ProcessedImage:
 
 
 def process_image(content: bytes) -> ProcessedImage:
-    """Convert an upload to an upright JPEG of at most 2000 px, without metadata."""
-    try:
-        image = decode_image(content)
-    except UnidentifiedImageError as error:
-        raise InvalidFieldError(
-            field="file",
-            code="unsupported_image_format",
-            detail="file is not a JPEG, PNG or WebP image.",
-        ) from error
-    except Image.DecompressionBombError as error:
-        raise TooManyPixelsError(max_pixels=MAX_IMAGE_PIXELS) from error
-    except (OSError, SyntaxError, TypeError, ValueError, struct.error) as error:
-        raise InvalidFieldError(
-            field="file", code="invalid_image", detail="The image is truncated or corrupt."
-        ) from error
+    """Convert an upload to an upright JPEG of at most 2000 px, without metadata.
+
+    The app sends nothing larger than that. A larger image can take hundreds of megabytes to
+    decode, so a child process converts it, and the memory returns to the system when it exits.
+    """
+    width, height = read_image_size(content)
+    if width * height > MAX_IMAGE_PIXELS or max(width, height) > MAX_IMAGE_SIDE:
+        raise Image.DecompressionBombError(f"The image has {width}x{height} pixels.")
+    if max(width, height) <= MAX_STORED_SIDE:
+        return small_image_executor.submit(convert_image, content).result()
+    with large_image_lock, ProcessPoolExecutor(1, get_context("spawn")) as executor:
+        return executor.submit(convert_image, content).result()
+
+
+def read_image_size(content: bytes) -> tuple[int, int]:
+    """Read the header only, without decoding a pixel."""
+    return Image.open(BytesIO(content), formats=ACCEPTED_FORMATS).size
+
+
+def convert_image(content: bytes) -> ProcessedImage:
+    image = decode_image(content)
     return ProcessedImage(encode_jpeg(image, JPEG_QUALITY), encode_thumbnail(image), *image.size)
 
 
 def decode_image(content: bytes) -> Image.Image:
-    # `open` reads only the header, so the size is checked before any pixel is allocated.
     image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
-    if image.width * image.height > MAX_IMAGE_PIXELS:
-        raise TooManyPixelsError(max_pixels=MAX_IMAGE_PIXELS)
-    image.draft("RGB", MAX_STORED_SIZE)
+    image.draft("RGB", (MAX_STORED_SIDE, MAX_STORED_SIDE))
     if image.mode == "I;16":
         # `convert` clips 16-bit grey to white unless it is scaled first.
         image = image.point(lambda level: level / 256).convert("L")
     if image.mode not in ("RGB", "RGBA"):
         image = image.convert("RGBA")
-    image.thumbnail(MAX_STORED_SIZE)
+    image = shrink_image(image, MAX_STORED_SIDE)
     ImageOps.exif_transpose(image, in_place=True)
+    if image.mode == "RGBA":
+        canvas = Image.new("RGB", image.size, "white")
+        canvas.paste(image, mask=image)
+        return canvas
+    # The encoder would copy a comment from here.
+    image.info.clear()
+    return image
 
-    # A new image inherits no EXIF, XMP or comment, and is white where the upload is transparent.
-    canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(image, mask=image if image.mode == "RGBA" else None)
-    return canvas
+
+def shrink_image(image: Image.Image, max_side: int) -> Image.Image:
+    """Fit `image` into a square. Pillow's `thumbnail` can round the shorter side to zero."""
+    scale = max_side / max(image.size)
+    if scale >= 1:
+        return image
+    width, height = (max(1, round(side * scale)) for side in image.size)
+    return image.resize((width, height), reducing_gap=2)
 
 
 def encode_thumbnail(image: Image.Image) -> bytes:
-    thumbnail = image.copy()
     for side, quality in THUMBNAIL_SETTINGS:
-        thumbnail.thumbnail((side, side))
-        content = encode_jpeg(thumbnail, quality)
+        image = shrink_image(image, side)
+        content = encode_jpeg(image, quality)
         if len(content) <= MAX_THUMBNAIL_BYTES:
             break
     return content

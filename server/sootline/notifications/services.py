@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
+from django.utils.text import Truncator
 
 from sootline.accounts.models import Organisation, User
 from sootline.core.errors import NotFoundError
@@ -23,6 +24,10 @@ from sootline.notifications.selectors import (
     list_recipients_by_id,
 )
 from sootline.notifications.tasks import send_pushes
+
+# The job or the account has the whole text; a page of notifications stays small.
+EXCERPT_PARAMETERS = ("reason", "comment_text")
+MAX_EXCERPT_LENGTH = 200
 
 
 def notify_job_transition(
@@ -128,12 +133,17 @@ def _create_notifications(
     job_id: UUID | None,
     parameters: dict[str, str],
 ) -> None:
+    excerpts = {
+        name: Truncator(text).chars(MAX_EXCERPT_LENGTH)
+        for name, text in parameters.items()
+        if name in EXCERPT_PARAMETERS
+    }
     notifications = Notification.objects.bulk_create(
         Notification(
             recipient_id=recipient.id,
             kind=kind,
             job_id=job_id,
-            parameters=parameters,
+            parameters=parameters | excerpts,
             push_due_at=timezone.now() if recipient.device_count else None,
         )
         for recipient in recipients

@@ -14,8 +14,8 @@ from sootline.accounts.models import (
     Invitation,
     OutgoingEmail,
     PasswordResetCode,
-    User,
 )
+from sootline.accounts.selectors import filter_resettable_users
 
 SUBJECTS: dict[str, str] = {
     EmailKind.PASSWORD_RESET: "Your Sootline password reset code",
@@ -48,7 +48,7 @@ def prepare_message(email: OutgoingEmail) -> EmailMessage | None:
 
 def issue_reset_code(address: str) -> dict[str, object] | None:
     """Replace the user's reset code, and return the template context."""
-    user = User.objects.filter(email=address, is_active=True).first()
+    user = filter_resettable_users(email=address).first()
     if user is None:
         return None
     code = codes.generate_reset_code()

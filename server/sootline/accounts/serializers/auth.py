@@ -41,6 +41,10 @@ class AccountDeletionSerializer(serializers.Serializer[Any]):
     password = PasswordField()
 
 
+class DeletedAccountSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField(help_text="The user whose local data the client now erases.")
+
+
 class ResetCodeSerializer(serializers.Serializer[Any]):
     email = EmailField()
 

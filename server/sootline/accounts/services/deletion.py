@@ -1,3 +1,4 @@
+from auditlog.context import set_actor
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
 from django.utils import timezone
@@ -11,10 +12,11 @@ from sootline.accounts.models import (
     PasswordResetCode,
     User,
 )
-from sootline.accounts.services.sessions import revoke_sessions
+from sootline.accounts.services.sessions import revoke_sessions, verify_password
 from sootline.accounts.services.users import confirm_password, lock_user
 from sootline.audit.services import anonymise_user_entries
 from sootline.core.models import apply_changes
+from sootline.core.roles import Role
 from sootline.jobs.models import JobImage
 from sootline.jobs.services.erasure import erase_personal_details
 from sootline.jobs.services.images import delete_image
@@ -27,7 +29,7 @@ ABANDONED_ORGANISATION_REASON = "The last user deleted their account."
 
 @transaction.atomic
 def delete_account(*, actor: User, password: str) -> None:
-    """Anonymise an OEM user. The row stays, because job records refer to it."""
+    """Anonymise the signed-in OEM user."""
     organisation = Organisation.objects.select_for_update(no_key=True).get(users=actor)
     user = lock_user(actor)
     confirm_password(user=user, password=password, field="password")
@@ -36,6 +38,22 @@ def delete_account(*, actor: User, password: str) -> None:
             raise OwnershipTransferRequiredError
         close_organisation(organisation)
 
+    anonymise_user(user)
+    publish_organisation_change(organisation_id=organisation.id)
+
+
+@transaction.atomic
+def delete_removed_account(*, email: str, password: str) -> User:
+    """Anonymise a removed colleague, who has no session, and so free the address."""
+    removed_users = User.objects.filter(email=email, role=Role.OEM, is_active=False)
+    user = verify_password(removed_users.select_for_update(no_key=True).first(), password)
+    with set_actor(user):
+        anonymise_user(user)
+    return user
+
+
+def anonymise_user(user: User) -> None:
+    """Erase the locked user's personal details. The row stays, because job records refer to it."""
     former_email = user.email
     delete_personal_records(user)
     apply_changes(
@@ -51,7 +69,6 @@ def delete_account(*, actor: User, password: str) -> None:
         },
     )
     anonymise_user_entries(user=user, former_email=former_email)
-    publish_organisation_change(organisation_id=organisation.id)
 
 
 def close_organisation(organisation: Organisation) -> None:

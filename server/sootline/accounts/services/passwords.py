@@ -6,8 +6,9 @@ from django.db.models import F
 from django.utils import timezone
 
 from sootline.accounts.codes import MAX_RESET_ATTEMPTS, hash_code
-from sootline.accounts.errors import InvalidCodeError, PasswordUnchangedError
+from sootline.accounts.errors import AccountRemovedError, InvalidCodeError, PasswordUnchangedError
 from sootline.accounts.models import EmailKind, PasswordResetCode, Session, User
+from sootline.accounts.selectors import filter_resettable_users
 from sootline.accounts.services.mail import queue_email
 from sootline.accounts.services.sessions import change_password, store_password
 from sootline.accounts.services.users import confirm_password, lock_user
@@ -40,9 +41,12 @@ def request_password_reset(*, email: str) -> None:
 
 
 def reset_password(*, email: str, code: str, new_password: str) -> TokenPair:
-    """Replace the password and sign in. Every refusal is the same InvalidCodeError."""
+    """Replace the password and sign in. Every refusal of the code is the same InvalidCodeError.
+
+    For a removed colleague, replace the password and raise AccountRemovedError.
+    """
     reset_codes = PasswordResetCode.objects.filter(
-        user__in=User.objects.filter(email=email, is_active=True), expires_at__gt=timezone.now()
+        user__in=filter_resettable_users(email=email), expires_at__gt=timezone.now()
     )
     # Counted outside the transaction below, which a wrong code rolls back.
     if not reset_codes.filter(attempt_count__lt=MAX_RESET_ATTEMPTS).update(
@@ -56,4 +60,6 @@ def reset_password(*, email: str, code: str, new_password: str) -> TokenPair:
         with set_actor(user):
             change_password(user=user, new_password=new_password)
         queue_email(kind=EmailKind.PASSWORD_CHANGED, recipient=email)
-        return create_session(user)
+        if user.is_active:
+            return create_session(user)
+    raise AccountRemovedError

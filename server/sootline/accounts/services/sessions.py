@@ -8,6 +8,7 @@ from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 
 from sootline.accounts.errors import (
     AccountDeactivatedError,
+    AccountRemovedError,
     InvalidCredentialsError,
     PasswordChangeRequiredError,
     PasswordUnchangedError,
@@ -21,6 +22,7 @@ from sootline.accounts.tokens import (
     encode_token,
     get_session_user,
 )
+from sootline.core.roles import Role
 from sootline.notifications.events import publish_account_change
 
 
@@ -28,8 +30,13 @@ def sign_in(*, email: str, password: str) -> TokenPair:
     user = verify_credentials(User.objects.filter(email=email).first(), password)
     if user.has_temporary_password:
         raise PasswordChangeRequiredError
-    user.sessions.filter(created_at__lt=timezone.now() - RefreshToken.lifetime).delete()
-    return create_session(user)
+    # Hashing is slow and runs without a lock, so a revocation may have committed meanwhile.
+    unchanged_users = User.objects.filter(id=user.id, password=user.password, is_active=True)
+    with transaction.atomic():
+        if not unchanged_users.select_for_update(no_key=True).exists():
+            raise InvalidCredentialsError
+        user.sessions.filter(created_at__lt=timezone.now() - RefreshToken.lifetime).delete()
+        return create_session(user)
 
 
 @transaction.atomic
@@ -60,6 +67,15 @@ def store_password(*, user: User, password: str, expires_at: datetime | None = N
 
 def verify_credentials(user: User | None, password: str) -> User:
     """Return `user` if `password` is theirs and usable. A wrong password reveals nothing."""
+    user = verify_password(user, password)
+    if not user.is_active:
+        raise AccountRemovedError if user.role == Role.OEM else AccountDeactivatedError
+    if user.temporary_password_expires_at and user.temporary_password_expires_at <= timezone.now():
+        raise TemporaryPasswordExpiredError
+    return user
+
+
+def verify_password(user: User | None, password: str) -> User:
     if user is None:
         # Hashing keeps the response time of an unknown address equal to that of a known one.
         make_password(password)
@@ -67,10 +83,6 @@ def verify_credentials(user: User | None, password: str) -> User:
     # A temporary password is often pasted from a message, with whitespace around it.
     if not user.check_password(password.strip() if user.has_temporary_password else password):
         raise InvalidCredentialsError
-    if not user.is_active:
-        raise AccountDeactivatedError
-    if user.temporary_password_expires_at and user.temporary_password_expires_at <= timezone.now():
-        raise TemporaryPasswordExpiredError
     return user
 
 

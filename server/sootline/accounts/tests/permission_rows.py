@@ -28,6 +28,11 @@ def build_first_password_request(records):
     return RouteRequest("/api/auth/set-password", body)
 
 
+def build_removed_account_deletion(records):
+    email = OemUserFactory(organisation=records.organisation, is_active=False).email
+    return RouteRequest("/api/auth/delete-removed-account", {"email": email, "password": PASSWORD})
+
+
 def build_approval_request(records):
     pending = OrganisationFactory(pending=True)
     return RouteRequest(f"/api/organisations/{pending.id}/approve", {"gstin": pending.gstin})
@@ -94,6 +99,9 @@ ROWS = [
             "/api/auth/login", {"email": records.oem_user.email, "password": PASSWORD}
         ),
         PUBLIC,
+    ),
+    PermissionRow(
+        "POST", "/api/auth/delete-removed-account", build_removed_account_deletion, PUBLIC
     ),
     PermissionRow("POST", "/api/auth/set-password", build_first_password_request, PUBLIC),
     PermissionRow(

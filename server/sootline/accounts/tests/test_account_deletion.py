@@ -47,6 +47,26 @@ def test_no_table_keeps_the_users_current_or_former_details(oem_user, outbox):
     assert find_models_containing(details) == []
 
 
+def test_pickup_contact_is_erased_at_a_former_organisation(colleague, other_oem_user):
+    job = create_job(JobStatus.CENTRE_SELECTED, oem_user=colleague)
+    apply_changes(colleague, {"organisation": other_oem_user.organisation})
+
+    post_deletion(colleague)
+
+    job.refresh_from_db()
+    assert (job.pickup_contact_name, job.pickup_contact_phone) == ("", "")
+
+
+def test_pickup_contact_with_the_users_name_and_another_phone_is_erased(colleague):
+    job = create_job(JobStatus.CENTRE_SELECTED, oem_user=colleague)
+    apply_changes(job, {"pickup_contact_phone": "+919123456780"})
+
+    post_deletion(colleague)
+
+    job.refresh_from_db()
+    assert (job.pickup_contact_name, job.pickup_contact_phone) == ("", "")
+
+
 def test_audit_log_keeps_the_entries_under_the_anonymous_name(admin_client, colleague):
     post_deletion(colleague)
 

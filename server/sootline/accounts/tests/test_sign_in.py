@@ -5,7 +5,7 @@ from django.core.management import call_command
 from django.utils import timezone
 from rest_framework.test import APIClient
 
-from sootline.accounts.models import ThrottleEntry
+from sootline.accounts.models import ThrottleEntry, User
 from sootline.accounts.tasks import delete_expired_records
 from sootline.accounts.tests.clients import create_bearer_client, post_login
 from sootline.accounts.tests.factories import NEW_PASSWORD, PASSWORD, TechnicianFactory
@@ -50,6 +50,18 @@ def test_deactivated_user_cannot_sign_in():
     user = TechnicianFactory(is_active=False)
 
     assert_error(post_login(user.email, PASSWORD), 401, "account_deactivated")
+
+
+@pytest.mark.parametrize("changes", [{"password": "another-hash"}, {"is_active": False}])
+def test_revocation_during_the_password_check_leaves_no_session(changes, technician, monkeypatch):
+    def revoke_and_accept(user, password):
+        User.objects.filter(id=user.id).update(**changes)
+        return True
+
+    monkeypatch.setattr(User, "check_password", revoke_and_accept)
+
+    assert post_login(technician.email, PASSWORD).status_code == 401
+    assert not technician.sessions.exists()
 
 
 def test_wrong_password_does_not_reveal_deactivation():

@@ -7,13 +7,14 @@ from rest_framework.viewsets import ViewSet
 
 from sootline.accounts.serializers.auth import (
     AccessTokenSerializer,
+    DeletedAccountSerializer,
     FirstPasswordSerializer,
     LoginSerializer,
     RefreshTokenSerializer,
     RegistrationSerializer,
     TokenPairSerializer,
 )
-from sootline.accounts.services import organisations, sessions
+from sootline.accounts.services import deletion, organisations, sessions
 from sootline.accounts.throttles import SIGN_IN_THROTTLES, FailureCountingView, RegistrationThrottle
 from sootline.accounts.tokens import create_session
 from sootline.core.serializers import validate_input
@@ -56,6 +57,22 @@ class AuthViewSet(FailureCountingView, ViewSet):
         """Replace a temporary password and sign in."""
         passwords = validate_input(FirstPasswordSerializer, request.data)
         return Response(sessions.replace_temporary_password(**passwords))
+
+    @extend_schema(
+        operation_id="deleteRemovedAccount",
+        request=LoginSerializer,
+        responses=DeletedAccountSerializer,
+    )
+    @action(
+        methods=["post"],
+        detail=False,
+        url_path="delete-removed-account",
+        throttle_classes=SIGN_IN_THROTTLES,
+    )
+    def delete_removed_account(self, request: Request) -> Response:
+        """Anonymise a user whose sign-in gets 401 `account_removed`."""
+        user = deletion.delete_removed_account(**validate_input(LoginSerializer, request.data))
+        return Response(DeletedAccountSerializer(user).data)
 
     @extend_schema(
         operation_id="refreshToken", request=RefreshTokenSerializer, responses=AccessTokenSerializer

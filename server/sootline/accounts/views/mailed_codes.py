@@ -42,7 +42,7 @@ class MailedCodeViewSet(FailureCountingView, ViewSet):
         throttle_classes=RESET_REQUEST_THROTTLES,
     )
     def request_password_reset(self, request: Request) -> Response:
-        """Mail a code if an active account has the address. The response is always the same."""
+        """Mail a code if an account has the address. The response is always the same."""
         passwords.request_password_reset(**validate_input(ResetCodeSerializer, request.data))
         return Response(status=status.HTTP_204_NO_CONTENT)
 

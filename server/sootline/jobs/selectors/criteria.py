@@ -42,6 +42,7 @@ def filter_jobs(
     tab: str = JobTab.ALL,
     statuses: Collection[str] = (),
     search: str = "",
+    organisation_id: UUID | None = None,
     centre_id: UUID | None = None,
     date_from: date | None = None,
     date_to: date | None = None,
@@ -57,6 +58,8 @@ def filter_jobs(
         jobs = jobs.filter(status__in=statuses)
     if search:
         jobs = search_jobs(jobs=jobs, key=build_search_key(search), actor=actor)
+    if organisation_id:
+        jobs = jobs.filter(organisation_id=organisation_id)
     if centre_id:
         jobs = jobs.filter(centre_id=centre_id)
     # A `__date` lookup would not use the indexes on `created_at`.

@@ -30,6 +30,7 @@ class JobPeriodSerializer(serializers.Serializer[Any]):
 class JobCriteriaSerializer(SearchQuerySerializer, JobPeriodSerializer):
     """Its validated data are arguments of `filter_jobs`."""
 
+    organisation_id = serializers.UUIDField(required=False)
     tab = serializers.ChoiceField(JobTab.choices, required=False)
     status = serializers.ListField(
         child=serializers.ChoiceField(JobStatus.choices), source="statuses", required=False

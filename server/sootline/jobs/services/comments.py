@@ -2,7 +2,6 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from django.db import transaction
-from django.utils.text import Truncator
 
 from sootline.accounts.models import User
 from sootline.core.errors import NotFoundError
@@ -14,8 +13,6 @@ from sootline.jobs.selectors.scope import lock_visible_job
 from sootline.jobs.services.attachments import attach_images, lock_images
 from sootline.notifications.models import NotificationKind
 from sootline.notifications.services import notify_job_update
-
-NOTIFICATION_TEXT_LENGTH = 200
 
 
 @transaction.atomic
@@ -42,7 +39,7 @@ def create_comment(
         parameters={
             "author_id": str(actor.id),
             "author_name": actor.name,
-            "comment_text": Truncator(text).chars(NOTIFICATION_TEXT_LENGTH),
+            "comment_text": text,
         },
     )
     return comment, True

@@ -12,7 +12,6 @@ from sootline.core.errors import ForbiddenError, InvalidFieldError, NotFoundErro
 from sootline.core.roles import STAFF_ROLES, Role
 from sootline.jobs.change_rules import CONTENT_RULE
 from sootline.jobs.errors import IdConflictError, QcLockedError
-from sootline.jobs.image_processing import process_image
 from sootline.jobs.limits import (
     HELD_IMAGE_LIFETIME,
     MAX_AFTER_IMAGES_PER_ROUND,
@@ -30,7 +29,7 @@ from sootline.jobs.services.access import (
     require_status,
 )
 from sootline.jobs.services.quality_check import record_qc_change
-from sootline.jobs.services.uploads import read_upload
+from sootline.jobs.services.uploads import process_uploaded_image, read_upload
 
 UPLOADER_ROLES: dict[str, tuple[Role, ...]] = {
     ImageKind.DISPUTE: (Role.OEM,),
@@ -133,7 +132,7 @@ def lock_uploader(actor: User) -> None:
 
 
 def find_repeated_upload(*, image: JobImage, content: bytes) -> JobImage | None:
-    """Return the stored twin of the unsaved `image`. Raise if its id has another use."""
+    """Return the stored duplicate of the unsaved `image`. Raise if its id has another use."""
     earlier_image = JobImage.objects.select_related("qc_round").filter(id=image.id).first()
     if earlier_image is None:
         return None
@@ -166,7 +165,7 @@ def validate_image_count(*, image_count: int, max_count: int) -> None:
 
 
 def store_image(*, image: JobImage, content: bytes) -> None:
-    processed = process_image(content)
+    processed = process_uploaded_image(content)
     image.file = ContentFile(processed.content, name=f"{image.id}.jpg")
     image.thumbnail = ContentFile(processed.thumbnail_content, name=f"{image.id}.jpg")
     image.width, image.height = processed.width, processed.height

@@ -146,3 +146,23 @@ def test_list_takes_a_fixed_number_of_queries(
 
     with django_assert_num_queries(query_count):
         list_comments(oem_client, job)
+
+
+class TestLongComments:
+    @pytest.fixture
+    def comment_ids(self, job, oem_client):
+        """Newest first. Each text has 6 kB in UTF-8."""
+        return [post_comment(oem_client, job, text="क" * 2000).json()["id"] for _ in range(8)][::-1]
+
+    def test_page_is_at_most_20_kb(self, job, comment_ids, oem_client):
+        assert len(oem_client.get(f"/api/jobs/{job.id}/comments").content) <= 20_000
+
+    def test_pages_hold_every_comment_once(self, job, comment_ids, oem_client):
+        listed_ids, cursor = [], ""
+        while cursor is not None:
+            query = {"cursor": cursor} if cursor else {}
+            page = oem_client.get(f"/api/jobs/{job.id}/comments", query).json()
+            listed_ids += [comment["id"] for comment in page["results"]]
+            cursor = page["next"]
+
+        assert listed_ids == comment_ids

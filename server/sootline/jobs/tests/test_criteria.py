@@ -73,3 +73,14 @@ def test_min_stage_hours_selects_open_jobs_that_waited_that_long(
     update_job(create_job(status), status_changed_at=timezone.now() - timedelta(hours=stage_hours))
 
     assert len(list_job_ids(admin_client, min_stage_hours=48)) == expected_count
+
+
+def test_organisation_id_selects_that_organisations_jobs(create_job, other_oem_user, admin_client):
+    job = create_job()
+    create_job(oem_user=other_oem_user)
+
+    assert list_job_ids(admin_client, organisation_id=job.organisation_id) == [str(job.id)]
+
+
+def test_organisation_id_does_not_widen_the_scope(create_job, other_oem_client):
+    assert list_job_ids(other_oem_client, organisation_id=create_job().organisation_id) == []

@@ -72,6 +72,22 @@ def test_gps_and_other_metadata_are_removed(url_field, store_image):
     assert not {"exif", "xmp", "comment"} & set(image.info)
 
 
+@pytest.mark.parametrize(("size", "expected"), [((2000, 1), (400, 1)), ((1, 6000), (1, 400))])
+def test_narrow_image_gets_a_thumbnail(size, expected, store_image):
+    content = store_image(encode_image(Image.new("RGB", size)), "thumbnail_url")
+
+    assert open_image(content).size == expected
+
+
+def test_sideways_photo_over_2000_px_is_stored_upright(store_image):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_90_CLOCKWISE
+
+    content = store_image(encode_image(Image.new("RGB", (4000, 200)), exif=exif))
+
+    assert open_image(content).size == (100, 2000)
+
+
 def test_large_image_is_reduced_to_2000_px(store_image):
     content = store_image(encode_image(Image.new("RGB", (4000, 3000))))
 
@@ -105,6 +121,12 @@ def test_truncated_image_is_refused(image_format, upload_image):
     assert_error(upload_image(content[: len(content) // 2]), 400, "invalid_image", "file")
 
 
+def test_truncated_image_over_2000_px_is_refused(upload_image):
+    content = encode_image(Image.new("RGB", (2001, 100)))
+
+    assert_error(upload_image(content[: len(content) // 2]), 400, "invalid_image", "file")
+
+
 @pytest.mark.parametrize(
     "content",
     [b"plain text", b"<svg/>", encode_pdf(), encode_image(image_format="GIF")],
@@ -128,6 +150,6 @@ def test_file_over_10_mb_is_refused(upload_image):
     assert_error(response, 413, "file_too_large")
 
 
-@pytest.mark.parametrize("size", [(10_000, 5_001), (30_000, 30_000)])
+@pytest.mark.parametrize("size", [(10_000, 5_001), (30_000, 30_000), (50_000_000, 1)])
 def test_decompression_bomb_is_refused_before_decoding(size, upload_image):
     assert_error(upload_image(encode_png_claiming_size(*size)), 413, "too_many_pixels")

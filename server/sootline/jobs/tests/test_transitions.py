@@ -72,6 +72,12 @@ def test_transition_notifies_the_creator(create_job, oem_user, technician_client
     assert Notification.objects.get().recipient == oem_user
 
 
+def test_notification_holds_an_excerpt_of_a_long_reason(create_job, oem_user, admin_client):
+    post_action(admin_client, create_job(), "reject", reason="x" * 2000)
+
+    assert oem_user.notifications.get().parameters["reason"] == "x" * 199 + "…"
+
+
 def test_next_status_names_the_target_of_advance(create_job, technician_client):
     assert get_detail(technician_client, create_job("Disputed"))["next_status"] == "Processing"
 

@@ -1,7 +1,6 @@
 """The production settings, with real Redis, uvicorn, and a Celery worker and beat."""
 
 import json
-import os
 import signal
 import time
 from contextlib import contextmanager
@@ -52,7 +51,9 @@ def build_environment(settings, fcm):
 
 @pytest.fixture
 def shared_environment(build_environment):
-    return build_environment(os.environ["REDIS_URL"])
+    port = find_free_port()
+    with run_redis_server(port):
+        yield build_environment(f"redis://{HOST}:{port}")
 
 
 @contextmanager

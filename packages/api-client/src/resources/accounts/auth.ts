@@ -1,5 +1,6 @@
 import type { ApiClient } from '../../client';
 import type {
+  DeletedAccount,
   FirstPasswordRequest,
   LoginRequest,
   RegistrationRequest,
@@ -27,4 +28,13 @@ export async function setFirstPassword(
 
 export async function logout(client: ApiClient, refresh: string): Promise<void> {
   await client.post('/auth/logout', { refresh });
+}
+
+/** For a removed colleague, whose login rejects with `account_removed`. Needs no session. */
+export async function deleteRemovedAccount(
+  client: ApiClient,
+  body: LoginRequest,
+): Promise<DeletedAccount> {
+  const { data } = await client.post<DeletedAccount>('/auth/delete-removed-account', body);
+  return data;
 }
