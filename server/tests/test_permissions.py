@@ -4,7 +4,6 @@ Each app lists its rows in `tests/permission_rows.py`.
 """
 
 import re
-from types import SimpleNamespace
 
 import pytest
 from drf_spectacular.generators import EndpointEnumerator
@@ -12,17 +11,9 @@ from rest_framework.test import APIClient
 
 from sootline.accounts.tests.clients import create_api_client
 from sootline.core.tests.permission_table import Actor, load_permission_rows
+from tests.conftest import USER_FIXTURES
 
 ROWS = load_permission_rows()
-
-USER_FIXTURES = {
-    Actor.OEM: "oem_user",
-    Actor.OTHER_OEM: "other_oem_user",
-    Actor.ADMIN: "admin_user",
-    Actor.CENTRE_MANAGER: "centre_manager",
-    Actor.TECHNICIAN: "technician",
-    Actor.OTHER_TECHNICIAN: "other_technician",
-}
 
 
 class AllEndpointEnumerator(EndpointEnumerator):
@@ -34,12 +25,6 @@ class AllEndpointEnumerator(EndpointEnumerator):
 
 def remove_parameter_names(route):
     return re.sub(r"\{\w+\}", "{}", route)
-
-
-@pytest.fixture
-def records(request):
-    names = ["organisation", "centre", "other_centre", *USER_FIXTURES.values()]
-    return SimpleNamespace(**{name: request.getfixturevalue(name) for name in names})
 
 
 def test_table_has_a_row_for_every_route_and_method():
