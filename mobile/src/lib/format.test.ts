@@ -77,7 +77,7 @@ describe('in Hindi', () => {
 
   test.each([
     ['2027-01-11T07:40:00', 'आज, 7:40 am'],
-    ['2026-12-30T12:15:00', '30 दिस 2026, 12:15 pm'],
+    ['2026-12-30T12:15:00', '30 दिसंबर 2026, 12:15 pm'],
   ])('formatTimestamp shows %s as %s', (timestamp, expected) => {
     expect(formatTimestamp(timestamp, now)).toBe(expected);
   });

@@ -7,6 +7,14 @@ import type { Language } from './languages';
 
 export const DATE_LOCALES: Record<Language, Locale> = {
   en: enUS,
-  // Phones in Hindi show "am" and "pm". The date-fns words for them are formal and much longer.
-  hi: { ...hi, localize: { ...hi.localize, dayPeriod: enUS.localize.dayPeriod } },
+  hi: {
+    ...hi,
+    localize: {
+      ...hi.localize,
+      // The abbreviations (जन, अग) are hard to recognise, and the full names are short.
+      month: (month) => hi.localize.month(month, { width: 'wide' }),
+      // Phones in Hindi show "am" and "pm". The date-fns words for them are formal.
+      dayPeriod: enUS.localize.dayPeriod,
+    },
+  },
 };

@@ -80,6 +80,15 @@ test('Sign-in keeps the typed e-mail through a change of language', async () => 
   expect(await screen.findByLabelText('ईमेल')).toHaveDisplayValue('asha@example.com');
 });
 
+test.each(['महारा', 'maha'])('in Hindi, a search for "%s" finds the state', async (search) => {
+  await renderApp({ ...preparePhone(['hi']), url: '/register' });
+  fireEvent.press(await screen.findByRole('combobox', { name: 'राज्य' }));
+
+  fireEvent.changeText(await screen.findByLabelText('खोजें'), search);
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/महाराष्ट्र/);
+});
+
 describe('from Profile', () => {
   async function switchToHindi() {
     const { api, services } = preparePhone();

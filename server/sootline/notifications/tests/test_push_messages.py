@@ -23,7 +23,7 @@ def test_hindi_template_has_the_english_placeholders(kind):
     ("language", "expected_body"),
     [
         ("en", "Now expected back by Thu, 14 Jan. Kiln repair."),
-        ("hi", "अब वापसी गुरु, 14 जन तक होगी। Kiln repair."),
+        ("hi", "अब वापसी गुरु, 14 जनवरी तक होगी। Kiln repair."),
     ],
 )
 def test_promised_date_is_written_in_words(language, expected_body):

@@ -11,7 +11,7 @@ export const centre = {
     inactiveDetail: 'एडमिन ने यह सेंटर बंद कर दिया है। स्वीकार किए गए जॉब चलते रहेंगे।',
     wasPaused: 'नए जॉब लेना रोक दिया',
     wasResumed: 'नए जॉब लेना फिर चालू',
-    load: 'क्षमता में से चालू जॉब',
+    load: 'क्षमता के मुकाबले चालू जॉब',
     loadValue: '{{capacity}} में से {{openCount}}',
   },
   period: { month: '30 दिन', year: '12 महीने', all: 'अब तक' },

@@ -52,7 +52,7 @@ export const filters = {
     lastReduction: 'पिछली सफ़ाई में',
     cleaningsTitle: 'अब तक की सफ़ाई',
     vehiclesTitle: 'गाड़ियाँ',
-    massRemoved: '{{grams}} ग्राम निकला',
+    massRemoved: '{{grams}}\u00A0ग्राम निकला',
     rounds: '{{count}} राउंड',
     dateRange: '{{from}} से {{to}} तक',
   },

@@ -1,6 +1,6 @@
 export const qcEntry = {
   title: 'QC एंट्री',
-  position: '{{count}} में से फ़िल्टर {{position}}',
+  position: 'फ़िल्टर {{position}} / {{count}}',
   missingTitle: 'यह फ़िल्टर इस जॉब में नहीं है',
   missingMessage: 'वापस जाकर जॉब का कोई फ़िल्टर चुनें।',
   empty: 'खाली',
