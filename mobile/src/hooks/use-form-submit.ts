@@ -2,6 +2,7 @@ import { ApiError } from '@sootline/api-client';
 import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { getErrorCodeMessage, getErrorMessage } from '@/localization';
 import { useServices } from '@/services/services-context';
@@ -47,6 +48,8 @@ export function useFormSubmit<Values extends FieldValues, Output>(
       form.setError(name, { message }, { shouldFocus: index === 0 }),
     );
     if (fieldErrors.length === 0) {
+      // On a small phone the keyboard leaves no room for the message.
+      Keyboard.dismiss();
       const type = error instanceof ApiError && error.isTransient ? 'transient' : 'refused';
       form.setError('root.server', { type, message: getErrorMessage(error) });
     }

@@ -11,7 +11,7 @@ export interface StoredSession {
 }
 
 /** The only code that knows where tokens are kept. */
-export interface SessionStorage {
+interface SessionStorage {
   load(): Promise<StoredSession | null>;
   save(session: StoredSession): Promise<void>;
   clear(): Promise<void>;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '@/theme';
 
@@ -44,32 +44,35 @@ export function ConfirmDialog({
   }
 
   return (
-    <Overlay isOpen={isOpen} onClose={cancelUnlessBusy} position="center">
-      <View onAccessibilityEscape={cancelUnlessBusy} style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <Column gap="sm">
-            <Text variant="title" role="heading">
-              {title}
-            </Text>
-            <Text color="textSecondary">{message}</Text>
-          </Column>
-          {error !== undefined && <Notice tone="danger" message={error} />}
-          <Column gap="sm">
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              isBusy={isBusy}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel ?? t('actions.cancel')}
-              variant="secondary"
-              isDisabled={isBusy}
-              onPress={onCancel}
-            />
-          </Column>
-        </ScrollView>
-      </View>
+    <Overlay
+      isOpen={isOpen}
+      onClose={cancelUnlessBusy}
+      position="center"
+      panelStyle={styles.dialog}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <Column gap="sm">
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </Column>
+        {error !== undefined && <Notice tone="danger" message={error} />}
+        <Column gap="sm">
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('actions.cancel')}
+            variant="secondary"
+            isDisabled={isBusy}
+            onPress={onCancel}
+          />
+        </Column>
+      </ScrollView>
     </Overlay>
   );
 }

@@ -5,8 +5,11 @@ import { colors, componentStyles, getTextStyle, spacing, typography } from '@/th
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  useAnnouncement(message);
+
   if (!message) {
     return null;
   }

@@ -1,8 +1,8 @@
 export { Button } from './button';
 export { Card } from './card';
-export { CheckboxRow } from './checkbox-row';
 export { Chip } from './chip';
 export { ChoiceButtons } from './choice-buttons';
+export { CheckboxRow, RadioRow } from './choice-rows';
 export { ConfirmDialog } from './confirm-dialog';
 export { EmptyState, FailedState } from './empty-state';
 export { FieldError, getInputFrameStyle, getInputTextStyle, inputTextStyle } from './field';
@@ -15,7 +15,6 @@ export { Column, Divider, Row } from './layout';
 export { ListRow } from './list-row';
 export { Logo } from './logo';
 export { Notice } from './notice';
-export { RadioRow } from './radio-row';
 export { ReasonSheet } from './reason-sheet';
 export { RemoteImage } from './remote-image';
 export { Screen, type ScreenScrollView } from './screen';

@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from './button';
 import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'info',
@@ -26,6 +27,7 @@ type NoticeProps = {
 
 export function Notice({ tone = 'info', icon, title, message, action }: NoticeProps): ReactElement {
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { useLastSyncTime } from '@/hooks/use-last-sync-time';
 import { formatRecentTime } from '@/lib/format';
@@ -8,6 +9,7 @@ import { colors, componentStyles, MAX_FIXED_FONT_SCALE, spacing } from '@/theme'
 
 import { Icon } from './icon';
 import { Row } from './layout';
+import { motion } from './motion';
 import { Text } from './text';
 
 export function OfflineBanner(): ReactElement {
@@ -15,7 +17,13 @@ export function OfflineBanner(): ReactElement {
   const lastSyncTime = useLastSyncTime();
 
   return (
-    <View accessible role="status" aria-live="polite" style={styles.banner}>
+    <Animated.View
+      entering={motion.fadeIn}
+      accessible
+      role="status"
+      aria-live="polite"
+      style={styles.banner}
+    >
       <Row justify="space-between" wrap style={componentStyles.content}>
         <Row>
           <Icon name="offline" size={20} color="onInverse" />
@@ -31,7 +39,7 @@ export function OfflineBanner(): ReactElement {
           </Text>
         )}
       </Row>
-    </View>
+    </Animated.View>
   );
 }
 

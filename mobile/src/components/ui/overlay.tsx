@@ -1,35 +1,79 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
 
+import { motion } from './motion';
+
 type OverlayProps = {
   isOpen: boolean;
-  /** Called for a press on the backdrop and for Android's back button. */
+  /** Called for a press on the backdrop, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   position: 'center' | 'flex-end';
+  panelStyle: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
-/** The modal layer of sheets and dialogs. It keeps its content between status bar and keyboard. */
-export function Overlay({ isOpen, onClose, position, children }: OverlayProps): ReactElement {
+/** The modal layer of sheets and dialogs. It keeps its panel between status bar and keyboard. */
+export function Overlay({
+  isOpen,
+  onClose,
+  position,
+  panelStyle,
+  children,
+}: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+
+  // While an input behind the modal has the focus, a ScrollView takes the first tap to blur it.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   return (
     <Modal
       visible={isOpen}
       onRequestClose={onClose}
-      animationType="fade"
+      // iOS refuses to present a modal while another one is animating, so the content animates.
+      animationType="none"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View style={{ flex: 1, justifyContent: position, paddingTop: insets.top + spacing.xxl }}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          {children}
+      <Animated.View entering={motion.fadeIn} style={styles.backdrop} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The open keyboard covers the bottom inset.
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
+        <View
+          style={[styles.fill, { justifyContent: position, paddingTop: insets.top + spacing.xxl }]}
+        >
+          <Pressable
+            accessible={false}
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View
+            entering={motion.enterFromBottom}
+            onAccessibilityEscape={onClose}
+            style={panelStyle}
+          >
+            {children}
+          </Animated.View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -37,5 +81,6 @@ export function Overlay({ isOpen, onClose, position, children }: OverlayProps): 
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  fill: { flex: 1 },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
 });

@@ -25,7 +25,7 @@ type ScreenProps = ScreenHeaderProps & {
   /** The tab bar covers the bottom inset of a tab's screen. */
   isTab?: boolean;
   background?: 'background' | 'surface';
-  /** When false, the children fill the screen without padding and do their own scrolling. */
+  /** When false, the children fill the safe area and do their own scrolling. */
   isScrollable?: boolean;
   /** Stays above the bottom inset and the keyboard. */
   footer?: ReactNode;
@@ -56,6 +56,7 @@ export function Screen({
   const contentRef = useRef<View>(null);
   const bottomInset = isTab ? 0 : insets.bottom;
   const hasFooter = Boolean(footer);
+  const contentBottomInset = hasFooter ? 0 : bottomInset;
 
   function scrollIntoView(view: View) {
     if (contentRef.current) {
@@ -82,11 +83,13 @@ export function Screen({
           ref={scrollViewRef}
           bottomOffset={(hasFooter ? footerHeight : 0) + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
+          // An iOS number pad has no key that closes it.
+          keyboardDismissMode="interactive"
           refreshControl={refreshControl}
           style={styles.fill}
           contentContainerStyle={{
             flexGrow: 1,
-            paddingBottom: spacing.xl + (hasFooter ? 0 : bottomInset),
+            paddingBottom: spacing.xl + contentBottomInset,
           }}
         >
           <View ref={contentRef} style={styles.content}>
@@ -94,7 +97,7 @@ export function Screen({
           </View>
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={[styles.fill, { paddingBottom: contentBottomInset }]}>{children}</View>
       )}
       {hasFooter && (
         // The open keyboard covers the bottom inset, so the footer rises by that much less.

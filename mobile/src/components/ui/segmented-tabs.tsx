@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/lib/format';
 import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 
+import { SelectionHighlight } from './selection-highlight';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -30,8 +31,9 @@ export function SegmentedTabs<Value extends string>({
             aria-selected={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={styles.tab}
           >
+            {isSelected && <SelectionHighlight color="accent" radius={radii.sm} />}
             <Text
               variant="label"
               color={isSelected ? 'text' : 'textSecondary'}
@@ -61,7 +63,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.sm,
   },
-  selectedTab: { backgroundColor: colors.accent },
 });

@@ -66,7 +66,6 @@ export function SelectField<Value extends string>({
   }));
 
   function openSheet() {
-    Keyboard.dismiss();
     setSearch('');
     setIsOpen(true);
   }

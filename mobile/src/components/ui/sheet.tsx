@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
@@ -37,30 +37,30 @@ export function Sheet({
   const insets = useSafeAreaInsets();
 
   return (
-    <Overlay isOpen={isOpen} onClose={onClose} position="flex-end">
-      <View
-        onAccessibilityEscape={onClose}
-        style={[styles.sheet, { flexGrow: isFullHeight ? 1 : 0, paddingBottom: insets.bottom }]}
-      >
-        <Row justify="space-between" style={styles.titleRow}>
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
-          <IconButton variant="plain" icon="close" label={t('actions.close')} onPress={onClose} />
-        </Row>
-        {Boolean(header) && <View style={styles.section}>{header}</View>}
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-          <Column style={styles.section}>
-            {description !== undefined && <Text color="textSecondary">{description}</Text>}
-            {children}
-          </Column>
-        </ScrollView>
-        {Boolean(footer) && (
-          <Column gap="sm" style={styles.section}>
-            {footer}
-          </Column>
-        )}
-      </View>
+    <Overlay
+      isOpen={isOpen}
+      onClose={onClose}
+      position="flex-end"
+      panelStyle={[styles.sheet, { flexGrow: isFullHeight ? 1 : 0, paddingBottom: insets.bottom }]}
+    >
+      <Row justify="space-between" style={styles.titleRow}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+          {title}
+        </Text>
+        <IconButton variant="plain" icon="close" label={t('actions.close')} onPress={onClose} />
+      </Row>
+      {Boolean(header) && <View style={styles.section}>{header}</View>}
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        <Column style={styles.section}>
+          {description !== undefined && <Text color="textSecondary">{description}</Text>}
+          {children}
+        </Column>
+      </ScrollView>
+      {Boolean(footer) && (
+        <Column gap="sm" style={styles.section}>
+          {footer}
+        </Column>
+      )}
     </Overlay>
   );
 }

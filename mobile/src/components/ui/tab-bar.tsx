@@ -8,6 +8,7 @@ import { colors, MAX_FIXED_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
+import { SelectionHighlight } from './selection-highlight';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -53,7 +54,8 @@ export function TabBar({
             onPress={selectTab}
             style={styles.tab}
           >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+            <View style={styles.indicator}>
+              {isSelected && <SelectionHighlight color="accentSoft" radius={radii.full} />}
               <Icon name={icon} color={color} />
             </View>
             <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
@@ -86,8 +88,6 @@ const styles = StyleSheet.create({
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.full,
-    overflow: 'hidden',
   },
   badge: {
     position: 'absolute',
@@ -100,5 +100,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.danger,
   },
-  selectedIndicator: { backgroundColor: colors.accentSoft },
 });

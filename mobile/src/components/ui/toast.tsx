@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -7,6 +8,7 @@ import { useServices } from '@/services/services-context';
 import { colors, componentStyles, shadows, spacing } from '@/theme';
 
 import { Icon } from './icon';
+import { motion } from './motion';
 import { Text } from './text';
 
 const TOAST_TYPES = {
@@ -61,14 +63,18 @@ export function ToastHost(): ReactElement | null {
   }
   const { icon, backgroundColor } = TOAST_TYPES[toast.type];
   return (
-    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+    <Animated.View
+      entering={motion.enterFromTop}
+      exiting={motion.fadeOut}
+      style={[styles.host, { top: insets.top + spacing.sm }]}
+    >
       <View style={[styles.toast, { backgroundColor }]}>
         <Icon name={icon} size={20} color="onInverse" />
         <Text variant="label" color="onInverse">
           {toast.message}
         </Text>
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -7,7 +7,6 @@ export const common = {
     done: 'Done',
     edit: 'Edit',
     openSettings: 'Open Settings',
-    remove: 'Remove',
     retry: 'Retry',
     save: 'Save',
   },
