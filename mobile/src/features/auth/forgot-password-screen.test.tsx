@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createInMemoryApi } from '@/dev/in-memory-api';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
@@ -27,6 +28,20 @@ it('requests no new code for a user who has one', async () => {
   const api = await openCodeStep();
 
   expect(api.listRequests('POST /auth/request-password-reset')).toEqual([]);
+});
+
+it('returns to the address on system Back', async () => {
+  await openCodeStep();
+
+  act(() => router.back());
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
+
+it('asks for the address when a link to the code step has none', async () => {
+  await renderApp({ api: createInMemoryApi(), url: '/reset-password' });
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });
 
 it('spends no attempt on an incomplete code', async () => {

@@ -1,23 +1,62 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { requestPasswordReset } from '@sootline/api-client';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { ResetCodeStep } from './reset-code-step';
-import { ResetEmailStep } from './reset-email-step';
+import { emailSchema } from '@/components/account/account-schemas';
+import { emailInputProps } from '@/components/account/input-props';
+import { SubmitButton } from '@/components/submit-button';
+import { Button, Card, FormTextField, Screen, Text, useGoBack } from '@/components/ui';
+import { useFormSubmit } from '@/hooks/use-form-submit';
+import { useSession } from '@/stores/session-context';
+
+const resetRequestSchema = z.object({ email: emailSchema });
 
 export function ForgotPasswordScreen(): ReactElement {
+  const { t } = useTranslation('auth');
   const params = useLocalSearchParams<{ email?: string }>();
-  const [email, setEmail] = useState(params.email ?? '');
-  const [hasCode, setHasCode] = useState(false);
+  const router = useRouter();
+  const goBack = useGoBack();
+  const client = useSession((state) => state.anonymousClient);
+  const form = useForm({
+    resolver: zodResolver(resetRequestSchema),
+    defaultValues: { email: params.email ?? '' },
+  });
+  const submit = useFormSubmit(form, async ({ email }) => {
+    await requestPasswordReset(client, { email });
+    openCodeEntry({ email });
+  });
 
-  function openCodeStep(confirmedEmail: string): void {
-    setEmail(confirmedEmail);
-    setHasCode(true);
+  function openCodeEntry({ email }: { email: string }): void {
+    router.navigate({ pathname: '/reset-password', params: { email } });
   }
 
-  return hasCode ? (
-    <ResetCodeStep email={email} onRequestCode={() => setHasCode(false)} />
-  ) : (
-    <ResetEmailStep initialEmail={email} onContinue={openCodeStep} />
+  return (
+    <Screen
+      title={t('reset.title')}
+      onBack={goBack}
+      footer={<SubmitButton label={t('reset.sendCode')} submit={submit} />}
+    >
+      <Card>
+        <Text color="textSecondary">{t('reset.emailMessage')}</Text>
+        <FormTextField
+          form={form}
+          name="email"
+          label={t('fields.email')}
+          {...emailInputProps}
+          returnKeyType="send"
+          onSubmitEditing={submit.submitForm}
+        />
+      </Card>
+      {/* Android can end the app while the user reads the e-mail, and a new code revokes that one. */}
+      <Button
+        label={t('reset.hasCode')}
+        variant="text"
+        onPress={form.handleSubmit(openCodeEntry)}
+      />
+    </Screen>
   );
 }

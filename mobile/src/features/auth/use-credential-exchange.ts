@@ -1,10 +1,9 @@
 import { ApiError } from '@sootline/api-client';
-import type { ApiClient, LoginRequest, SessionTokens } from '@sootline/api-client';
+import type { LoginRequest } from '@sootline/api-client';
 import { useRef } from 'react';
 
+import type { TokenRequest } from '@/stores/session-client';
 import { useSession } from '@/stores/session-context';
-
-type RequestTokens = (client: ApiClient) => Promise<SessionTokens>;
 
 /**
  * Return a function that starts a session through `requestTokens`, a call that stores
@@ -13,7 +12,7 @@ type RequestTokens = (client: ApiClient) => Promise<SessionTokens>;
  */
 export function useCredentialExchange(): (
   credentials: LoginRequest,
-  requestTokens: RequestTokens,
+  requestTokens: TokenRequest,
 ) => Promise<void> {
   const { anonymousClient, signIn, startSession } = useSession((state) => state);
   const mayBeStoredRef = useRef(false);

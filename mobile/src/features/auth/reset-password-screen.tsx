@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { resetPassword } from '@sootline/api-client';
+import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,13 +25,9 @@ const resetSchema = z.object({
   new_password: newPasswordSchema,
 });
 
-interface ResetCodeStepProps {
-  email: string;
-  onRequestCode: () => void;
-}
-
-export function ResetCodeStep({ email, onRequestCode }: ResetCodeStepProps): ReactElement {
+function ResetPasswordForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation('auth');
+  const router = useRouter();
   const exchangeCredentials = useCredentialExchange();
   const form = useForm({
     resolver: zodResolver(resetSchema),
@@ -43,10 +40,14 @@ export function ResetCodeStep({ email, onRequestCode }: ResetCodeStepProps): Rea
     showToast(t('reset.saved'));
   });
 
+  function requestCode(): void {
+    router.dismissTo({ pathname: '/forgot-password', params: { email } });
+  }
+
   return (
     <Screen
       title={t('reset.title')}
-      onBack={onRequestCode}
+      onBack={requestCode}
       footer={<SubmitButton label={t('reset.action')} submit={submit} />}
     >
       <Notice
@@ -70,7 +71,12 @@ export function ResetCodeStep({ email, onRequestCode }: ResetCodeStepProps): Rea
           onSubmitEditing={submit.submitForm}
         />
       </Card>
-      <Button label={t('reset.requestCode')} variant="text" onPress={onRequestCode} />
+      <Button label={t('reset.requestCode')} variant="text" onPress={requestCode} />
     </Screen>
   );
+}
+
+export function ResetPasswordScreen(): ReactElement {
+  const { email } = useLocalSearchParams<{ email?: string }>();
+  return email ? <ResetPasswordForm email={email} /> : <Redirect href="/forgot-password" />;
 }
