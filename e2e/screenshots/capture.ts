@@ -13,3 +13,9 @@ export async function captureWhenShown(
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await saveScreenshot(page, `app/${name}`, { height });
 }
+
+/** Wait until the app shows a skeleton, and write `screenshots/app/<name>.png`. */
+export async function captureLoadingState(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+  await saveScreenshot(page, `app/${name}`);
+}

@@ -9,3 +9,9 @@ export async function stallRequests(page: Page, url: string | RegExp): Promise<v
 export async function failRequests(page: Page, url: string | RegExp): Promise<void> {
   await page.route(url, (route) => route.abort());
 }
+
+/** Take the app offline. Unlike a phone, the browser fetches each font at its first use. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
+  await page.context().setOffline(true);
+}
