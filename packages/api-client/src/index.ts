@@ -9,4 +9,5 @@ export * from './resources/centres';
 export * from './resources/jobs';
 export * from './resources/notifications';
 export * from './resources/reports';
+export * from './rules';
 export type { UploadFile, UploadOptions } from './upload';
