@@ -11,6 +11,7 @@ import {
   buildStaffMe,
   createInMemoryApi,
 } from '../in-memory-api';
+import type { FakePhotos } from '../fakes/photos';
 import { pressButton } from './interactions';
 import { renderApp } from './render-app';
 
@@ -57,8 +58,8 @@ export async function renderJob(
 ) {
   api.jobs.push(job);
   const credentials = api.addUser(role === 'oem' ? buildMe() : buildStaffMe());
-  const { services } = await renderApp({ api, credentials, url: `/jobs/${job.id}${path}` });
-  return { api, services };
+  const app = await renderApp({ api, credentials, url: `/jobs/${job.id}${path}` });
+  return { ...app, api };
 }
 
 /** Take the first photo of the open form, and resolve when the form can be sent. */
@@ -67,4 +68,13 @@ export async function takePhoto() {
   pressButton('Take photo');
   await screen.findByRole('button', { name: 'View or remove photo 1' });
   await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
+}
+
+/** Open the camera as when Android then ends the app: the photo arrives only after a restart. */
+export async function openCameraWithoutResult({ photos }: { photos: FakePhotos }) {
+  const selectSpy = jest.spyOn(photos, 'selectPhotos');
+  photos.interruptNextSelection();
+  pressButton('Add a photo');
+  pressButton('Take photo');
+  await waitFor(() => expect(selectSpy).toHaveBeenCalled());
 }

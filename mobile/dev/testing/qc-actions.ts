@@ -1,7 +1,7 @@
 import type { JobFilter } from '@sootline/api-client';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from './interactions';
+import { takePhoto } from './job-screens';
 
 /** Open QC Entry from the checklist of Staff Job Detail. */
 export async function openFilter({ serial }: Pick<JobFilter, 'serial'>) {
@@ -11,9 +11,7 @@ export async function openFilter({ serial }: Pick<JobFilter, 'serial'>) {
 
 /** Take the filter's first after photo. */
 export async function addAfterPhoto() {
-  pressButton('Add a photo');
-  pressButton('Take photo');
-  await screen.findByRole('button', { name: 'View or remove photo 1' });
+  await takePhoto();
   await waitFor(() => expect(screen.getByRole('button', { name: 'Save QC' })).toBeEnabled());
 }
 

@@ -25,10 +25,11 @@ export function SubmissionQueueProvider({ children }: PropsWithChildren): ReactE
   );
 
   useEffect(() => {
-    const { queue, drafts, qcDrafts, photoImports } = stores;
+    const { queue, drafts, qcDrafts, formDrafts, photoImports } = stores;
     void queue.load();
     void drafts.load();
     void qcDrafts.load();
+    void formDrafts.deleteExpiredDrafts();
     void photoImports.recoverPhotos();
 
     const followConnection = (): void =>

@@ -5,6 +5,8 @@ import { deleteLocalPhotos } from '@/services/local-photos';
 import type { Services } from '@/services/services';
 import type { KeyValueStorage } from '@/services/storage';
 
+import { createFormDrafts } from './form-drafts';
+import type { FormDrafts } from './form-drafts';
 import { createJobDrafts } from './job-drafts';
 import type { JobDrafts } from './job-drafts';
 import type { JobFormValues } from './job-form-values';
@@ -27,6 +29,7 @@ export interface SubmissionStores extends QcSubmissions {
   queue: SubmissionQueue;
   drafts: JobDrafts;
   qcDrafts: QcDrafts;
+  formDrafts: FormDrafts;
   photoImports: PhotoImports;
   /** Queue the draft's job. `payload` is the parsed form of `values`. */
   submitDraft(localId: string, values: JobFormValues, payload: QueuePayloads['job']): Promise<void>;
@@ -59,6 +62,7 @@ export function createSubmissionStores(dependencies: Dependencies): SubmissionSt
     queue,
     drafts,
     qcDrafts,
+    formDrafts: createFormDrafts(storage, localFiles),
     photoImports: createPhotoImports(dependencies),
     ...createQcSubmissions(qcDrafts, queue, createId),
 

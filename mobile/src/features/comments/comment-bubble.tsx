@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui';
 import { colors, radii, spacing } from '@/theme';
@@ -15,11 +16,14 @@ interface CommentBubbleProps {
 
 export function CommentBubble({ variant, header, text, children }: CommentBubbleProps): ReactNode {
   return (
-    <View style={[styles.bubble, variant !== 'other' && styles.trailing, styles[variant]]}>
+    <Animated.View
+      entering={variant === 'queued' ? FadeIn : undefined}
+      style={[styles.bubble, variant !== 'other' && styles.trailing, styles[variant]]}
+    >
       {header}
       {text !== '' && <Text selectable>{text}</Text>}
       {children}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -3,17 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
 import { PhotoPicker } from '@/components/photo-picker';
 import {
   getInputFrameStyle,
+  getInputTextStyle,
   Icon,
   IconButton,
-  inputTextStyle,
   Row,
   Touchable,
 } from '@/components/ui';
-import { useServices } from '@/services/services-context';
 import { useIsImportingPhotos } from '@/stores/submission-queue-context';
 import { colors, MAX_FONT_SCALE, radii, sizes } from '@/theme';
 
@@ -23,7 +21,6 @@ const MAX_COMMENT_PHOTO_COUNT = 4;
 
 export function CommentComposer({ job }: { job: JobDetail }): ReactNode {
   const { t } = useTranslation('comments', { keyPrefix: 'composer' });
-  const { localFiles } = useServices();
   const draft = useCommentDraft(job);
   const isImportingPhotos = useIsImportingPhotos();
   const [isFocused, setIsFocused] = useState(false);
@@ -52,7 +49,7 @@ export function CommentComposer({ job }: { job: JobDetail }): ReactNode {
             onChangeText={draft.setText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[inputTextStyle, styles.input]}
+            style={[getInputTextStyle(draft.text, t('placeholder')), styles.input]}
           />
         </View>
         <Touchable
@@ -68,18 +65,12 @@ export function CommentComposer({ job }: { job: JobDetail }): ReactNode {
   }
 
   return (
-    <>
-      <PhotoPicker
-        targetKey={`comment:${job.id}`}
-        photos={draft.photos.map(({ id, path }) => ({ id, uri: localFiles.getFileUri(path) }))}
-        maxCount={MAX_COMMENT_PHOTO_COUNT}
-        onAdd={draft.addPhoto}
-        onRemove={draft.removePhoto}
-        error={draft.errorMessage}
-        renderAddControl={renderInputRow}
-      />
-      <DiscardChangesDialog hasChanges={draft.hasContent} />
-    </>
+    <PhotoPicker
+      {...draft.pickerProps}
+      maxCount={MAX_COMMENT_PHOTO_COUNT}
+      error={draft.errorMessage}
+      renderAddControl={renderInputRow}
+    />
   );
 }
 

@@ -3,7 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobImage, createInMemoryApi, createSampleId } from '@/dev/in-memory-api';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
-import { buildCentreJob, renderJob } from '@/dev/testing/job-screens';
+import {
+  buildCentreJob,
+  openCameraWithoutResult,
+  renderJob,
+  takePhoto,
+} from '@/dev/testing/job-screens';
 
 const LIST_ROUTE = 'GET /jobs/:id/comments';
 const CREATE_ROUTE = 'POST /jobs/:id/comments';
@@ -29,9 +34,9 @@ async function openComments(comments: Comment[] = [], api = createInMemoryApi())
     comments.unshift(buildComment({ id, text }));
     return comments[0];
   });
-  const { services } = await renderJob('oem', job, { path: '/comments', api });
+  const app = await renderJob('oem', job, { path: '/comments', api });
   await screen.findByLabelText('Comment');
-  return { api, services, job };
+  return { ...app, job };
 }
 
 function sendText(text: string) {
@@ -106,13 +111,39 @@ describe('the composer', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
-  it('asks before typed text is lost', async () => {
-    await openComments();
-    fillFields({ Comment: 'When can' });
-
+  it('keeps typed text when the user leaves', async () => {
+    const { restartApp, job } = await openComments();
+    await restartApp(`/jobs/${job.id}`);
+    fireEvent.press(await screen.findByRole('button', { name: 'Comments' }));
+    fireEvent.changeText(await screen.findByLabelText('Comment'), 'When can');
     pressButton('Back');
 
-    expect(await screen.findByRole('button', { name: /^Discard/ })).toBeVisible();
+    fireEvent.press(await screen.findByRole('button', { name: 'Comments' }));
+
+    expect(await screen.findByDisplayValue('When can')).toBeVisible();
+  });
+
+  it('keeps text and photos when Android ends the app while the camera is open', async () => {
+    const { services, restartApp, job } = await openComments();
+    fillFields({ Comment: 'Both faces' });
+    await takePhoto();
+    await openCameraWithoutResult(services);
+
+    await restartApp(`/jobs/${job.id}/comments`);
+
+    await screen.findByRole('button', { name: 'View or remove photo 2' });
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Both faces');
+  });
+
+  it('does not restore a comment that was sent', async () => {
+    const { restartApp, job } = await openComments();
+    sendText('When can we collect?');
+    await screen.findByText('Imran Shaikh');
+
+    await restartApp(`/jobs/${job.id}/comments`);
+
+    await screen.findByText('Imran Shaikh');
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('');
   });
 });
 
@@ -132,8 +163,7 @@ describe('a queued comment', () => {
   it('can be discarded offline, with its photo', async () => {
     const { services } = await openComments();
     act(() => services.network.setOnline(false));
-    pressButton('Add a photo');
-    pressButton('Take photo');
+    await takePhoto();
     await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
     pressButton('Send');
     fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));

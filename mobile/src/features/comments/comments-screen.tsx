@@ -7,7 +7,7 @@ import { EmptyState, FailedState, Notice, Screen, SkeletonCards, useGoBack } fro
 import { useComments } from '@/hooks/comment-queries';
 import { useJob } from '@/hooks/job-queries';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { joinDetails } from '@/lib/format';
+import { getJobSubtitle } from '@/lib/job-text';
 import { getErrorMessage } from '@/localization';
 import { useQueuedComments } from '@/stores/submission-queue-context';
 import { componentStyles } from '@/theme';
@@ -75,25 +75,25 @@ export function CommentsScreen(): ReactNode {
   return (
     <Screen
       title={t('title')}
-      subtitle={
-        job
-          ? joinDetails(job.vehicle_registration, job.ticket_number)
-          : queuedComments[0]?.payload.ticketNumber
-      }
+      subtitle={job ? getJobSubtitle(job) : queuedComments[0]?.payload.ticketNumber}
       onBack={goBack}
-      isScrollable={false}
+      isScrollable={isEmpty}
       footer={job && <CommentComposer job={job} />}
     >
-      <View style={componentStyles.content}>{isEmpty ? renderPlaceholder() : renderNotice()}</View>
-      {!isEmpty && (
-        <CommentList
-          jobId={jobId}
-          comments={comments}
-          queuedComments={queuedComments}
-          isLoadingEarlier={query.isFetchingNextPage}
-          hasComposer={Boolean(job)}
-          onEarliestReached={loadEarlierComments}
-        />
+      {isEmpty ? (
+        renderPlaceholder()
+      ) : (
+        <>
+          <View style={componentStyles.content}>{renderNotice()}</View>
+          <CommentList
+            jobId={jobId}
+            comments={comments}
+            queuedComments={queuedComments}
+            isLoadingEarlier={query.isFetchingNextPage}
+            hasComposer={Boolean(job)}
+            onEarliestReached={loadEarlierComments}
+          />
+        </>
       )}
     </Screen>
   );

@@ -1,37 +1,36 @@
 import type { JobDetail } from '@sootline/api-client';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useFormDraft, type FormDraftControls } from '@/hooks/use-form-draft';
 import { createNoteSchema } from '@/lib/note-schema';
-import { deleteLocalPhotos, type LocalPhoto } from '@/services/local-photos';
 import { useServices } from '@/services/services-context';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
 import { toQueuedPhotos } from '@/stores/submission-queue/queue-item';
 
 interface CommentDraft {
   text: string;
-  photos: LocalPhoto[];
-  hasContent: boolean;
+  pickerProps: FormDraftControls['pickerProps'];
   canSend: boolean;
   errorMessage: string | undefined;
   setText: (text: string) => void;
-  addPhoto: (photo: LocalPhoto) => void;
-  removePhoto: (photoId: string) => void;
   /** Queue the comment, and clear the draft once the queue has stored it. */
   sendComment: () => void;
 }
 
 export function useCommentDraft(job: JobDetail): CommentDraft {
-  const { t } = useTranslation('comments');
-  const { createId, haptics, localFiles } = useServices();
+  const { t } = useTranslation('job');
+  const { createId, haptics } = useServices();
   const { queue } = useSubmissionStores();
   // Made before sending, so that a double tap queues one comment.
   const [commentId, setCommentId] = useState(() => createId());
-  const [text, setText] = useState('');
-  const [photos, setPhotos] = useState<LocalPhoto[]>([]);
+  const form = useForm({ defaultValues: { text: '' } });
+  const { field } = useController({ control: form.control, name: 'text' });
+  const { photos, pickerProps, releaseDraft } = useFormDraft(`comment:${job.id}`, form);
+  const text = field.value.trim();
   const textError = createNoteSchema().safeParse(text).error?.issues[0]?.message;
-  const hasContent = text.trim() !== '' || photos.length > 0;
 
   const send = useMutation({
     mutationFn: () =>
@@ -39,38 +38,22 @@ export function useCommentDraft(job: JobDetail): CommentDraft {
         id: commentId,
         kind: 'comment',
         jobId: job.id,
-        payload: { text: text.trim(), ticketNumber: job.ticket_number },
+        payload: { text, ticketNumber: job.ticket_number },
         photos: toQueuedPhotos(photos),
       }),
-    onSuccess: () => {
+    onSuccess: async () => {
       haptics.notifySelection();
+      await releaseDraft();
       setCommentId(createId());
-      setText('');
-      setPhotos([]);
     },
   });
 
-  // The files of a comment that is being queued belong to the queue.
-  const deleteUnsentPhotos = useEffectEvent(() => {
-    if (!send.isPending) void deleteLocalPhotos(localFiles, photos);
-  });
-  useEffect(() => () => deleteUnsentPhotos(), []);
-
-  function removePhoto(photoId: string) {
-    const removedPhotos = photos.filter(({ id }) => id === photoId);
-    void deleteLocalPhotos(localFiles, removedPhotos);
-    setPhotos(photos.filter(({ id }) => id !== photoId));
-  }
-
   return {
-    text,
-    photos,
-    hasContent,
-    canSend: hasContent && !textError && !send.isPending,
-    errorMessage: textError ?? (send.isError ? t('composer.notSaved') : undefined),
-    setText,
-    addPhoto: (photo) => setPhotos((current) => [...current, photo]),
-    removePhoto,
+    text: field.value,
+    pickerProps,
+    canSend: (text !== '' || photos.length > 0) && !textError && !send.isPending,
+    errorMessage: textError ?? (send.isError ? t('draft.notStored') : pickerProps.error),
+    setText: field.onChange,
     sendComment: () => send.mutate(),
   };
 }

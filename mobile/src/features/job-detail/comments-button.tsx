@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
+import { formatBadgeCount } from '@/lib/format';
 import { colors, radii, spacing } from '@/theme';
-
-const MAX_SHOWN_COUNT = 99;
 
 export function CommentsButton({ job }: { job: JobDetail }): ReactNode {
   const { t } = useTranslation('job-detail');
@@ -25,7 +24,7 @@ export function CommentsButton({ job }: { job: JobDetail }): ReactNode {
       {count > 0 && (
         <View aria-hidden style={styles.badge}>
           <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={1.3}>
-            {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+            {formatBadgeCount(count)}
           </Text>
         </View>
       )}

@@ -49,14 +49,19 @@ it('opens a job that is not on the phone once the connection returns', async () 
   expect(await screen.findByText('Waiting for approval')).toBeVisible();
 });
 
-it('polls the job while the socket is down', async () => {
+it('polls the job every 10 seconds while the socket is down', async () => {
+  // The app under test needs real timers, so the test runs the poll's callbacks itself.
+  const intervalSpy = jest.spyOn(globalThis, 'setInterval');
   const job = buildJobDetail();
   await renderJob('oem', job);
   await screen.findByText('Waiting for approval');
-
   job.status = 'Approved';
 
-  const waitOptions = { timeout: 2 * POLL_INTERVAL_MS, interval: 500 };
+  for (const [callback, intervalMs] of [...intervalSpy.mock.calls]) {
+    if (intervalMs === POLL_INTERVAL_MS) callback();
+  }
+
+  const waitOptions = { timeout: POLL_INTERVAL_MS / 2 };
   expect(await screen.findByText('Choose a cleaning centre', {}, waitOptions)).toBeVisible();
 });
 

@@ -1,17 +1,23 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '@/dev/testing/interactions';
-import { buildDeliveredJob, renderJob, takePhoto } from '@/dev/testing/job-screens';
+import {
+  buildDeliveredJob,
+  openCameraWithoutResult,
+  renderJob,
+  takePhoto,
+} from '@/dev/testing/job-screens';
 
 const DISPUTE_ROUTE = 'POST /jobs/:id/dispute';
 
 async function openRaiseIssue() {
   const job = buildDeliveredJob();
-  const { api } = await renderJob('oem', job);
+  const app = await renderJob('oem', job);
+  const { api } = app;
   api.stubResponse(DISPUTE_ROUTE, () => ({ ...job, status: 'Disputed', allowed_actions: [] }));
   fireEvent.press(await screen.findByRole('button', { name: 'Raise Issue' }));
   await screen.findByLabelText('What is wrong?');
-  return { api, job };
+  return { ...app, job };
 }
 
 it('sends the reason and the selected filters, then returns to the job', async () => {
@@ -72,11 +78,54 @@ it('uploads a photo once when sending is repeated', async () => {
   expect(api.listRequests('POST /jobs/:id/images')).toHaveLength(1);
 });
 
-it('asks before discarding a typed reason', async () => {
-  await openRaiseIssue();
-  fillFields({ 'What is wrong?': 'The lamp is on again.' });
+describe('the draft', () => {
+  async function leaveWithDraft() {
+    const app = await openRaiseIssue();
+    fillFields({ 'What is wrong?': 'The lamp is on again.' });
+    await takePhoto();
+    pressButton('Back');
+    fireEvent.press(await screen.findByRole('button', { name: 'Raise Issue' }));
+    await screen.findByText('You entered this earlier. It has not been sent yet.');
+    return app;
+  }
 
-  pressButton('Back');
+  it('is kept when the user leaves', async () => {
+    await leaveWithDraft();
 
-  expect(await screen.findByRole('button', { name: /^Discard/ })).toBeVisible();
+    expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue('The lamp is on again.');
+    expect(screen.getByText('1 of 10')).toBeVisible();
+  });
+
+  it('can be discarded with its photo', async () => {
+    const { services } = await leaveWithDraft();
+
+    pressButton('Discard it');
+
+    await screen.findByText('0 of 10');
+    expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue('');
+    expect(services.localFiles.listSavedPaths()).toEqual([]);
+  });
+
+  it('leaves no file once the issue is sent', async () => {
+    const { services } = await leaveWithDraft();
+
+    pressButton('Send Issue');
+
+    await screen.findByText('Your issue is with the centre');
+    await waitFor(() => expect(services.localFiles.listSavedPaths()).toEqual([]));
+  });
+
+  it('survives when Android ends the app while the camera is open', async () => {
+    const { services, restartApp, job } = await openRaiseIssue();
+    fillFields({ 'What is wrong?': 'The lamp is on again.' });
+    fireEvent.press(screen.getAllByRole('checkbox')[0]!);
+    await takePhoto();
+    await openCameraWithoutResult(services);
+
+    await restartApp(`/jobs/${job.id}/raise-issue`);
+
+    await screen.findByText('2 of 10');
+    expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue('The lamp is on again.');
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(1);
+  });
 });

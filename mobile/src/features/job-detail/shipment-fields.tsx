@@ -21,7 +21,7 @@ export function ShipmentFields({ kind, shipmentForm }: ShipmentFieldsProps): Rea
       <>
         <FormTextField
           form={form}
-          name="receiver_name"
+          name="shipment.receiver_name"
           label={t('receiver')}
           autoCapitalize="words"
           autoCorrect={false}
@@ -38,8 +38,8 @@ export function ShipmentFields({ kind, shipmentForm }: ShipmentFieldsProps): Rea
     <>
       <FormTextField
         form={form}
-        name="carrier"
-        nextField="docket_number"
+        name="shipment.carrier"
+        nextField="shipment.docket_number"
         label={t('carrier')}
         placeholder={t('carrierPlaceholder')}
         autoCapitalize="words"
@@ -47,23 +47,23 @@ export function ShipmentFields({ kind, shipmentForm }: ShipmentFieldsProps): Rea
       />
       <FormTextField
         form={form}
-        name="docket_number"
-        nextField="challan_number"
+        name="shipment.docket_number"
+        nextField="shipment.challan_number"
         label={t('docket')}
         autoCapitalize="characters"
         autoCorrect={false}
       />
       <FormTextField
         form={form}
-        name="challan_number"
-        nextField="eway_bill_number"
+        name="shipment.challan_number"
+        nextField="shipment.eway_bill_number"
         label={t('challan')}
         autoCapitalize="characters"
         autoCorrect={false}
       />
       <FormTextField
         form={form}
-        name="eway_bill_number"
+        name="shipment.eway_bill_number"
         label={t('ewayBill')}
         keyboardType="number-pad"
         returnKeyType="done"

@@ -3,7 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobFilter, buildJobReport, buildStageEvent } from '@/dev/in-memory-api';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
-import { buildCentreJob, renderJob } from '@/dev/testing/job-screens';
+import {
+  buildCentreJob,
+  buildPassedFilter,
+  openCameraWithoutResult,
+  renderJob,
+} from '@/dev/testing/job-screens';
+import { openFilter } from '@/dev/testing/qc-actions';
 
 async function openJob(overrides: Partial<JobDetail>) {
   const job = buildCentreJob(overrides);
@@ -105,7 +111,7 @@ describe('advancing', () => {
     expect(api.listRequests('POST /jobs/:id/advance')).toEqual([]);
   });
 
-  it('closes the sheet and shows the new stage when a colleague advanced first', async () => {
+  it('closes the form and shows the new stage when a colleague advanced first', async () => {
     const { job } = await openJob(accepted);
     pressButton('Advance to Logistics');
     Object.assign(job, { status: 'Logistics', next_status: 'Processing' });
@@ -115,6 +121,18 @@ describe('advancing', () => {
     expect(await screen.findByText(/This job has just been updated/)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Advance to Processing' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Advance Stage' })).toBeNull();
+  });
+
+  it('keeps the receipt when Android ends the app while the camera is open', async () => {
+    const app = await openJob({ ...accepted, status: 'Delivery', next_status: 'Delivered' });
+    pressButton('Advance to Delivered');
+    fillFields({ 'Received by': 'Sanjay More' });
+    await openCameraWithoutResult(app.services);
+
+    await app.restartApp(`/jobs/${app.job.id}/advance`);
+
+    await screen.findByRole('button', { name: 'View or remove photo 1' });
+    expect(screen.getByLabelText('Received by')).toHaveDisplayValue('Sanjay More');
   });
 
   it('offers to resume a disputed job', async () => {
@@ -181,6 +199,18 @@ describe('quality check', () => {
     expect(
       screen.getByText('The report is out of date. Create or upload a new one.'),
     ).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Advance to Delivery' })).toBeDisabled();
+  });
+
+  it('blocks Delivery while typed QC values are not saved', async () => {
+    const filter = buildPassedFilter({ is_editable: true });
+    await openJob({ ...qualityCheck, filters: [filter], missing_requirements: [] });
+    await openFilter(filter);
+    fillFields({ 'Weight after': '14.5' });
+
+    pressButton('Back');
+
+    await screen.findByText(`Save or discard your changes to filter ${filter.serial} first.`);
     expect(screen.getByRole('button', { name: 'Advance to Delivery' })).toBeDisabled();
   });
 

@@ -9,7 +9,6 @@ import { AdvanceAction } from './advance-action';
 import { CommentsButton } from './comments-button';
 import { ContactRow } from './contact-row';
 import { DeliveryChecklist } from './delivery-checklist';
-import { describeMissingRequirements } from './delivery-requirements';
 import { EventNotice } from './event-notice';
 import { IncomingActions } from './incoming-actions';
 import { JobResults } from './job-results';
@@ -20,7 +19,7 @@ import { PromisedDateRow } from './promised-date-row';
 import { ReworkCard } from './rework-card';
 import { StageTimeline } from './stage-timeline';
 import { FiltersCard, IntakePhotosCard, NotesCard, VehicleCard } from './submission-cards';
-import { useBlockedReason } from './use-blocked-reason';
+import { useAdvanceRequirement, useOfflineReason } from './use-blocked-reason';
 
 export function StaffJobDetailScreen(): ReactNode {
   const { t } = useTranslation('job-detail');
@@ -33,7 +32,9 @@ export function StaffJobDetailScreen(): ReactNode {
 
 function StaffJobDetail({ job, refreshError }: LoadedJobProps) {
   const { t } = useTranslation('job-detail');
-  const blockedReason = useBlockedReason(job) ?? describeMissingRequirements(job);
+  const offlineReason = useOfflineReason();
+  const requirement = useAdvanceRequirement(job);
+  const blockedReason = offlineReason ?? requirement;
   const isIncoming = job.allowed_actions.includes('accept');
   const [chosenDate, setChosenDate] = useState<string>();
   const promisedDate = chosenDate ?? job.suggested_promised_date ?? '';
@@ -104,8 +105,7 @@ function StaffJobDetail({ job, refreshError }: LoadedJobProps) {
             isOptional
           />
         )}
-        {/* The key closes and clears the sheet once the date has changed. */}
-        {job.can_change_promised_date && <PromisedDateRow key={job.promised_date} job={job} />}
+        {job.can_change_promised_date && <PromisedDateRow job={job} />}
       </Card>
       <EventNotice job={job} />
       {/* The address comes first, except while the filters are on the bench. */}

@@ -2,21 +2,11 @@ import type { JobDetail, JobFilter } from '@sootline/api-client';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DetailRow } from '@/components/detail-row';
 import { PhotoGrid } from '@/components/photo-grid';
-import { Card, Divider, ListRow, Row, Text } from '@/components/ui';
+import { Card, Divider, ListRow, Text } from '@/components/ui';
 import { formatNumber, joinDetails } from '@/lib/format';
 import { getImagesOfKind } from '@/lib/job-images';
-
-function DetailRow({ label, value }: { label: string; value: string }) {
-  return (
-    <Row accessible justify="space-between" gap="lg" wrap>
-      <Text variant="detail" color="textSecondary">
-        {label}
-      </Text>
-      <Text variant="label">{value}</Text>
-    </Row>
-  );
-}
 
 export function VehicleCard({ job }: { job: JobDetail }): ReactNode {
   const { t } = useTranslation(['job-detail', 'common']);

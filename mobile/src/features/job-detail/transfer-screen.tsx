@@ -15,7 +15,7 @@ import {
   useGoBack,
 } from '@/components/ui';
 import { useCentres } from '@/hooks/use-centres';
-import { joinDetails } from '@/lib/format';
+import { getJobSubtitle } from '@/lib/job-text';
 
 import { useOfflineReason } from './use-blocked-reason';
 import { useStageAction } from './use-stage-action';
@@ -26,7 +26,7 @@ export function TransferScreen(): ReactNode {
 }
 
 function TransferForm({ job }: { job: JobDetail }) {
-  const { t } = useTranslation('job-detail');
+  const { t } = useTranslation(['job-detail', 'choose-centre']);
   const router = useRouter();
   const goBack = useGoBack();
   const centresQuery = useCentres();
@@ -56,7 +56,11 @@ function TransferForm({ job }: { job: JobDetail }) {
   function renderCentres() {
     if (!otherCentres) {
       return centresQuery.error ? (
-        <FailedState error={centresQuery.error} onRetry={centresQuery.refetch} />
+        <FailedState
+          title={t('choose-centre:loadFailed')}
+          error={centresQuery.error}
+          onRetry={centresQuery.refetch}
+        />
       ) : (
         <SkeletonCards />
       );
@@ -83,7 +87,7 @@ function TransferForm({ job }: { job: JobDetail }) {
   return (
     <Screen
       title={t('transfer.title')}
-      subtitle={joinDetails(job.vehicle_registration, job.ticket_number)}
+      subtitle={getJobSubtitle(job)}
       onBack={goBack}
       onRefresh={centresQuery.refetch}
       footerHint={disabledReason}

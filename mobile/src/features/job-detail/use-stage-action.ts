@@ -5,15 +5,19 @@ import { showToast } from '@/components/ui';
 import { useJobAction, useJobUpdate } from '@/hooks/job-queries';
 import { getErrorMessage } from '@/localization';
 
-interface JobWrite<Body> {
-  /** Resolve to true when the server applied the action. Never rejects. */
-  sendAction: (body: Body, successMessage: string) => Promise<boolean>;
+export interface JobWriteState {
   isBusy: boolean;
+  isDone: boolean;
   errorMessage: string | undefined;
 }
 
+interface JobWrite<Body> extends JobWriteState {
+  /** Resolve to true when the server applied the action. Never rejects. */
+  sendAction: (body: Body, successMessage: string) => Promise<boolean>;
+}
+
 function addFeedback<Body>(mutation: UseMutationResult<JobDetail, Error, Body>): JobWrite<Body> {
-  const { mutateAsync, isPending, error } = mutation;
+  const { mutateAsync, isPending, isSuccess, error } = mutation;
 
   async function sendAction(body: Body, successMessage: string): Promise<boolean> {
     try {
@@ -35,6 +39,7 @@ function addFeedback<Body>(mutation: UseMutationResult<JobDetail, Error, Body>):
   return {
     sendAction,
     isBusy: isPending,
+    isDone: isSuccess,
     errorMessage: error ? getErrorMessage(error) : undefined,
   };
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, Row, Sheet, Text } from '@/components/ui';
+import { Button, Column, Notice, Row, Sheet, Text } from '@/components/ui';
 import { formatTimestamp } from '@/lib/format';
 import type { QcInput } from '@/lib/qc-values';
 import { colors, radii, spacing } from '@/theme';
@@ -16,6 +16,7 @@ interface ConflictSheetProps {
   savedFilter: JobFilter;
   /** True when `input` was entered for an earlier round than that of `savedFilter`. */
   isNewRound: boolean;
+  warning: string | undefined;
   onKeepMine: () => void;
   onKeepSaved: () => void;
   onClose: () => void;
@@ -25,6 +26,7 @@ export function ConflictSheet({
   input,
   savedFilter,
   isNewRound,
+  warning,
   onKeepMine,
   onKeepSaved,
   onClose,
@@ -57,6 +59,7 @@ export function ConflictSheet({
         </>
       }
     >
+      {warning !== undefined && <Notice tone="warning" message={warning} />}
       <Column gap="xs">
         <Row aria-hidden style={styles.row}>
           <Text style={styles.cell} />

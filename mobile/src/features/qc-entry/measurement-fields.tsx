@@ -88,6 +88,8 @@ export function MeasurementFields({
             form={form}
             name={afterField}
             nextField={nextField}
+            // iOS gives a decimal pad a button only for an explicit return key type.
+            returnKeyType={nextField ? 'next' : 'done'}
             editable={!isReadOnly}
           />
         )}

@@ -4,7 +4,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Divider, Notice, Row, Screen, useGoBack } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ConfirmDialog,
+  Divider,
+  Notice,
+  Row,
+  Screen,
+  useGoBack,
+} from '@/components/ui';
 import { joinDetails } from '@/lib/format';
 import type { PressureUnit } from '@/lib/pressure-units';
 import { useIsImportingPhotos } from '@/stores/submission-queue-context';
@@ -15,11 +24,11 @@ import { CleaningMethodCard } from './cleaning-method-card';
 import { ConflictSheet } from './conflict-sheet';
 import { DiscardQcButton } from './discard-qc-button';
 import { EarlierRoundsCard } from './earlier-rounds-card';
-import { IncreaseDialog } from './increase-dialog';
 import { MeasurementFields } from './measurement-fields';
 import { PressureUnitTabs } from './pressure-unit-tabs';
 import { MEASUREMENTS, toQcInput } from './qc-form';
 import { FilterNotice, QueueNotice } from './qc-notices';
+import { describeIncreases } from './qc-summary';
 import { ResultCard } from './result-card';
 import { useQcDraft } from './use-qc-draft';
 import { useSaveQc } from './use-save-qc';
@@ -79,21 +88,26 @@ export function QcEntryForm(props: QcEntryFormProps): ReactNode {
     const { prompt } = saving;
     if (!prompt) return null;
     const input = toQcInput(prompt.values, form.getValues('pressureUnit'));
-    return prompt.kind === 'increase' ? (
-      <IncreaseDialog
-        input={input}
-        measurements={prompt.measurements}
-        onConfirm={saving.confirmPrompt}
-        onCancel={saving.dismissPrompt}
-      />
-    ) : (
+    const increaseWarning = describeIncreases(input, prompt.increases);
+    return prompt.conflict ? (
       <ConflictSheet
         input={input}
         savedFilter={filter}
-        isNewRound={prompt.isNewRound}
+        isNewRound={prompt.conflict.isNewRound}
+        warning={prompt.increases.length > 0 ? increaseWarning : undefined}
         onKeepMine={saving.confirmPrompt}
         onKeepSaved={saving.adoptSavedValues}
         onClose={saving.dismissPrompt}
+      />
+    ) : (
+      <ConfirmDialog
+        isOpen
+        title={t('increase.title')}
+        message={increaseWarning}
+        confirmLabel={t('increase.confirm')}
+        cancelLabel={t('increase.cancel')}
+        onConfirm={saving.confirmPrompt}
+        onCancel={saving.dismissPrompt}
       />
     );
   }

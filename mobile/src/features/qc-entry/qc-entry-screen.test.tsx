@@ -210,6 +210,17 @@ describe('a version conflict', () => {
     expect(screen.getByLabelText('Weight before: yours 14.820 kg, saved 14.900 kg')).toBeVisible();
   });
 
+  it('asks about an increase in the same sheet', async () => {
+    await causeConflict();
+    pressButton('Close');
+    fillFields({ 'Weight after': '15' });
+
+    pressButton('Save QC');
+
+    await screen.findByText('This filter has changed');
+    expect(screen.getByText(/^Weight went up from 14.820 to 15.000 kg/)).toBeVisible();
+  });
+
   it('can end with the typed values, sent with the new version', async () => {
     const { listSentValues } = await causeConflict();
 

@@ -3,7 +3,7 @@ import { getVerdictLabel } from '@/lib/qc-result-text';
 import type { QcInput } from '@/lib/qc-values';
 import { i18n } from '@/localization';
 
-import { applyResult, getUnit, MEASUREMENTS } from './qc-form';
+import { applyResult, getUnit, MEASUREMENTS, type Measurement } from './qc-form';
 
 export interface QcSummaryRow {
   label: string;
@@ -17,6 +17,20 @@ export function formatResult(input: QcInput): string {
     input.failure_reason && i18n.t(`job:failureReason.${input.failure_reason}`),
     input.failure_note,
   );
+}
+
+/** Ask the user to check each of `measurements`, whose after value is above its before value. */
+export function describeIncreases(input: QcInput, measurements: Measurement[]): string {
+  const t = i18n.getFixedT(null, 'qc-entry');
+  const sentences = measurements.map((measurement) =>
+    t('increase.line', {
+      title: t(`${measurement.name}.title`),
+      before: input[measurement.beforeField],
+      after: input[measurement.afterField],
+      unit: t(`unit.${getUnit(measurement, input.pressureUnit)}`),
+    }),
+  );
+  return [...sentences, t('increase.advice')].join(' ');
 }
 
 /** Return one row for each field, in the form's order. Numbers are exactly as typed. */

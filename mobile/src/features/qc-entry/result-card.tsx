@@ -2,8 +2,11 @@ import type { FailureReason } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Card, ChoiceButtons, FormSelectField, FormTextField, SwitchField } from '@/components/ui';
+import { spacing } from '@/theme';
 
 import type { QcForm } from './qc-form';
 
@@ -42,7 +45,7 @@ export function ResultCard({ form, isReadOnly }: ResultCardProps): ReactNode {
         isDisabled={isReadOnly}
       />
       {qcPass.value === false && (
-        <>
+        <Animated.View entering={FadeIn} style={styles.failureFields}>
           <FormSelectField
             form={form}
             name="failure_reason"
@@ -68,8 +71,12 @@ export function ResultCard({ form, isReadOnly }: ResultCardProps): ReactNode {
             editable={!isReadOnly}
             multiline
           />
-        </>
+        </Animated.View>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  failureFields: { gap: spacing.md },
+});

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Notice, Row, Screen, Text, useGoBack } from '@/components/ui';
+import { DetailRow } from '@/components/detail-row';
+import { Card, Notice, Screen, useGoBack } from '@/components/ui';
 import type { PendingQc } from '@/hooks/use-pending-qc';
 import { joinDetails } from '@/lib/format';
 import { useServices } from '@/services/services-context';
@@ -43,14 +44,7 @@ export function UnsentQcScreen({ pendingQc, reasonCode }: UnsentQcScreenProps): 
       {renderNotice()}
       <Card title={t('pending.entered')}>
         {listSummaryRows(draft.input).map(({ label, text }) => (
-          <Row key={label} justify="space-between" wrap accessible>
-            <Text variant="detail" color="textSecondary">
-              {label}
-            </Text>
-            <Text variant="label" isTabular selectable>
-              {text}
-            </Text>
-          </Row>
+          <DetailRow key={label} label={label} value={text} />
         ))}
       </Card>
       {photos.length > 0 && (

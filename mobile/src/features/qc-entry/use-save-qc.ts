@@ -16,9 +16,14 @@ interface SaveRequest {
   onSaved: () => void;
 }
 
-/** A question that the user answers before the request's values are saved. */
-type QcPrompt = SaveRequest &
-  ({ kind: 'increase'; measurements: Measurement[] } | { kind: 'conflict'; isNewRound: boolean });
+/**
+ * A question that the user answers before the request's values are saved. It covers increases and
+ * a conflict together: iOS does not present a modal while the previous one is closing.
+ */
+interface QcPrompt extends SaveRequest {
+  increases: Measurement[];
+  conflict: { isNewRound: boolean } | null;
+}
 
 export interface QcSaving {
   isSaving: boolean;
@@ -67,21 +72,17 @@ export function useSaveQc(filter: JobFilter, draftForm: QcDraftForm): QcSaving {
     );
   }
 
-  function saveUnlessConflicting(request: SaveRequest) {
-    if (hasConflict(request.values)) setPrompt({ ...request, kind: 'conflict', isNewRound });
+  function saveOrPrompt(request: SaveRequest) {
+    const { values, onSaved } = request;
+    if (!pendingQc && areQcValuesEqual(values, filter)) return onSaved();
+    const increases = findNewIncreases(values, pendingQc?.queuedValues ?? baseFilter);
+    const conflict = hasConflict(values) ? { isNewRound } : null;
+    if (increases.length > 0 || conflict) setPrompt({ ...request, increases, conflict });
     else queueValues(request);
   }
 
-  function saveUnlessIncreased(request: SaveRequest) {
-    if (!pendingQc && areQcValuesEqual(request.values, filter)) return request.onSaved();
-    const measurements = findNewIncreases(request.values, pendingQc?.queuedValues ?? baseFilter);
-    if (measurements.length > 0) setPrompt({ ...request, kind: 'increase', measurements });
-    else saveUnlessConflicting(request);
-  }
-
   function confirmPrompt() {
-    if (prompt?.kind === 'increase') saveUnlessConflicting(prompt);
-    else if (prompt) queueValues(prompt, { isRebased: true });
+    if (prompt) queueValues(prompt, { isRebased: prompt.conflict !== null });
   }
 
   function adoptSavedValues() {
@@ -96,8 +97,7 @@ export function useSaveQc(filter: JobFilter, draftForm: QcDraftForm): QcSaving {
     isSaving: save.isPending,
     hasFailed: save.isError,
     prompt,
-    saveForm: (onSaved) =>
-      void form.handleSubmit((values) => saveUnlessIncreased({ values, onSaved }))(),
+    saveForm: (onSaved) => void form.handleSubmit((values) => saveOrPrompt({ values, onSaved }))(),
     confirmPrompt,
     dismissPrompt: () => setPrompt(null),
     adoptSavedValues,

@@ -40,6 +40,7 @@ export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
     meta: { isPersisted: false },
   });
   const file = download.data;
+  const hasFailed = download.isError || isUnreadable;
   const isSuperseded = report.id !== job.report?.id;
 
   return (
@@ -51,10 +52,10 @@ export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
         formatFileSize(report.size_bytes),
       )}
       onBack={goBack}
-      isScrollable={false}
+      isScrollable={hasFailed}
       footer={file && <FileButtons file={file} />}
     >
-      <Column style={styles.content}>
+      <Column style={!hasFailed && styles.content}>
         {(isSuperseded || report.is_outdated) && (
           <Notice tone="warning" message={t(isSuperseded ? 'superseded' : 'outdated')} />
         )}

@@ -13,7 +13,6 @@ export const comments = {
     placeholder: 'Write a comment',
     send: 'Send',
     addPhoto: 'Add a photo',
-    notSaved: 'Could not keep this on the phone. Free some space and try again.',
   },
   state: {
     sending: 'Sending…',

@@ -28,7 +28,9 @@ export const jobLogistics = {
     set: 'Promise a date',
     change: 'Change the promised date',
     description: 'The customer is notified, and sees what you write in the timeline.',
+    current: 'Now promised by {{day}}.',
     required: 'Choose a new date.',
+    unavailable: 'The promised date of this job can no longer be changed.',
     submit: 'Save Date',
     done: 'Promised by {{day}}',
     timelineSet: 'Promised by {{day}}',
@@ -57,6 +59,7 @@ export const jobLogistics = {
     correct: 'Correct details',
     buttonLabel: '{{label}}: {{stage}}',
     submit: 'Save Details',
+    unavailable: 'These details can no longer be changed.',
     done: 'Details saved',
   },
 } as const;

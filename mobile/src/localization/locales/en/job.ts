@@ -22,6 +22,11 @@ export const job = {
     saved: 'Saved {{name}}',
     failed: 'Could not save the file. Check your connection and free space, then try again.',
   },
+  draft: {
+    restored: 'You entered this earlier. It has not been sent yet.',
+    discard: 'Discard it',
+    notStored: 'Could not keep this on the phone. Free some space and try again.',
+  },
   verdict: { passed: 'Passed', failed: 'Failed', notCleaned: 'Not cleaned' },
   failureReason: {
     cracked: 'Cracked',

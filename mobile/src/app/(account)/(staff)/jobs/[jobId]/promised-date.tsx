@@ -1,0 +1,1 @@
+export { PromisedDateScreen as default } from '@/features/job-detail/promised-date-screen';

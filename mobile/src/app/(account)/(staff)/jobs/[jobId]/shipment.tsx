@@ -1,0 +1,1 @@
+export { ShipmentScreen as default } from '@/features/job-detail/shipment-screen';

@@ -1,0 +1,70 @@
+import type { JobDetail } from '@sootline/api-client';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, Screen, Text, useGoBack } from '@/components/ui';
+import type { FormDraftControls } from '@/hooks/use-form-draft';
+import { getJobSubtitle } from '@/lib/job-text';
+import { useIsImportingPhotos } from '@/stores/submission-queue-context';
+
+import { useOfflineReason } from './use-blocked-reason';
+import type { JobWriteState } from './use-stage-action';
+
+interface JobActionScreenProps {
+  job: JobDetail;
+  title: string;
+  introduction: string;
+  submitLabel: string;
+  write: JobWriteState;
+  /** Why the job, as last fetched, would refuse the form. */
+  refusalReason?: string;
+  draft?: FormDraftControls;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A form that changes a job. One with a photo picker or a select field is a screen, not a sheet:
+ * both open a modal, and iOS cannot close a modal and its parent at the same time.
+ */
+export function JobActionScreen(props: JobActionScreenProps): ReactNode {
+  const { job, title, introduction, submitLabel, write, draft, onSubmit, children } = props;
+  const { t } = useTranslation('job');
+  const goBack = useGoBack();
+  const offlineReason = useOfflineReason();
+  const isImportingPhotos = useIsImportingPhotos();
+  // The form's own write changes the job while the screen is still closing.
+  const isSending = write.isBusy || write.isDone;
+  const refusalReason = isSending ? undefined : props.refusalReason;
+  const errorMessage = refusalReason ?? write.errorMessage;
+
+  return (
+    <Screen
+      title={title}
+      subtitle={getJobSubtitle(job)}
+      onBack={goBack}
+      footerHint={offlineReason}
+      footer={
+        <>
+          {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+          <Button
+            label={submitLabel}
+            isBusy={isSending || isImportingPhotos}
+            isDisabled={(offlineReason ?? refusalReason) !== undefined}
+            onPress={onSubmit}
+          />
+        </>
+      }
+    >
+      <Text color="textSecondary">{introduction}</Text>
+      {draft?.isRestored && (
+        <Notice
+          icon="edit"
+          message={t('draft.restored')}
+          action={{ label: t('draft.discard'), onPress: draft.discardDraft }}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}
