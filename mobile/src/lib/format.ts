@@ -1,10 +1,8 @@
-import {
-  differenceInCalendarDays,
-  differenceInMinutes,
-  format,
-  isSameDay,
-  isSameYear,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import { i18n } from '@/localization';
 

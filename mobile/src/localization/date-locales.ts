@@ -1,5 +1,5 @@
 import type { Locale } from 'date-fns';
-// `date-fns/locale` would bundle every locale.
+// Metro does not tree-shake, so `date-fns/locale` would bundle every locale.
 import { enUS } from 'date-fns/locale/en-US';
 import { hi } from 'date-fns/locale/hi';
 

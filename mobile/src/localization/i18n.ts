@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { setDefaultOptions } from 'date-fns';
+import { setDefaultOptions } from 'date-fns/setDefaultOptions';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
