@@ -36,7 +36,6 @@ it(
     for (const page of pages) {
       const sizes = await Promise.all(listFirstLoadChunks(page).map(getGzippedSize));
       const totalBytes = sizes.reduce((sum, size) => sum + size);
-      console.log(page.name, totalBytes);
       expect.soft(totalBytes, page.name).toBeLessThanOrEqual(MAX_FIRST_LOAD_BYTES);
     }
   },

@@ -1,9 +1,13 @@
-import type { JobStatus, JobSummary, QcRound } from '@sootline/api-client';
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import {
+  countOverdueDays,
+  type JobStatus,
+  type JobSummary,
+  type QcRound,
+} from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/chip';
-import { formatCount, getIndiaDate } from '@/lib/format';
+import { formatCount } from '@/lib/format';
 import { STATUS_LABELS } from '@/lib/labels';
 import type { Tone } from '@/theme/tokens';
 
@@ -33,10 +37,7 @@ export function OffRoadChip({ job }: { job: JobSummary }): ReactNode {
 
 export function OverdueChip({ job }: { job: JobSummary }): ReactNode {
   if (!job.is_overdue || !job.promised_date) return null;
-  const dayCount = differenceInCalendarDays(
-    parseISO(getIndiaDate(new Date())),
-    parseISO(job.promised_date),
-  );
+  const dayCount = countOverdueDays(job.promised_date);
   // The server decides what is overdue, even if this computer's clock is behind.
   return <Chip tone="danger">{formatCount(Math.max(dayCount, 1), 'day')} overdue</Chip>;
 }

@@ -1,5 +1,5 @@
 import { Group, Stack, Text, Title } from '@mantine/core';
-import type { JobDetail, JobFilter } from '@sootline/api-client';
+import { hasOdometer, type JobDetail, type JobFilter } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
 import { TextLink } from '@/components/ui/details';
@@ -10,13 +10,11 @@ import { buildSearchPath } from '@/lib/paths';
 
 export function VehicleFigures({ job }: { job: JobDetail }): ReactNode {
   const { odometer_km: odometerKm, engine_hours: engineHours } = job;
-  // A machine without an odometer is submitted with 0 km and its engine hours.
-  const hasOdometer = odometerKm > 0 || engineHours === null;
 
   return (
     <Group grow gap="xs" align="stretch" wrap="nowrap">
       <Figure value={String(job.year)} label={`${job.make} ${job.model}`} />
-      {hasOdometer && <Figure value={formatNumber(odometerKm)} label="km" />}
+      {hasOdometer(job) && <Figure value={formatNumber(odometerKm)} label="km" />}
       {engineHours !== null && <Figure value={formatNumber(engineHours)} label="engine hours" />}
     </Group>
   );

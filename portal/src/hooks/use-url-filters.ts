@@ -5,7 +5,7 @@ import { useSearchParamSetter } from './use-search-param-setter';
 
 type FilterSchemas<Values> = { [Name in keyof Values]: ZodType<Values[Name]> };
 
-export interface UrlFilters<Values> {
+interface UrlFilters<Values> {
   values: Partial<Values>;
   /** An empty `value` removes the filter. */
   setValue: (name: keyof Values & string, value: string) => void;

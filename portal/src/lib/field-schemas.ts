@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { formatNumber } from './format';
 
-export const MAX_TEXT_LENGTH = 2000;
-
 /** Accept any key of `labels`. */
 export function createKeySchema<Key extends string>(labels: Record<Key, string>): z.ZodType<Key> {
   return z.custom<Key>((value) => typeof value === 'string' && Object.hasOwn(labels, value));

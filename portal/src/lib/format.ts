@@ -2,7 +2,6 @@ import { differenceInMinutes } from 'date-fns';
 
 const LOCALE = 'en-IN';
 const TIME_ZONE = 'Asia/Kolkata';
-const INDIA_UTC_OFFSET_MS = 5.5 * 3_600_000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -52,11 +51,6 @@ export function formatDate(date: string): string {
 
 export function formatDateParts(date: string, parts: Intl.DateTimeFormatOptions): string {
   return new Date(date).toLocaleDateString(LOCALE, { timeZone: TIME_ZONE, ...parts });
-}
-
-/** Return the ISO date in India at `time`. */
-export function getIndiaDate(time: Date): string {
-  return new Date(time.getTime() + INDIA_UTC_OFFSET_MS).toISOString().slice(0, 10);
 }
 
 export function formatMeasurement(value: Measurement, unit: string): string {

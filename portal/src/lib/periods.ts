@@ -1,7 +1,8 @@
+import { getIndiaDate } from '@sootline/api-client';
 import { addDays, addMonths, isValid, lightFormat, parseISO, startOfMonth } from 'date-fns';
 import { z } from 'zod';
 
-import { formatDate, getIndiaDate } from './format';
+import { formatDate } from './format';
 
 const RANGE_SEPARATOR = '_';
 const MIN_DATE = '2000-01-01';
@@ -22,12 +23,12 @@ export const PRESET_LABELS = {
 export type PeriodPreset = keyof typeof PRESET_LABELS;
 
 /** Both dates are inclusive, and in India's time zone. */
-export interface DateRange {
+interface DateRange {
   date_from?: string;
   date_to?: string;
 }
 
-export function isPreset(period: string): period is PeriodPreset {
+function isPreset(period: string): period is PeriodPreset {
   return Object.hasOwn(PRESET_LABELS, period);
 }
 

@@ -8,7 +8,7 @@ import { MemoryRouter } from 'react-router';
 import { ApiProvider } from '@/stores/api-context';
 import { theme } from '@/theme/theme';
 
-export function Providers({ children }: PropsWithChildren) {
+function Providers({ children }: PropsWithChildren) {
   return (
     <MantineProvider theme={theme} env="test">
       <Notifications />

@@ -1,14 +1,15 @@
 import { Text, Textarea } from '@mantine/core';
+import { MAX_NOTE_LENGTH } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useApiForm } from '@/hooks/use-api-form';
-import { createTextSchema, MAX_TEXT_LENGTH } from '@/lib/field-schemas';
+import { createTextSchema } from '@/lib/field-schemas';
 
 import { FormDialog } from './form-dialog';
 import { showSuccessToast } from './toast';
 
-const reasonSchema = z.object({ reason: createTextSchema('Give a reason.', MAX_TEXT_LENGTH) });
+const reasonSchema = z.object({ reason: createTextSchema('Give a reason.', MAX_NOTE_LENGTH) });
 
 interface ReasonDialogProps {
   title: string;

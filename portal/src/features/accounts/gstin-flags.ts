@@ -2,7 +2,7 @@ import type { OrganisationReview } from '@sootline/api-client';
 
 import type { Tone } from '@/theme/tokens';
 
-export interface GstinFlag {
+interface GstinFlag {
   tone: Tone;
   label: string;
   title: string;

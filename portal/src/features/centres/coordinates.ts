@@ -1,6 +1,6 @@
 import type { ParseResult } from '@sootline/api-client';
 
-export interface Coordinates {
+interface Coordinates {
   latitude: number;
   longitude: number;
 }

@@ -1,5 +1,10 @@
 import { Skeleton, Stack, Title } from '@mantine/core';
-import { getFilterHistory, type FilterCleaning, type FilterRecord } from '@sootline/api-client';
+import {
+  getFilterHistory,
+  hasOdometer,
+  type FilterCleaning,
+  type FilterRecord,
+} from '@sootline/api-client';
 import { useQuery } from '@tanstack/react-query';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useParams } from 'react-router';
@@ -147,10 +152,10 @@ function OrganisationRecord({ record }: { record: FilterRecord }) {
   );
 }
 
-function formatUsage({ odometer_km: odometerKm, engine_hours: engineHours }: FilterCleaning) {
-  return odometerKm === 0 && engineHours !== null
-    ? formatMeasurement(engineHours, 'engine hours')
-    : formatMeasurement(odometerKm, 'km');
+function formatUsage(cleaning: FilterCleaning) {
+  return hasOdometer(cleaning)
+    ? formatMeasurement(cleaning.odometer_km, 'km')
+    : formatMeasurement(cleaning.engine_hours, 'engine hours');
 }
 
 function formatOutcome(cleaning: FilterCleaning) {
