@@ -192,6 +192,11 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": 15,
         "options": {"expires": 15},
     },
+    "refresh-stale-figures": {
+        "task": "sootline.analytics.tasks.refresh_stale_figures",
+        "schedule": 60,
+        "options": {"expires": 60},
+    },
     "delete-expired-account-records": {
         "task": "sootline.accounts.tasks.delete_expired_records",
         "schedule": crontab(minute=30),

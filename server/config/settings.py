@@ -1,7 +1,5 @@
 """Production settings. A missing variable that has no default stops the process at start-up."""
 
-from pathlib import Path
-
 from config.base_settings import *
 from config.storage import build_s3_storage_settings
 
@@ -10,7 +8,6 @@ ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DATABASES = build_database_settings(env.str("DATABASE_URL"))
 
 ROOT_URLCONF = "config.production_urls"
-PORTAL_ROOT = Path(env.str("PORTAL_ROOT", default=str(BASE_DIR.parent / "portal" / "dist")))
 
 if env.str("S3_BUCKET", default=""):
     STORAGES = build_s3_storage_settings(env)

@@ -60,6 +60,7 @@ def build_production_environment(*, redis_url: str) -> Environment:
         "REDIS_URL": redis_url,
         "EMAIL_URL": "dummymail://",
         "DEFAULT_FROM_EMAIL": "no-reply@sootline.example",
+        "MALLOC_MMAP_THRESHOLD_": "1048576",
     }
 
 

@@ -22,7 +22,7 @@ def deployment():
     # pytest's own temporary directories are closed to the user that runs PostgreSQL.
     with TemporaryDirectory(prefix="sootline-") as directory, Deployment(Path(directory)) as stack:
         stack.directory.chmod(0o711)
-        stack.install()
+        stack.install_services()
         yield stack
 
 

@@ -76,7 +76,7 @@ class ObjectStore(Service):
     def __init__(self, directory):
         data_directory = directory / "seaweedfs"
         data_directory.mkdir()
-        ports = {
+        self.ports = ports = {
             f"-{component}.{kind}": find_free_port()
             for component in ("master", "volume", "filer", "s3")
             for kind in ("port", "port.grpc")
@@ -95,7 +95,7 @@ class ObjectStore(Service):
             "-ip.bind": HOST,
             "-dir": data_directory,
             "-master.telemetry": "false",
-            "-master.electionTimeout": "1s",
+            "-master.peers": "none",
             "-master.volumeSizeLimitMB": 64,
             "-volume.max": 32,
             "-filer.localSocket": data_directory / "filer.sock",
@@ -115,6 +115,13 @@ class ObjectStore(Service):
         """The port opens several seconds before the store accepts a write, which rclone retries."""
         super().wait_until_ready()
         self.run_rclone("copyto", "--ignore-times", __file__, "store:readiness/probe")
+
+    def stop_process(self, stop_signal=None):
+        super().stop_process(stop_signal)
+        # SeaweedFS has no option for the path of these sockets.
+        for port in self.ports.values():
+            for path in Path("/tmp").glob(f"seaweedfs-*-grpc-{port}.sock"):
+                path.unlink()
 
     def build_variables(self, bucket):
         return {

@@ -28,9 +28,9 @@ class Deployment(ExitStack):
         self.server_directory = directory / "server"
         self.services = []
 
-    def install(self):
+    def install_services(self):
         self.store = self.add_service(ObjectStore(self.directory))
-        self.store.launch()
+        self.store.launch_process()
         self.postgresql = self.add_service(PostgreSql(self.directory))
         self.redis = self.add_service(Redis(self.directory))
         self.mail = MailServer()
@@ -46,7 +46,7 @@ class Deployment(ExitStack):
 
     def add_service(self, service):
         self.services.append(service)
-        self.callback(service.stop)
+        self.callback(service.stop_process)
         return service
 
     def create_api_process(self, **variables):
@@ -75,6 +75,7 @@ class Deployment(ExitStack):
             "REDIS_URL": self.redis.url,
             "EMAIL_URL": self.mail.url,
             "DEFAULT_FROM_EMAIL": "no-reply@sootline.example",
+            "MALLOC_MMAP_THRESHOLD_": "1048576",
         }
 
     def _build_release(self):

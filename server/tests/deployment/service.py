@@ -35,7 +35,7 @@ class Service:
         self.process_options = {"env": BASE_ENVIRONMENT | (environment or {}), **process_options}
         self.process = None
 
-    def launch(self):
+    def launch_process(self):
         """Start the process, unless it is running, and return before it is ready."""
         if self.process is None:
             with self.log_path.open("ab") as log:
@@ -47,7 +47,7 @@ class Service:
         if self.port:
             wait_for_listener(self.process, self.port)
 
-    def stop(self, stop_signal=None):
+    def stop_process(self, stop_signal=None):
         if self.process is None:
             return
         self.process.send_signal(stop_signal or self.stop_signal)
@@ -66,7 +66,7 @@ def start_services(*services):
     """Start the stopped ones of `services` in parallel, and wait until they are ready."""
     stopped_services = [service for service in services if service.process is None]
     for service in stopped_services:
-        service.launch()
+        service.launch_process()
     for service in stopped_services:
         try:
             service.wait_until_ready()

@@ -54,7 +54,7 @@ def test_upload_killed_while_its_body_arrives_succeeds_on_retry(deployment, user
         connection.sendall(head.encode())
         assert b"100 Continue" in connection.recv(1024)
         connection.sendall(b"--part\r\n")
-        process.stop(signal.SIGKILL)
+        process.stop_process(signal.SIGKILL)
 
     assert upload.send(users.oem).status_code == 201
 
@@ -63,7 +63,7 @@ def test_upload_killed_between_the_store_and_the_commit_succeeds_on_retry(deploy
     process, upload = deployment.api_processes[0], ImageUpload.create()
     oem = users.oem.connect_to(process)
     with block_requests(deployment, "jobs_jobimage", lambda: upload.send(oem)) as [future]:
-        process.stop(signal.SIGKILL)
+        process.stop_process(signal.SIGKILL)
     assert isinstance(future.exception(), httpx.TransportError)
 
     response = upload.send(users.oem)
@@ -82,7 +82,7 @@ def test_transition_killed_before_its_commit_applies_once_on_retry(deployment, u
     with block_requests(
         deployment, "notifications_notification", lambda: send_advance(technician, job, "Logistics")
     ):
-        process.stop(signal.SIGKILL)
+        process.stop_process(signal.SIGKILL)
 
     assert send_advance(users.technician, job, "Logistics").status_code == 200
     assert get_event_statuses(users.oem, job)[-2:] == ["Accepted", "Logistics"]
@@ -91,7 +91,7 @@ def test_transition_killed_before_its_commit_applies_once_on_retry(deployment, u
 def test_proxy_returns_503_while_no_process_runs(deployment, users, delivered_job):
     image = delivered_job["images"][0]
     for process in deployment.api_processes:
-        process.stop(signal.SIGKILL)
+        process.stop_process(signal.SIGKILL)
 
     assert_error(download_image(users.oem, image), 503, "server_unavailable")
     assert image["url"].rpartition(":")[2] not in deployment.proxy.read_log()
@@ -110,7 +110,7 @@ def test_first_request_after_a_postgresql_restart_succeeds(deployment, users):
         pass
     assert all(future.result() for future in futures)
 
-    deployment.postgresql.stop()
+    deployment.postgresql.stop_process()
     start_services(deployment.postgresql)
 
     assert oem.send_request("GET", "/me").status_code == 200
@@ -121,7 +121,7 @@ def test_acknowledged_transition_survives_a_postgresql_crash(deployment, users):
     require_success(send_advance(users.technician, job, "Logistics"))
 
     # SIGQUIT skips the checkpoint, so the next start recovers from the write-ahead log.
-    deployment.postgresql.stop(signal.SIGQUIT)
+    deployment.postgresql.stop_process(signal.SIGQUIT)
     start_services(deployment.postgresql)
 
     assert get_event_statuses(users.oem, job)[-1] == "Logistics"
@@ -134,7 +134,7 @@ def test_transition_cut_off_by_postgresql_returns_503_and_succeeds_later(deploym
         "notifications_notification",
         lambda: send_advance(users.technician, job, "Logistics"),
     ) as [future]:
-        deployment.postgresql.stop(signal.SIGQUIT)
+        deployment.postgresql.stop_process(signal.SIGQUIT)
     assert_error(future.result(), 503, "database_unavailable")
 
     start_services(deployment.postgresql)
@@ -143,14 +143,14 @@ def test_transition_cut_off_by_postgresql_returns_503_and_succeeds_later(deploym
 
 
 def test_request_without_postgresql_returns_503(deployment, users):
-    deployment.postgresql.stop()
+    deployment.postgresql.stop_process()
 
     assert_error(users.oem.send_request("GET", "/jobs"), 503, "database_unavailable")
 
 
 def test_logged_failure_carries_the_request_id(deployment, users):
     process = deployment.api_processes[0]
-    deployment.postgresql.stop()
+    deployment.postgresql.stop_process()
 
     response = users.oem.connect_to(process).send_request("GET", "/jobs")
 
@@ -158,7 +158,7 @@ def test_logged_failure_carries_the_request_id(deployment, users):
 
 
 def test_health_without_postgresql_returns_503(deployment, anonymous):
-    deployment.postgresql.stop()
+    deployment.postgresql.stop_process()
 
     response = anonymous.send_request("GET", "/health")
 
@@ -167,14 +167,14 @@ def test_health_without_postgresql_returns_503(deployment, anonymous):
 
 
 def test_health_without_redis_returns_200(deployment, anonymous):
-    deployment.redis.stop(signal.SIGKILL)
+    deployment.redis.stop_process(signal.SIGKILL)
 
     assert anonymous.get("/health") == {"database": "ok", "redis": "unavailable"}
 
 
 def test_decision_made_without_redis_and_the_worker_is_mailed_later(deployment, anonymous, users):
-    deployment.worker.stop()
-    deployment.redis.stop(signal.SIGKILL)
+    deployment.worker.stop_process()
+    deployment.redis.stop_process(signal.SIGKILL)
     oem = create_approved_oem(anonymous, users.admin)
 
     start_services(deployment.redis, deployment.worker)
@@ -186,7 +186,7 @@ def test_storage_outage_returns_503_and_loses_no_file(deployment, users):
     stored_image = require_success(ImageUpload.create().send(users.oem))
     upload = ImageUpload.create()
 
-    deployment.store.stop(signal.SIGKILL)
+    deployment.store.stop_process(signal.SIGKILL)
     assert_error(upload.send(users.oem), 503, "storage_unavailable")
     assert_error(download_image(users.oem, stored_image), 503, "storage_unavailable")
     start_services(deployment.store)

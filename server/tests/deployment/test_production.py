@@ -80,7 +80,7 @@ def test_beat_sends_a_due_reminder(deployment, users):
             "UPDATE jobs_job SET status_changed_at = now() - interval '2 days' WHERE id = %s",
             [job["id"]],
         )
-    deployment.beat.stop()
+    deployment.beat.stop_process()
     backdate_last_run(deployment.schedule_path, "send-reminders")
 
     start_services(deployment.beat)

@@ -28,7 +28,7 @@ def restored_users(deployment, users, delivered_job):
         start_services(process)
         yield Users(*(user.connect_to(process) for user in vars(users).values()))
     finally:
-        process.stop()
+        process.stop_process()
 
 
 def test_restored_job_has_its_history(restored_users, delivered_job):

@@ -24,7 +24,7 @@ def get_policy_nonce(response):
 
 
 @pytest.mark.parametrize("path", ["/", "/accounts", "/filters/AB-1001"])
-def test_client_side_route_returns_the_page_with_the_policys_nonce(client, path):
+def test_client_side_route_returns_the_page_with_the_nonce_of_its_policy(client, path):
     response = client.get(path)
 
     assert response.text == f'<meta nonce="{get_policy_nonce(response)}">'
