@@ -2,7 +2,7 @@ import { listJobs, type JobStatus } from '@sootline/api-client';
 import { getDemoAccount } from '@sootline/test-support';
 
 import { expect, test, type OpenAppOptions } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
 const CENTRE_LIST_URL = /\/api\/centres/;
@@ -39,10 +39,13 @@ test('Choose Centre', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Close' }).click();
 
   await failRequests(page, /select-centre$/);
-  await page.setViewportSize({ width: 320, height: 640 });
   await page.getByRole('button', { name: 'Send to Chakan Service Centre' }).click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await saveScreenshot(page, 'app/choose-centre-send-failed-320');
+  await saveScreenshot(page, 'app/choose-centre-send-failed');
+
+  await goOffline(page);
+  await expect(page.getByRole('button', { name: /^Send to/ })).toBeDisabled();
+  await saveScreenshot(page, 'app/choose-centre-offline');
 });
 
 test('Choose Centre without centres', async ({ openApp }) => {

@@ -10,8 +10,9 @@ import { randomUUID } from 'node:crypto';
 
 import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
+import { denyCamera } from './deny-camera';
 
 const COMMENTS_URL = /\/api\/jobs\/.*\/comments/;
 
@@ -45,7 +46,7 @@ test('a conversation that arrives live, then offline', async ({ openApp }) => {
   await expect(page.getByText('The return pickup is booked.')).toBeVisible();
   await saveScreenshot(page, 'app/comments');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await addPhotos(page, ['filter-after.jpg']);
   await fillFields(page, { Comment: 'Thank you. Please use gate 2.' });
   await expect(page.getByRole('button', { name: 'Send' })).toBeEnabled();
@@ -59,10 +60,10 @@ test('a conversation that arrives live, then offline', async ({ openApp }) => {
   await saveScreenshot(page, 'app/comments-discard');
 });
 
-test('unsent and refused, at 320 pt', async ({ openApp }) => {
+test('unsent and refused', async ({ openApp }) => {
   const { oem, technician, job } = await createJobScenario('CentreSelected');
   await addComment(oem, job.id, 'This is how it came off.', ['filter-before.jpg']);
-  const page = await openApp({ account: technician, path: `/jobs/${job.id}/comments`, width: 320 });
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}/comments` });
   await expect(page.getByText('This is how it came off.')).toBeVisible();
   await failRequests(page, COMMENTS_URL);
   await fillFields(page, { Comment: 'Was the engine burning oil?' });
@@ -95,4 +96,7 @@ test('loading and failed', async ({ openApp }) => {
   await page.reload();
   await expect(page.getByText('Could not load the comments')).toBeVisible();
   await saveScreenshot(page, 'app/comments-failed');
+
+  await denyCamera(page);
+  await saveScreenshot(page, 'app/comments-camera-denied');
 });

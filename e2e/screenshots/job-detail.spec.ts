@@ -1,21 +1,24 @@
 import type { Page } from '@playwright/test';
-import { advanceJob, rejectJob, transferJob } from '@sootline/api-client';
+import { advanceJob, cancelJob, rejectJob, transferJob } from '@sootline/api-client';
 import type { JobStatus } from '@sootline/api-client';
 import {
   completeFilterQc,
   createJobScenario,
   createStaffedCentre,
+  getDemoAccount,
   moveJobToStatus,
 } from '@sootline/test-support';
 
 import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
+import { denyCamera } from './deny-camera';
+import { captureLoadingState, captureWhenShown } from './capture';
 
 const JOB_URL = /\/api\/jobs\/[0-9a-f-]{36}$/;
 const FULL_HEIGHT = 2000;
-const OEM_STATUSES: JobStatus[] = ['Submitted', 'Approved', 'Rejected', 'Cancelled'];
+const CENTRE_LIST_URL = /\/api\/centres/;
 const CENTRE_STATUSES: JobStatus[] = [
   'CentreSelected',
   'Accepted',
@@ -24,44 +27,68 @@ const CENTRE_STATUSES: JobStatus[] = [
   'QualityCheck',
   'Delivery',
   'Delivered',
-  'Disputed',
   'Closed',
 ];
+const STATUS_LABELS: Partial<Record<JobStatus, string>> = {
+  CentreSelected: 'Centre selected',
+  QualityCheck: 'Quality check',
+};
 
 async function saveJobScreenshot(page: Page, name: string, height?: number) {
   await expect(page.getByRole('heading', { name: 'Timeline' })).toBeAttached();
   await saveScreenshot(page, `app/${name}`, { height });
 }
 
-for (const status of [...OEM_STATUSES, ...CENTRE_STATUSES]) {
-  test(`OEM job in ${status}`, async ({ openApp }) => {
-    const { oem, job } = await createJobScenario(status);
-    const page = await openApp({ account: oem, path: `/jobs/${job.id}` });
-    await saveJobScreenshot(page, `job-detail-${status}`);
+async function saveStatusScreenshot(page: Page, prefix: string, status: JobStatus) {
+  const currentStep = new RegExp(`^${STATUS_LABELS[status] ?? status}, (Current|Done|Stopped)`);
+  await expect(page.getByLabel(currentStep)).toBeAttached();
+  await saveScreenshot(page, `app/${prefix}-${status}`);
+}
+
+for (const { role, prefix, statuses } of [
+  { role: 'oem', prefix: 'job-detail', statuses: ['Submitted', 'Approved', ...CENTRE_STATUSES] },
+  { role: 'technician', prefix: 'staff-job-detail', statuses: CENTRE_STATUSES },
+] as const) {
+  test(`each stage, as the ${role} sees it arrive`, async ({ openApp }) => {
+    test.slow();
+    const scenario = await createJobScenario(statuses[0]!);
+    const page = await openApp({ account: scenario[role], path: `/jobs/${scenario.job.id}` });
+    for (const status of statuses) {
+      await moveJobToStatus(scenario, status);
+      await saveStatusScreenshot(page, prefix, status);
+    }
   });
 }
 
-for (const status of CENTRE_STATUSES) {
-  test(`staff job in ${status}`, async ({ openApp }) => {
-    const { technician, job } = await createJobScenario(status);
-    const page = await openApp({ account: technician, path: `/jobs/${job.id}` });
-    await saveJobScreenshot(page, `staff-job-detail-${status}`);
-  });
-}
+test('a rejected job', async ({ openApp }) => {
+  const { oem, job } = await createJobScenario('Rejected');
+  const page = await openApp({ account: oem, path: `/jobs/${job.id}` });
+  await saveStatusScreenshot(page, 'job-detail', 'Rejected');
+});
+
+test('a job that an admin cancelled at the centre', async ({ openApp }) => {
+  const { oem, technician, job } = await createJobScenario('Processing');
+  const admin = await getDemoAccount('admin');
+  const reason = 'The vehicle was written off. The filters go back uncleaned.';
+  await cancelJob(admin.client, job.id, { from_status: job.status, reason });
+  const path = `/jobs/${job.id}`;
+  await saveStatusScreenshot(await openApp({ account: oem, path }), 'job-detail', 'Cancelled');
+  const staffPage = await openApp({ account: technician, path });
+  await saveStatusScreenshot(staffPage, 'staff-job-detail', 'Cancelled');
+});
 
 test('loading, failed and unavailable job', async ({ openApp }) => {
   const { oem, technician, job } = await createJobScenario('Submitted');
   const path = `/jobs/${job.id}`;
   const page = await openApp({ account: oem, path, prepare: (p) => stallRequests(p, JOB_URL) });
-  await expect(page.getByRole('heading', { name: 'Job', exact: true })).toBeVisible();
-  await saveScreenshot(page, 'app/job-detail-loading');
+  await captureLoadingState(page, 'job-detail-loading');
 
   await failRequests(page, JOB_URL);
   await page.reload();
   await expect(page.getByText('Could not load this job')).toBeVisible();
   await saveScreenshot(page, 'app/job-detail-failed');
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(page.getByText('This job is not on your phone')).toBeVisible();
   await saveScreenshot(page, 'app/job-detail-offline-unopened');
 
@@ -81,7 +108,7 @@ test('job that one centre transferred and another rejected', async ({ openApp })
   await saveJobScreenshot(page, 'job-detail-rejected-by-centre', 1500);
 });
 
-test('delivered job with a failed filter and long text, at 320 pt', async ({ openApp }) => {
+test('delivered job with a failed filter and long text', async ({ openApp }) => {
   const scenario = await createJobScenario('QualityCheck', {
     serials: ['A0014907492-21B-0000000000-XYZ', '5295609-0417'],
     submission: {
@@ -97,9 +124,12 @@ test('delivered job with a failed filter and long text, at 320 pt', async ({ ope
     failure_reason: 'cracked',
     failure_note: 'A ring crack runs through the outlet face.',
   });
-  const { oem, job } = await moveJobToStatus(scenario, 'Delivered');
+  const path = `/jobs/${scenario.job.id}`;
+  const staffPage = await openApp({ account: scenario.technician, path });
+  await saveJobScreenshot(staffPage, 'staff-job-detail-long-text', 1400);
 
-  const page = await openApp({ account: oem, path: `/jobs/${job.id}`, width: 320 });
+  await moveJobToStatus(scenario, 'Delivered');
+  const page = await openApp({ account: scenario.oem, path });
   await saveJobScreenshot(page, 'job-detail-long-text', 2500);
 });
 
@@ -114,16 +144,19 @@ test('closing a delivered job', async ({ openApp }) => {
   const page = await openApp({ account: oem, path: `/jobs/${job.id}` });
   await saveJobScreenshot(page, 'job-detail-one-filter', FULL_HEIGHT);
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(page.getByRole('button', { name: 'Close Ticket' })).toBeDisabled();
   await saveScreenshot(page, 'app/job-detail-offline');
+  await failRequests(page, JOB_URL);
   await page.context().setOffline(false);
+  await captureWhenShown(page, 'Could not refresh this job', 'job-detail-refresh-failed');
 
-  await page.getByRole('button', { name: 'Close Ticket' }).click();
+  await pressButton(page, 'Close Ticket');
   await saveScreenshot(page, 'app/job-detail-close');
 });
 
 test('Raise Issue, and the second round that it starts', async ({ openApp }) => {
+  test.slow();
   const scenario = await createJobScenario('Delivered');
   const { oem, technician, job } = scenario;
   const page = await openApp({ account: oem, path: `/jobs/${job.id}/raise-issue` });
@@ -131,24 +164,32 @@ test('Raise Issue, and the second round that it starts', async ({ openApp }) => 
   await saveScreenshot(page, 'app/raise-issue');
 
   for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
-  await page.getByRole('button', { name: 'Send Issue' }).click();
-  await saveScreenshot(page, 'app/raise-issue-errors');
+  await pressButton(page, 'Send Issue');
+  await denyCamera(page);
+  await saveScreenshot(page, 'app/raise-issue-errors', { height: 1000 });
 
   await page.getByRole('checkbox').first().click();
   await fillFields(page, { 'What is wrong?': 'The lamp came back on after 200 km.' });
   await addPhotos(page, ['filter-before.jpg', 'filter-before-2.jpg']);
   await expect(page.getByText('2 of 10')).toBeVisible();
   await saveScreenshot(page, 'app/raise-issue-photos');
+
+  await page.reload();
+  await expect(page.getByText('2 of 10')).toBeVisible();
+  await goOffline(page);
+  await captureWhenShown(page, 'You need a connection', 'raise-issue-restored-offline');
+  await page.context().setOffline(false);
   await pressButton(page, 'Send Issue');
   await expect(page.getByText('Issue sent to the centre')).toBeVisible();
+  await page.goto(`/jobs/${job.id}`);
+  await saveJobScreenshot(page, 'job-detail-Disputed');
 
   const staffPage = await openApp({ account: technician, path: `/jobs/${job.id}` });
-  await saveJobScreenshot(staffPage, 'staff-job-detail-issue-photos');
+  await saveJobScreenshot(staffPage, 'staff-job-detail-Disputed');
 
   const secondRound = await moveJobToStatus(scenario, 'QualityCheck');
   await completeFilterQc(secondRound, secondRound.job.filters[0]!, { cleaning_method: 'thermal' });
   await moveJobToStatus(secondRound, 'Delivered');
-  await page.goto(`/jobs/${job.id}`);
   await expect(page.getByText('Round 1 · Passed')).toBeVisible();
   await saveJobScreenshot(page, 'job-detail-second-round', 1200);
 });
@@ -156,14 +197,28 @@ test('Raise Issue, and the second round that it starts', async ({ openApp }) => 
 test('rejecting and transferring an incoming job', async ({ openApp }) => {
   const { technician, job } = await createJobScenario('CentreSelected');
   const page = await openApp({ account: technician, path: `/jobs/${job.id}` });
-  await page.getByRole('button', { name: 'Reject' }).click();
-  await page.getByRole('button', { name: 'Reject Job' }).click();
+  await pressButton(page, 'Reject');
+  await pressButton(page, 'Reject Job');
   await saveScreenshot(page, 'app/staff-reject');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
 
-  await page.getByRole('button', { name: 'Transfer' }).click();
+  await stallRequests(page, CENTRE_LIST_URL);
+  await pressButton(page, 'Transfer');
+  await captureLoadingState(page, 'staff-transfer-loading');
+  await failRequests(page, CENTRE_LIST_URL);
+  await page.reload();
+  await captureWhenShown(page, 'Centres did not load', 'staff-transfer-failed');
+
+  await page.route(CENTRE_LIST_URL, (route) =>
+    route.fulfill({ json: { results: [], next: null } }),
+  );
+  await pressButton(page, 'Retry');
+  await captureWhenShown(page, 'No other centre is taking jobs', 'staff-transfer-empty');
+
+  await page.unroute(CENTRE_LIST_URL);
+  await page.reload();
   await page.getByRole('radio').first().click();
   await saveScreenshot(page, 'app/staff-transfer');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
   await saveScreenshot(page, 'app/staff-transfer-reason');
 });

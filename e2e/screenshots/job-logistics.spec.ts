@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -62,11 +63,11 @@ test('from an urgent incoming job to its receipt', async ({ openApp }) => {
   await saveScreenshot(page, 'app/staff-timeline-receipt');
 });
 
-test('an incoming job offline, at 320 pt', async ({ openApp }) => {
+test('an incoming job offline', async ({ openApp }) => {
   const { technician, job } = await createJobScenario('CentreSelected');
-  const page = await openApp({ account: technician, path: `/jobs/${job.id}`, width: 320 });
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}` });
   await expect(page.getByRole('button', { name: 'Accept' })).toBeEnabled();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(page.getByRole('button', { name: 'Accept' })).toBeDisabled();
   await saveScreenshot(page, 'app/staff-job-detail-offline');
 });

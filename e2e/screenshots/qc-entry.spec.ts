@@ -9,7 +9,9 @@ import {
 
 import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
+import { denyCamera } from './deny-camera';
 
 const serials = ['A0014907492-21B', '5295609-0417'];
 const OFFLINE_TOAST = /It will be sent when you are online/;
@@ -25,15 +27,16 @@ async function fillPassingValues(page: Page) {
   await page.getByRole('radio', { name: 'Thermal' }).click();
 }
 
-test('errors and a conflict, at 320 pt', async ({ openApp }) => {
+test('errors and a conflict', async ({ openApp }) => {
   const { technician, job } = await createJobScenario('Processing', { serials });
   const filter = job.filters[0]!;
-  const page = await openApp({ account: technician, path: `/jobs/${job.id}`, width: 320 });
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}` });
   await pressButton(page, /^A0014907492-21B/);
 
   await fillFields(page, { 'Back-pressure before': '18.4', 'Weight before': '14.6.2' });
   await page.getByRole('radio', { name: 'Fail' }).click();
   await pressButton(page, 'Save QC');
+  await denyCamera(page);
   await saveScreenshot(page, 'app/qc-entry-errors', { height: 1400 });
 
   await fillFields(page, { 'Weight before': '14.62' });
@@ -42,7 +45,7 @@ test('errors and a conflict, at 320 pt', async ({ openApp }) => {
   await page.getByRole('switch', { name: 'Not cleaned' }).click();
   await saveScreenshot(page, 'app/qc-entry-not-cleaned', { height: 1400 });
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await pressButton(page, 'Save QC');
   await updateQcValues(technician.client, job.id, filter.id, {
     version: filter.version,
@@ -65,7 +68,7 @@ test('queued offline, then no longer accessible', async ({ openApp }) => {
   await page.getByRole('tab', { name: /^In progress/ }).click();
   await page.getByText(job.ticket_number).click();
   await pressButton(page, /^A0014907492-21B/);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await fillPassingValues(page);
   await addPhotos(page, ['filter-after.jpg']);
   await expect(page.getByRole('button', { name: 'View or remove photo 1' })).toBeVisible();

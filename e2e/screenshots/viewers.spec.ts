@@ -64,4 +64,8 @@ test('photo viewer', async ({ openApp }) => {
   await page.reload();
   await expect(page.getByText('Could not load this photo.').first()).toBeVisible();
   await saveScreenshot(page, 'app/photo-viewer-failed');
+
+  await page.goto(`/jobs/${job.id}/photos?imageId=removed`);
+  await expect(page.getByText('This photo is not available')).toBeVisible();
+  await saveScreenshot(page, 'app/photo-viewer-missing');
 });

@@ -1,11 +1,10 @@
-import type { JobSummary } from '@sootline/api-client';
+import { countOverdueDays, type JobSummary } from '@sootline/api-client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, Divider, Icon, RemoteImage, Row, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/format';
-import { countOverdueDays } from '@/lib/promised-date';
 import { colors, componentStyles, radii, spacing } from '@/theme';
 
 import { JobStatusChip } from './job-status-chip';
@@ -32,6 +31,8 @@ export function JobCard({
   onPress,
 }: JobCardProps): ReactElement {
   const { t } = useTranslation(['common', 'job-list']);
+  // No-break spaces keep the number with its noun when the line wraps.
+  const filterCount = t('filterCount', { count: job.filter_count }).replaceAll(' ', '\u00A0');
 
   return (
     <Touchable
@@ -60,7 +61,7 @@ export function JobCard({
             <JobStatusChip status={job.status} />
           </Row>
           <Text variant="detail" color="textSecondary">
-            {joinDetails(description, t('filterCount', { count: job.filter_count }))}
+            {joinDetails(description, filterCount)}
           </Text>
         </View>
       </Row>

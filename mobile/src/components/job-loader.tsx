@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { JobUnavailableState } from '@/components/job-unavailable-state';
 import { EmptyState, FailedState, Screen, SkeletonCards, useGoBack } from '@/components/ui';
 import { useJob } from '@/hooks/job-queries';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -23,15 +24,7 @@ export function JobLoader({ title, children }: JobLoaderProps): ReactNode {
   const isOnline = useIsOnline();
 
   function renderPlaceholder() {
-    if (job === null) {
-      return (
-        <EmptyState
-          icon="search"
-          title={t('unavailable.title')}
-          message={t('unavailable.message')}
-        />
-      );
-    }
+    if (job === null) return <JobUnavailableState />;
     if (!isOnline) {
       return (
         <EmptyState icon="offline" title={t('offline.title')} message={t('offline.message')} />

@@ -1,4 +1,6 @@
-import { countOverdueDays, formatDay, listUpcomingDays } from './promised-date';
+import { countOverdueDays } from '@sootline/api-client';
+
+import { formatDay, listUpcomingDays } from './promised-date';
 
 const JUST_AFTER_MIDNIGHT_IN_INDIA = new Date('2027-01-30T18:31:00Z');
 

@@ -24,7 +24,7 @@ import { joinDetails } from '@/lib/format';
 import { getErrorMessage } from '@/localization';
 
 import { CityField } from './city-field';
-import { PickupCard } from './pickup-card';
+import { PickupEditor } from './pickup-editor';
 import { formatCityName, useOriginCity } from './use-origin-city';
 import { usePickupDefaults } from './use-pickup-defaults';
 
@@ -89,7 +89,7 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
   }
 
   function renderPickup() {
-    if (pickup) return <PickupCard pickup={pickup} onChange={setEditedPickup} />;
+    if (pickup) return <PickupEditor pickup={pickup} onChange={setEditedPickup} />;
     if (!pickupDefaults.isError) {
       return (
         <Card>
@@ -164,23 +164,28 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
   }
 
   const disabledReason = getDisabledReason();
+  const hasFooter = Boolean(centres.data?.length) || selection.isError;
   return (
     <Screen
       {...headerProps}
       onRefresh={centres.refetch}
       footerHint={disabledReason}
       footer={
-        <>
-          {selection.isError && <Notice tone="danger" message={getErrorMessage(selection.error)} />}
-          <Button
-            label={
-              selectedCentre ? t('submitToCentre', { centre: selectedCentre.name }) : t('submit')
-            }
-            isBusy={isSending}
-            isDisabled={disabledReason !== undefined}
-            onPress={() => selectedCentre && sendJob(selectedCentre)}
-          />
-        </>
+        hasFooter && (
+          <>
+            {selection.isError && (
+              <Notice tone="danger" message={getErrorMessage(selection.error)} />
+            )}
+            <Button
+              label={
+                selectedCentre ? t('submitToCentre', { centre: selectedCentre.name }) : t('submit')
+              }
+              isBusy={isSending}
+              isDisabled={disabledReason !== undefined}
+              onPress={() => selectedCentre && sendJob(selectedCentre)}
+            />
+          </>
+        )
       }
     >
       {renderPickup()}

@@ -1,4 +1,4 @@
-import type { JobDetail } from '@sootline/api-client';
+import { MAX_COMMENT_PHOTO_COUNT, type JobDetail } from '@sootline/api-client';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -16,8 +16,6 @@ import { useIsImportingPhotos } from '@/stores/submission-queue-context';
 import { colors, MAX_FONT_SCALE, radii, sizes } from '@/theme';
 
 import { useCommentDraft } from './use-comment-draft';
-
-const MAX_COMMENT_PHOTO_COUNT = 4;
 
 export function CommentComposer({ job }: { job: JobDetail }): ReactNode {
   const { t } = useTranslation('comments', { keyPrefix: 'composer' });

@@ -22,15 +22,12 @@ interface CommentListProps {
   /** In sending order. */
   queuedComments: QueueItem<'comment'>[];
   isLoadingEarlier: boolean;
-  /** Without a composer under it, the list itself keeps clear of the bottom inset. */
-  hasComposer: boolean;
   onEarliestReached: () => void;
 }
 
 /** The list is inverted: its first row and its header stand at the bottom, above the composer. */
 export function CommentList(props: CommentListProps): ReactNode {
-  const { jobId, comments, queuedComments, isLoadingEarlier, hasComposer, onEarliestReached } =
-    props;
+  const { jobId, comments, queuedComments, isLoadingEarlier, onEarliestReached } = props;
   const { t } = useTranslation();
   const listRef = useRef<FlatList<Comment>>(null);
   const bottomInset = useSafeAreaInsets().bottom;
@@ -72,9 +69,7 @@ export function CommentList(props: CommentListProps): ReactNode {
   }
 
   return (
-    <Animated.View
-      style={[styles.fill, keyboardPadding, !hasComposer && { marginBottom: bottomInset }]}
-    >
+    <Animated.View style={[styles.fill, keyboardPadding]}>
       <FlatList
         ref={listRef}
         inverted

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { JobUnavailableState } from '@/components/job-unavailable-state';
 import { EmptyState, FailedState, Notice, Screen, SkeletonCards, useGoBack } from '@/components/ui';
 import { useComments } from '@/hooks/comment-queries';
 import { useJob } from '@/hooks/job-queries';
@@ -16,7 +17,7 @@ import { CommentComposer } from './comment-composer';
 import { CommentList } from './comment-list';
 
 export function CommentsScreen(): ReactNode {
-  const { t } = useTranslation(['comments', 'job', 'common']);
+  const { t } = useTranslation(['comments', 'common']);
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const goBack = useGoBack();
   const isOnline = useIsOnline();
@@ -36,10 +37,7 @@ export function CommentsScreen(): ReactNode {
   }
 
   function renderPlaceholder() {
-    if (isJobUnavailable) {
-      const text = { title: t('job:unavailable.title'), message: t('job:unavailable.message') };
-      return <EmptyState icon="search" {...text} />;
-    }
+    if (isJobUnavailable) return <JobUnavailableState />;
     if (query.isLoadingError) {
       return <FailedState title={t('loadFailed')} error={query.error} onRetry={refetchAll} />;
     }
@@ -90,7 +88,6 @@ export function CommentsScreen(): ReactNode {
             comments={comments}
             queuedComments={queuedComments}
             isLoadingEarlier={query.isFetchingNextPage}
-            hasComposer={Boolean(job)}
             onEarliestReached={loadEarlierComments}
           />
         </>

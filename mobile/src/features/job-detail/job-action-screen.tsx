@@ -24,8 +24,8 @@ interface JobActionScreenProps {
 }
 
 /**
- * A form that changes a job. One with a photo picker or a select field is a screen, not a sheet:
- * both open a modal, and iOS cannot close a modal and its parent at the same time.
+ * A form that changes a job. One with a photo picker or a select field uses this screen instead of
+ * a sheet, because each opens a sheet of its own.
  */
 export function JobActionScreen(props: JobActionScreenProps): ReactNode {
   const { job, title, introduction, submitLabel, write, draft, onSubmit, children } = props;

@@ -1,10 +1,10 @@
-import type { JobDetail } from '@sootline/api-client';
+import { countOverdueDays, type JobDetail } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StageProgress } from '@/components/stage-progress';
 import { Card, Chip, Column, Divider, Row, Text } from '@/components/ui';
-import { countOverdueDays, formatDay } from '@/lib/promised-date';
+import { formatDay } from '@/lib/promised-date';
 
 import { CommentsButton } from './comments-button';
 import { ContactRow } from './contact-row';

@@ -1,9 +1,10 @@
+import { countOverdueDays } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/ui';
 import { joinDetails } from '@/lib/format';
-import { countOverdueDays, formatDay, listUpcomingDays } from '@/lib/promised-date';
+import { formatDay, listUpcomingDays } from '@/lib/promised-date';
 
 const OFFERED_DAY_COUNT = 60;
 

@@ -1,11 +1,11 @@
-import type { JobDetail } from '@sootline/api-client';
+import { countOverdueDays, type JobDetail } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Divider, ListRow } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { countOverdueDays, formatDay } from '@/lib/promised-date';
+import { formatDay } from '@/lib/promised-date';
 
 /** Shows staff the promised date, and opens the form that sets or changes it. */
 export function PromisedDateRow({ job }: { job: JobDetail }): ReactNode {

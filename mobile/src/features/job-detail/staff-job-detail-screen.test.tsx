@@ -71,6 +71,16 @@ describe('an incoming job', () => {
     expect(await screen.findByText('This job is not available')).toBeVisible();
   });
 
+  it('leads back to the Queue once it is unavailable', async () => {
+    const { api } = await openJob(incoming);
+    api.jobs.length = 0;
+    pressButton('Accept');
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Back to jobs' }));
+
+    expect(await screen.findByRole('tab', { name: /^Incoming/ })).toBeVisible();
+  });
+
   it('has no transfer target when only its own centre takes jobs', async () => {
     await openJob(incoming);
 

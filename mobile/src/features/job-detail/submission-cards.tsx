@@ -1,4 +1,4 @@
-import type { JobDetail, JobFilter } from '@sootline/api-client';
+import { hasOdometer, type JobDetail, type JobFilter } from '@sootline/api-client';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,15 +10,13 @@ import { getImagesOfKind } from '@/lib/job-images';
 
 export function VehicleCard({ job }: { job: JobDetail }): ReactNode {
   const { t } = useTranslation(['job-detail', 'common']);
-  // A machine without an odometer is submitted with 0 km and its engine hours.
-  const hasOdometer = job.odometer_km > 0 || job.engine_hours === null;
 
   return (
     <Card title={t('vehicle.title')}>
       <DetailRow label={t('vehicle.registration')} value={job.vehicle_registration} />
       <DetailRow label={t('vehicle.model')} value={`${job.make} ${job.model}`} />
       <DetailRow label={t('vehicle.year')} value={String(job.year)} />
-      {hasOdometer && (
+      {hasOdometer(job) && (
         <DetailRow
           label={t('vehicle.odometer')}
           value={t('common:unit.kilometres', { value: formatNumber(job.odometer_km) })}

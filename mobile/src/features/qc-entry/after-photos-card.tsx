@@ -1,5 +1,6 @@
 import type { JobDetail, JobFilter } from '@sootline/api-client';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoGrid } from '@/components/photo-grid';
@@ -22,12 +23,17 @@ interface AfterPhotosCardProps {
 export function AfterPhotosCard({ job, filter, draftForm }: AfterPhotosCardProps): ReactNode {
   const { t } = useTranslation('qc-entry');
   const { localFiles } = useServices();
-  const { draft, editDraft, pendingQc } = draftForm;
+  const { form, draft, editDraft, pendingQc } = draftForm;
+  const [qcPass, isNotCleaned] = useWatch({
+    control: form.control,
+    name: ['qc_pass', 'is_not_cleaned'],
+  });
+  const title = t(qcPass === false && isNotCleaned ? 'photos.damageTitle' : 'photos.title');
   const savedImages = getAfterImages(job, filter);
 
   if (!filter.is_editable) {
     return (
-      <Card title={t('photos.title')}>
+      <Card title={title}>
         {savedImages.length > 0 ? (
           <PhotoGrid jobId={job.id} images={savedImages} />
         ) : (
@@ -55,7 +61,7 @@ export function AfterPhotosCard({ job, filter, draftForm }: AfterPhotosCardProps
   ];
 
   return (
-    <Card title={t('photos.title')}>
+    <Card title={title}>
       <PhotoPicker
         targetKey={`qc:${filter.id}`}
         photos={photos}

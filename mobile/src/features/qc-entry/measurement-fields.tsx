@@ -17,7 +17,7 @@ interface MeasurementFieldsProps {
   /** The field that the after field's return key focuses. */
   nextField?: Measurement['beforeField'];
   isReadOnly: boolean;
-  /** Shown under the inputs. */
+  /** Shown above the inputs. */
   children?: ReactNode;
 }
 
@@ -70,6 +70,7 @@ export function MeasurementFields({
           />
         )}
       </Row>
+      {children}
       <Row style={styles.fields}>
         <FormTextField
           {...fieldProps}
@@ -94,7 +95,6 @@ export function MeasurementFields({
           />
         )}
       </Row>
-      {children}
     </Column>
   );
 }

@@ -12,7 +12,7 @@ interface PressureUnitTabsProps {
   onChange: (unit: PressureUnit) => void;
 }
 
-/** Changing the unit converts the readings, so the pressure itself stays the same. */
+/** Changing the unit converts the readings, so it stands above them, to be chosen first. */
 export function PressureUnitTabs({ form, onChange }: PressureUnitTabsProps): ReactNode {
   const { t } = useTranslation('qc-entry');
   const unit = useWatch({ control: form.control, name: 'pressureUnit' });

@@ -5,7 +5,7 @@ import { i18n } from '@/localization';
 
 import { applyResult, getUnit, MEASUREMENTS, type Measurement } from './qc-form';
 
-export interface QcSummaryRow {
+interface QcSummaryRow {
   label: string;
   text: string;
 }

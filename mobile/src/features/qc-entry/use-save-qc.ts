@@ -16,16 +16,13 @@ interface SaveRequest {
   onSaved: () => void;
 }
 
-/**
- * A question that the user answers before the request's values are saved. It covers increases and
- * a conflict together: iOS does not present a modal while the previous one is closing.
- */
+/** The one question that the user answers before the request's values are saved. */
 interface QcPrompt extends SaveRequest {
   increases: Measurement[];
   conflict: { isNewRound: boolean } | null;
 }
 
-export interface QcSaving {
+interface QcSaving {
   isSaving: boolean;
   hasFailed: boolean;
   prompt: QcPrompt | null;

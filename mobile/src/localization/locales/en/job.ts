@@ -8,6 +8,7 @@ export const job = {
   unavailable: {
     title: 'This job is not available',
     message: 'It may have moved to another centre, or it belongs to another account.',
+    action: 'Back to jobs',
   },
   photo: {
     intake: 'Customer photo {{position}} of {{count}}',

@@ -55,6 +55,7 @@ export const qcEntry = {
   },
   photos: {
     title: 'After photos',
+    damageTitle: 'Photos of the damage',
     preparing: 'Preparing the photos…',
     none: 'No after photos.',
   },

@@ -7,6 +7,7 @@ export const job = {
   unavailable: {
     title: 'यह जॉब उपलब्ध नहीं है',
     message: 'हो सकता है यह दूसरे सेंटर में चला गया हो, या किसी और अकाउंट का हो।',
+    action: 'जॉब की सूची पर जाएँ',
   },
   photo: {
     intake: 'ग्राहक की फ़ोटो, {{count}} में से {{position}}',

@@ -54,6 +54,7 @@ export const qcEntry = {
   },
   photos: {
     title: 'सफ़ाई के बाद की फ़ोटो',
+    damageTitle: 'नुकसान की फ़ोटो',
     preparing: 'फ़ोटो तैयार हो रही हैं…',
     none: 'सफ़ाई के बाद की कोई फ़ोटो नहीं है।',
   },

@@ -7,7 +7,6 @@ import { z } from 'zod';
 
 import { contactSchema } from '@/components/account/account-schemas';
 import { Button, Card, FormTextField, ListRow, Sheet } from '@/components/ui';
-import { joinDetails } from '@/lib/format';
 import { i18n } from '@/localization';
 
 const MAX_ADDRESS_LENGTH = 500;
@@ -25,13 +24,13 @@ const pickupSchema = z.object({
   contact_phone: contactSchema.shape.phone,
 });
 
-interface PickupCardProps {
+interface PickupEditorProps {
   pickup: Pickup;
   onChange: (pickup: Pickup) => void;
 }
 
 /** Shows the pickup address and contact that go with the job, and edits them in a sheet. */
-export function PickupCard({ pickup, onChange }: PickupCardProps): ReactElement {
+export function PickupEditor({ pickup, onChange }: PickupEditorProps): ReactElement {
   const { t } = useTranslation('choose-centre', { keyPrefix: 'pickup' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const phone = formatPhone(pickup.contact_phone);
@@ -49,7 +48,7 @@ export function PickupCard({ pickup, onChange }: PickupCardProps): ReactElement 
       <ListRow
         icon="truck"
         title={t('summary', { address: pickup.address })}
-        subtitle={joinDetails(pickup.contact_name, phone)}
+        subtitle={`${pickup.contact_name}\n${phone}`}
         trailingIcon="edit"
         onPress={() => setIsSheetOpen(true)}
       />
