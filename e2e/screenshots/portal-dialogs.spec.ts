@@ -59,7 +59,7 @@ test('portal account review', async ({ page, openPortal }) => {
 });
 
 test('portal centre dialogs', async ({ page, openPortal }) => {
-  await openPortal('/centres');
+  await openPortal('/centres?search=Chakan');
   await page.getByRole('button', { name: /^Deactivate Chakan/ }).click();
   await expect(page.getByText('not yet accepted')).toBeVisible();
   await saveScreenshot(page, 'portal/centre-deactivate');

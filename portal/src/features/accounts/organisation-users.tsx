@@ -9,7 +9,6 @@ import { Chip } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { QueryContent } from '@/components/ui/query-content';
 import { showSuccessToast } from '@/components/ui/toast';
-import { joinDetails } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
 
 import { InviteButton } from './invite-button';
@@ -52,7 +51,15 @@ export function OrganisationUsers({
         {({ results: users }) =>
           users.map((user) => (
             <Group key={user.id} justify="space-between" wrap="nowrap" gap="sm">
-              <CaptionedText caption={joinDetails(user.email, formatPhone(user.phone))}>
+              <CaptionedText
+                caption={
+                  <>
+                    {user.email}
+                    <br />
+                    {formatPhone(user.phone)}
+                  </>
+                }
+              >
                 {user.name}
               </CaptionedText>
               {renderStatus(user)}
