@@ -9,11 +9,18 @@ import {
   getDemoAccount,
 } from '@sootline/test-support';
 
+import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
+import { captureLoadingState } from './capture';
 
 const JOB_LIST_URL = /\/api\/jobs\?/;
+const LONG_VEHICLE = {
+  vehicle_registration: 'EXCAVATOR-EX1200V-CHASSIS-0000417-PIT-7B',
+  make: 'Tata Hitachi Construction Machinery',
+  model: 'EX 1200V Backhoe, heavy-duty mining specification',
+};
 
 async function waitForCards(page: Page) {
   await expect(page.getByText(/^DPF-\d{4}-/).first()).toBeVisible();
@@ -54,10 +61,33 @@ test('Jobs', async ({ openApp }) => {
   await saveScreenshot(page, 'app/jobs-no-match');
 });
 
-test('Jobs on a narrow phone', async ({ openApp }) => {
-  const page = await openApp({ account: await getDemoAccount('oem'), width: 320 });
+test('Jobs with long text', async ({ openApp }) => {
+  const account = await createApprovedOem();
+  await createSubmittedJob(account, { submission: LONG_VEHICLE });
+  const page = await openApp({ account });
   await waitForCards(page);
-  await saveScreenshot(page, 'app/jobs-320');
+  await saveScreenshot(page, 'app/jobs-long-text');
+
+  await pressButton(page, 'New Job');
+  await expect(page.getByText(/^Sent before/)).toBeVisible();
+  await saveScreenshot(page, 'app/new-job-long-suggestion');
+
+  await pressButton(page, /^EXCAVATOR/);
+  await fillFields(page, { Odometer: '99,99,999', 'Engine hours (optional)': '9,99,999' });
+  await pressButton(page, 'Done');
+  await saveScreenshot(page, 'app/new-job-long-text');
+
+  await pressButton(page, 'Back');
+  await saveScreenshot(page, 'app/jobs-draft-long-text');
+
+  await pressButton(page, /Continue this draft/);
+  await addPhotos(page, ['filter-before.jpg']);
+  await expect(page.getByText('Tap a photo to say')).toBeVisible();
+  await goOffline(page);
+  await pressButton(page, 'Submit');
+  await expect(page.getByText('Queued')).toBeVisible();
+  await expect(page.getByText(/^Job saved/)).toBeHidden();
+  await saveScreenshot(page, 'app/jobs-queued-long-text');
 });
 
 test('Jobs on first use', async ({ openApp }) => {
@@ -81,14 +111,13 @@ test('Jobs while loading and after failures', async ({ openApp }) => {
 
   await stallRequests(page, JOB_LIST_URL);
   await selectTab(page, /All/);
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-loading');
+  await captureLoadingState(page, 'jobs-loading');
 });
 
 test('Jobs offline', async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('oem') });
   await waitForCards(page);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(page.getByText('You are offline')).toBeVisible();
   await saveScreenshot(page, 'app/jobs-offline');
 
@@ -176,9 +205,31 @@ test('Queue', async ({ openApp }) => {
   await saveScreenshot(page, 'app/queue-done');
 });
 
-test('Queue on first use, on a narrow phone', async ({ openApp }) => {
+test('Queue without a match, after a failure, while loading and offline', async ({ openApp }) => {
+  const page = await openApp({ account: await getDemoAccount('technician') });
+  await page.getByRole('searchbox').fill('ZZ 99');
+  await expect(page.getByText('No matching jobs')).toBeVisible();
+  await saveScreenshot(page, 'app/queue-no-match');
+  await pressButton(page, 'Clear the search');
+
+  await failRequests(page, JOB_LIST_URL);
+  await selectTab(page, /Done/);
+  await expect(page.getByText('Jobs did not load')).toBeVisible();
+  await saveScreenshot(page, 'app/queue-failed');
+
+  await stallRequests(page, JOB_LIST_URL);
+  await selectTab(page, /In progress/);
+  await captureLoadingState(page, 'queue-loading');
+
+  await goOffline(page);
+  await selectTab(page, /Incoming/);
+  await waitForCards(page);
+  await saveScreenshot(page, 'app/queue-offline');
+});
+
+test('Queue on first use', async ({ openApp }) => {
   const { technician } = await createStaffedCentre({ is_accepting_jobs: false });
-  const page = await openApp({ account: technician, width: 320 });
+  const page = await openApp({ account: technician });
   await expect(page.getByText('No incoming jobs')).toBeVisible();
-  await saveScreenshot(page, 'app/queue-empty-320');
+  await saveScreenshot(page, 'app/queue-empty');
 });

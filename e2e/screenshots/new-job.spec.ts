@@ -4,7 +4,7 @@ import type { FixtureName } from '@sootline/test-support';
 
 import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { stallRequests } from '../support/network';
+import { goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
 const PHOTO_NAMES: FixtureName[] = ['filter-before.jpg', 'filter-before-2.jpg', 'filter-after.jpg'];
@@ -76,8 +76,8 @@ test('New Job, filled in', async ({ openApp }) => {
   await saveScreenshot(page, 'app/jobs-draft');
 });
 
-test('New Job, without an odometer on a small phone', async ({ openApp }) => {
-  const page = await openApp({ account: await createApprovedOem(), path: '/jobs/new', width: 320 });
+test('New Job, without an odometer', async ({ openApp }) => {
+  const page = await openApp({ account: await createApprovedOem(), path: '/jobs/new' });
   await fillVehicle(page);
   await page.getByRole('switch', { name: 'No odometer' }).click();
   await fillFields(page, { 'Engine hours': '6400' });
@@ -90,7 +90,7 @@ test('a queued job, from offline to sent', async ({ openApp }) => {
   const page = await openApp({ account });
   await pressButton(page, 'New Job');
   await fillJob(page);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await submitJob(page);
   await saveScreenshot(page, 'app/jobs-queued-offline');
 

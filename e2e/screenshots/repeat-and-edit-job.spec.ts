@@ -2,6 +2,7 @@ import { createJobScenario, createSubmittedJob, moveJobToStatus } from '@sootlin
 
 import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { goOffline } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
 test('New Job for a known vehicle', async ({ openApp }) => {
@@ -35,7 +36,16 @@ test('editing a rejected job', async ({ openApp }) => {
   await pressButton(page, 'Close');
   await saveScreenshot(page, 'app/edit-job-rejected', { height: 1400 });
 
-  await page.context().setOffline(true);
+  await page.goto('/');
+  await expect(page.getByText('Changes not saved yet')).toBeVisible();
+  await saveScreenshot(page, 'app/jobs-unsaved-edit');
+
+  await pressButton(page, /Changes not saved yet/);
+  await pressButton(page, 'Back');
+  await saveScreenshot(page, 'app/edit-job-discard');
+  await pressButton(page, /^Keep/);
+
+  await goOffline(page);
   await expect(page.getByText(/Connect to the internet to save/)).toBeVisible();
   await saveScreenshot(page, 'app/edit-job-offline');
 });

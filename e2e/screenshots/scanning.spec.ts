@@ -23,7 +23,7 @@ test('Scan serial from a photo', async ({ openApp }) => {
 
   await pressButton(page, /Best match/);
   await page.getByText(/has an open job elsewhere/).scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'app/new-job-serial-warning');
+  await saveScreenshot(page, 'app/new-job-serial-warning', { height: 1400 });
 
   await fillFields(page, { 'Filter 1 serial': '' });
   await page.evaluate(() => localStorage.setItem('deniedPhotoSource', 'camera'));

@@ -1,6 +1,6 @@
 import type { PushAdapter, PushMessage } from '@/notifications/push-adapter';
 
-export interface FakePush extends PushAdapter {
+interface FakePush extends PushAdapter {
   isPermitted: boolean;
   isMuted: boolean;
   promptCount: number;

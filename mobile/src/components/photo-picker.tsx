@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useImportedPhotos } from '@/hooks/use-imported-photos';
@@ -69,7 +69,6 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
   });
 
   function openSourceSheet(): void {
-    Keyboard.dismiss();
     setImportError(null);
     setIsSourceSheetOpen(true);
   }

@@ -1,4 +1,4 @@
-export type SerialExecutor = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type SerialExecutor = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Return a function that runs async tasks one at a time, in call order, also after a failure. */
 export function createSerialExecutor(): SerialExecutor {

@@ -1,6 +1,5 @@
 export const MAX_PHOTO_EDGE_PIXELS = 2000;
 export const PHOTO_JPEG_QUALITY = 0.8;
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
 export type PhotoSource = 'camera' | 'gallery';
 

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { createInMemoryApi } from '@/dev/in-memory-api';
 import { createFakeServices } from '@/dev/testing/fake-services';

@@ -1,10 +1,10 @@
-import { differenceInDays } from 'date-fns';
+import { MAX_PHOTO_BYTES } from '@sootline/api-client';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
 import { getAccountDirectory } from '@/services/local-photos';
 import type { LocalPhoto } from '@/services/local-photos';
-import { MAX_PHOTO_BYTES } from '@/services/photos';
 import type { PhotoSource } from '@/services/photos';
 import type { Services } from '@/services/services';
 import type { KeyValueStorage } from '@/services/storage';

@@ -5,7 +5,7 @@ import type { Services } from '@/services/services';
 import type { ScanError } from './scan-error-notice';
 
 /** Both fields are absent when the user cancels. */
-export interface ScanResult {
+interface ScanResult {
   photo?: { uri: string; candidates: string[] };
   error?: ScanError;
 }

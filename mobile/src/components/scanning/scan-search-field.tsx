@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { IconButton, SearchField } from '@/components/ui';
 import { useServices } from '@/services/services-context';
@@ -16,11 +15,6 @@ export function ScanSearchField(props: ScanSearchFieldProps): ReactElement {
   const { haptics } = useServices();
   const [isScanning, setIsScanning] = useState(false);
 
-  function startScanning(): void {
-    Keyboard.dismiss();
-    setIsScanning(true);
-  }
-
   function searchForSerial(serial: string): void {
     setIsScanning(false);
     haptics.notifySuccess();
@@ -32,7 +26,12 @@ export function ScanSearchField(props: ScanSearchFieldProps): ReactElement {
       <SearchField
         {...props}
         accessory={
-          <IconButton variant="plain" icon="scan" label={t('live.title')} onPress={startScanning} />
+          <IconButton
+            variant="plain"
+            icon="scan"
+            label={t('live.title')}
+            onPress={() => setIsScanning(true)}
+          />
         }
       />
       {isScanning && (

@@ -1,5 +1,5 @@
 import type { JobStatus, JobSummary } from '@sootline/api-client';
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { TFunction } from 'i18next';
 
 import type { JobCardText } from '@/components/job-card';

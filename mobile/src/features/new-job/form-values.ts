@@ -1,3 +1,4 @@
+import { hasOdometer } from '@sootline/api-client';
 import type { JobDetail, Vehicle } from '@sootline/api-client';
 
 import type { JobFormValues } from '@/stores/job-form-values';
@@ -38,7 +39,7 @@ export function getVehicleValues(
     make: visit.make,
     model: visit.model,
     year: String(visit.year),
-    hasNoOdometer: visit.odometer_km === 0 && visit.engine_hours !== null,
+    hasNoOdometer: !hasOdometer(visit),
   };
 }
 

@@ -1,3 +1,4 @@
+import { MAX_PHOTO_BYTES } from '@sootline/api-client';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobDetail, createInMemoryApi } from '@/dev/in-memory-api';
@@ -10,7 +11,6 @@ import {
   takePhotos,
 } from '@/dev/testing/new-job-actions';
 import { renderApp } from '@/dev/testing/render-app';
-import { MAX_PHOTO_BYTES } from '@/services/photos';
 
 function openNewJob() {
   const api = createInMemoryApi();

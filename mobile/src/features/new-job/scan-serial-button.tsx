@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { PhotoScanSheet } from '@/components/scanning/photo-scan-sheet';
 import { IconButton } from '@/components/ui';
@@ -15,11 +14,6 @@ export function ScanSerialButton({ form, index }: { form: JobForm; index: number
   const { haptics } = useServices();
   const [isScanning, setIsScanning] = useState(false);
 
-  function startScanning(): void {
-    Keyboard.dismiss();
-    setIsScanning(true);
-  }
-
   function fillSerial(serial: string): void {
     setIsScanning(false);
     haptics.notifySelection();
@@ -32,7 +26,7 @@ export function ScanSerialButton({ form, index }: { form: JobForm; index: number
         icon="scan"
         size={sizes.control}
         label={t('filters.scan', { number: index + 1 })}
-        onPress={startScanning}
+        onPress={() => setIsScanning(true)}
       />
       {isScanning && <PhotoScanSheet onSelect={fillSerial} onClose={() => setIsScanning(false)} />}
     </>

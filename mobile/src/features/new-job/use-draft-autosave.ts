@@ -7,7 +7,7 @@ import { useSubmissionStores } from '@/stores/submission-queue-context';
 
 import type { JobForm } from './job-form';
 
-export type DraftStatus = 'new' | 'saved' | 'notSaved';
+type DraftStatus = 'new' | 'saved' | 'notSaved';
 
 /** Save the form as the draft `localId` on each change, without rendering the caller each time. */
 export function useDraftAutosave(form: JobForm, localId: string, edit?: DraftEdit): DraftStatus {

@@ -10,6 +10,7 @@ import { getErrorMessage } from '@/localization';
 import { deleteLocalPhotos, uploadLocalPhoto } from '@/services/local-photos';
 import { useServices } from '@/services/services-context';
 import { areJobFormValuesEqual } from '@/stores/job-form-values';
+import type { JobFormValues } from '@/stores/job-form-values';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
 
 import { createEditValues, listPhotoIds } from './form-values';
@@ -45,10 +46,10 @@ export function useJobEditor(job: JobDetail): JobEditor {
   const [restoredDraft, setRestoredDraft] = useState(() =>
     drafts.state.getState().value.find((draft) => draft.localId === localId),
   );
-  const [baseValues, setBaseValues] = useState(restoredDraft?.edit?.baseValues ?? latestValues);
   const form = useJobForm(restoredDraft?.payload ?? latestValues);
+  const { isDirty, defaultValues } = useFormState({ control: form.control });
+  const baseValues = restoredDraft?.edit?.baseValues ?? (defaultValues as JobFormValues);
   useDraftAutosave(form, localId, { jobId: job.id, baseValues });
-  const { isDirty } = useFormState({ control: form.control });
   const hasChanges = isDirty || restoredDraft !== undefined;
   const [progress, setProgress] = useState<'editing' | 'saving' | 'done'>('editing');
 
@@ -63,12 +64,14 @@ export function useJobEditor(job: JobDetail): JobEditor {
   });
 
   function resetForm(sourceJob: JobDetail): void {
-    const values = createEditValues(sourceJob);
     void deleteLocalPhotos(localFiles, form.getValues('photos'));
-    setRestoredDraft(undefined);
-    setBaseValues(values);
-    form.reset(values);
+    form.reset(createEditValues(sourceJob));
     void drafts.deleteDraft(localId);
+  }
+
+  function clearChanges(sourceJob: JobDetail): void {
+    setRestoredDraft(undefined);
+    resetForm(sourceJob);
   }
 
   const hasOtherEdit = progress === 'editing' && !areJobFormValuesEqual(latestValues, baseValues);
@@ -94,7 +97,7 @@ export function useJobEditor(job: JobDetail): JobEditor {
     const isRejected = job.status === 'Rejected';
     setProgress('saving');
     try {
-      resetForm(await edit.mutateAsync({ payload }));
+      clearChanges(await edit.mutateAsync({ payload }));
       if (isRejected) await resubmit.mutateAsync({});
     } catch (error) {
       setProgress('editing');
@@ -111,7 +114,7 @@ export function useJobEditor(job: JobDetail): JobEditor {
     hasOtherEdit,
     isSaving: progress === 'saving',
     isDone: progress === 'done',
-    discardChanges: () => resetForm(job),
+    discardChanges: () => clearChanges(job),
     saveJob,
   };
 }

@@ -1,5 +1,5 @@
 import type { Notification, NotificationKind } from '@sootline/api-client';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { IconName } from '@/components/ui';
 import { formatDate } from '@/lib/format';
@@ -11,7 +11,7 @@ interface NotificationLook {
   tone: Tone;
 }
 
-export interface NotificationContent extends NotificationLook {
+interface NotificationContent extends NotificationLook {
   title: string;
   message: string;
   /** What a person wrote: a reason or a comment. Empty when there is none. */
