@@ -10,7 +10,7 @@ import {
 
 import { fillFields, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 import { captureWhenShown } from './capture';
 
@@ -35,11 +35,14 @@ test('Sign-in', async ({ openApp }) => {
   await saveScreenshot(page, 'app/sign-in-busy');
 });
 
-test('Sign-in after an expired session, at 320 pt', async ({ openApp }) => {
+test('Sign-in after an expired session', async ({ openApp }) => {
   const oem = await getDemoAccount('oem');
   const account = { ...oem, tokens: { access: 'expired', refresh: 'expired' } };
-  const page = await openApp({ account, width: 320 });
-  await captureWhenShown(page, 'You have been signed out', 'sign-in-expired-narrow');
+  const page = await openApp({ account });
+  await captureWhenShown(page, 'You have been signed out', 'sign-in-expired');
+
+  await goOffline(page);
+  await captureWhenShown(page, 'You are offline', 'sign-in-offline');
 });
 
 test('first sign-in of new staff', async ({ openApp }) => {
@@ -84,6 +87,9 @@ test('Register', async ({ openApp }) => {
 
   await page.getByRole('combobox', { name: 'State' }).click();
   await captureWhenShown(page, 'Andhra Pradesh', 'register-states');
+  await page.getByRole('searchbox').fill('Bombay');
+  await captureWhenShown(page, 'Nothing matches', 'register-states-no-match');
+  await pressButton(page, 'Clear search');
   await page.getByRole('radio', { name: 'Maharashtra (27)' }).click();
 
   await failRequests(page, '**/api/auth/register');
@@ -115,14 +121,20 @@ test('Awaiting Approval', async ({ openApp }) => {
   await captureWhenShown(page, 'Save and resubmit', 'company-details-rejected');
 });
 
-test('Awaiting Approval with existing jobs, at 320 pt', async ({ openApp }) => {
+test('Awaiting Approval with existing jobs and notifications denied', async ({ openApp }) => {
   const account = await createApprovedOem({
     company_name: 'Shree Siddhivinayak Earthmovers and Infrastructure Private Limited',
   });
   await createSubmittedJob(account);
   await updateOrganisation(account.client, account.organisation.id, { gstin: createUniqueGstin() });
-  const page = await openApp({ account, width: 320 });
-  await captureWhenShown(page, 'Your jobs', 'awaiting-approval-with-jobs-narrow', 1000);
+  const page = await openApp({
+    account,
+    prepare: (page) => page.addInitScript(() => localStorage.setItem('isPushDenied', 'true')),
+  });
+  await captureWhenShown(page, 'Your jobs', 'awaiting-approval-with-jobs', 1000);
+
+  await goOffline(page);
+  await captureWhenShown(page, 'You are offline', 'awaiting-approval-offline');
 });
 
 test('Profile of an owner', async ({ openApp }) => {

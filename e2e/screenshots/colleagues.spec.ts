@@ -4,13 +4,14 @@ import {
   createColleague,
   createPendingOem,
   createUniqueEmail,
+  getDemoAccount,
   readMailedCode,
 } from '@sootline/test-support';
 
 import { fillFields, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
-import { failRequests } from '../support/network';
-import { captureWhenShown } from './capture';
+import { failRequests, goOffline, stallRequests } from '../support/network';
+import { captureLoadingState, captureWhenShown } from './capture';
 
 test("an owner's Colleagues", async ({ openApp }) => {
   const account = await createApprovedOem();
@@ -44,19 +45,40 @@ test("an owner's Colleagues", async ({ openApp }) => {
   await captureWhenShown(page, 'Hand ownership over first', 'delete-account-owner');
 });
 
-test('joining with an invitation, at 320 pt', async ({ openApp }) => {
-  const owner = await createApprovedOem();
+test('Colleagues before it loads', async ({ openApp }) => {
+  const usersUrl = '**/api/organisations/*/users';
+  const page = await openApp({
+    account: await getDemoAccount('oem'),
+    path: '/colleagues',
+    prepare: (page) => failRequests(page, usersUrl),
+  });
+  await captureWhenShown(page, 'This did not load', 'colleagues-failed');
+
+  await stallRequests(page, usersUrl);
+  await pressButton(page, 'Retry');
+  await captureLoadingState(page, 'colleagues-loading');
+
+  await goOffline(page);
+  await captureWhenShown(page, 'not on your phone', 'colleagues-offline');
+});
+
+test('joining with an invitation', async ({ openApp }) => {
+  const owner = await createApprovedOem({
+    company_name: 'Shree Siddhivinayak Earthmovers and Infrastructure Private Limited',
+  });
   const { email } = (await createPendingOem({ company_name: 'Desai Haulage' })).credentials;
   await inviteColleague(owner.client, owner.organisation.id, { email });
-  const page = await openApp({ width: 320 });
+  const page = await openApp();
   await pressButton(page, 'I have an invitation');
+  await captureWhenShown(page, 'It looks like', 'join');
+
   await fillFields(page, { 'E-mail': email, 'Invitation code': 'K7QM-2XHD' });
   await pressButton(page, 'Continue');
-  await captureWhenShown(page, 'This code is wrong', 'join-refused-narrow');
+  await captureWhenShown(page, 'This code is wrong', 'join-refused');
 
   await fillFields(page, { 'Invitation code': await readMailedCode(email) });
   await pressButton(page, 'Continue');
-  await captureWhenShown(page, 'will be deleted', 'join-details-narrow');
+  await captureWhenShown(page, 'will be deleted', 'join-details');
 
   await fillFields(page, {
     'Your name': 'Venkatanarasimha Rajuvaripeta Subramaniam',
@@ -65,8 +87,10 @@ test('joining with an invitation, at 320 pt', async ({ openApp }) => {
   });
   await pressButton(page, 'Join');
   await page.getByRole('tab', { name: 'Profile' }).click();
+  await captureWhenShown(page, 'Only the account owner', 'profile-colleague-long-text', 1150);
+
   await pressButton(page, /Colleagues/);
-  await captureWhenShown(page, 'can invite or remove', 'colleagues-read-only-narrow');
+  await captureWhenShown(page, 'can invite or remove', 'colleagues-read-only');
 });
 
 test('Sign-in of a removed colleague', async ({ openApp }) => {

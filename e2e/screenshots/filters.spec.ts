@@ -8,10 +8,9 @@ import {
 } from '@sootline/test-support';
 
 import { fillFields, pressButton } from '../support/app';
-import { expect, test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
-import { saveScreenshot } from '../support/screenshots';
-import { captureWhenShown } from './capture';
+import { test } from '../support/fixtures';
+import { failRequests, goOffline, stallRequests } from '../support/network';
+import { captureLoadingState, captureWhenShown } from './capture';
 
 const REPEAT_SERIAL = 'A0014907492-21B';
 const FILTERS_URL = /\/api\/filters/;
@@ -26,6 +25,11 @@ test("an OEM's filters", async ({ openApp }) => {
   await page.getByPlaceholder('Serial or vehicle').fill(REPEAT_SERIAL);
   await pressButton(page, new RegExp(REPEAT_SERIAL));
   await captureWhenShown(page, 'Next cleaning due', 'filter-history', 950);
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Clear search');
+  await goOffline(page);
+  await captureWhenShown(page, 'Last synced', 'filters-offline');
 });
 
 test('filters that are due soon', async ({ openApp }) => {
@@ -37,14 +41,14 @@ test('filters that are due soon', async ({ openApp }) => {
   await captureWhenShown(page, 'Next cleaning due', 'filter-history-due-soon');
 });
 
-test("a centre's filters, at 320 pt", async ({ openApp }) => {
+test("a centre's filters", async ({ openApp }) => {
   const account = await getDemoAccount('technician');
-  const page = await openApp({ account, path: '/filters', width: 320 });
-  await captureWhenShown(page, 'Last on', 'filters-staff-narrow');
+  const page = await openApp({ account, path: '/filters' });
+  await captureWhenShown(page, 'Last on', 'filters-staff');
 
   await page.getByPlaceholder('Serial or vehicle').fill(REPEAT_SERIAL);
   await pressButton(page, new RegExp(REPEAT_SERIAL));
-  await captureWhenShown(page, 'Back-pressure, kPa', 'filter-history-staff-narrow', 1000);
+  await captureWhenShown(page, 'Back-pressure, kPa', 'filter-history-staff', 1000);
 });
 
 test('filters without an estimate', async ({ openApp }) => {
@@ -96,15 +100,33 @@ test('Filters without data', async ({ openApp }) => {
   await page.goto(`/filters/${REPEAT_SERIAL}`);
   await captureWhenShown(page, 'No history yet', 'filter-history-empty');
 
-  await stallRequests(page, FILTERS_URL);
+  await failRequests(page, FILTERS_URL);
   await page.goto('/filters/AB-1234');
-  await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
-  await saveScreenshot(page, 'app/filter-history-loading');
+  await captureWhenShown(page, 'This did not load', 'filter-history-failed');
 
-  // The browser fetches a font at its first use.
-  await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
-  await page.context().setOffline(true);
+  await stallRequests(page, FILTERS_URL);
+  await page.reload();
+  await captureLoadingState(page, 'filter-history-loading');
+
+  await goOffline(page);
   await captureWhenShown(page, 'not on your phone', 'filter-history-offline');
+});
+
+test('Filters and the cleaning interval before they load', async ({ openApp }) => {
+  const page = await openApp({
+    account: await getDemoAccount('oem'),
+    path: '/filters',
+    prepare: (page) => stallRequests(page, FILTERS_URL),
+  });
+  await captureLoadingState(page, 'filters-loading');
+
+  await failRequests(page, /\/api\/.*cleaning-interval/);
+  await pressButton(page, 'Cleaning interval');
+  await captureWhenShown(page, 'This did not load', 'cleaning-interval-failed');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Retry');
+  await captureWhenShown(page, 'Distance', 'cleaning-interval');
 });
 
 test('Export history', async ({ openApp }) => {

@@ -1,10 +1,9 @@
+import { MAX_NOTE_LENGTH } from '@sootline/api-client';
 import { z } from 'zod';
 
 import { i18n } from '@/localization';
 
 import { formatNumber } from './format';
-
-export const MAX_NOTE_LENGTH = 2000;
 
 /** Free text for a note or a reason: trimmed, possibly empty, and within the server's limit. */
 export function createNoteSchema(): z.ZodString {

@@ -1,4 +1,6 @@
-import { addDays, format, sub } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { sub } from 'date-fns/sub';
 
 export const PERIODS = ['month', 'year', 'all'] as const;
 export type Period = (typeof PERIODS)[number];

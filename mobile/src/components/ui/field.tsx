@@ -62,7 +62,7 @@ export function getInputFrameStyle({ isFocused, hasError, isDisabled }: InputSta
 }
 
 // No lineHeight: it shifts a single-line input's text off centre on iOS.
-export const inputTextStyle: TextStyle = {
+const inputTextStyle: TextStyle = {
   flex: 1,
   minWidth: 0,
   alignSelf: 'stretch',

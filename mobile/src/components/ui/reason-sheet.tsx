@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatNumber } from '@/lib/format';
-import { MAX_NOTE_LENGTH } from '@/lib/note-schema';
+import { createNoteSchema } from '@/lib/note-schema';
 
 import { Button } from './button';
 import { Notice } from './notice';
@@ -41,10 +40,8 @@ export function ReasonSheet({
   const reason = text.trim();
 
   function getValidationError(): string | undefined {
-    if (reason.length > MAX_NOTE_LENGTH) {
-      return t('field.tooLong', { maxLength: formatNumber(MAX_NOTE_LENGTH) });
-    }
-    return reason === '' && !isOptional ? t('field.reasonRequired') : undefined;
+    if (reason === '' && !isOptional) return t('field.reasonRequired');
+    return createNoteSchema().safeParse(reason).error?.issues[0]?.message;
   }
 
   function submitReason() {

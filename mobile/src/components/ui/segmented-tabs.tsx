@@ -20,6 +20,9 @@ export function SegmentedTabs<Value extends string>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
+  // Labels with counts fit a 320 pt screen only when each tab is as wide as its own label.
+  const flexBasis = options.some((option) => 'count' in option) ? 'auto' : 0;
+
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
@@ -31,7 +34,7 @@ export function SegmentedTabs<Value extends string>({
             aria-selected={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={styles.tab}
+            style={[styles.tab, { flexBasis }]}
           >
             {isSelected && <SelectionHighlight color="accent" radius={radii.sm} />}
             <Text
@@ -59,7 +62,7 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
-    minWidth: '26%',
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

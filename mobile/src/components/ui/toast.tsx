@@ -4,11 +4,13 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useServices } from '@/services/services-context';
 import { colors, componentStyles, shadows, spacing } from '@/theme';
 
 import { Icon } from './icon';
 import { motion } from './motion';
+import { useOfflineBannerHeight } from './offline-banner';
 import { Text } from './text';
 
 const TOAST_TYPES = {
@@ -44,6 +46,8 @@ export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const bannerHeight = useOfflineBannerHeight();
 
   useEffect(() => hideToast, []);
 
@@ -66,7 +70,7 @@ export function ToastHost(): ReactElement | null {
     <Animated.View
       entering={motion.enterFromTop}
       exiting={motion.fadeOut}
-      style={[styles.host, { top: insets.top + spacing.sm }]}
+      style={[styles.host, { top: insets.top + (isOnline ? 0 : bannerHeight) + spacing.sm }]}
     >
       <View style={[styles.toast, { backgroundColor }]}>
         <Icon name={icon} size={20} color="onInverse" />

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJobDetail, buildMe, buildOrganisation, createInMemoryApi } from '@/dev/in-memory-api';
 import { pressButton } from '@/dev/testing/interactions';
@@ -58,6 +58,18 @@ it('reports a failed check', async () => {
   pressButton('Check again');
 
   expect(await screen.findByText(/Could not reach Sootline/)).toBeOnTheScreen();
+});
+
+it('leaves a failed background check to the banner while offline', async () => {
+  const { api, services } = await openAwaitingApproval({ organisation: pendingOrganisation });
+  api.stubError('GET /me', 403, 'permission_denied');
+  services.socketServer.sendEvent({ type: 'account.changed' });
+  await screen.findByText(/not allowed/);
+
+  act(() => services.network.setOnline(false));
+
+  await screen.findByText('You are offline');
+  expect(screen.queryByText(/not allowed/)).toBeNull();
 });
 
 it('offers resubmission to the owner only', async () => {

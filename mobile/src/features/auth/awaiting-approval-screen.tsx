@@ -17,9 +17,9 @@ import {
 } from '@/components/ui';
 import { useCurrentOrganisation, useCurrentUser } from '@/hooks/use-current-user';
 import { useHasJobs } from '@/hooks/use-has-jobs';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsPushDenied } from '@/hooks/use-push-permission';
 import { useUserQuery } from '@/hooks/use-user-query';
-import { joinDetails } from '@/lib/format';
 import { getErrorMessage } from '@/localization';
 import { useUnsentJobCount } from '@/stores/submission-queue-context';
 
@@ -31,6 +31,7 @@ export function AwaitingApprovalScreen(): ReactElement {
   const user = useCurrentUser();
   const organisation = useCurrentOrganisation();
   const userQuery = useUserQuery();
+  const isOnline = useIsOnline();
   const isPushDenied = useIsPushDenied();
   const { data: hasSentJobs } = useHasJobs({ isEnabled: true });
   const hasJobs = useUnsentJobCount() > 0 || hasSentJobs;
@@ -42,6 +43,8 @@ export function AwaitingApprovalScreen(): ReactElement {
     },
   });
   const isRejected = organisation.status === 'Rejected';
+  // Offline, the banner explains a failed poll. Only a check that the user asked for adds to it.
+  const isFailureShown = userQuery.isError && (isOnline || !statusCheck.isIdle);
   const editCompany = (): void => router.push('/profile/company');
 
   return (
@@ -49,7 +52,7 @@ export function AwaitingApprovalScreen(): ReactElement {
       onRefresh={userQuery.refetch}
       footer={
         <>
-          {userQuery.isError && <Notice tone="danger" message={getErrorMessage(userQuery.error)} />}
+          {isFailureShown && <Notice tone="danger" message={getErrorMessage(userQuery.error)} />}
           {isRejected && user.is_owner ? (
             <Button label={t('approval.resubmit')} onPress={editCompany} />
           ) : (
@@ -115,7 +118,7 @@ export function AwaitingApprovalScreen(): ReactElement {
         <ListRow
           icon="profile"
           title={t('approval.contact')}
-          subtitle={joinDetails(user.name, formatPhone(user.phone))}
+          subtitle={`${user.name}\n${formatPhone(user.phone)}`}
           onPress={() => router.push('/profile/contact')}
         />
         <Divider />

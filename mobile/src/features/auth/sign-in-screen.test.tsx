@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { buildMe, buildOrganisation, buildStaffMe, createInMemoryApi } from '@/dev/in-memory-api';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
@@ -129,4 +130,14 @@ describe('with a temporary password', () => {
 
     expect(await screen.findByHintText(/too easy to guess/)).toHaveDisplayValue('password123');
   });
+});
+
+it('closes the keyboard, which would cover the refusal', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await renderApp({ api: createInMemoryApi() });
+
+  submitCredentials({ email: 'asha@example.com', password: 'wrong password' });
+  await screen.findByText('The e-mail or password is not right.');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -97,7 +97,7 @@ export function SignInScreen(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={submit.submitForm}
       />
-      <Column gap="xs" style={styles.submit}>
+      <Column gap="sm" style={styles.submit}>
         <Button
           label={t('signIn.forgotPassword')}
           variant="text"
@@ -131,5 +131,5 @@ const styles = StyleSheet.create({
   language: { alignSelf: 'flex-end' },
   brand: { alignItems: 'center', paddingBottom: spacing.xxl },
   submit: { flexGrow: 1, marginTop: -spacing.sm, paddingBottom: spacing.md },
-  forgotPassword: { alignSelf: 'flex-end' },
+  forgotPassword: { alignSelf: 'flex-end', marginBottom: -spacing.xs },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarRow } from '@/components/bar-row';
-import { Card, Column, Row, StatTile, Text } from '@/components/ui';
+import { Card, Column, StatTile, StatTileRow, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/format';
 import { formatReduction } from '@/lib/qc-result-text';
 import { i18n } from '@/localization';
@@ -94,11 +94,11 @@ export function CentreFigures({ analytics }: { analytics: Analytics }): ReactEle
     <>
       <Card title={t('title')}>
         <Column gap="sm">
-          <Row>
+          <StatTileRow>
             <FigureTile label={t('submitted')} value={job_count} />
             <FigureTile label={t('delivered')} value={totals.delivered_job_count} />
-          </Row>
-          <Row>
+          </StatTileRow>
+          <StatTileRow>
             <FigureTile
               label={t('turnaround')}
               value={totals.turnaround_days}
@@ -109,8 +109,8 @@ export function CentreFigures({ analytics }: { analytics: Analytics }): ReactEle
               value={totals.back_pressure_reduction_percent}
               formatValue={formatReduction}
             />
-          </Row>
-          <Row>
+          </StatTileRow>
+          <StatTileRow>
             <FigureTile
               label={t('passRate')}
               value={totals.pass_rate_percent}
@@ -121,11 +121,11 @@ export function CentreFigures({ analytics }: { analytics: Analytics }): ReactEle
               value={totals.first_round_pass_rate_percent}
               formatValue={formatPercent}
             />
-          </Row>
-          <Row>
+          </StatTileRow>
+          <StatTileRow>
             <FigureTile label={t('filters')} value={totals.filter_count} />
             <FigureTile label={t('disputes')} value={totals.dispute_count} />
-          </Row>
+          </StatTileRow>
         </Column>
         <Text variant="caption" color="textSecondary">
           {t(hasDeliveries ? 'basis' : 'noDeliveries')}

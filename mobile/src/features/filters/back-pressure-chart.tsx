@@ -1,5 +1,5 @@
 import type { FilterCleaning } from '@sootline/api-client';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

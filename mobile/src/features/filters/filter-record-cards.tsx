@@ -1,10 +1,11 @@
+import { hasOdometer } from '@sootline/api-client';
 import type { FilterCleaning, FilterRecord, FilterVehicle } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, ListRow, Row, StatTile } from '@/components/ui';
+import { Card, Divider, ListRow, StatTile, StatTileRow } from '@/components/ui';
 import { formatNumber, joinDetails } from '@/lib/format';
 import { formatReduction, getVerdictLabel } from '@/lib/qc-result-text';
 
@@ -19,7 +20,7 @@ function RecordTiles({ record }: { record: FilterRecord }): ReactElement {
   const reductionPercent = cleanings[0]?.back_pressure_reduction_percent ?? null;
 
   return (
-    <Row>
+    <StatTileRow>
       <StatTile
         value={formatNumber(cleaning_count)}
         label={t('cleanings', { count: cleaning_count })}
@@ -33,14 +34,14 @@ function RecordTiles({ record }: { record: FilterRecord }): ReactElement {
       {!hasOwnInterval && reductionPercent !== null && (
         <StatTile value={formatReduction(reductionPercent)} label={t('lastReduction')} />
       )}
-    </Row>
+    </StatTileRow>
   );
 }
 
-/** An odometer reading of 0 means that the machine has none. */
-function formatCleaningReading({ odometer_km, engine_hours }: FilterCleaning): string | null {
-  if (odometer_km > 0) return formatReading(odometer_km, 'km');
-  return engine_hours === null ? null : formatReading(engine_hours, 'hours');
+function formatCleaningReading(cleaning: FilterCleaning): string {
+  return hasOdometer(cleaning)
+    ? formatReading(cleaning.odometer_km, 'km')
+    : formatReading(cleaning.engine_hours ?? 0, 'hours');
 }
 
 function CleaningRow({ cleaning }: { cleaning: FilterCleaning }): ReactElement {

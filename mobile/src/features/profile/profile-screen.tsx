@@ -38,24 +38,26 @@ export function ProfileScreen(): ReactElement {
             label={t('auth:fields.address')}
             value={`${organisation.address}\n${t(`states:${organisation.state_code}`)}`}
           />
+          {user.is_owner ? (
+            <>
+              <Divider />
+              <ListRow
+                icon="edit"
+                title={t('company.edit')}
+                onPress={() => router.push('/profile/company')}
+              />
+            </>
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              {t('company.ownerOnly')}
+            </Text>
+          )}
           <Divider />
           <ListRow
             icon="people"
             title={t('colleagues:title')}
             onPress={() => router.push('/colleagues')}
           />
-          <Divider />
-          {user.is_owner ? (
-            <ListRow
-              icon="edit"
-              title={t('company.edit')}
-              onPress={() => router.push('/profile/company')}
-            />
-          ) : (
-            <Text variant="caption" color="textSecondary">
-              {t('company.ownerOnly')}
-            </Text>
-          )}
         </Card>
       )}
       {centre && (
