@@ -49,7 +49,7 @@ def load_assets(portal_root: Path) -> WhiteNoise:
 
 @require_safe
 def serve_page(request: HttpRequest) -> HttpResponse:
-    """Return index.html, whose router renders the path."""
+    """Return index.html for any path, which the portal then routes."""
     nonce = secrets.token_urlsafe(16)
     headers = {
         "Content-Security-Policy": CONTENT_SECURITY_POLICY.format(nonce=nonce),

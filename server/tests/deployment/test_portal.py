@@ -23,7 +23,7 @@ def signed_in_context(deployment):
     executable_path = os.environ.get("CHROMIUM_PATH") or shutil.which("chromium")
     expect.set_options(timeout=TIMEOUT_MS)
     with sync_playwright() as playwright:
-        browser = playwright.chromium.launch_process(executable_path=executable_path)
+        browser = playwright.chromium.launch(executable_path=executable_path)
         # The proxy's certificate is self-signed.
         context = browser.new_context(base_url=deployment.proxy.url, ignore_https_errors=True)
         context.add_init_script(REPORT_VIOLATIONS)
