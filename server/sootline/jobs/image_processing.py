@@ -65,13 +65,10 @@ def decode_image(content: bytes) -> Image.Image:
         image = image.convert("RGBA")
     image = shrink_image(image, MAX_STORED_SIDE)
     ImageOps.exif_transpose(image, in_place=True)
-    if image.mode == "RGBA":
-        canvas = Image.new("RGB", image.size, "white")
-        canvas.paste(image, mask=image)
-        return canvas
-    # The encoder would copy a comment from here.
-    image.info.clear()
-    return image
+    # A new image inherits no EXIF, XMP or comment, and is white where the upload is transparent.
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image if image.mode == "RGBA" else None)
+    return canvas
 
 
 def shrink_image(image: Image.Image, max_side: int) -> Image.Image:
