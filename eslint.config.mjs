@@ -89,6 +89,19 @@ export default defineConfig(
     files: ['e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
+  {
+    files: ['mobile/src/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        ...['date-fns', 'date-fns/locale'].map((name) => ({
+          name,
+          allowTypeImports: true,
+          message: 'Import by subpath: Metro bundles every module that this index exports.',
+        })),
+      ],
+    },
+  },
   createClientConfig('mobile'),
   createClientConfig('portal'),
 );
