@@ -114,7 +114,6 @@ test('Awaiting Approval', async ({ openApp }) => {
   await rejectOrganisation(admin.client, account.organisation.id, {
     reason: 'This GSTIN is registered to another company name. Please check your certificate.',
   });
-  await pressButton(page, 'Check again');
   await captureWhenShown(page, 'were not approved', 'awaiting-approval-rejected');
 
   await pressButton(page, 'Edit and resubmit');

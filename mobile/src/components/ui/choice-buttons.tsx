@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     ...componentStyles.control,
     ...componentStyles.outlined,
     flexGrow: 1,
-    minWidth: '45%',
+    flexBasis: '45%',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
   },

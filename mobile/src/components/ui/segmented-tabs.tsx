@@ -21,7 +21,9 @@ export function SegmentedTabs<Value extends string>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
   // Labels with counts fit a 320 pt screen only when each tab is as wide as its own label.
-  const flexBasis = options.some((option) => 'count' in option) ? 'auto' : 0;
+  const widthStyle = options.some((option) => 'count' in option)
+    ? styles.labelWidth
+    : styles.equalWidth;
 
   return (
     <View role="tablist" style={styles.track}>
@@ -34,7 +36,7 @@ export function SegmentedTabs<Value extends string>({
             aria-selected={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, { flexBasis }]}
+            style={[styles.tab, widthStyle]}
           >
             {isSelected && <SelectionHighlight color="accent" radius={radii.sm} />}
             <Text
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
   },
+  labelWidth: { paddingHorizontal: spacing.sm },
+  equalWidth: { flexBasis: 0, paddingHorizontal: 2 },
 });

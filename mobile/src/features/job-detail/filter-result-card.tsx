@@ -13,6 +13,7 @@ import {
   RemoteImage,
   Row,
   StatTile,
+  StatTileRow,
   Text,
   Touchable,
 } from '@/components/ui';
@@ -129,7 +130,7 @@ function ResultTiles({ filter }: { filter: JobFilter }) {
 
   if (filter.is_not_cleaned || reduction === null || massRemoved === null) {
     return (
-      <Row>
+      <StatTileRow>
         <StatTile
           value={t('results.pressure', { value: pressureBefore })}
           label={t('results.pressureOnArrival')}
@@ -138,11 +139,11 @@ function ResultTiles({ filter }: { filter: JobFilter }) {
           value={t('results.weight', { value: formatMeasurement(filter.weight_before_kg) })}
           label={t('results.weightOnArrival')}
         />
-      </Row>
+      </StatTileRow>
     );
   }
   return (
-    <Row>
+    <StatTileRow>
       <StatTile
         value={formatReduction(reduction)}
         color={reduction > 0 && filter.qc_pass ? 'success' : 'text'}
@@ -155,7 +156,7 @@ function ResultTiles({ filter }: { filter: JobFilter }) {
         value={t('results.grams', { value: formatNumber(Math.abs(massRemoved)) })}
         label={t(massRemoved < 0 ? 'results.massGained' : 'results.massRemoved')}
       />
-    </Row>
+    </StatTileRow>
   );
 }
 

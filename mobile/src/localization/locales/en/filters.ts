@@ -53,7 +53,7 @@ export const filters = {
     lastReduction: 'at the last cleaning',
     cleaningsTitle: 'Cleanings',
     vehiclesTitle: 'Vehicles',
-    massRemoved: '{{grams}} g removed',
+    massRemoved: '{{grams}}\u00a0g removed',
     rounds: '{{count}} rounds',
     dateRange: '{{from}} to {{to}}',
   },
