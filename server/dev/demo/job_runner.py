@@ -17,6 +17,7 @@ from dev.demo.logistics import generate_shipment, get_promised_date
 from dev.demo.plans import JobPlan, Outcome, Step
 from dev.demo.report_pdf import ReportRow, render_report
 from sootline.accounts.models import User
+from sootline.analytics.services.stored_figures import store_stale_figures
 from sootline.jobs.models import CleaningMethod, FilterType, JobAction
 from sootline.jobs.services.comments import create_comment
 from sootline.jobs.services.images import upload_after_image, upload_intake_image
@@ -56,6 +57,8 @@ class JobRunner:
         for step, step_time in zip(self.plan.steps, step_times, strict=True):
             with time_machine.travel(step_time):
                 self._run_step(step)
+        # No worker runs while the data is seeded.
+        store_stale_figures()
 
     def _run_step(self, step: Step) -> None:
         if step is Step.SUBMIT:

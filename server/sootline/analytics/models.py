@@ -68,6 +68,15 @@ class JobFigures(models.Model):
         return f"Figures of job {self.job_id}"
 
 
+class StaleJob(models.Model):
+    """The outbox of delivered jobs whose status has changed since their figures were stored."""
+
+    job = models.OneToOneField(Job, models.CASCADE, primary_key=True, related_name="+")
+
+    def __str__(self) -> str:
+        return f"Stale figures of job {self.job_id}"
+
+
 class FilterSummary(models.Model):
     """A row of the filter list.
 

@@ -38,11 +38,11 @@ def is_searchable(character: str) -> bool:
     return unicodedata.category(character)[0] in "LNM"
 
 
-def build_search_condition(key: str) -> Q:
-    """Match the rows whose `search_key` column contains `key`."""
+def build_search_condition(key: str, column: str = "search_key") -> Q:
+    """Match the rows whose `column`, which is `search_key` or a part of it, contains `key`."""
     # `contains` uses the trigram index, which `icontains` would ignore. Tickets and serials share
     # long prefixes whose trigrams match most rows, so only the key's suffix goes to the index.
     return Q(
-        GreaterThan(StrIndex("search_key", Value(key)), 0),
+        GreaterThan(StrIndex(column, Value(key)), 0),
         search_key__contains=key[-INDEXED_SUFFIX_LENGTH:],
     )

@@ -8,7 +8,7 @@ from operator import itemgetter
 from sootline.analytics.exports.columns import COLUMNS, CellType, Row
 
 # A spreadsheet evaluates a cell that starts with one of these, or with its full-width form.
-FORMULA_PREFIXES = tuple("=+-@\t\r\n\uff1d\uff0b\uff0d\uff20")
+FORMULA_PREFIXES = frozenset("=+-@\t\r\n\uff1d\uff0b\uff0d\uff20")
 TEXT_INDEXES = [index for index, column in enumerate(COLUMNS) if column.cell_type is CellType.TEXT]
 get_text_cells = itemgetter(*TEXT_INDEXES)
 
@@ -29,5 +29,5 @@ def encode_rows(rows: Iterable[Row]) -> bytes:
 def escape_formulas(rows: list[Row]) -> list[Row]:
     # Most texts repeat, so each distinct one is checked once.
     texts = set(chain.from_iterable(map(get_text_cells, rows)))
-    escapes = {text: f"'{text}" for text in texts if text and text.startswith(FORMULA_PREFIXES)}
+    escapes = {text: f"'{text}" for text in texts if text and text[0] in FORMULA_PREFIXES}
     return [[escapes.get(cell, cell) for cell in row] for row in rows] if escapes else rows

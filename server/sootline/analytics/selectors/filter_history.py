@@ -37,12 +37,13 @@ def get_filter_history(*, serial: str, actor: User) -> dict[str, Any]:
             actor=actor,
         )
     ]
-    if not cleanings:
-        raise NotFoundError(f"Serial {serial} has no delivered cleaning.")
-    groups = group_items(cleanings, lambda cleaning: cleaning.organisation_id)
     rows = select_summary_rows(get_visible_summaries(actor=actor).filter(serial=serial))
     summaries = {row["organisation_id"]: row for row in rows}
-    records = [describe_record(summaries[key], group) for key, group in groups.items()]
+    groups = group_items(cleanings, lambda cleaning: cleaning.organisation_id)
+    # The worker stores a first summary shortly after the delivery.
+    records = [describe_record(summaries[key], groups[key]) for key in groups if key in summaries]
+    if not records:
+        raise NotFoundError(f"Serial {serial} has no delivered cleaning.")
     return {"serial": serial, "records": records}
 
 

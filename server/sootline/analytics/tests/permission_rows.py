@@ -1,3 +1,4 @@
+from sootline.analytics.services.stored_figures import store_stale_figures
 from sootline.core.tests.permission_table import PermissionRow, RouteRequest, build_statuses
 from sootline.jobs.models import JobStatus
 from sootline.jobs.tests.factories import create_job
@@ -18,6 +19,7 @@ def build_history_request(records):
         staff_user=records.technician,
         serials=["AB-1001"],
     )
+    store_stale_figures()
     return RouteRequest("/api/filters/AB-1001")
 
 

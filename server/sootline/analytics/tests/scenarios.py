@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 
 import time_machine
 
+from sootline.analytics.services.stored_figures import store_stale_figures
 from sootline.jobs.models import JobAction
 from sootline.jobs.services.quality_check import update_qc_values
 from sootline.jobs.services.reports import upload_report
@@ -53,6 +54,8 @@ class TimedJob:
             self.job = transition_job(
                 job_id=self.job.id, actor=actor or self.staff_user, action=action, **arguments
             )
+        # The test's transaction never commits, so the task is not enqueued.
+        store_stale_figures()
 
     def start_quality_check(self, transferring_user=None):
         self.apply_action(JobAction.APPROVE, 6, self.admin_user)

@@ -16,11 +16,3 @@ def get_missing_requirements(*, job: Job) -> list[MissingRequirement]:
         round_ids_with_images=set(images.values_list("qc_round_id", flat=True)),
         latest_report=Report.objects.filter(job=job).order_by("revision").last(),
     )
-
-
-def list_failed_serials(*, job: Job) -> list[str]:
-    """Return the serials whose latest round that reached Delivery is a failure."""
-    rounds = QcRound.objects.filter(filter__job=job, released_at__isnull=False)
-    latest_rounds = rounds.order_by("filter_id", "-number").distinct("filter_id")
-    rows = latest_rounds.values_list("filter__serial", "qc_pass")
-    return sorted(serial for serial, qc_pass in rows if not qc_pass)

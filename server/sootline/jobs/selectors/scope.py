@@ -38,8 +38,9 @@ def get_visible_job(*, job_id: UUID, actor: User) -> Job:
 
 def lock_visible_job(*, job_id: UUID, actor: User) -> Job:
     """Lock the job's row. Every write to a job or to its filters and files takes this lock."""
-    jobs = get_visible_jobs(actor=actor).select_for_update(no_key=True)
-    job = get_object_or_404(jobs, id=job_id)
+    # The response to a write names the creator, and a join costs less than a second query.
+    jobs = get_visible_jobs(actor=actor).select_related("created_by")
+    job = get_object_or_404(jobs.select_for_update(no_key=True, of=["self"]), id=job_id)
     if actor.role in STAFF_ROLES:
         # Saves the query that would load the same centre again.
         job.centre = actor.centre

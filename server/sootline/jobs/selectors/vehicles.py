@@ -47,7 +47,9 @@ def search_registrations(*, jobs: QuerySet[Job], key: str) -> QuerySet[Job]:
     if len(key) < TRIGRAM_LENGTH:
         # The index finds so short a key only at the start of a word.
         return jobs.filter(search_key__contains=f" {key}", vehicle_key__startswith=key)
-    return jobs.filter(build_search_condition(key), vehicle_key__contains=key)
+    # A second `contains` would square the estimated selectivity, and PostgreSQL would then sort
+    # every match of a common key instead of reading the newest jobs.
+    return jobs.filter(build_search_condition(key, "vehicle_key"))
 
 
 def describe_vehicles(rows: list[dict[str, Any]]) -> list[dict[str, Any]]:

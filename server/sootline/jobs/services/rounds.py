@@ -7,7 +7,9 @@ from uuid import UUID
 from django.db.models import F, Max
 
 from sootline.jobs.errors import MissingRequirementsError
-from sootline.jobs.models import ImageKind, Job, QcRound
+from sootline.jobs.models import Job, QcRound
+from sootline.jobs.requirements import find_missing_requirements
+from sootline.jobs.selectors.filters import list_rounds
 from sootline.jobs.selectors.quality_check import get_missing_requirements, get_open_rounds
 
 
@@ -24,18 +26,28 @@ def start_rounds(*, job: Job, filter_ids: Collection[UUID], now: datetime) -> No
     apply_qc_change(job=job)
 
 
-def release_rounds(*, job: Job, now: datetime) -> None:
+def release_rounds(*, job: Job, now: datetime) -> list[str]:
     """Finish the open rounds and show them, with the report, to the OEM.
 
-    Raise MissingRequirementsError unless every one is complete and the report is current.
+    Return the serials whose latest round is a failure. Raise MissingRequirementsError unless
+    every open round is complete and the report is current.
     """
-    if requirements := get_missing_requirements(job=job):
+    rounds = list_rounds(job=job)
+    open_rounds = [qc_round for qc_round in rounds if not qc_round.finished_at]
+    # A later row replaces an earlier one, which leaves each round's oldest image.
+    first_image_ids = dict(job.images.order_by("-created_at").values_list("qc_round_id", "id"))
+    if requirements := find_missing_requirements(
+        open_rounds=open_rounds,
+        round_ids_with_images=first_image_ids,
+        latest_report=job.reports.order_by("revision").last(),
+    ):
         raise MissingRequirementsError(requirements)
-    job.cover_image = job.images.filter(
-        kind=ImageKind.AFTER, qc_round__finished_at__isnull=True
-    ).earliest("qc_round__filter__position", "created_at")
-    get_open_rounds(job=job).update(finished_at=now, released_at=now)
+    job.cover_image_id = first_image_ids[open_rounds[0].id]
+    open_round_ids = [qc_round.id for qc_round in open_rounds]
+    QcRound.objects.filter(id__in=open_round_ids).update(finished_at=now, released_at=now)
     job.reports.filter(is_outdated=False).update(released_at=now)
+    latest_verdicts = {qc_round.filter.serial: qc_round.qc_pass for qc_round in rounds}
+    return sorted(serial for serial, qc_pass in latest_verdicts.items() if not qc_pass)
 
 
 def apply_qc_change(*, job: Job) -> None:

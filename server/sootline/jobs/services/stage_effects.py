@@ -6,11 +6,9 @@ from uuid import UUID
 from django.utils import timezone
 
 from sootline.accounts.models import User
-from sootline.analytics.services.stored_figures import update_stored_figures
+from sootline.analytics.services.stale_figures import mark_figures_stale
 from sootline.centres.models import Centre
 from sootline.jobs.models import Job, JobStatus, StageEvent, Transfer
-from sootline.jobs.selectors.quality_check import list_failed_serials
-from sootline.jobs.services.performance import refresh_performance
 from sootline.jobs.services.rounds import release_rounds, start_rounds
 from sootline.jobs.transition_table import Transition
 from sootline.notifications.services import notify_job_transition
@@ -41,6 +39,7 @@ def apply_transition(
         occurred_at=now,
     )
 
+    failed_serials: list[str] = []
     match transition.from_status, transition.to_status:
         case _, JobStatus.APPROVED | JobStatus.CENTRE_SELECTED:
             job.centre = centre
@@ -54,7 +53,7 @@ def apply_transition(
             # The promise was about the delivery that has taken place.
             job.promised_date, job.is_overdue_reminder_sent = None, False
         case _, JobStatus.DELIVERY:
-            release_rounds(job=job, now=now)
+            failed_serials = release_rounds(job=job, now=now)
         case _, JobStatus.DELIVERED:
             job.first_delivered_at = job.first_delivered_at or now
             job.is_vehicle_off_road = False
@@ -76,14 +75,11 @@ def apply_transition(
     job.status_changed_at = job.updated_at = now
     job.is_stage_reminder_sent = False
     job.save()
-    update_stored_figures(job=job)
-    if job.status == JobStatus.DELIVERED and job.centre_id:
-        # It reads the figures that were just stored.
-        refresh_performance(centre_id=job.centre_id)
+    mark_figures_stale(job=job)
     notify_job_transition(
         job=job,
         event=event,
         former_centre_id=former_centre_id,
-        failed_serials=list_failed_serials(job=job) if job.status == JobStatus.DELIVERY else (),
+        failed_serials=failed_serials,
     )
     return event

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from sootline.analytics.services.stored_figures import store_stale_figures
 from sootline.jobs.models import CentrePerformance
 from sootline.jobs.selectors import performance
 from sootline.jobs.tests.api import advance_job, get_detail, patch_filter, post_action, post_report
@@ -16,6 +17,7 @@ def deliver_jobs(create_job, technician_client):
             accepted_at = timezone.now() - timedelta(days=days)
             job = update_job(create_job("Delivery"), accepted_at=accepted_at)
             advance_job(technician_client, job, "Delivered")
+        store_stale_figures()
 
     return deliver_with_turnarounds
 
