@@ -1,5 +1,7 @@
 import { getIndiaDate } from '@sootline/api-client';
-import { addDays, format, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 /** Format the ISO date "2027-01-14" as "Thu, 14 Jan". */
 export function formatDay(isoDate: string): string {

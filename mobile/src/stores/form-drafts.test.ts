@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { createJpegBytes } from '@/dev/fakes/photos';
 import { createFakeLocalFiles } from '@/dev/fakes/local-files';

@@ -1,4 +1,4 @@
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 
 import type { LocalFileService } from '@/services/local-files';
 import { deleteLocalPhotos } from '@/services/local-photos';

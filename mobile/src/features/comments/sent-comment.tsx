@@ -1,5 +1,5 @@
 import type { Comment, Role } from '@sootline/api-client';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,12 +1,12 @@
 import type { JobDetail } from '@sootline/api-client';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Screen, Text, useGoBack } from '@/components/ui';
 import type { FormDraftControls } from '@/hooks/use-form-draft';
 import { getJobSubtitle } from '@/lib/job-text';
 import { useIsImportingPhotos } from '@/stores/submission-queue-context';
 
+import { RestoredDraftNotice } from './restored-draft-notice';
 import { useOfflineReason } from './use-blocked-reason';
 import type { JobWriteState } from './use-stage-action';
 
@@ -29,7 +29,6 @@ interface JobActionScreenProps {
  */
 export function JobActionScreen(props: JobActionScreenProps): ReactNode {
   const { job, title, introduction, submitLabel, write, draft, onSubmit, children } = props;
-  const { t } = useTranslation('job');
   const goBack = useGoBack();
   const offlineReason = useOfflineReason();
   const isImportingPhotos = useIsImportingPhotos();
@@ -57,13 +56,7 @@ export function JobActionScreen(props: JobActionScreenProps): ReactNode {
       }
     >
       <Text color="textSecondary">{introduction}</Text>
-      {draft?.isRestored && (
-        <Notice
-          icon="edit"
-          message={t('draft.restored')}
-          action={{ label: t('draft.discard'), onPress: draft.discardDraft }}
-        />
-      )}
+      {draft?.isRestored && <RestoredDraftNotice onDiscard={draft.discardDraft} />}
       {children}
     </Screen>
   );

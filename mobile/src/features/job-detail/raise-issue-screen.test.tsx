@@ -98,8 +98,9 @@ describe('the draft', () => {
 
   it('can be discarded with its photo', async () => {
     const { services } = await leaveWithDraft();
-
     pressButton('Discard it');
+
+    pressButton('Discard');
 
     await screen.findByText('0 of 10');
     expect(screen.getByLabelText('What is wrong?')).toHaveDisplayValue('');

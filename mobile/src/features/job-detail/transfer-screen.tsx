@@ -71,6 +71,11 @@ function TransferForm({ job }: { job: JobDetail }) {
           icon="centre"
           title={t('transfer.emptyTitle')}
           message={t('transfer.emptyMessage')}
+          action={{
+            label: t('choose-centre:unavailable.action'),
+            variant: 'secondary',
+            onPress: goBack,
+          }}
         />
       );
     }

@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { useFileActions } from '@/hooks/use-file-actions';
 import { useReportDownload } from '@/hooks/use-report-download';
-import { formatFileSize, joinDetails } from '@/lib/format';
+import { joinDetails } from '@/lib/format';
 import type { CachedFile } from '@/services/documents';
 import { useServices } from '@/services/services-context';
 import { colors, componentStyles } from '@/theme';
@@ -46,11 +46,7 @@ export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
   return (
     <Screen
       title={t('title')}
-      subtitle={joinDetails(
-        job.ticket_number,
-        t('job:revision', { number: report.revision }),
-        formatFileSize(report.size_bytes),
-      )}
+      subtitle={joinDetails(job.ticket_number, t('job:revision', { number: report.revision }))}
       onBack={goBack}
       isScrollable={hasFailed}
       footer={file && <FileButtons file={file} />}

@@ -26,6 +26,9 @@ export const job = {
   draft: {
     restored: 'You entered this earlier. It has not been sent yet.',
     discard: 'Discard it',
+    discardTitle: 'Discard what you entered?',
+    discardMessage: 'Its text and photos will be deleted from this phone.',
+    discardConfirm: 'Discard',
     notStored: 'Could not keep this on the phone. Free some space and try again.',
   },
   verdict: { passed: 'Passed', failed: 'Failed', notCleaned: 'Not cleaned' },

@@ -25,6 +25,9 @@ export const job = {
   draft: {
     restored: 'यह आपने पहले भरा था। यह अभी भेजा नहीं गया है।',
     discard: 'इसे हटाएँ',
+    discardTitle: 'जो भरा था, उसे हटाएँ?',
+    discardMessage: 'इसमें लिखी बात और फ़ोटो इस फ़ोन से डिलीट हो जाएँगी।',
+    discardConfirm: 'हटाएँ',
     notStored: 'यह फ़ोन में सेव नहीं हुआ। थोड़ी जगह खाली करके फिर कोशिश करें।',
   },
   verdict: { passed: 'पास', failed: 'फ़ेल', notCleaned: 'सफ़ाई नहीं हुई' },
