@@ -38,6 +38,51 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /api/analytics/centres:
+    get:
+      operationId: listCentreFigures
+      parameters:
+      - in: query
+        name: centre_id
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: date_from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: date_to
+        schema:
+          type: string
+          format: date
+        description: The last day of submission, in India's time zone.
+      - name: page_size
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - analytics
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCentreFiguresList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/audit-entries:
     get:
       operationId: listAuditEntries
@@ -2995,10 +3040,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StageTime'
-        centres:
-          type: array
-          items:
-            $ref: '#/components/schemas/CentreFigures'
         failure_reasons:
           type: array
           items:
@@ -3014,7 +3055,6 @@ components:
       - totals
       - jobs_per_month
       - stages
-      - centres
       - failure_reasons
       - vehicle_models
     ApprovalResult:
@@ -5270,6 +5310,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AuditEntry'
+        next:
+          type: string
+          nullable: true
+      required:
+      - results
+      - next
+    PaginatedCentreFiguresList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CentreFigures'
         next:
           type: string
           nullable: true
