@@ -6,11 +6,12 @@ from sootline.analytics.views.exports import (
     HistoryExportSizeView,
     HistoryXlsxView,
 )
-from sootline.analytics.views.figures import AnalyticsView
+from sootline.analytics.views.figures import AnalyticsView, CentreFiguresView
 from sootline.analytics.views.filters import CleaningIntervalView, FilterHistoryView, FilterListView
 
 urlpatterns = [
     path("analytics", AnalyticsView.as_view()),
+    path("analytics/centres", CentreFiguresView.as_view()),
     path("exports/history-size", HistoryExportSizeView.as_view()),
     path("exports/history.csv", HistoryCsvView.as_view()),
     path("exports/history.xlsx", HistoryXlsxView.as_view()),

@@ -1,5 +1,5 @@
 import { SimpleGrid, Skeleton, Stack } from '@mantine/core';
-import { getAnalytics, type Analytics } from '@sootline/api-client';
+import { getAnalytics, type Analytics, type AnalyticsQuery } from '@sootline/api-client';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -62,7 +62,7 @@ export default function AnalyticsPage(): ReactNode {
             aria-busy={query.isPlaceholderData}
             opacity={query.isPlaceholderData ? 0.5 : 1}
           >
-            <AnalyticsSections analytics={analytics} />
+            <AnalyticsSections analytics={analytics} criteria={criteria} />
           </Stack>
         )}
       </QueryContent>
@@ -70,7 +70,13 @@ export default function AnalyticsPage(): ReactNode {
   );
 }
 
-function AnalyticsSections({ analytics }: { analytics: Analytics }) {
+function AnalyticsSections({
+  analytics,
+  criteria,
+}: {
+  analytics: Analytics;
+  criteria: AnalyticsQuery;
+}) {
   if (analytics.job_count === 0 && analytics.totals.delivered_job_count === 0) {
     return (
       <Card>
@@ -89,7 +95,7 @@ function AnalyticsSections({ analytics }: { analytics: Analytics }) {
         <MonthlyJobsCard months={analytics.jobs_per_month} />
         <StageTimesCard stages={analytics.stages} />
       </ColumnLayout>
-      <CentreTable centres={analytics.centres} />
+      <CentreTable criteria={criteria} />
       <ColumnLayout>
         <VehicleModelTable models={analytics.vehicle_models} />
         <div>

@@ -1,17 +1,20 @@
-import { Box, Button, Center, Group, Text } from '@mantine/core';
-import type { CentreFigures, VehicleModelFigures } from '@sootline/api-client';
-import { useState, type ReactNode } from 'react';
+import { Box, Group, Text } from '@mantine/core';
+import { listCentreFigures } from '@sootline/api-client';
+import type { AnalyticsQuery, CentreFigures, VehicleModelFigures } from '@sootline/api-client';
+import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/card';
+import { DataTable } from '@/components/ui/data-table';
 import { SectionCard } from '@/components/ui/section-card';
 import { Table, type Column } from '@/components/ui/table';
+import { usePagedRows } from '@/hooks/use-paged-rows';
 import { formatDays, formatNumber, formatPercent } from '@/lib/format';
+import { useApiClient } from '@/stores/api-context';
 import { colors } from '@/theme/tokens';
 
 import { Bar } from './bars';
 import { EmptyNote } from './chart-cards';
 
-const COLLAPSED_CENTRE_COUNT = 8;
+const CENTRE_PAGE_SIZE = 10;
 
 const CENTRE_COLUMNS: Column<CentreFigures>[] = [
   { header: 'Centre', renderCell: ({ name }) => <RowName>{name}</RowName> },
@@ -54,24 +57,23 @@ const MODEL_COLUMNS: Column<VehicleModelFigures & { id: string }>[] = [
   { header: 'Reduction', renderCell: (row) => formatPercent(row.back_pressure_reduction_percent) },
 ];
 
-export function CentreTable({ centres }: { centres: CentreFigures[] }): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const rows = isExpanded ? centres : centres.slice(0, COLLAPSED_CENTRE_COUNT);
-
-  if (centres.length === 0) return null;
+export function CentreTable({ criteria }: { criteria: AnalyticsQuery }): ReactNode {
+  const client = useApiClient();
+  const pagedRows = usePagedRows(['analytics', 'centres', criteria], (cursor) =>
+    listCentreFigures(client, { ...criteria, cursor, page_size: CENTRE_PAGE_SIZE }),
+  );
   return (
-    <Card p="xs">
-      <Table rowsLabel="results by centre" isCompact columns={CENTRE_COLUMNS} rows={rows} />
-      {centres.length > COLLAPSED_CENTRE_COUNT && (
-        <Center p="xs">
-          <Button variant="default" onClick={() => setIsExpanded(!isExpanded)}>
-            {isExpanded
-              ? 'Show only the busiest'
-              : `Show all ${formatNumber(centres.length)} centres`}
-          </Button>
-        </Center>
-      )}
-    </Card>
+    <DataTable
+      rowsLabel="results by centre"
+      isCompact
+      columns={CENTRE_COLUMNS}
+      pagedRows={pagedRows}
+      emptyState={{
+        icon: 'monitoring',
+        title: 'No centres yet',
+        description: 'Each centre that you add gets its own figures here.',
+      }}
+    />
   );
 }
 

@@ -7,14 +7,13 @@ from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, Q, QuerySet, Sum
+from django.db.models import Count, QuerySet, Sum
 from django.db.models.functions import TruncDate
 from django.utils import timezone
 
 from sootline.accounts.models import User
 from sootline.analytics.grouping import group_items
 from sootline.analytics.models import STAGE_FIELDS, JobFigures
-from sootline.centres.models import Centre
 from sootline.core.errors import NotFoundError
 from sootline.core.roles import Role
 from sootline.jobs.search import build_search_key
@@ -48,30 +47,33 @@ def get_analytics(
     date_to: date | None = None,
     centre_id: UUID | None = None,
 ) -> dict[str, Any]:
-    if actor.role != Role.ADMIN:
-        if centre_id not in (None, actor.centre_id):
-            raise NotFoundError("centre_id is not the user's centre.")
-        centre_id = actor.centre_id
-
+    centre_id = resolve_centre_id(actor, centre_id)
     jobs = filter_jobs(actor=actor, date_from=date_from, date_to=date_to, centre_id=centre_id)
     count_by_day = dict(jobs.values_list(TruncDate("created_at")).annotate(Count("created_at")))
-    count_by_centre = dict(jobs.values_list("centre_id").annotate(Count("created_at")))
     months = describe_months(count_by_day, date_from, date_to)
 
     figures = filter_figures(date_from, date_to, centre_id)
-    centre_rows: list[Any] = list(figures.values("centre_id").annotate(**SUMS, **STAGE_SUMS))
+    sums = figures.aggregate(**SUMS, **STAGE_SUMS)
     return {
         "job_count": sum(count_by_day.values()),
         "current_month_job_count": next(
             (month["job_count"] for month in months if month["is_current"]), None
         ),
-        "totals": describe_figures(centre_rows),
+        "totals": describe_figures([sums] if sums["jobs"] else []),
         "jobs_per_month": months,
-        "stages": describe_stages(centre_rows),
-        "centres": describe_centres(centre_rows, count_by_centre, centre_id),
+        "stages": describe_stages(sums),
         "failure_reasons": describe_failure_reasons(figures),
         "vehicle_models": describe_vehicle_models(figures),
     }
+
+
+def resolve_centre_id(actor: User, centre_id: UUID | None) -> UUID | None:
+    """Return the centre that the figures are limited to: for a manager, always their own."""
+    if actor.role == Role.ADMIN:
+        return centre_id
+    if centre_id not in (None, actor.centre_id):
+        raise NotFoundError("centre_id is not the user's centre.")
+    return actor.centre_id
 
 
 def filter_figures(
@@ -135,32 +137,13 @@ def describe_months(
     ]
 
 
-def describe_stages(centre_rows: list[Row]) -> list[Row]:
+def describe_stages(sums: Row) -> list[Row]:
     stages = []
     for status, field in STAGE_FIELDS.items():
-        job_count = add_up(centre_rows, f"{field}_count")
-        average_days = compute_mean(add_up(centre_rows, f"{field}_sum"), job_count, 3)
+        job_count = sums[f"{field}_count"]
+        average_days = compute_mean(sums[f"{field}_sum"], job_count, 3)
         stages.append({"status": status, "average_days": average_days, "job_count": job_count})
     return stages
-
-
-def describe_centres(
-    centre_rows: list[Row], count_by_centre: dict[UUID | None, int], centre_id: UUID | None
-) -> list[Row]:
-    """List the busiest first. A deactivated centre appears only where it has data."""
-    rows_by_centre = group_items(centre_rows, itemgetter("centre_id"))
-    is_relevant = Q(is_active=True) | Q(id__in=[*rows_by_centre, *count_by_centre])
-    centres = Centre.objects.filter(Q(id=centre_id) if centre_id else is_relevant).order_by("name")
-    descriptions = [
-        {
-            "id": centre.id,
-            "name": centre.name,
-            "job_count": count_by_centre.get(centre.id, 0),
-            **describe_figures(rows_by_centre.get(centre.id, [])),
-        }
-        for centre in centres
-    ]
-    return sorted(descriptions, key=itemgetter("job_count"), reverse=True)
 
 
 def describe_failure_reasons(figures: QuerySet[JobFigures]) -> list[Row]:

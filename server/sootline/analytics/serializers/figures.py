@@ -74,7 +74,6 @@ class AnalyticsSerializer(serializers.Serializer[Any]):
     totals = FiguresSerializer()
     jobs_per_month = MonthJobCountSerializer(many=True)
     stages = StageTimeSerializer(many=True)
-    centres = CentreFiguresSerializer(many=True)
     failure_reasons = FailureCountSerializer(many=True)
     vehicle_models = VehicleModelFiguresSerializer(
         many=True, help_text="The 20 models with the most delivered jobs."

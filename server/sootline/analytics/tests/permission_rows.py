@@ -25,6 +25,9 @@ def build_history_request(records):
 
 ROWS = [
     build_row("GET", "/api/analytics", build_statuses(default=403, admin=200, centre_manager=200)),
+    build_row(
+        "GET", "/api/analytics/centres", build_statuses(default=403, admin=200, centre_manager=200)
+    ),
     build_row("GET", "/api/exports/history-size", EXPORTERS),
     build_row("GET", "/api/exports/history.csv", EXPORTERS),
     build_row("GET", "/api/exports/history.xlsx", EXPORTERS),
