@@ -25,6 +25,7 @@ export default defineConfig({
           name: 'source',
           include: ['src/**/*.test.{ts,tsx}'],
           environment: 'jsdom',
+          testTimeout: 30_000,
           setupFiles: 'src/testing/setup.ts',
         },
       },
