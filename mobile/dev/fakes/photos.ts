@@ -17,6 +17,8 @@ export type FakePhotos = PhotoService & {
   galleryPhotoCount: number;
   /** Make the next selection a pending result that never resolves, as when Android ends the app. */
   interruptNextSelection(): void;
+  /** Resolve that selection as cancelled. A mutation that stays pending keeps Jest from exiting. */
+  cancelInterruptedSelection(): void;
 };
 
 export function createFakePhotos(localFiles: FakeLocalFiles): FakePhotos {
@@ -29,6 +31,7 @@ export function createFakePhotos(localFiles: FakeLocalFiles): FakePhotos {
     interruptNextSelection() {
       shouldInterrupt = true;
     },
+    cancelInterruptedSelection() {},
     async selectPhotos(source) {
       if (photos.deniedSources.includes(source)) return { status: 'denied' };
       const uris = Array.from({ length: source === 'camera' ? 1 : photos.galleryPhotoCount }, () =>
@@ -37,7 +40,9 @@ export function createFakePhotos(localFiles: FakeLocalFiles): FakePhotos {
       if (!shouldInterrupt) return { status: 'selected', uris };
       shouldInterrupt = false;
       pendingUris = uris;
-      return new Promise(() => {});
+      return new Promise((resolve) => {
+        photos.cancelInterruptedSelection = () => resolve({ status: 'selected', uris: [] });
+      });
     },
     takePendingPhotoUris: async () => pendingUris.splice(0),
     async resizePhoto(uri) {

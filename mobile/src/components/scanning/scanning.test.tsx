@@ -77,6 +77,7 @@ describe('scanning a photo', () => {
     await restartApp('/jobs/new');
 
     expect(await screen.findAllByLabelText(/^View or remove photo/)).toHaveLength(1);
+    services.photos.cancelInterruptedSelection();
   });
 });
 
