@@ -28,7 +28,7 @@ test('a cracked filter reaches Delivered without an invented value', async () =>
   fireEvent.press(screen.getByRole('radio', { name: 'Fail' }));
   fireEvent.press(screen.getByLabelText(/^Why did it fail/));
   fireEvent.press(screen.getByText('Cracked'));
-  fireEvent(screen.getByRole('switch', { name: 'Not cleaned' }), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Not cleaned'), 'valueChange', true);
 
   const filter = await saveAndDeliver(scenario);
 

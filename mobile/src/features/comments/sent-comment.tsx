@@ -36,6 +36,7 @@ export function SentComment({ jobId, comment, hasAuthorLine }: SentCommentProps)
   const isOwn = useCurrentUser().id === comment.author_id;
   const party = PARTIES[comment.author_role];
   const { images } = comment;
+  const time = format(comment.created_at, 'h:mm aaa');
 
   const header = (
     <>
@@ -67,8 +68,14 @@ export function SentComment({ jobId, comment, hasAuthorLine }: SentCommentProps)
 
   return (
     <CommentBubble variant={isOwn ? 'own' : 'other'} header={header} text={comment.text}>
-      <Text variant="caption" color="textSecondary" style={styles.time}>
-        {format(comment.created_at, 'h:mm aaa')}
+      <Text
+        variant="caption"
+        color="textSecondary"
+        // Only its side and colour show that a comment is the user's own.
+        aria-label={isOwn ? t('ownTime', { time }) : undefined}
+        style={styles.time}
+      >
+        {time}
       </Text>
     </CommentBubble>
   );

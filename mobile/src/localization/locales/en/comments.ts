@@ -8,6 +8,7 @@ export const comments = {
     message: 'Ask a question or share a photo. The customer, the centre and Sootline all see it.',
   },
   party: { oem: 'Customer', centre: 'Centre', admin: 'Admin' },
+  ownTime: 'Sent by you, {{time}}',
   composer: {
     label: 'Comment',
     placeholder: 'Write a comment',

@@ -28,7 +28,7 @@ export const jobLogistics = {
     set: 'Promise a date',
     change: 'Change the promised date',
     description: 'The customer is notified, and sees what you write in the timeline.',
-    current: 'Now promised by {{day}}.',
+    current: 'Currently promised by {{day}}.',
     required: 'Choose a new date.',
     unavailable: 'The promised date of this job can no longer be changed.',
     submit: 'Save Date',

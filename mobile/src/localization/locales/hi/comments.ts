@@ -8,6 +8,7 @@ export const comments = {
     message: 'सवाल पूछें या फ़ोटो भेजें। इसे ग्राहक, सेंटर और Sootline, तीनों देख सकते हैं।',
   },
   party: { oem: 'ग्राहक', centre: 'सेंटर', admin: 'एडमिन' },
+  ownTime: 'आपने भेजा, {{time}}',
   composer: {
     label: 'कमेंट',
     placeholder: 'कमेंट लिखें',
