@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, componentStyles, spacing, tones, type Tone } from '@/theme';
 
@@ -9,6 +9,8 @@ import type { IconName } from './icon-symbols';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
 type ChoiceButtonsProps<Value extends string> = {
   /** The group's accessible label. It is not shown. */
@@ -28,6 +30,10 @@ export function ChoiceButtons<Value extends string>({
   error,
   isDisabled = false,
 }: ChoiceButtonsProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // Two equal columns, or one when large text would break a label's word.
+  const flexBasis = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '45%';
+
   return (
     <Column gap="sm">
       <Row role="radiogroup" aria-label={label} wrap style={styles.group}>
@@ -45,6 +51,7 @@ export function ChoiceButtons<Value extends string>({
               onPress={() => onChange(option.value)}
               style={[
                 styles.choice,
+                { flexBasis },
                 isSelected && {
                   borderWidth: 2,
                   borderColor: colors[foreground],
@@ -71,7 +78,6 @@ const styles = StyleSheet.create({
     ...componentStyles.control,
     ...componentStyles.outlined,
     flexGrow: 1,
-    flexBasis: '45%',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
   },
