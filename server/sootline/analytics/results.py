@@ -6,15 +6,15 @@ from typing import NamedTuple
 
 
 class RoundValues(NamedTuple):
-    """The fields of a QcRound that has its verdict and every measurement."""
+    """The fields of a QcRound that has its before values."""
 
     number: int
     back_pressure_before_kpa: Decimal
-    back_pressure_after_kpa: Decimal
+    back_pressure_after_kpa: Decimal | None
     weight_before_kg: Decimal
-    weight_after_kg: Decimal
+    weight_after_kg: Decimal | None
     cleaning_method: str | None
-    qc_pass: bool
+    qc_pass: bool | None
     failure_reason: str | None
     is_not_cleaned: bool
 
@@ -33,9 +33,20 @@ class FilterResult(NamedTuple):
     is_not_cleaned: bool
 
 
+def has_result(values: RoundValues) -> bool:
+    return (
+        values.qc_pass is not None
+        and values.back_pressure_after_kpa is not None
+        and values.weight_after_kg is not None
+    )
+
+
 def combine_rounds(rounds: Sequence[RoundValues]) -> FilterResult:
-    """Take the before values from the first of `rounds`, and the rest from the last."""
-    first, last = rounds[0], rounds[-1]
+    """Take the before values from the first round, and the rest from the last that has a result."""
+    first, last = rounds[0], next(filter(has_result, reversed(rounds)))
+    assert last.qc_pass is not None
+    assert last.back_pressure_after_kpa
+    assert last.weight_after_kg
     reduction_percent = mass_removed_grams = None
     if not last.is_not_cleaned:
         remaining_share = last.back_pressure_after_kpa / first.back_pressure_before_kpa

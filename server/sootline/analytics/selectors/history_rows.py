@@ -11,7 +11,7 @@ from django.db.models import BooleanField, ExpressionWrapper, F, Func, Q, QueryS
 
 from sootline.accounts.models import User
 from sootline.analytics.exports.columns import Cell, Row
-from sootline.analytics.results import FilterResult, RoundValues, combine_rounds
+from sootline.analytics.results import FilterResult, RoundValues, combine_rounds, has_result
 from sootline.analytics.selectors.expressions import EqualsAnyUuid, LocalTimeText, convert_to_text
 from sootline.analytics.selectors.rounds import get_visible_result_condition
 from sootline.jobs.models import CleaningMethod, FailureReason, FilterType, Job, JobStatus, QcRound
@@ -96,7 +96,10 @@ def group_filter_cells(rows: QuerySet[Any]) -> dict[str, list[tuple[Cell, ...]]]
     cells_by_job = defaultdict(list)
     for (serial, filter_type, job_id), round_rows in groupby(rows, key=itemgetter(0, 1, 2)):
         rounds = [RoundValues._make(row[4:]) for row in round_rows if row[3]]
-        result_cells = build_result_cells(combine_rounds(rounds)) if rounds else EMPTY_RESULT_CELLS
+        is_checked = any(map(has_result, rounds))
+        result_cells = (
+            build_result_cells(combine_rounds(rounds)) if is_checked else EMPTY_RESULT_CELLS
+        )
         cells_by_job[job_id].append((serial, TYPE_LABELS[filter_type], *result_cells))
     return cells_by_job
 

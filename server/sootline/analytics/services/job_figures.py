@@ -4,7 +4,7 @@ from itertools import groupby
 
 from sootline.analytics.models import STAGE_FIELDS, JobFigures
 from sootline.analytics.results import RoundValues, combine_rounds
-from sootline.analytics.selectors.rounds import HAS_RESULT
+from sootline.analytics.selectors.rounds import HAS_BEFORE_VALUES
 from sootline.jobs.models import Job, JobAction, QcRound
 
 DAY = timedelta(days=1)
@@ -41,7 +41,7 @@ def compute_event_figures(job: Job) -> dict[str, float]:
 
 def compute_qc_figures(job: Job) -> dict[str, object]:
     rows = list(
-        QcRound.objects.filter(HAS_RESULT, filter__job=job)
+        QcRound.objects.filter(HAS_BEFORE_VALUES, filter__job=job)
         .order_by("filter_id", "number")
         .values_list(*RoundValues._fields, "filter_id", "released_at", named=True)
     )
@@ -54,7 +54,7 @@ def compute_qc_figures(job: Job) -> dict[str, object]:
         "passed_count": sum(result.qc_pass for result in results),
         # A round that ended in a rework is never released.
         "first_round_passed_count": sum(
-            row.number == 1 and row.qc_pass and row.released_at is not None for row in rows
+            row.number == 1 and row.released_at is not None and row.qc_pass for row in rows
         ),
         "cleaned_count": len(reductions) - reductions.count(None),
         "reduction_percent_sum": float(sum(filter(None, reductions))),

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from django.db import transaction
 
-from sootline.accounts.models import Organisation
 from sootline.analytics.models import StaleJob
 from sootline.analytics.services.filter_summaries import (
     store_summary_batches,
@@ -50,7 +49,6 @@ def rebuild_job_figures() -> None:
         refresh_performance(centre_id=centre_id)
 
 
-def rebuild_filter_summaries() -> None:
-    for organisation_id in Organisation.objects.values_list("id", flat=True):
-        filters = Filter.objects.filter(job__organisation_id=organisation_id)
-        store_summary_batches(organisation_id=organisation_id, rows=filters)
+def rebuild_filter_summaries(organisation_id: UUID) -> None:
+    filters = Filter.objects.filter(job__organisation_id=organisation_id)
+    store_summary_batches(organisation_id=organisation_id, rows=filters)

@@ -4,6 +4,7 @@ from random import Random
 from uuid import uuid4
 
 import pytest
+from django.core.files.base import ContentFile
 from django.db import connection
 from PIL import Image
 from pypdf import PdfReader
@@ -11,6 +12,7 @@ from pypdf import PdfReader
 from sootline.accounts.tests.factories import OemUserFactory
 from sootline.analytics.tests.scenarios import NOT_CLEANED, TimedJob, build_values
 from sootline.core.tests.assertions import assert_error, get_errors
+from sootline.jobs.image_processing import encode_jpeg
 from sootline.jobs.models import JobImage
 from sootline.jobs.services.images import upload_after_image
 from sootline.jobs.services.quality_check import update_qc_values
@@ -166,6 +168,15 @@ def test_photo_of_noise_stays_within_its_share_of_the_size_limit(create_checked_
     )
 
     assert len(read_photo(JobImage.objects.get(id=image.id)).getvalue()) <= MAX_PHOTO_BYTES
+
+
+@pytest.mark.parametrize("size", [(2000, 1), (1, 2000)])
+def test_photo_of_one_pixel_across_is_printed(size, create_checked_job, technician_client):
+    job = create_checked_job()
+    for image in job.job.images.all():
+        image.file.save("narrow.jpg", ContentFile(encode_jpeg(Image.new("RGB", size), 80)))
+
+    assert post_generation(technician_client, job).status_code == 201
 
 
 def test_generated_report_allows_delivery(create_checked_job, technician_client):

@@ -1,5 +1,6 @@
 from django.core.management.base import BaseCommand
 
+from sootline.accounts.models import Organisation
 from sootline.analytics.services.stored_figures import (
     rebuild_filter_summaries,
     rebuild_job_figures,
@@ -11,4 +12,5 @@ class Command(BaseCommand):
 
     def handle(self, *args: object, **options: object) -> None:
         rebuild_job_figures()
-        rebuild_filter_summaries()
+        for organisation_id in Organisation.objects.values_list("id", flat=True):
+            rebuild_filter_summaries(organisation_id)
