@@ -13,9 +13,9 @@ export interface Account {
 
 /** The global set-up of Jest or Playwright starts the server and sets TEST_SERVER_URL. */
 export function getTestServerUrl(): string {
-  const { TEST_SERVER_URL } = process.env;
-  if (!TEST_SERVER_URL) throw new Error('TEST_SERVER_URL is not set.');
-  return TEST_SERVER_URL;
+  const url = process.env.TEST_SERVER_URL;
+  if (!url) throw new Error('TEST_SERVER_URL is not set.');
+  return url;
 }
 
 export function createAnonymousClient(): ApiClient {

@@ -1,6 +1,6 @@
 import type { JobDetail, PaginatedJobSummaryList } from '@sootline/api-client';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { RefreshControl } from 'react-native';
 
 import {
