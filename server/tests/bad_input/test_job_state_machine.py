@@ -3,7 +3,6 @@
 from itertools import pairwise
 
 from django.db import transaction
-from hypothesis import event
 from hypothesis import strategies as st
 from hypothesis.stateful import (
     RuleBasedStateMachine,
@@ -58,6 +57,8 @@ class JobStateMachine(RuleBasedStateMachine):
         ]
         self.has_current_report = status == "Delivered"
         self.disputed_indexes = set()
+        if status == JobStatus.QUALITY_CHECK:
+            self.request_delivery_with_each_omission(index=-1, cleared_field="qc_pass")
 
     @property
     def staff_client(self):
@@ -141,6 +142,24 @@ class JobStateMachine(RuleBasedStateMachine):
         response = self.post_action(self.staff_client, action="advance", to_status="Delivery")
         assert response.status_code == (200 if self.is_ready_for_delivery else 422)
 
+    @precondition(lambda self: self.job.status == JobStatus.QUALITY_CHECK)
+    @rule(index=filter_indexes, cleared_field=st.sampled_from(list(PASSING_VALUES)))
+    def request_delivery_with_each_omission(self, index, cleared_field):
+        """Random steps seldom leave exactly one requirement unmet."""
+        self.complete_qc()
+        self.write_qc_values(index, cleared_field)
+        self.upload_report()
+        self.request_delivery()
+
+        self.write_qc_values(index, cleared_field=None)
+        self.delete_after_images(index)
+        self.upload_report()
+        self.request_delivery()
+
+        # Only the report is now out of date.
+        self.add_after_image(index)
+        self.request_delivery()
+
     @precondition(lambda self: self.job.centre_id and self.job.status not in CLOSED_STATUSES)
     @rule()
     def deactivate_and_reactivate_centre(self):
@@ -167,7 +186,6 @@ class JobStateMachine(RuleBasedStateMachine):
         if response.status_code != 200:
             assert self.job.status == from_status
             return response
-        event(f"{from_status} > {self.job.status}")
         if action == JobAction.DISPUTE:
             self.disputed_indexes = indexes
         elif action == JobAction.REWORK:
