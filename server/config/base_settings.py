@@ -256,7 +256,7 @@ LOGGING: dict[str, Any] = {
         "sootline.access": {"handlers": ["stdout"], "level": "INFO", "propagate": False},
         # sootline.access replaces uvicorn's access log, which would print signed image URLs.
         "uvicorn.access": {"handlers": [], "propagate": False},
-        "uvicorn": {"handlers": ["stderr"], "propagate": False},
+        "uvicorn": {"handlers": ["stderr"], "level": "WARNING", "propagate": False},
         # The access log already lists 4xx responses.
         "django.request": {"level": "ERROR"},
         # httpx logs each URL, and an APNs URL holds the device token.

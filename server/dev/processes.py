@@ -60,6 +60,7 @@ def build_production_environment(*, redis_url: str) -> Environment:
         "REDIS_URL": redis_url,
         "EMAIL_URL": "dummymail://",
         "DEFAULT_FROM_EMAIL": "no-reply@sootline.example",
+        "MALLOC_ARENA_MAX": "2",
         "MALLOC_MMAP_THRESHOLD_": "1048576",
     }
 
@@ -84,6 +85,7 @@ def run_api_server(environment: Environment) -> Iterator[int]:
 @contextmanager
 def run_api_process(environment: Environment, port: int) -> Iterator[Process]:
     options = ["--host", HOST, "--port", str(port), "--lifespan", "off", "--log-level", "warning"]
+    options += ["--ws-per-message-deflate", "false"]
     command = [sys.executable, "-m", "uvicorn", "config.asgi:application", *options]
     with _run_process(command, environment) as process:
         wait_for_listener(process, port)

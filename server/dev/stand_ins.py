@@ -2,7 +2,7 @@
 SELF_CONTAINED_SETTINGS = {
     "REDIS_URL": "",
     "CHANNEL_LAYERS": {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}},
-    "CELERY_BROKER_URL": "memory://",
+    "CELERY_BROKER_URL": "memory://localhost",
     "CELERY_TASK_ALWAYS_EAGER": True,
     "PASSWORD_HASHERS": ["django.contrib.auth.hashers.MD5PasswordHasher"],
 }

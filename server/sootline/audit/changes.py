@@ -11,7 +11,7 @@ from sootline.audit.tracking import FIELD_LABELS, PASSWORD_FIELD
 from sootline.core.roles import Role
 
 ROLE_LABELS: dict[str, str] = {
-    Role.OEM: "Company user",
+    Role.OEM: "Customer",
     Role.ADMIN: "Admin",
     Role.CENTRE_MANAGER: "Centre manager",
     Role.TECHNICIAN: "Technician",

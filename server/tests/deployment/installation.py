@@ -53,6 +53,7 @@ class Deployment(ExitStack):
         port = find_free_port()
         uvicorn = [sys.executable, "-m", "uvicorn", "config.asgi:application"]
         options = ["--host", HOST, "--port", port, "--lifespan", "off", "--ws-max-size", 16384]
+        options += ["--ws-per-message-deflate", "false"]
         return self._create_process(f"api-{port}", [*uvicorn, *options], port, variables)
 
     def run_manage(self, *arguments, **variables):
@@ -75,6 +76,7 @@ class Deployment(ExitStack):
             "REDIS_URL": self.redis.url,
             "EMAIL_URL": self.mail.url,
             "DEFAULT_FROM_EMAIL": "no-reply@sootline.example",
+            "MALLOC_ARENA_MAX": "2",
             "MALLOC_MMAP_THRESHOLD_": "1048576",
         }
 
