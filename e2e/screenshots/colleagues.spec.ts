@@ -83,7 +83,7 @@ test('joining with an invitation', async ({ openApp }) => {
   await fillFields(page, {
     'Your name': 'Venkatanarasimha Rajuvaripeta Subramaniam',
     Phone: '98220 12345',
-    'New password': 'soot and ash 42',
+    Password: 'soot and ash 42',
   });
   await pressButton(page, 'Join');
   await page.getByRole('tab', { name: 'Profile' }).click();

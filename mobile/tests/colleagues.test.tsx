@@ -34,7 +34,7 @@ test("an invited colleague joins from Sign-in and sees the organisation's jobs",
   fillFields({ 'E-mail': email, 'Invitation code': code });
   pressButton('Continue');
   await screen.findByLabelText('Your name');
-  fillFields({ 'Your name': 'Dev Nair', Phone: '98220 12345', 'New password': 'soot and ash 42' });
+  fillFields({ 'Your name': 'Dev Nair', Phone: '98220 12345', Password: 'soot and ash 42' });
   pressButton('Join');
 
   expect(await screen.findByText(job.ticket_number)).toBeOnTheScreen();

@@ -61,7 +61,7 @@ export function JoinDetailsStep({ invitation }: { invitation: CheckedInvitation 
         <NewPasswordField
           form={form}
           name="password"
-          label={t('fields.newPassword')}
+          label={t('fields.password')}
           onSubmitEditing={submit.submitForm}
         />
       </Card>

@@ -95,8 +95,11 @@ export function CentreFigures({ analytics }: { analytics: Analytics }): ReactEle
       <Card title={t('title')}>
         <Column gap="sm">
           <StatTileRow>
-            <FigureTile label={t('submitted')} value={job_count} />
-            <FigureTile label={t('delivered')} value={totals.delivered_job_count} />
+            <FigureTile label={t('submitted', { count: job_count })} value={job_count} />
+            <FigureTile
+              label={t('delivered', { count: totals.delivered_job_count })}
+              value={totals.delivered_job_count}
+            />
           </StatTileRow>
           <StatTileRow>
             <FigureTile
@@ -123,8 +126,14 @@ export function CentreFigures({ analytics }: { analytics: Analytics }): ReactEle
             />
           </StatTileRow>
           <StatTileRow>
-            <FigureTile label={t('filters')} value={totals.filter_count} />
-            <FigureTile label={t('disputes')} value={totals.dispute_count} />
+            <FigureTile
+              label={t('filters', { count: totals.filter_count })}
+              value={totals.filter_count}
+            />
+            <FigureTile
+              label={t('disputes', { count: totals.dispute_count })}
+              value={totals.dispute_count}
+            />
           </StatTileRow>
         </Column>
         <Text variant="caption" color="textSecondary">
