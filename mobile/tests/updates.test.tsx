@@ -31,6 +31,15 @@ it('lists a new update, and marks it read when it is opened', async () => {
   await waitFor(async () => expect(await getNotificationCounts(oem.client)).toEqual({ unread: 1 }));
 });
 
+it("marks a job's updates read when the job is opened", async () => {
+  const { oem, job } = await createJobScenario('Processing');
+
+  await renderApp({ credentials: oem.credentials, url: `/jobs/${job.id}` });
+
+  // The organisation's approval remains unread.
+  await waitFor(async () => expect(await getNotificationCounts(oem.client)).toEqual({ unread: 1 }));
+});
+
 it('saves a notification switch on the server', async () => {
   const oem = await createApprovedOem();
   await renderApp({ credentials: oem.credentials, url: '/profile/notifications' });

@@ -2,12 +2,14 @@ import {
   getNotificationCounts,
   listNotifications,
   markAllNotificationsRead,
+  markJobNotificationsRead,
   markNotificationRead,
 } from '@sootline/api-client';
 import type { Notification } from '@sootline/api-client';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useApiClient } from '@/stores/account-context';
 import { usePollInterval } from '@/stores/live-updates-context';
@@ -43,6 +45,22 @@ export function useMarkAllRead(): UseMutationResult<void, Error, void> {
     mutationFn: () => markAllNotificationsRead(client),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: notificationKeys.all }),
   });
+}
+
+/** Mark the job's notifications as read while its screen is focused, new arrivals included. */
+export function useMarkJobNotificationsRead(jobId: string): void {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  const unreadCount = useUnreadCount();
+  const { mutate: markRead } = useMutation({
+    mutationFn: (id: string) => markJobNotificationsRead(client, id),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: notificationKeys.all }),
+  });
+
+  useEffect(() => {
+    if (isFocused && unreadCount) markRead(jobId);
+  }, [isFocused, unreadCount, jobId, markRead]);
 }
 
 type OpenedNotification = Pick<Notification, 'id' | 'job_id'> & { kind: string };

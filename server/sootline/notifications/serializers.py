@@ -39,6 +39,10 @@ class NotificationCountsSerializer(serializers.Serializer[Any]):
     unread = serializers.IntegerField(help_text=f"At most {MAX_UNREAD_COUNT}.")
 
 
+class JobNotificationsSerializer(serializers.Serializer[Any]):
+    job_id = serializers.UUIDField()
+
+
 class NotificationPreferencesSerializer(serializers.ModelSerializer[NotificationPreferences]):
     class Meta:
         model = NotificationPreferences

@@ -92,6 +92,12 @@ def mark_all_notifications_read(*, actor: User) -> None:
     _mark_read(Notification.objects.filter(recipient=actor), actor)
 
 
+def mark_job_notifications_read(*, job_id: UUID, actor: User) -> None:
+    """Leave comment notifications unread, since the job's screen does not show the comments."""
+    notifications = Notification.objects.filter(recipient=actor, job_id=job_id)
+    _mark_read(notifications.exclude(kind=NotificationKind.JOB_COMMENTED), actor)
+
+
 def update_preferences(*, actor: User, changes: dict[str, bool]) -> NotificationPreferences:
     preferences, _ = NotificationPreferences.objects.update_or_create(user=actor, defaults=changes)
     return preferences

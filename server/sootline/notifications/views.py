@@ -13,6 +13,7 @@ from sootline.core.viewsets import ApiViewSet
 from sootline.notifications import selectors, services
 from sootline.notifications.push.devices import register_device, unregister_device
 from sootline.notifications.serializers import (
+    JobNotificationsSerializer,
     NotificationCountsSerializer,
     NotificationPreferencesSerializer,
     NotificationSerializer,
@@ -43,6 +44,18 @@ class NotificationViewSet(ApiViewSet):
     @action(detail=False, methods=["post"], url_path="read-all")
     def mark_all_read(self, request: Request) -> Response:
         services.mark_all_notifications_read(actor=get_actor(request))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+    @extend_schema(
+        operation_id="markJobNotificationsRead",
+        request=JobNotificationsSerializer,
+        responses={204: None},
+    )
+    @action(detail=False, methods=["post"], url_path="read-job")
+    def mark_job_read(self, request: Request) -> Response:
+        """Mark the actor's notifications about `job_id` as read, except those of comments."""
+        job_id = validate_input(JobNotificationsSerializer, request.data)["job_id"]
+        services.mark_job_notifications_read(job_id=job_id, actor=get_actor(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

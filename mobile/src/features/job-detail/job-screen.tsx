@@ -7,6 +7,7 @@ import { JobStatusChip } from '@/components/job-status-chip';
 import { PendingWriteCards } from '@/components/pending-write-cards';
 import { Notice, Screen, useGoBack } from '@/components/ui';
 import { refreshJob } from '@/hooks/job-queries';
+import { useMarkJobNotificationsRead } from '@/hooks/notification-queries';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorMessage } from '@/localization';
 
@@ -33,6 +34,7 @@ export function JobScreen({
   const goBack = useGoBack();
   const isOnline = useIsOnline();
   const refetchJob = () => refreshJob(queryClient, job.id);
+  useMarkJobNotificationsRead(job.id);
 
   return (
     <Screen

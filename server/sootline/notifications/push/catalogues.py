@@ -16,7 +16,7 @@ class Catalogue:
 
 ENGLISH_BODY_TEMPLATES: dict[str, str] = {
     Kind.JOB_APPROVED: "Approved. Choose a centre for it.",
-    Kind.JOB_REJECTED: "Not approved. {reason}",
+    Kind.JOB_REJECTED: "Not approved. Correct it and submit it again. {reason}",
     Kind.JOB_RESUBMITTED: "Sent for approval again.",
     Kind.JOB_CENTRE_SELECTED: "{organisation_name} sent this job to {centre_name}.",
     Kind.JOB_TRANSFERRED: "Transferred to {centre_name}. {reason}",
@@ -45,7 +45,7 @@ ENGLISH_BODY_TEMPLATES: dict[str, str] = {
 
 HINDI_BODY_TEMPLATES: dict[str, str] = {
     Kind.JOB_APPROVED: "मंज़ूर हो गया। इसके लिए सेंटर चुनें।",
-    Kind.JOB_REJECTED: "मंज़ूर नहीं हुआ। {reason}",
+    Kind.JOB_REJECTED: "मंज़ूर नहीं हुआ। इसे सुधारकर फिर भेजें। {reason}",
     Kind.JOB_RESUBMITTED: "फिर मंज़ूरी के लिए भेजा गया।",
     Kind.JOB_CENTRE_SELECTED: "{organisation_name} ने यह जॉब {centre_name} को भेजा।",
     Kind.JOB_TRANSFERRED: "{centre_name} को ट्रांसफ़र हुआ। {reason}",

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from sootline.core.tests.permission_table import PermissionRow, RouteRequest, build_statuses
 from sootline.notifications.tests.factories import (
     build_registration,
@@ -17,6 +19,7 @@ ROWS = [
     build_own_records_row("GET", "/api/notifications", 200),
     build_own_records_row("GET", "/api/notifications/counts", 200),
     build_own_records_row("POST", "/api/notifications/read-all", 204),
+    build_own_records_row("POST", "/api/notifications/read-job", 204, {"job_id": str(uuid4())}),
     build_own_records_row("GET", "/api/notification-preferences", 200),
     build_own_records_row("PATCH", "/api/notification-preferences", 200, {}),
     build_own_records_row("POST", "/api/push-devices", 204, build_registration()),

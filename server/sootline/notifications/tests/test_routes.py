@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from sootline.core.tests.assertions import assert_error
@@ -94,6 +96,32 @@ def test_read_all_clears_only_the_actors_count(create_job, oem_client, technicia
     oem_client.post("/api/notifications/read-all")
 
     assert (get_unread_count(oem_client), get_unread_count(technician_client)) == (0, 1)
+
+
+def test_read_job_leaves_other_jobs_unread(create_job, oem_client):
+    job = create_job(JobStatus.LOGISTICS)
+    create_job(JobStatus.APPROVED)
+
+    oem_client.post("/api/notifications/read-job", {"job_id": job.id})
+
+    assert get_unread_count(oem_client) == 1
+
+
+def test_read_job_leaves_other_recipients_unread(create_job, oem_client, technician_client):
+    job = create_job(JobStatus.ACCEPTED)
+
+    oem_client.post("/api/notifications/read-job", {"job_id": job.id})
+
+    assert (get_unread_count(oem_client), get_unread_count(technician_client)) == (0, 1)
+
+
+def test_read_job_leaves_comments_unread(create_job, oem_client, technician_client):
+    job = create_job(JobStatus.ACCEPTED)
+    technician_client.post(f"/api/jobs/{job.id}/comments", {"id": uuid4(), "text": "Pickup at 4"})
+
+    oem_client.post("/api/notifications/read-job", {"job_id": job.id})
+
+    assert get_unread_count(oem_client) == 1
 
 
 def test_every_push_category_is_enabled_by_default(oem_client):

@@ -2,7 +2,7 @@ import type { NotificationKind } from '@sootline/api-client';
 
 const kinds = {
   job_approved: 'Approved. Choose a centre for it.',
-  job_rejected: 'Not approved.',
+  job_rejected: 'Not approved. Correct it and submit it again.',
   job_resubmitted: 'Sent for approval again.',
   job_centre_selected: '{{organisation_name}} sent this job to {{centre_name}}.',
   job_transferred: 'Transferred to {{centre_name}}.',

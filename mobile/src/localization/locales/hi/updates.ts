@@ -16,7 +16,7 @@ export const updates = {
   },
   kinds: {
     job_approved: 'मंज़ूर हो गया। इसके लिए सेंटर चुनें।',
-    job_rejected: 'मंज़ूर नहीं हुआ।',
+    job_rejected: 'मंज़ूर नहीं हुआ। इसे सुधारकर फिर भेजें।',
     job_resubmitted: 'फिर मंज़ूरी के लिए भेजा गया।',
     job_centre_selected: '{{organisation_name}} ने यह जॉब {{centre_name}} को भेजा।',
     job_transferred: '{{centre_name}} को ट्रांसफ़र हुआ।',

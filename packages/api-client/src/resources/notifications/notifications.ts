@@ -33,6 +33,10 @@ export async function markAllNotificationsRead(client: ApiClient): Promise<void>
   await client.post('/notifications/read-all');
 }
 
+export async function markJobNotificationsRead(client: ApiClient, jobId: string): Promise<void> {
+  await client.post('/notifications/read-job', { job_id: jobId });
+}
+
 export async function getNotificationPreferences(
   client: ApiClient,
 ): Promise<NotificationPreferences> {
