@@ -67,7 +67,10 @@ export function QcEntryForm(props: QcEntryFormProps): ReactNode {
               variant="secondary"
               isDisabled={isImportingPhotos || saving.isSaving}
               onPress={() =>
-                saving.saveForm(() => router.replace(`/jobs/${job.id}/filters/${nextFilter.id}`))
+                saving.saveForm(
+                  () => router.replace(`/jobs/${job.id}/filters/${nextFilter.id}`),
+                  nextFilter.serial,
+                )
               }
               style={styles.action}
             />

@@ -134,6 +134,18 @@ describe('bench habits', () => {
     await screen.findByText(/^Filter 3 of 3/);
     await waitFor(() => expect(listSentValues()).toMatchObject([{ cleaning_method: 'thermal' }]));
   });
+
+  it('names the next filter in the toast after Save and next', async () => {
+    const filters = ['AB-1001', 'AB-1002'].map((serial) =>
+      buildJobFilter({ serial, is_editable: true }),
+    );
+    await openQcEntry(filters[0], { filters });
+    fireEvent.press(screen.getByRole('radio', { name: 'Thermal' }));
+
+    pressButton('Save and next');
+
+    expect(await screen.findByText('QC saved for AB-1001 Now enter AB-1002')).toBeVisible();
+  });
 });
 
 describe('unsaved values', () => {

@@ -14,6 +14,8 @@ import type { QcDraftForm } from './use-qc-draft';
 interface SaveRequest {
   values: QcValues;
   onSaved: () => void;
+  /** The serial of the filter that `onSaved` opens. The toast names it, as it covers the title. */
+  nextSerial?: string;
 }
 
 /** The one question that the user answers before the request's values are saved. */
@@ -27,7 +29,7 @@ interface QcSaving {
   hasFailed: boolean;
   prompt: QcPrompt | null;
   /** Validate the form and queue its changes. `onSaved` runs once they are stored on the phone. */
-  saveForm: (onSaved: () => void) => void;
+  saveForm: (onSaved: () => void, nextSerial?: string) => void;
   /** Save the prompt's values: after a conflict, over the other user's. */
   confirmPrompt: () => void;
   dismissPrompt: () => void;
@@ -52,10 +54,11 @@ export function useSaveQc(filter: JobFilter, draftForm: QcDraftForm): QcSaving {
       }),
   });
 
-  function queueValues({ values, onSaved }: SaveRequest, { isRebased = false } = {}) {
+  function queueValues({ values, onSaved, nextSerial }: SaveRequest, { isRebased = false } = {}) {
     setPrompt(null);
     const onSuccess = () => {
-      showToast(isOnline ? t('saved', { serial: filter.serial }) : t('savedOffline'));
+      const message = isOnline ? t('saved', { serial: filter.serial }) : t('savedOffline');
+      showToast(nextSerial ? `${message}\n${t('nextFilter', { serial: nextSerial })}` : message);
       onSaved();
     };
     save.mutate({ values, isRebased }, { onSuccess });
@@ -94,7 +97,8 @@ export function useSaveQc(filter: JobFilter, draftForm: QcDraftForm): QcSaving {
     isSaving: save.isPending,
     hasFailed: save.isError,
     prompt,
-    saveForm: (onSaved) => void form.handleSubmit((values) => saveOrPrompt({ values, onSaved }))(),
+    saveForm: (onSaved, nextSerial) =>
+      void form.handleSubmit((values) => saveOrPrompt({ values, onSaved, nextSerial }))(),
     confirmPrompt,
     dismissPrompt: () => setPrompt(null),
     adoptSavedValues,

@@ -51,7 +51,7 @@ export const qcEntry = {
     note: 'Details (optional)',
     notCleaned: 'Not cleaned',
     notCleanedDescription:
-      'It failed inspection. No after values are needed; add a photo of the damage.',
+      'It failed inspection. Enter only the before values, and add a photo of the damage.',
   },
   photos: {
     title: 'After photos',
@@ -88,6 +88,7 @@ export const qcEntry = {
   save: 'Save QC',
   saved: 'QC saved for {{serial}}',
   saveAndNext: 'Save and next',
+  nextFilter: 'Now enter {{serial}}',
   savedOffline: 'Saved on this phone. It will be sent when you are online.',
   notStored: 'Could not keep your changes on this phone. Free some space, then save again.',
   pending: {

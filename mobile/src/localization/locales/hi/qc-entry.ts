@@ -50,7 +50,7 @@ export const qcEntry = {
     reasonRequired: 'फ़िल्टर फ़ेल होने की वजह चुनें।',
     note: 'और जानकारी (ज़रूरी नहीं)',
     notCleaned: 'सफ़ाई नहीं हुई',
-    notCleanedDescription: 'यह जाँच में ही फ़ेल हो गया। बाद की रीडिंग नहीं चाहिए, डैमेज की फ़ोटो जोड़ें।',
+    notCleanedDescription: 'यह जाँच में ही फ़ेल हो गया। सिर्फ़ पहले की रीडिंग भरें और डैमेज की फ़ोटो जोड़ें।',
   },
   photos: {
     title: 'सफ़ाई के बाद की फ़ोटो',
@@ -88,6 +88,7 @@ export const qcEntry = {
   save: 'QC सेव करें',
   saved: '{{serial}} का QC सेव हो गया',
   saveAndNext: 'सेव करके अगला',
+  nextFilter: 'अब {{serial}} भरें',
   savedOffline: 'इस फ़ोन में सेव हो गया। इंटरनेट आने पर चला जाएगा।',
   notStored: 'आपके बदलाव इस फ़ोन में सेव नहीं हुए। थोड़ी जगह खाली करके फिर सेव करें।',
   pending: {
