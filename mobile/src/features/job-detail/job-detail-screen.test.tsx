@@ -131,6 +131,15 @@ describe('delivered', () => {
     expect(await screen.findByText('1 of 2 filters failed')).toBeVisible();
   });
 
+  it('lists a failed filter before a passed one', async () => {
+    const failedFilter = buildPassedFilter({ qc_pass: false, failure_reason: 'cracked' });
+    await renderJob('oem', buildDeliveredJob({ filters: [buildPassedFilter(), failedFilter] }));
+
+    const verdicts = await screen.findAllByText(/^(Passed|Failed)$/);
+
+    expect(verdicts[0]).toHaveTextContent('Failed');
+  });
+
   it('shows no reduction for a filter that was not cleaned', async () => {
     const filter = buildPassedFilter({
       qc_pass: false,
