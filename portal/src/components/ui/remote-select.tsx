@@ -1,5 +1,5 @@
 import { Loader, Select, type SelectProps } from '@mantine/core';
-import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
 import { useLocalSearch } from '@/hooks/use-search';
@@ -39,11 +39,12 @@ export function RemoteSelect<Item>(props: RemoteSelectProps<Item>): ReactNode {
   const { data, error, isFetching } = useQuery({
     queryKey: [...queryKey, term],
     queryFn: () => searchItems(term),
-    placeholderData: keepPreviousData,
   });
-  const items = data?.results ?? [];
+  const isDebouncing = search.term !== search.text.trim();
+  // An earlier term's options are hidden, so that a quick click cannot select one of them.
+  const items = isDebouncing ? [] : (data?.results ?? []);
   const options = items.map(toOption);
-  const isSearching = isFetching || search.term !== search.text.trim();
+  const isSearching = isFetching || isDebouncing;
 
   function selectValue(value: string | null) {
     const item = items.find((candidate) => toOption(candidate).value === value);
