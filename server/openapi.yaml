@@ -2432,6 +2432,26 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/notifications/read-job:
+    post:
+      operationId: markJobNotificationsRead
+      description: Mark the actor's notifications about `job_id` as read, except those
+        of comments.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobNotificationsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /api/organisations:
     get:
       operationId: listOrganisations
@@ -4657,6 +4677,14 @@ components:
       - thumbnail_url
       - width
       - height
+    JobNotificationsRequest:
+      type: object
+      properties:
+        job_id:
+          type: string
+          format: uuid
+      required:
+      - job_id
     JobOrganisation:
       type: object
       description: The organisation as it was at submission.
