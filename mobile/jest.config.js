@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 function createProject(displayName, platform, options) {
@@ -22,6 +24,10 @@ const acceptanceOptions = {
 };
 
 module.exports = {
+  // The test servers need a core, but workers also wait for them.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  // A worker's heap grows with each test file, until garbage collection takes most of its time.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('screens', 'ios', { testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'] }),
     createProject('ios', 'ios', acceptanceOptions),

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getMe, login, updateEmployee } from '@sootline/api-client';
+import { getMe, obtainTokens, updateEmployee } from '@sootline/api-client';
 import {
   createAnonymousClient,
   createStaffedCentre,
@@ -25,7 +25,7 @@ test('the server recognises the temporary password that is shown', async ({ page
   await submitNewTechnician(page, email, centre.name);
 
   const password = await page.getByRole('code').innerText();
-  await expect(login(createAnonymousClient(), { email, password })).rejects.toMatchObject({
+  await expect(obtainTokens(createAnonymousClient(), { email, password })).rejects.toMatchObject({
     code: 'password_change_required',
   });
 });
@@ -94,7 +94,7 @@ test('a password reset shows a new temporary password', async ({ page, openSearc
   await getButton(page, 'Reset password').click();
 
   const password = await page.getByRole('code').innerText();
-  await expect(login(createAnonymousClient(), { email, password })).rejects.toMatchObject({
+  await expect(obtainTokens(createAnonymousClient(), { email, password })).rejects.toMatchObject({
     code: 'password_change_required',
   });
 });

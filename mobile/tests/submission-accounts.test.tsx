@@ -1,4 +1,4 @@
-import { listJobs, logout } from '@sootline/api-client';
+import { listJobs, revokeRefreshToken } from '@sootline/api-client';
 import { createAnonymousClient, createApprovedOem } from '@sootline/test-support';
 import type { Account } from '@sootline/test-support';
 import { act, screen } from '@testing-library/react-native';
@@ -25,7 +25,7 @@ test('a job queued when the session expires is sent after the next sign-in', asy
   const { oem, services, restartApp } = await queueJobOffline();
   const sessionStorage = createSessionStorage(services.storage);
   const { tokens, user } = (await sessionStorage.load())!;
-  await logout(createAnonymousClient(), tokens.refresh);
+  await revokeRefreshToken(createAnonymousClient(), tokens.refresh);
   await sessionStorage.save({ user, tokens: { ...tokens, access: 'expired' } });
   await restartApp();
   act(() => services.network.setOnline(true));

@@ -1,4 +1,4 @@
-import { createApiClient, getMe, login, logout } from '@sootline/api-client';
+import { createApiClient, getMe, obtainTokens, revokeRefreshToken } from '@sootline/api-client';
 import type { ApiClient, LoginRequest, Me, SessionTokens } from '@sootline/api-client';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
@@ -56,7 +56,7 @@ export function createSessionStore(
 
     function revokeTokens({ refresh }: SessionTokens): void {
       // Sign-out works offline too. The token is then only deleted, and expires on the server.
-      logout(anonymousClient, refresh).catch(() => undefined);
+      revokeRefreshToken(anonymousClient, refresh).catch(() => undefined);
     }
 
     return {
@@ -74,7 +74,7 @@ export function createSessionStore(
 
       async signIn(credentials) {
         set({ endReason: null });
-        await get().startSession(await login(anonymousClient, credentials));
+        await get().startSession(await obtainTokens(anonymousClient, credentials));
       },
 
       async startSession(tokens) {

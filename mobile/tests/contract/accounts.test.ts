@@ -1,4 +1,4 @@
-import { getMe, login, logout, register } from '@sootline/api-client';
+import { getMe, obtainTokens, revokeRefreshToken, register } from '@sootline/api-client';
 
 import { BACKENDS } from './backends';
 import { buildRegistration, withToken } from './requests';
@@ -26,7 +26,7 @@ describe.each(BACKENDS)('%s', (_, backend) => {
     const registration = buildRegistration();
     await register(anonymousClient, registration);
 
-    const request = login(anonymousClient, { email: registration.email, password: 'wrong' });
+    const request = obtainTokens(anonymousClient, { email: registration.email, password: 'wrong' });
 
     await expect(request).rejects.toMatchObject({ status: 401, code: 'invalid_credentials' });
   });
@@ -41,7 +41,7 @@ describe.each(BACKENDS)('%s', (_, backend) => {
 
   it('refuses a refresh token after logout', async () => {
     const { refresh } = await register(anonymousClient, buildRegistration());
-    await logout(anonymousClient, refresh);
+    await revokeRefreshToken(anonymousClient, refresh);
 
     await expect(anonymousClient.post('/auth/refresh', { refresh })).rejects.toMatchObject({
       status: 401,

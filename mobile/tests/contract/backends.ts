@@ -1,4 +1,4 @@
-import { createApiClient, login } from '@sootline/api-client';
+import { createApiClient, obtainTokens } from '@sootline/api-client';
 import type { ApiClient, Centre, JobDetail, JobStatus, Me } from '@sootline/api-client';
 import {
   createAnonymousClient,
@@ -50,7 +50,7 @@ function createInMemoryBackend(): Backend {
   const anonymousClient = createApiClient(clientOptions);
 
   async function signIn(user: Me) {
-    const tokens = await login(anonymousClient, api.addUser(user));
+    const tokens = await obtainTokens(anonymousClient, api.addUser(user));
     const session = { getTokens: () => tokens, setAccessToken() {}, onExpired() {} };
     return { client: createApiClient({ ...clientOptions, session }) };
   }

@@ -1,4 +1,4 @@
-import { createApiClient, getMe, login } from '@sootline/api-client';
+import { createApiClient, getMe, obtainTokens } from '@sootline/api-client';
 import type { ApiClient, LoginRequest, Me, SessionTokens } from '@sootline/api-client';
 
 import logins from '../../../server/dev/logins.json';
@@ -39,7 +39,7 @@ export async function loadAccount(
 }
 
 export async function signIn(credentials: LoginRequest): Promise<Account> {
-  return loadAccount(credentials, await login(createAnonymousClient(), credentials));
+  return loadAccount(credentials, await obtainTokens(createAnonymousClient(), credentials));
 }
 
 const demoAccounts = new Map<string, Promise<Account>>();

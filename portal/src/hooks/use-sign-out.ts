@@ -1,4 +1,4 @@
-import { logout } from '@sootline/api-client';
+import { revokeRefreshToken } from '@sootline/api-client';
 import { useMutation } from '@tanstack/react-query';
 
 import { useApiClient } from '@/stores/api-context';
@@ -8,7 +8,9 @@ import { endSession, useSessionStore } from '@/stores/session-store';
 export function useSignOut(): () => void {
   const client = useApiClient();
   const refreshToken = useSessionStore((state) => state.tokens?.refresh);
-  const revocation = useMutation({ mutationFn: (token: string) => logout(client, token) });
+  const revocation = useMutation({
+    mutationFn: (token: string) => revokeRefreshToken(client, token),
+  });
 
   return () => {
     if (refreshToken) revocation.mutate(refreshToken);

@@ -1,4 +1,4 @@
-import { createApiClient, login } from '@sootline/api-client';
+import { createApiClient, obtainTokens } from '@sootline/api-client';
 import { QueryClient } from '@tanstack/react-query';
 
 import { createInMemoryApi } from '@/dev/in-memory-api';
@@ -22,7 +22,10 @@ async function createFixture() {
   const api = createInMemoryApi();
   const services = createFakeServices(api);
   const faults = createNetworkFaults(api.adapter);
-  const tokens = await login(createApiClient({ baseUrl: '', adapter: api.adapter }), api.addUser());
+  const tokens = await obtainTokens(
+    createApiClient({ baseUrl: '', adapter: api.adapter }),
+    api.addUser(),
+  );
   const session = { getTokens: () => tokens, setAccessToken() {}, onExpired() {} };
   const client = createApiClient({ baseUrl: '', adapter: faults.adapter, session });
   const stores = createSubmissionStores({

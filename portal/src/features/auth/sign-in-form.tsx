@@ -1,5 +1,5 @@
 import { Anchor, Button, TextInput } from '@mantine/core';
-import { hasErrorCode, login, type LoginRequest } from '@sootline/api-client';
+import { hasErrorCode, obtainTokens, type LoginRequest } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
@@ -32,7 +32,7 @@ export function SignInForm({
     initialValues: { email: '', password: '' },
     schema: signInSchema,
     send: (credentials) =>
-      login(client, credentials).catch((error: unknown) => {
+      obtainTokens(client, credentials).catch((error: unknown) => {
         if (hasErrorCode(error, 'password_change_required')) onPasswordChangeRequired(credentials);
         throw error;
       }),

@@ -13,7 +13,7 @@ export async function register(client: ApiClient, body: RegistrationRequest): Pr
 }
 
 /** A temporary password rejects with `password_change_required`; continue with setFirstPassword. */
-export async function login(client: ApiClient, body: LoginRequest): Promise<TokenPair> {
+export async function obtainTokens(client: ApiClient, body: LoginRequest): Promise<TokenPair> {
   const { data } = await client.post<TokenPair>('/auth/login', body);
   return data;
 }
@@ -26,7 +26,7 @@ export async function setFirstPassword(
   return data;
 }
 
-export async function logout(client: ApiClient, refresh: string): Promise<void> {
+export async function revokeRefreshToken(client: ApiClient, refresh: string): Promise<void> {
   await client.post('/auth/logout', { refresh });
 }
 
