@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,6 +47,8 @@ export function PagedList<Row>({
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
   const rows = (isOnline ? undefined : offlineRows) ?? query.data;
+  const [hasShownRows, setHasShownRows] = useState(false);
+  if (rows?.length && !hasShownRows) setHasShownRows(true);
 
   function renderPlaceholder() {
     if (rows) return emptyState;
@@ -101,6 +103,9 @@ export function PagedList<Row>({
 
   return (
     <FlashList
+      // FlashList estimates new rows from earlier ones, and renders none if those last measured 0
+      // on a hidden screen. Remounting an emptied list discards that estimate.
+      key={hasShownRows && rows?.length === 0 ? 'emptied' : 'default'}
       data={rows}
       keyExtractor={getKey}
       renderItem={({ item }) => (
