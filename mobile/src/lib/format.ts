@@ -81,7 +81,4 @@ export function formatRelativeTime(timestamp: string, now = new Date()): string 
   return formatDate(timestamp, now);
 }
 
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+export { joinDetails } from '@sootline/api-client';

@@ -10,4 +10,5 @@ export * from './resources/jobs';
 export * from './resources/notifications';
 export * from './resources/reports';
 export * from './rules';
+export * from './text';
 export type { UploadFile, UploadOptions } from './upload';

@@ -77,7 +77,4 @@ export function formatDays(days: number | null): string {
   return days < 1 ? `${(minutes / MINUTES_PER_HOUR).toFixed(1)} hr` : `${days.toFixed(1)} days`;
 }
 
-/** Join the parts that are present with a middle dot. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+export { joinDetails } from '@sootline/api-client';
