@@ -1,4 +1,5 @@
 export * from './client';
+export * from './elapsed-time';
 export { ApiError, hasErrorCode, hasErrorStatus } from './errors';
 export type * from './generated';
 export * from './input';

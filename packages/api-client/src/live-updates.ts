@@ -2,6 +2,9 @@ import type { ApiClient } from './client';
 import { hasErrorStatus } from './errors';
 import { getMe } from './resources/accounts/me';
 
+/** How often a client refetches while the socket is down. */
+export const POLL_INTERVAL_MS = 10_000;
+
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const IDLE_TIMEOUT_MS = 20_000;
 const RESPONSE_TIMEOUT_MS = 10_000;

@@ -4,6 +4,7 @@ import type { JobDetail } from './generated';
 
 /** For a note, a reason or a comment. */
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_SEARCH_LENGTH = 100;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_COMMENT_PHOTO_COUNT = 4;
 
