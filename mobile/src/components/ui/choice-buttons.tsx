@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, componentStyles, spacing, tones, type Tone } from '@/theme';
 
@@ -9,8 +9,7 @@ import type { IconName } from './icon-symbols';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+import { useIsLargeText } from './use-font-scale';
 
 type ChoiceButtonsProps<Value extends string> = {
   /** The group's accessible label. It is not shown. */
@@ -30,9 +29,7 @@ export function ChoiceButtons<Value extends string>({
   error,
   isDisabled = false,
 }: ChoiceButtonsProps<Value>): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  // Two equal columns, or one when large text would break a label's word.
-  const flexBasis = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '45%';
+  const flexBasis = useIsLargeText() ? '100%' : '45%';
 
   return (
     <Column gap="sm">

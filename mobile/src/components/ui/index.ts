@@ -30,5 +30,6 @@ export { Text } from './text';
 export { TextField } from './text-field';
 export { showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
+export { useFontScale, useIsLargeText } from './use-font-scale';
 export { useGoBack } from './use-go-back';
 export { useRefreshControl } from './use-refresh-control';

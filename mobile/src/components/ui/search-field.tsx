@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@sootline/api-client';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
@@ -7,8 +8,6 @@ import { colors, componentStyles, MAX_FIXED_FONT_SCALE, sizes, spacing } from '@
 import { getInputTextStyle } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-
-const MAX_SEARCH_LENGTH = 100;
 
 type SearchFieldProps = {
   value: string;
