@@ -3829,8 +3829,8 @@ components:
       - reason
     FilterCleaning:
       type: object
-      description: Before values are the first visible round's, and the rest is the
-        last one's.
+      description: The before value is the filter's first in that job, and the rest
+        is its last round's.
       properties:
         job_id:
           type: string
@@ -4557,13 +4557,6 @@ components:
           format: decimal
           pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
           nullable: true
-        back_pressure_reduction_percent:
-          type: number
-          format: double
-          nullable: true
-        mass_removed_grams:
-          type: integer
-          nullable: true
         cleaning_method:
           allOf:
           - $ref: '#/components/schemas/CleaningMethod'
@@ -4597,6 +4590,27 @@ components:
           type: integer
         is_editable:
           type: boolean
+        initial_back_pressure_kpa:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+          description: The first before value of any round.
+        initial_weight_kg:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
+          nullable: true
+          description: The first before value of any round.
+        back_pressure_reduction_percent:
+          type: number
+          format: double
+          nullable: true
+          description: From `initial_back_pressure_kpa` to `back_pressure_after_kpa`.
+        mass_removed_grams:
+          type: integer
+          nullable: true
+          description: From `initial_weight_kg` to `weight_after_kg`.
         earlier_rounds:
           type: array
           items:
@@ -4617,8 +4631,6 @@ components:
       - back_pressure_after_kpa
       - weight_before_kg
       - weight_after_kg
-      - back_pressure_reduction_percent
-      - mass_removed_grams
       - cleaning_method
       - qc_pass
       - failure_reason
@@ -4631,6 +4643,10 @@ components:
       - type
       - version
       - is_editable
+      - initial_back_pressure_kpa
+      - initial_weight_kg
+      - back_pressure_reduction_percent
+      - mass_removed_grams
       - earlier_rounds
       - other_open_job
       - earlier_cleanings
@@ -5890,13 +5906,6 @@ components:
           format: decimal
           pattern: ^-?\d{0,4}(?:\.\d{0,3})?$
           nullable: true
-        back_pressure_reduction_percent:
-          type: number
-          format: double
-          nullable: true
-        mass_removed_grams:
-          type: integer
-          nullable: true
         cleaning_method:
           allOf:
           - $ref: '#/components/schemas/CleaningMethod'
@@ -5925,8 +5934,6 @@ components:
       - back_pressure_after_kpa
       - weight_before_kg
       - weight_after_kg
-      - back_pressure_reduction_percent
-      - mass_removed_grams
       - cleaning_method
       - qc_pass
       - failure_reason
