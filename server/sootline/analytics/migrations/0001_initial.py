@@ -10,8 +10,8 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("accounts", "0003_backfill_first_approved_at"),
-        ("centres", "0002_centre_gstin"),
+        ("accounts", "0001_initial"),
+        ("centres", "0001_initial"),
         ("jobs", "0002_add_vehicles_and_attachments"),
     ]
 

@@ -7,7 +7,7 @@ from django.db import migrations, models
 
 class Migration(migrations.Migration):
     dependencies = [
-        ("accounts", "0004_add_approval_reminder_email"),
+        ("accounts", "0001_initial"),
         ("analytics", "0001_initial"),
     ]
 

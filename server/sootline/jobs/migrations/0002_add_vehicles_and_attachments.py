@@ -7,8 +7,8 @@ from django.db import migrations, models
 
 class Migration(migrations.Migration):
     dependencies = [
-        ("accounts", "0003_backfill_first_approved_at"),
-        ("centres", "0002_centre_gstin"),
+        ("accounts", "0001_initial"),
+        ("centres", "0001_initial"),
         ("jobs", "0001_initial"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]

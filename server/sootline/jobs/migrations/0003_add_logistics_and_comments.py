@@ -10,8 +10,8 @@ from django.db import migrations, models
 
 class Migration(migrations.Migration):
     dependencies = [
-        ("accounts", "0003_backfill_first_approved_at"),
-        ("centres", "0002_centre_gstin"),
+        ("accounts", "0001_initial"),
+        ("centres", "0001_initial"),
         ("jobs", "0002_add_vehicles_and_attachments"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
