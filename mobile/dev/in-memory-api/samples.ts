@@ -128,6 +128,8 @@ export function buildJobFilter(overrides: Partial<JobFilter> = {}): JobFilter {
     back_pressure_after_kpa: null,
     weight_before_kg: null,
     weight_after_kg: null,
+    initial_back_pressure_kpa: null,
+    initial_weight_kg: null,
     back_pressure_reduction_percent: null,
     mass_removed_grams: null,
     qc_pass: null,

@@ -21,6 +21,8 @@ export function buildPassedFilter(overrides: Partial<JobFilter> = {}) {
     back_pressure_after_kpa: '4.200',
     weight_before_kg: '14.860',
     weight_after_kg: '14.550',
+    initial_back_pressure_kpa: '18.400',
+    initial_weight_kg: '14.860',
     back_pressure_reduction_percent: 77.2,
     mass_removed_grams: 310,
     qc_pass: true,

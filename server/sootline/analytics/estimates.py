@@ -72,7 +72,7 @@ def estimate_own_interval(cleanings: Sequence[Cleaning]) -> dict[str, Any]:
     latest = cleanings[-1]
     for unit in READING_FIELDS:
         intervals = list_intervals(cleanings, unit)
-        if intervals and get_meter_value(latest, unit) and latest.result.qc_pass:
+        if intervals and get_meter_value(latest, unit) and latest.result.last_round.qc_pass:
             mean_usage = round(fmean(interval.usage for interval in intervals))
             return {"unit": unit, "interval": mean_usage, "interval_count": len(intervals)}
     return {"unit": "", "interval": None, "interval_count": 0}
@@ -136,7 +136,7 @@ def summarise_cleanings(
         "vehicle_registration": latest.vehicle_registration,
         "cleaning_count": len(cleanings),
         "last_delivered_at": latest.delivered_at,
-        "qc_pass": latest.result.qc_pass,
+        "qc_pass": latest.result.last_round.qc_pass,
         "odometer_km": latest.odometer_km,
         "engine_hours": latest.engine_hours,
         "has_usage_rate": any(list_intervals(vehicle_readings, unit) for unit in READING_FIELDS),

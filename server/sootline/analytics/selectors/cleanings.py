@@ -6,8 +6,12 @@ from uuid import UUID
 
 from django.db.models import Q
 
-from sootline.analytics.results import FilterResult, RoundValues, combine_rounds
-from sootline.jobs.models import QcRound
+from sootline.analytics.selectors.rounds import (
+    FilterResult,
+    RoundValues,
+    combine_rounds,
+    select_rounds,
+)
 
 
 class Cleaning(NamedTuple):
@@ -53,10 +57,11 @@ CLEANING_COLUMNS = (
 )
 
 
-def iterate_cleanings(round_condition: Q) -> Iterator[Cleaning]:
+def iterate_cleanings(round_condition: Q, *, result_condition: Q) -> Iterator[Cleaning]:
     """Yield the cleanings made of the QcRounds that match, by serial and then oldest first."""
     rows = (
-        QcRound.objects.filter(round_condition, filter__job__first_delivered_at__isnull=False)
+        select_rounds(result_condition)
+        .filter(round_condition, filter__job__first_delivered_at__isnull=False)
         .values_list(*CLEANING_COLUMNS, *RoundValues._fields)
         .order_by("filter__serial", "filter__job__created_at", "filter_id", "number")
     )

@@ -14,7 +14,7 @@ from sootline.analytics.selectors.filter_list import (
     get_visible_summaries,
     select_summary_rows,
 )
-from sootline.analytics.selectors.rounds import get_visible_result_condition
+from sootline.analytics.selectors.rounds import get_result_condition
 from sootline.core.errors import NotFoundError
 from sootline.jobs.models import Job
 from sootline.jobs.selectors.scope import is_job_visible
@@ -28,10 +28,12 @@ def get_cleaning_interval(*, organisation_id: UUID | None) -> Mapping[str, objec
 
 def get_filter_history(*, serial: str, actor: User) -> dict[str, Any]:
     """Return the cleanings that `actor` may see, in a separate record for each organisation."""
-    condition = get_visible_result_condition(actor=actor) & Q(filter__serial=serial)
+    result_condition = get_result_condition(actor=actor)
     cleanings = [
         cleaning
-        for cleaning in iterate_cleanings(condition)
+        for cleaning in iterate_cleanings(
+            Q(filter__serial=serial), result_condition=result_condition
+        )
         if is_job_visible(
             job=Job(organisation_id=cleaning.organisation_id, centre_id=cleaning.centre_id),
             actor=actor,
@@ -70,8 +72,7 @@ def describe_vehicle(latest_first: list[Cleaning]) -> dict[str, Any]:
 
 
 def describe_cleaning(cleaning: Cleaning) -> dict[str, Any]:
-    result = cleaning.result
-    reduction = result.back_pressure_reduction_percent
+    last_round, reduction = cleaning.result
     return {
         "job_id": cleaning.job_id,
         "ticket_number": cleaning.ticket_number,
@@ -80,15 +81,13 @@ def describe_cleaning(cleaning: Cleaning) -> dict[str, Any]:
         "vehicle_registration": cleaning.vehicle_registration,
         "odometer_km": cleaning.odometer_km,
         "engine_hours": cleaning.engine_hours,
-        "round_count": result.round_count,
-        "back_pressure_before_kpa": float(result.back_pressure_before_kpa),
-        "back_pressure_after_kpa": float(result.back_pressure_after_kpa),
-        "back_pressure_reduction_percent": None
-        if reduction is None
-        else float(round(reduction, 1)),
-        "mass_removed_grams": result.mass_removed_grams,
-        "cleaning_method": result.cleaning_method,
-        "qc_pass": result.qc_pass,
-        "failure_reason": result.failure_reason,
-        "is_not_cleaned": result.is_not_cleaned,
+        "round_count": last_round.number,
+        "back_pressure_before_kpa": reduction.initial_back_pressure_kpa,
+        "back_pressure_after_kpa": last_round.back_pressure_after_kpa,
+        "back_pressure_reduction_percent": reduction.back_pressure_percent,
+        "mass_removed_grams": reduction.mass_removed_grams,
+        "cleaning_method": last_round.cleaning_method,
+        "qc_pass": last_round.qc_pass,
+        "failure_reason": last_round.failure_reason,
+        "is_not_cleaned": last_round.is_not_cleaned,
     }

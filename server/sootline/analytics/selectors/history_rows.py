@@ -7,14 +7,19 @@ from itertools import groupby
 from operator import itemgetter
 from typing import Any
 
-from django.db.models import BooleanField, ExpressionWrapper, F, Func, Q, QuerySet, Sum
+from django.db.models import F, Func, Q, QuerySet, Sum
 
 from sootline.accounts.models import User
 from sootline.analytics.exports.columns import Cell, Row
-from sootline.analytics.results import FilterResult, RoundValues, combine_rounds, has_result
 from sootline.analytics.selectors.expressions import EqualsAnyUuid, LocalTimeText, convert_to_text
-from sootline.analytics.selectors.rounds import get_visible_result_condition
-from sootline.jobs.models import CleaningMethod, FailureReason, FilterType, Job, JobStatus, QcRound
+from sootline.analytics.selectors.rounds import (
+    FilterResult,
+    RoundValues,
+    combine_rounds,
+    get_result_condition,
+    select_rounds,
+)
+from sootline.jobs.models import CleaningMethod, FailureReason, FilterType, Job, JobStatus
 
 # With larger batches, PostgreSQL scans every filter for each one instead of using the index.
 JOBS_PER_BATCH = 200
@@ -79,14 +84,11 @@ def iterate_history_batches(*, jobs: QuerySet[Job], actor: User) -> Iterator[lis
 
 
 def get_round_rows(*, actor: User) -> QuerySet[Any]:
-    is_visible = ExpressionWrapper(get_visible_result_condition(actor=actor), BooleanField())
-    rounds = QcRound.objects.order_by("filter__job_id", "filter__position", "number")
-    rows: QuerySet[Any] = rounds.values_list(
-        "filter__serial",
-        "filter__type",
-        convert_to_text("filter__job_id"),
-        is_visible,
-        *RoundValues._fields,
+    rounds = select_rounds(get_result_condition(actor=actor))
+    rows: QuerySet[Any] = rounds.order_by(
+        "filter__job_id", "filter__position", "number"
+    ).values_list(
+        "filter__serial", "filter__type", convert_to_text("filter__job_id"), *RoundValues._fields
     )
     return rows
 
@@ -95,28 +97,25 @@ def group_filter_cells(rows: QuerySet[Any]) -> dict[str, list[tuple[Cell, ...]]]
     """Return each filter's cells by job id. Every filter has a round, if only an empty one."""
     cells_by_job = defaultdict(list)
     for (serial, filter_type, job_id), round_rows in groupby(rows, key=itemgetter(0, 1, 2)):
-        rounds = [RoundValues._make(row[4:]) for row in round_rows if row[3]]
-        is_checked = any(map(has_result, rounds))
-        result_cells = (
-            build_result_cells(combine_rounds(rounds)) if is_checked else EMPTY_RESULT_CELLS
-        )
+        result = combine_rounds([RoundValues._make(row[3:]) for row in round_rows])
+        result_cells = build_result_cells(result) if result else EMPTY_RESULT_CELLS
         cells_by_job[job_id].append((serial, TYPE_LABELS[filter_type], *result_cells))
     return cells_by_job
 
 
 def build_result_cells(result: FilterResult) -> tuple[Cell, ...]:
-    reduction = result.back_pressure_reduction_percent
+    last_round, reduction = result
     # The after values of a filter that was not cleaned are copies, and not measurements.
-    is_cleaned = not result.is_not_cleaned
+    is_cleaned = not last_round.is_not_cleaned
     return (
-        result.round_count,
-        result.back_pressure_before_kpa,
-        result.back_pressure_after_kpa if is_cleaned else None,
-        None if reduction is None else round(reduction, 1),
-        result.weight_before_kg,
-        result.weight_after_kg if is_cleaned else None,
-        result.mass_removed_grams,
-        result.cleaning_method and METHOD_LABELS[result.cleaning_method],
-        "Passed" if result.qc_pass else "Failed" if is_cleaned else "Not cleaned",
-        result.failure_reason and REASON_LABELS[result.failure_reason],
+        last_round.number,
+        reduction.initial_back_pressure_kpa,
+        last_round.back_pressure_after_kpa if is_cleaned else None,
+        reduction.back_pressure_percent,
+        reduction.initial_weight_kg,
+        last_round.weight_after_kg if is_cleaned else None,
+        reduction.mass_removed_grams,
+        last_round.cleaning_method and METHOD_LABELS[last_round.cleaning_method],
+        "Passed" if last_round.qc_pass else "Failed" if is_cleaned else "Not cleaned",
+        last_round.failure_reason and REASON_LABELS[last_round.failure_reason],
     )

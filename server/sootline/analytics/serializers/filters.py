@@ -49,7 +49,7 @@ class FilterSummarySerializer(serializers.Serializer[Any]):
 
 
 class FilterCleaningSerializer(serializers.Serializer[Any]):
-    """Before values are the first visible round's, and the rest is the last one's."""
+    """The before value is the filter's first in that job, and the rest is its last round's."""
 
     job_id = serializers.UUIDField()
     ticket_number = serializers.CharField()

@@ -46,7 +46,7 @@ def store_filter_summaries(*, organisation_id: UUID, serials: Collection[str]) -
         organisation_id=organisation_id
     )
     condition = Q(filter__serial__in=serials, filter__job__organisation_id=organisation_id)
-    cleanings = list(iterate_cleanings(IS_RELEASED & condition))
+    cleanings = list(iterate_cleanings(condition, result_condition=IS_RELEASED))
     readings = list_readings(
         organisation_id=organisation_id,
         vehicle_keys={cleaning.vehicle_key for cleaning in cleanings},

@@ -1,10 +1,8 @@
 from collections import defaultdict
 from datetime import timedelta
-from itertools import groupby
 
 from sootline.analytics.models import STAGE_FIELDS, JobFigures
-from sootline.analytics.results import RoundValues, combine_rounds
-from sootline.analytics.selectors.rounds import HAS_BEFORE_VALUES
+from sootline.analytics.selectors.rounds import IS_RELEASED, list_filter_results
 from sootline.jobs.models import Job, JobAction, QcRound
 
 DAY = timedelta(days=1)
@@ -40,23 +38,20 @@ def compute_event_figures(job: Job) -> dict[str, float]:
 
 
 def compute_qc_figures(job: Job) -> dict[str, object]:
-    rows = list(
-        QcRound.objects.filter(HAS_BEFORE_VALUES, filter__job=job)
-        .order_by("filter_id", "number")
-        .values_list(*RoundValues._fields, "filter_id", "released_at", named=True)
+    results = list_filter_results(job=job)
+    last_rounds = [result.last_round for result in results]
+    reductions = [result.reduction.exact_back_pressure_percent for result in results]
+    # A round that ended in a rework is never released.
+    first_round_passes = QcRound.objects.filter(
+        IS_RELEASED, filter__job=job, number=1, qc_pass=True
     )
-    results = [
-        combine_rounds(list(rounds)) for _, rounds in groupby(rows, key=lambda row: row.filter_id)
-    ]
-    reductions = [result.back_pressure_reduction_percent for result in results]
     return {
         "filter_count": len(results),
-        "passed_count": sum(result.qc_pass for result in results),
-        # A round that ended in a rework is never released.
-        "first_round_passed_count": sum(
-            row.number == 1 and row.released_at is not None and row.qc_pass for row in rows
-        ),
+        "passed_count": sum(bool(qc_round.qc_pass) for qc_round in last_rounds),
+        "first_round_passed_count": first_round_passes.count(),
         "cleaned_count": len(reductions) - reductions.count(None),
         "reduction_percent_sum": float(sum(filter(None, reductions))),
-        "failure_reasons": sorted(filter(None, (result.failure_reason for result in results))),
+        "failure_reasons": sorted(
+            qc_round.failure_reason for qc_round in last_rounds if qc_round.failure_reason
+        ),
     }

@@ -1,36 +1,20 @@
-import csv
 from codecs import BOM_UTF8
 from datetime import datetime
-from io import BytesIO, StringIO
+from io import BytesIO
 
 import pytest
-from asgiref.sync import async_to_sync
 from openpyxl import load_workbook
 from openpyxl.utils.escape import unescape
 
 from sootline.accounts.tests.factories import OemUserFactory
 from sootline.analytics.selectors import history_rows
+from sootline.analytics.tests.api import download_history, read_csv
 from sootline.analytics.tests.scenarios import NOT_CLEANED, build_values
 from sootline.analytics.views import exports
 from sootline.core.tests.assertions import assert_error
 
 HINDI_NAME = 'मालवा "परिवहन", इंदौर'
 FORMULAS = ["=SUM(A1)", "+1+1", "-1+1", "@SUM(A1)"]
-
-
-def download_history(client, extension, **query):
-    response = client.get(f"/api/exports/history.{extension}", query)
-    assert response.status_code == 200
-
-    async def read_content():
-        return b"".join([chunk async for chunk in response.streaming_content])
-
-    return async_to_sync(read_content)()
-
-
-def read_csv(client, **query):
-    text = download_history(client, "csv", **query).decode("utf-8-sig")
-    return list(csv.DictReader(StringIO(text, newline="")))
 
 
 def read_xlsx(client, **query):

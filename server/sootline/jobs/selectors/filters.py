@@ -1,4 +1,5 @@
 from collections import defaultdict
+from decimal import Decimal
 from typing import Any
 
 from django.db.models import F
@@ -13,6 +14,7 @@ from sootline.jobs.models import (
     Job,
     QcRound,
 )
+from sootline.jobs.reduction import compute_reduction
 from sootline.jobs.selectors.scope import is_result_visible
 from sootline.jobs.selectors.serials import describe_serial_usage, get_serial_usages
 
@@ -31,13 +33,24 @@ def can_edit_qc(*, job: Job, actor: User) -> bool:
     return actor.role in STAFF_ROLES and job.status in QC_STATUSES
 
 
+def format_measurement(value: Decimal | None) -> str | None:
+    return None if value is None else str(value)
+
+
+def describe_reduction(rounds: list[QcRound]) -> dict[str, Any]:
+    reduction = compute_reduction(rounds)
+    return {
+        "initial_back_pressure_kpa": format_measurement(reduction.initial_back_pressure_kpa),
+        "initial_weight_kg": format_measurement(reduction.initial_weight_kg),
+        "back_pressure_reduction_percent": reduction.back_pressure_percent,
+        "mass_removed_grams": reduction.mass_removed_grams,
+    }
+
+
 def describe_round(qc_round: QcRound) -> dict[str, Any]:
-    measurements = {field: getattr(qc_round, field) for field in MEASUREMENT_FIELDS}
     return {
         "round_number": qc_round.number,
-        **{field: value and str(value) for field, value in measurements.items()},
-        "back_pressure_reduction_percent": qc_round.back_pressure_reduction_percent,
-        "mass_removed_grams": qc_round.mass_removed_grams,
+        **{field: format_measurement(getattr(qc_round, field)) for field in MEASUREMENT_FIELDS},
         "cleaning_method": qc_round.cleaning_method,
         "qc_pass": qc_round.qc_pass,
         "failure_reason": qc_round.failure_reason,
@@ -65,6 +78,8 @@ def describe_filters(*, job: Job, rounds: list[QcRound], actor: User) -> list[di
             row for row in filter_rounds if is_result_visible(result=row, actor=actor)
         ]
         *earlier_rounds, latest_round = visible_rounds or [QcRound()]
+        # A round that is hidden from an OEM can still hold the values at arrival.
+        measured_rounds = filter_rounds[: latest_round.number] if visible_rounds else [latest_round]
         descriptions.append(
             {
                 "id": job_filter.id,
@@ -73,6 +88,7 @@ def describe_filters(*, job: Job, rounds: list[QcRound], actor: User) -> list[di
                 "version": job_filter.version,
                 "is_editable": can_edit_qc(job=job, actor=actor) and not latest_round.finished_at,
                 **describe_round(latest_round),
+                **describe_reduction(measured_rounds),
                 "earlier_rounds": [describe_round(qc_round) for qc_round in earlier_rounds],
                 **describe_serial_usage(usages.get(job_filter.serial)),
             }

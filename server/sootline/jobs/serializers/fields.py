@@ -28,13 +28,14 @@ class WholeNumberField(serializers.IntegerField):
 class MeasurementField(serializers.DecimalField):
     """An optional value in kPa or kg, above zero. A comma is a decimal separator."""
 
-    def __init__(self) -> None:
+    def __init__(self, **kwargs: Any) -> None:
         super().__init__(
             max_digits=7,
             decimal_places=3,
             min_value=Decimal("0.001"),
             allow_null=True,
             required=False,
+            **kwargs,
         )
 
     def to_internal_value(self, data: Any) -> Decimal:

@@ -39,8 +39,6 @@ class QcRoundSerializer(serializers.Serializer[Any]):
     back_pressure_after_kpa = MeasurementField()
     weight_before_kg = MeasurementField()
     weight_after_kg = MeasurementField()
-    back_pressure_reduction_percent = serializers.FloatField(allow_null=True)
-    mass_removed_grams = serializers.IntegerField(allow_null=True)
     cleaning_method = serializers.ChoiceField(CleaningMethod.choices, allow_null=True)
     qc_pass = serializers.BooleanField(allow_null=True)
     failure_reason = serializers.ChoiceField(FailureReason.choices, allow_null=True)
@@ -78,6 +76,14 @@ class JobFilterSerializer(QcRoundSerializer):
     type = serializers.ChoiceField(FilterType.choices)
     version = serializers.IntegerField()
     is_editable = serializers.BooleanField()
+    initial_back_pressure_kpa = MeasurementField(help_text="The first before value of any round.")
+    initial_weight_kg = MeasurementField(help_text="The first before value of any round.")
+    back_pressure_reduction_percent = serializers.FloatField(
+        allow_null=True, help_text="From `initial_back_pressure_kpa` to `back_pressure_after_kpa`."
+    )
+    mass_removed_grams = serializers.IntegerField(
+        allow_null=True, help_text="From `initial_weight_kg` to `weight_after_kg`."
+    )
     earlier_rounds = QcRoundSerializer(many=True)
     other_open_job = OtherOpenJobSerializer(
         allow_null=True, help_text="Another open job with this serial. Set until acceptance."

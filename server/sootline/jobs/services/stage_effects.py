@@ -24,7 +24,7 @@ def apply_transition(
     filter_ids: Collection[UUID] = (),
 ) -> StageEvent:
     now = timezone.now()
-    former_centre_id = job.centre_id
+    former_centre = job.centre
     previous_event = job.events.latest("sequence")
     event = StageEvent.objects.create(
         job=job,
@@ -62,11 +62,11 @@ def apply_transition(
         case _, JobStatus.CLOSED:
             job.closed_at = now
 
-    if former_centre_id and centre:
+    if former_centre and centre:
         Transfer.objects.create(
             job=job,
             event=event,
-            from_centre_id=former_centre_id,
+            from_centre=former_centre,
             to_centre=centre,
             reason=note,
             occurred_at=now,
@@ -79,7 +79,7 @@ def apply_transition(
     notify_job_transition(
         job=job,
         event=event,
-        former_centre_id=former_centre_id,
+        former_centre_id=former_centre.id if former_centre else None,
         failed_serials=failed_serials,
     )
     return event
