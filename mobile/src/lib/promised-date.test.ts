@@ -5,7 +5,7 @@ import { formatDay, listUpcomingDays } from './promised-date';
 const JUST_AFTER_MIDNIGHT_IN_INDIA = new Date('2027-01-30T18:31:00Z');
 
 test('a date is formatted with its weekday', () => {
-  expect(formatDay('2027-01-14')).toBe('Thu, 14 Jan');
+  expect(formatDay('2027-01-14')).toBe('Thu, 14\u00a0Jan');
 });
 
 test('a date becomes overdue at midnight in India', () => {

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 /** Format the ISO date "2027-01-14" as "Thu, 14 Jan". */
 export function formatDay(isoDate: string): string {
-  return format(parseISO(isoDate), 'EEE, d MMM');
+  return format(parseISO(isoDate), 'EEE, d\u00a0MMM');
 }
 
 /** Return `dayCount` consecutive ISO dates, starting with today in India. */

@@ -1,7 +1,8 @@
 import type { JobFilter } from '@sootline/api-client';
 
-import { formatNumber } from '@/lib/format';
 import { i18n } from '@/localization';
+
+import { formatNumber } from './format';
 
 export function getVerdictLabel(filter: Pick<JobFilter, 'qc_pass' | 'is_not_cleaned'>): string {
   if (filter.is_not_cleaned) return i18n.t('job:verdict.notCleaned');

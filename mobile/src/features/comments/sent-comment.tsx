@@ -1,5 +1,4 @@
 import type { Comment, Role } from '@sootline/api-client';
-import { format } from 'date-fns/format';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Chip, RemoteImage, Row, Text, Touchable } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
+import { formatTime } from '@/lib/format';
 import { getPhotoViewerHref } from '@/lib/job-images';
 import { radii, spacing, type Tone } from '@/theme';
 
@@ -36,7 +36,7 @@ export function SentComment({ jobId, comment, hasAuthorLine }: SentCommentProps)
   const isOwn = useCurrentUser().id === comment.author_id;
   const party = PARTIES[comment.author_role];
   const { images } = comment;
-  const time = format(comment.created_at, 'h:mm aaa');
+  const time = formatTime(comment.created_at);
 
   const header = (
     <>

@@ -1,22 +1,10 @@
-import type { JobDetail, JobStatus, PromisedDateChange, StageEvent } from '@sootline/api-client';
+import type { JobDetail, PromisedDateChange, StageEvent } from '@sootline/api-client';
 
 import { formatTimestamp, joinDetails } from '@/lib/format';
 import { formatDay } from '@/lib/promised-date';
 import { i18n } from '@/localization';
 
 import { describeShipment } from './shipment';
-
-const STAGE_ORDER: JobStatus[] = [
-  'Submitted',
-  'Approved',
-  'CentreSelected',
-  'Accepted',
-  'Logistics',
-  'Processing',
-  'QualityCheck',
-  'Delivery',
-  'Delivered',
-];
 
 const EXPLAINED_ACTIONS: StageEvent['action'][] = [
   'reject',
@@ -27,13 +15,6 @@ const EXPLAINED_ACTIONS: StageEvent['action'][] = [
   'dispute',
   'decline_dispute',
 ];
-
-/** Return the stages up to Delivered that a job in `status` has yet to enter. */
-export function getUpcomingStages(status: JobStatus): JobStatus[] {
-  if (status === 'Disputed') return STAGE_ORDER.slice(STAGE_ORDER.indexOf('Processing'));
-  const index = STAGE_ORDER.indexOf(status);
-  return index === -1 ? [] : STAGE_ORDER.slice(index + 1);
-}
 
 export function getEventTitle(job: JobDetail, event: StageEvent): string {
   const transfer = job.transfers.find(({ event_id }) => event_id === event.id);

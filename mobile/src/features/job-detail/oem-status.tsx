@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { StageProgress } from '@/components/stage-progress';
 import { Card, Chip, Column, Divider, Row, Text } from '@/components/ui';
+import { listUpcomingStages } from '@/lib/job-stages';
 import { formatDay } from '@/lib/promised-date';
 
 import { CommentsButton } from './comments-button';
 import { ContactRow } from './contact-row';
-import { getUpcomingStages } from './job-events';
 
 function Headline({ title, message }: { title: string; message: string }) {
   return (
@@ -39,7 +39,7 @@ export function CentreContactRow({ job }: { job: JobDetail }): ReactNode {
 function ExpectedDate({ job }: { job: JobDetail }) {
   const { t } = useTranslation('job-detail');
   // A dispute keeps the date of the finished round until the next round starts.
-  const isAwaited = job.status !== 'Disputed' && getUpcomingStages(job.status).length > 0;
+  const isAwaited = job.status !== 'Disputed' && listUpcomingStages(job.status).length > 0;
   if (!job.promised_date || !isAwaited) return null;
   const day = formatDay(job.promised_date);
   const count = Math.max(1, countOverdueDays(job.promised_date));

@@ -11,9 +11,10 @@ import { Button, Card } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatTimestamp, joinDetails } from '@/lib/format';
 import { getEventImages } from '@/lib/job-images';
+import { listUpcomingStages } from '@/lib/job-stages';
 import { spacing } from '@/theme';
 
-import { getEventTitle, getTimelineDetails, getUpcomingStages } from './job-events';
+import { getEventTitle, getTimelineDetails } from './job-events';
 
 function getLatestStepState(status: JobStatus): StepState {
   if (status === 'Rejected' || status === 'Cancelled') return 'stopped';
@@ -22,7 +23,7 @@ function getLatestStepState(status: JobStatus): StepState {
 
 export function StageTimeline({ job }: { job: JobDetail }): ReactNode {
   const { t } = useTranslation(['job-detail', 'common']);
-  const upcomingStages = getUpcomingStages(job.status);
+  const upcomingStages = listUpcomingStages(job.status);
   const latestEvent = job.events.at(-1);
   // Only an event that arrives while the timeline is shown fades in.
   const [initialEventCount] = useState(job.events.length);

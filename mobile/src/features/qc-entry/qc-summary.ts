@@ -42,7 +42,7 @@ export function listSummaryRows(typedInput: QcInput): QcSummaryRow[] {
       (['before', 'after'] as const).map((side) => {
         const text = input[measurement[`${side}Field`]].trim();
         const unit = t(`unit.${getUnit(measurement, input.pressureUnit)}`);
-        return { label: t(`${measurement.name}.${side}`), text: text && `${text} ${unit}` };
+        return { label: t(`${measurement.name}.${side}`), text: text && `${text}\u00a0${unit}` };
       }),
     ),
     {

@@ -38,7 +38,7 @@ export const qcEntry = {
   },
   earlierRounds: {
     title: 'Earlier rounds',
-    change: '{{title}} {{before}} → {{after}} {{unit}}',
+    change: '{{title}} {{before}} → {{after}}\u00a0{{unit}}',
     unfinished: 'No result',
   },
   result: {
@@ -70,7 +70,7 @@ export const qcEntry = {
   },
   increase: {
     title: 'Higher after cleaning?',
-    line: '{{title}} went up from {{before}} to {{after}} {{unit}}.',
+    line: '{{title}} went up from {{before}} to {{after}}\u00a0{{unit}}.',
     advice: 'Check that before and after are not swapped.',
     confirm: 'Save these values',
     cancel: 'Check again',

@@ -38,7 +38,7 @@ export const qcEntry = {
   },
   earlierRounds: {
     title: 'पिछले राउंड',
-    change: '{{title}} {{before}} से {{after}} {{unit}}',
+    change: '{{title}} {{before}} से {{after}}\u00a0{{unit}}',
     unfinished: 'कोई नतीजा नहीं',
   },
   result: {
@@ -69,7 +69,7 @@ export const qcEntry = {
   },
   increase: {
     title: 'सफ़ाई के बाद रीडिंग बढ़ गई?',
-    line: '{{title}} {{before}} से बढ़कर {{after}} {{unit}} हो गया।',
+    line: '{{title}} {{before}} से बढ़कर {{after}}\u00a0{{unit}} हो गया।',
     advice: 'देख लें कि पहले और बाद की रीडिंग उलटी तो नहीं भर दीं।',
     confirm: 'यही रीडिंग सेव करें',
     cancel: 'फिर से देखें',
