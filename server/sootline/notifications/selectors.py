@@ -9,7 +9,12 @@ from rest_framework_simplejwt.tokens import RefreshToken
 from sootline.accounts.models import User
 from sootline.jobs.models import Job
 from sootline.jobs.selectors.scope import get_visible_jobs
-from sootline.notifications.models import Notification, NotificationPreferences, PushDevice
+from sootline.notifications.models import (
+    Notification,
+    NotificationKind,
+    NotificationPreferences,
+    PushDevice,
+)
 
 # A badge shows "99+" from here on, so the cost of counting need not grow with the backlog.
 MAX_UNREAD_COUNT = 100
@@ -30,9 +35,17 @@ def get_visible_notifications(*, actor: User) -> QuerySet[Notification]:
     ).order_by("-created_at")
 
 
+def get_comment_notifications(*, job_id: UUID, actor: User) -> QuerySet[Notification]:
+    notifications = get_visible_notifications(actor=actor)
+    return notifications.filter(job_id=job_id, kind=NotificationKind.JOB_COMMENTED)
+
+
 def count_unread_notifications(*, actor: User) -> int:
-    unread = get_visible_notifications(actor=actor).filter(read_at__isnull=True)
-    return unread[:MAX_UNREAD_COUNT].count()
+    return _count_unread(get_visible_notifications(actor=actor))
+
+
+def count_unread_comments(*, job_id: UUID, actor: User) -> int:
+    return _count_unread(get_comment_notifications(job_id=job_id, actor=actor))
 
 
 def get_preferences(*, user: User) -> NotificationPreferences:
@@ -66,6 +79,10 @@ def list_organisation_recipients(*, organisation_id: UUID) -> list[Recipient]:
 
 def list_recipients_by_id(*, user_ids: Iterable[UUID]) -> list[Recipient]:
     return _list_recipients(Q(id__in=user_ids))
+
+
+def _count_unread(notifications: QuerySet[Notification]) -> int:
+    return notifications.filter(read_at__isnull=True)[:MAX_UNREAD_COUNT].count()
 
 
 def _list_recipients(condition: Q) -> list[Recipient]:

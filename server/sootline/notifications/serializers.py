@@ -19,6 +19,7 @@ class NotificationParametersSerializer(serializers.Serializer[Any]):
     vehicle_registration = serializers.CharField(default="")
     organisation_name = serializers.CharField(default="")
     centre_name = serializers.CharField(default="")
+    former_centre_name = serializers.CharField(default="", help_text="The sender of a transfer.")
     reason = serializers.CharField(default="")
     failed_serials = serializers.CharField(default="", help_text="Joined with commas.")
     author_name = serializers.CharField(default="")

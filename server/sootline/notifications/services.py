@@ -18,6 +18,7 @@ from sootline.notifications.kinds import KINDS_WITH_REASON, get_event_kind
 from sootline.notifications.models import Notification, NotificationKind, NotificationPreferences
 from sootline.notifications.selectors import (
     Recipient,
+    get_comment_notifications,
     get_visible_notifications,
     list_job_recipients,
     list_organisation_recipients,
@@ -42,11 +43,13 @@ def notify_job_transition(
     `failed_serials` applies to a move to Delivery only.
     """
     kind = NotificationKind.JOB_DELIVERY_WITH_FAILURE if failed_serials else get_event_kind(event)
+    is_transfer = kind == NotificationKind.JOB_TRANSFERRED
     _notify_about_job(
         job=job,
         kind=kind,
         recipients=[row for row in list_job_recipients(job=job) if row.id != event.actor_id],
         parameters={
+            "former_centre_name": event.transfer.from_centre.name if is_transfer else "",
             "reason": event.note if kind in KINDS_WITH_REASON else "",
             "failed_serials": ", ".join(failed_serials),
         },
@@ -96,6 +99,10 @@ def mark_job_notifications_read(*, job_id: UUID, actor: User) -> None:
     """Leave comment notifications unread, since the job's screen does not show the comments."""
     notifications = Notification.objects.filter(recipient=actor, job_id=job_id)
     _mark_read(notifications.exclude(kind=NotificationKind.JOB_COMMENTED), actor)
+
+
+def mark_comment_notifications_read(*, job_id: UUID, actor: User) -> None:
+    _mark_read(get_comment_notifications(job_id=job_id, actor=actor), actor)
 
 
 def update_preferences(*, actor: User, changes: dict[str, bool]) -> NotificationPreferences:

@@ -34,6 +34,17 @@ class NotificationViewSet(ApiViewSet):
     def get_counts(self, request: Request) -> Response:
         return Response({"unread": selectors.count_unread_notifications(actor=get_actor(request))})
 
+    @extend_schema(
+        operation_id="getCommentNotificationCounts",
+        parameters=[JobNotificationsSerializer],
+        responses=NotificationCountsSerializer,
+    )
+    @action(detail=False, url_path="comment-counts")
+    def get_comment_counts(self, request: Request) -> Response:
+        job_id = validate_input(JobNotificationsSerializer, request.query_params)["job_id"]
+        unread_count = selectors.count_unread_comments(job_id=job_id, actor=get_actor(request))
+        return Response({"unread": unread_count})
+
     @extend_schema(operation_id="markNotificationRead", request=None, responses={204: None})
     @action(detail=True, methods=["post"], url_path="read")
     def mark_read(self, request: Request, pk: UUID) -> Response:
@@ -56,6 +67,17 @@ class NotificationViewSet(ApiViewSet):
         """Mark the actor's notifications about `job_id` as read, except those of comments."""
         job_id = validate_input(JobNotificationsSerializer, request.data)["job_id"]
         services.mark_job_notifications_read(job_id=job_id, actor=get_actor(request))
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+    @extend_schema(
+        operation_id="markCommentNotificationsRead",
+        request=JobNotificationsSerializer,
+        responses={204: None},
+    )
+    @action(detail=False, methods=["post"], url_path="read-comments")
+    def mark_comments_read(self, request: Request) -> Response:
+        job_id = validate_input(JobNotificationsSerializer, request.data)["job_id"]
+        services.mark_comment_notifications_read(job_id=job_id, actor=get_actor(request))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

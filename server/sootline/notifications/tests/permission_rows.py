@@ -7,6 +7,8 @@ from sootline.notifications.tests.factories import (
     create_device,
 )
 
+ANY_JOB = {"job_id": str(uuid4())}
+
 
 def build_own_records_row(method, route, status, data=None):
     """A route on which each signed-in user reaches their own records only."""
@@ -19,7 +21,9 @@ ROWS = [
     build_own_records_row("GET", "/api/notifications", 200),
     build_own_records_row("GET", "/api/notifications/counts", 200),
     build_own_records_row("POST", "/api/notifications/read-all", 204),
-    build_own_records_row("POST", "/api/notifications/read-job", 204, {"job_id": str(uuid4())}),
+    build_own_records_row("POST", "/api/notifications/read-job", 204, ANY_JOB),
+    build_own_records_row("GET", "/api/notifications/comment-counts", 200, ANY_JOB),
+    build_own_records_row("POST", "/api/notifications/read-comments", 204, ANY_JOB),
     build_own_records_row("GET", "/api/notification-preferences", 200),
     build_own_records_row("PATCH", "/api/notification-preferences", 200, {}),
     build_own_records_row("POST", "/api/push-devices", 204, build_registration()),

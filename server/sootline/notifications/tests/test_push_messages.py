@@ -35,6 +35,21 @@ def test_promised_date_is_written_in_words(language, expected_body):
 
 
 @pytest.mark.parametrize(
+    ("language", "expected_body"),
+    [
+        ("en", "Transferred from Chakan to Hosur. Kiln is full"),
+        ("hi", "Chakan से Hosur को ट्रांसफ़र हुआ। Kiln is full"),
+    ],
+)
+def test_transfer_names_both_centres(language, expected_body):
+    parameters = {"former_centre_name": "Chakan", "centre_name": "Hosur", "reason": "Kiln is full"}
+
+    body = format_body(NotificationKind.JOB_TRANSFERRED, parameters, language=language)
+
+    assert body == expected_body
+
+
+@pytest.mark.parametrize(
     ("comment_text", "expected_body"),
     [("Use {gate} 2", "Ravi: Use {gate} 2"), ("", "Ravi sent a photo.")],
 )
@@ -52,6 +67,7 @@ def test_message_of_every_kind_fits_a_payload_at_the_input_limits(kind, language
         "vehicle_registration": "क" * 40,
         "organisation_name": "क" * 200,
         "centre_name": "क" * 120,
+        "former_centre_name": "क" * 120,
         "failed_serials": ", ".join(["A" * 30] * 10),
         "author_name": "क" * 120,
         "comment_text": "क" * 2000,

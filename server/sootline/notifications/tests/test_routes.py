@@ -15,6 +15,22 @@ def get_unread_count(client):
     return client.get("/api/notifications/counts").json()["unread"]
 
 
+def get_unread_comment_count(client, job):
+    return client.get("/api/notifications/comment-counts", {"job_id": job.id}).json()["unread"]
+
+
+@pytest.fixture
+def create_commented_job(create_job, technician_client):
+    """Create a job of which the OEM has two status notifications and one of a comment."""
+
+    def create_job_with_comment():
+        job = create_job(JobStatus.ACCEPTED)
+        technician_client.post(f"/api/jobs/{job.id}/comments", {"id": uuid4(), "text": "At 4"})
+        return job
+
+    return create_job_with_comment
+
+
 @pytest.fixture
 def transferred_job(create_job, technician_client, other_centre):
     job = create_job(JobStatus.CENTRE_SELECTED)
@@ -29,7 +45,7 @@ def test_list_has_own_notifications_newest_first(create_job, oem_client):
     assert list_kinds(oem_client) == ["job_logistics", "job_accepted", "job_approved"]
 
 
-def test_row_holds_the_parameters_of_its_text(transferred_job, oem_client, other_centre):
+def test_row_holds_the_parameters_of_its_text(transferred_job, oem_client, centre, other_centre):
     row = oem_client.get("/api/notifications").json()["results"][0]
 
     assert row["job_id"] == str(transferred_job.id)
@@ -38,6 +54,7 @@ def test_row_holds_the_parameters_of_its_text(transferred_job, oem_client, other
         "vehicle_registration": "MH 14 HG 0937",
         "organisation_name": transferred_job.organisation_name,
         "centre_name": other_centre.name,
+        "former_centre_name": centre.name,
         "reason": "Kiln is full",
         **dict.fromkeys(["failed_serials", "author_name", "comment_text", "promised_date"], ""),
     }
@@ -115,13 +132,32 @@ def test_read_job_leaves_other_recipients_unread(create_job, oem_client, technic
     assert (get_unread_count(oem_client), get_unread_count(technician_client)) == (0, 1)
 
 
-def test_read_job_leaves_comments_unread(create_job, oem_client, technician_client):
-    job = create_job(JobStatus.ACCEPTED)
-    technician_client.post(f"/api/jobs/{job.id}/comments", {"id": uuid4(), "text": "Pickup at 4"})
+def test_read_job_leaves_comments_unread(create_commented_job, oem_client):
+    job = create_commented_job()
 
     oem_client.post("/api/notifications/read-job", {"job_id": job.id})
 
     assert get_unread_count(oem_client) == 1
+
+
+def test_comment_count_has_only_that_jobs_comments(create_commented_job, oem_client):
+    job, _ = create_commented_job(), create_commented_job()
+
+    assert get_unread_comment_count(oem_client, job) == 1
+
+
+def test_read_comments_clears_only_that_jobs_count(create_commented_job, oem_client):
+    jobs = [create_commented_job(), create_commented_job()]
+
+    oem_client.post("/api/notifications/read-comments", {"job_id": jobs[0].id})
+
+    assert [get_unread_comment_count(oem_client, job) for job in jobs] == [0, 1]
+
+
+def test_read_comments_leaves_status_notifications_unread(create_commented_job, oem_client):
+    oem_client.post("/api/notifications/read-comments", {"job_id": create_commented_job().id})
+
+    assert get_unread_count(oem_client) == 2
 
 
 def test_every_push_category_is_enabled_by_default(oem_client):
