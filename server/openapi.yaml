@@ -2400,6 +2400,31 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /api/notifications/comment-counts:
+    get:
+      operationId: getCommentNotificationCounts
+      description: A viewset whose records have UUIDs. `serializer_class` is its response
+        serializer.
+      parameters:
+      - in: query
+        name: job_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationCounts'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /api/notifications/counts:
     get:
       operationId: getNotificationCounts
@@ -2425,6 +2450,26 @@ paths:
         serializer.
       tags:
       - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /api/notifications/read-comments:
+    post:
+      operationId: markCommentNotificationsRead
+      description: A viewset whose records have UUIDs. `serializer_class` is its response
+        serializer.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobNotificationsRequest'
+        required: true
       security:
       - jwtAuth: []
       responses:
@@ -5111,6 +5156,10 @@ components:
         centre_name:
           type: string
           default: ''
+        former_centre_name:
+          type: string
+          default: ''
+          description: The sender of a transfer.
         reason:
           type: string
           default: ''
@@ -5134,6 +5183,7 @@ components:
       - vehicle_registration
       - organisation_name
       - centre_name
+      - former_centre_name
       - reason
       - failed_serials
       - author_name
