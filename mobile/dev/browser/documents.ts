@@ -1,6 +1,20 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { type DocumentService, PDF_MIME_TYPE } from '@/services/documents';
+import { PDF_MIME_TYPE } from '@/services/documents';
+import type { CachedFile, DocumentService, FileDescription } from '@/services/documents';
+
+// Unlike a phone's cache, this ends with the page.
+const filesByPath = new Map<string, CachedFile>();
+
+function getPath({ directory = '', name }: FileDescription): string {
+  return `${directory}/${name}`;
+}
+
+function cacheBlob(blob: Blob, description: FileDescription): CachedFile {
+  const file = { ...description, uri: URL.createObjectURL(blob) };
+  filesByPath.set(getPath(description), file);
+  return file;
+}
 
 export const browserDocuments: DocumentService = {
   async pickPdf() {
@@ -10,16 +24,16 @@ export const browserDocuments: DocumentService = {
   },
 
   async cacheBytes(bytes, description) {
-    const blob = new Blob([bytes], { type: description.mimeType });
-    return { ...description, uri: URL.createObjectURL(blob) };
+    return cacheBlob(new Blob([bytes], { type: description.mimeType }), description);
   },
 
   async cacheUrl(url, description) {
     const response = await fetch(url);
     if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}.`);
-    return { ...description, uri: URL.createObjectURL(await response.blob()) };
+    return cacheBlob(await response.blob(), description);
   },
 
-  // Object URLs end with the page, so nothing is stored.
-  async clearCache() {},
+  findCachedFile: (description) => filesByPath.get(getPath(description)) ?? null,
+
+  clearCache: async () => filesByPath.clear(),
 };

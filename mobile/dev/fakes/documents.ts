@@ -1,4 +1,5 @@
-import { type DocumentService, PDF_MIME_TYPE } from '@/services/documents';
+import { PDF_MIME_TYPE } from '@/services/documents';
+import type { DocumentService, FileDescription } from '@/services/documents';
 
 export interface FakeDocuments extends DocumentService {
   /** Content of the PDF that the user picks. Null means that they cancel. */
@@ -7,9 +8,13 @@ export interface FakeDocuments extends DocumentService {
   contentByUri: Map<string, Uint8Array | string>;
 }
 
+function getUri({ directory, name }: FileDescription): string {
+  return directory ? `file:///cache/${directory}/${name}` : `file:///cache/${name}`;
+}
+
 export function createFakeDocuments(): FakeDocuments {
-  function storeContent(name: string, content: Uint8Array | string): string {
-    const uri = `file:///cache/${name}`;
+  function storeContent(description: FileDescription, content: Uint8Array | string): string {
+    const uri = getUri(description);
     documents.contentByUri.set(uri, content);
     return uri;
   }
@@ -25,11 +30,16 @@ export function createFakeDocuments(): FakeDocuments {
     },
 
     async cacheBytes(bytes, description) {
-      return { ...description, uri: storeContent(description.name, bytes) };
+      return { ...description, uri: storeContent(description, bytes) };
     },
 
     async cacheUrl(url, description) {
-      return { ...description, uri: storeContent(description.name, url) };
+      return { ...description, uri: storeContent(description, url) };
+    },
+
+    findCachedFile(description, byteCount) {
+      const uri = getUri(description);
+      return documents.contentByUri.get(uri)?.length === byteCount ? { ...description, uri } : null;
     },
 
     async clearCache() {

@@ -8,7 +8,7 @@ import { createAccountStorage } from '@/services/storage';
 import type { AccountStorage } from '@/services/storage';
 
 import { createQueryClient } from './query-client';
-import { createPersistOptions } from './query-persistence';
+import { createPersistOptions, getCacheScope } from './query-persistence';
 import { SessionStoreContext } from './session-context';
 import type { Session } from './session-store';
 
@@ -29,13 +29,18 @@ export function AccountProvider({
   const [storage] = useState(() => createAccountStorage(services.storage, user.id));
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => createPersistOptions(storage, user));
+  const cacheScope = getCacheScope(user);
 
-  // The stored cache ends with the session. Unsent work has keys of its own, and stays.
+  // Downloads and the stored cache end with the session. Unsent work is stored apart, and stays.
   useEffect(
     () => () => {
-      if (!sessionStore.getState().session) void persistOptions.persister.removeClient();
+      const { session } = sessionStore.getState();
+      if (!session) void persistOptions.persister.removeClient();
+      if (!session || getCacheScope(session.user) !== cacheScope) {
+        void services.documents.clearCache();
+      }
     },
-    [sessionStore, persistOptions],
+    [sessionStore, persistOptions, services, cacheScope],
   );
 
   return (

@@ -53,6 +53,30 @@ describe('cacheUrl', () => {
   });
 });
 
+describe('findCachedFile', () => {
+  const description = { ...REPORT, directory: 'account-1/report-1' };
+
+  beforeEach(() => deviceDocuments.clearCache());
+
+  it('returns a file that was cached', async () => {
+    const file = await deviceDocuments.cacheBytes(Uint8Array.of(1, 2, 3), description);
+
+    expect(deviceDocuments.findCachedFile(description, 3)).toEqual(file);
+  });
+
+  it('ignores a file of the same name in another directory', async () => {
+    await deviceDocuments.cacheBytes(Uint8Array.of(1), { ...REPORT, directory: 'account-2' });
+
+    expect(deviceDocuments.findCachedFile(description, 1)).toBeNull();
+  });
+
+  it('ignores a partly written file', async () => {
+    await deviceDocuments.cacheBytes(Uint8Array.of(1, 2), description);
+
+    expect(deviceDocuments.findCachedFile(description, 3)).toBeNull();
+  });
+});
+
 describe('clearCache', () => {
   it('deletes a cached file', async () => {
     const { uri } = await deviceDocuments.cacheBytes(Uint8Array.of(1), REPORT);

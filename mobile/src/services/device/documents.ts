@@ -2,16 +2,21 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-import { type DocumentService, PDF_MIME_TYPE } from '../documents';
+import { PDF_MIME_TYPE } from '../documents';
+import type { DocumentService, FileDescription } from '../documents';
 
 function getDownloadDirectory(): Directory {
   return new Directory(Paths.cache, 'downloads');
 }
 
-function getDownloadFile(name: string): File {
-  const directory = getDownloadDirectory();
-  directory.create({ idempotent: true });
-  return new File(directory, name);
+function getDownloadFile({ directory, name }: FileDescription): File {
+  return new File(getDownloadDirectory(), directory ? `${directory}/${name}` : name);
+}
+
+function prepareDownloadFile(description: FileDescription): File {
+  const file = getDownloadFile(description);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
 }
 
 export const deviceDocuments: DocumentService = {
@@ -25,15 +30,20 @@ export const deviceDocuments: DocumentService = {
   },
 
   async cacheBytes(bytes, description) {
-    const file = getDownloadFile(description.name);
+    const file = prepareDownloadFile(description);
     file.write(bytes);
     return { ...description, uri: file.uri };
   },
 
   async cacheUrl(url, description) {
-    const destination = getDownloadFile(description.name);
+    const destination = prepareDownloadFile(description);
     const file = await File.downloadFileAsync(url, destination, { idempotent: true });
     return { ...description, uri: file.uri };
+  },
+
+  findCachedFile(description, byteCount) {
+    const file = getDownloadFile(description);
+    return file.exists && file.size === byteCount ? { ...description, uri: file.uri } : null;
   },
 
   async clearCache() {
