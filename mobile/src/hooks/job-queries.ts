@@ -7,7 +7,7 @@ import type {
   JobListQuery,
   JobSummary,
 } from '@sootline/api-client';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type {
   QueryClient,
   UseInfiniteQueryResult,
@@ -16,23 +16,21 @@ import type {
 } from '@tanstack/react-query';
 
 import { useApiClient } from '@/stores/account-context';
+import { storeJob } from '@/stores/job-cache';
 import { jobKeys } from '@/stores/job-keys';
 import { usePollInterval } from '@/stores/live-updates-context';
 
-/** `data` holds the rows of every loaded page. */
+import { usePagedQuery } from './use-paged-query';
+
 export function useJobList(query: JobListQuery): UseInfiniteQueryResult<JobSummary[]> {
   const client = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: jobKeys.getList(query),
-    queryFn: ({ pageParam }) => listJobs(client, { ...query, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next,
-    select: (data) => data.pages.flatMap((page) => page.results),
+    fetchPage: (cursor) => listJobs(client, { ...query, cursor }),
     // Rows stay while a search changes, but never show under another tab.
     placeholderData: (previousData, previousQuery) =>
       previousQuery?.meta?.tab === query.tab ? previousData : undefined,
     meta: { tab: query.tab, isPersisted: !query.search },
-    refetchInterval: usePollInterval(),
   });
 }
 
@@ -68,18 +66,6 @@ export function useJob(jobId: string): UseQueryResult<JobDetail | null> {
 export function refreshJob(queryClient: QueryClient, jobId: string): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: jobKeys.lists });
   return queryClient.invalidateQueries({ queryKey: jobKeys.getDetail(jobId) });
-}
-
-async function storeJob(
-  queryClient: QueryClient,
-  jobId: string,
-  job: JobDetail | null,
-): Promise<void> {
-  const queryKey = jobKeys.getDetail(jobId);
-  // A fetch that started before the write would overwrite its result.
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, job);
-  void queryClient.invalidateQueries({ queryKey: jobKeys.lists });
 }
 
 /** Correct the cache after a failed write: evict the job on 404, refetch it on 409 and 422. */

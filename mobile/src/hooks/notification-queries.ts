@@ -5,8 +5,8 @@ import {
   markJobNotificationsRead,
   markNotificationRead,
 } from '@sootline/api-client';
-import type { Notification } from '@sootline/api-client';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { ApiClient, Notification } from '@sootline/api-client';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
 import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect } from 'react';
@@ -15,16 +15,14 @@ import { useApiClient } from '@/stores/account-context';
 import { usePollInterval } from '@/stores/live-updates-context';
 import { notificationKeys } from '@/stores/notification-keys';
 
-/** `data` holds the rows of every loaded page, newest first. */
+import { usePagedQuery } from './use-paged-query';
+
+/** `data` is newest first. */
 export function useNotificationList(): UseInfiniteQueryResult<Notification[]> {
   const client = useApiClient();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: notificationKeys.list,
-    queryFn: ({ pageParam }) => listNotifications(client, { cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next,
-    select: (data) => data.pages.flatMap((page) => page.results),
-    refetchInterval: usePollInterval(),
+    fetchPage: (cursor) => listNotifications(client, { cursor }),
   });
 }
 
@@ -38,25 +36,26 @@ export function useUnreadCount(): number | undefined {
   }).data?.unread;
 }
 
-export function useMarkAllRead(): UseMutationResult<void, Error, void> {
+function useMarkRead<Variables = void>(
+  sendRequest: (client: ApiClient, variables: Variables) => Promise<void>,
+): UseMutationResult<void, Error, Variables> {
   const client = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => markAllNotificationsRead(client),
+    mutationFn: (variables: Variables) => sendRequest(client, variables),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: notificationKeys.all }),
   });
 }
 
+export function useMarkAllRead(): UseMutationResult<void, Error, void> {
+  return useMarkRead(markAllNotificationsRead);
+}
+
 /** Mark the job's notifications as read while its screen is focused, new arrivals included. */
 export function useMarkJobNotificationsRead(jobId: string): void {
-  const client = useApiClient();
-  const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const unreadCount = useUnreadCount();
-  const { mutate: markRead } = useMutation({
-    mutationFn: (id: string) => markJobNotificationsRead(client, id),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: notificationKeys.all }),
-  });
+  const { mutate: markRead } = useMarkRead(markJobNotificationsRead);
 
   useEffect(() => {
     if (isFocused && unreadCount) markRead(jobId);
@@ -67,13 +66,8 @@ type OpenedNotification = Pick<Notification, 'id' | 'job_id'> & { kind: string }
 
 /** Return a function that opens a notification's subject. Offline, the notification stays unread. */
 export function useOpenNotification(): (notification: OpenedNotification) => void {
-  const client = useApiClient();
-  const queryClient = useQueryClient();
   const router = useRouter();
-  const { mutate: markRead } = useMutation({
-    mutationFn: (id: string) => markNotificationRead(client, id),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: notificationKeys.all }),
-  });
+  const { mutate: markRead } = useMarkRead(markNotificationRead);
 
   return ({ id, job_id: jobId, kind }) => {
     markRead(id);

@@ -1,4 +1,4 @@
-import { connectLiveUpdates } from '@sootline/api-client';
+import { connectLiveUpdates, POLL_INTERVAL_MS } from '@sootline/api-client';
 import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, useState } from 'react';
@@ -9,8 +9,6 @@ import { useServices } from '@/services/services-context';
 
 import { useAccount } from './account-context';
 import { invalidateForEvent } from './live-event-invalidation';
-
-const POLL_INTERVAL_MS = 10_000;
 
 const IsConnectedContext = createContext(false);
 

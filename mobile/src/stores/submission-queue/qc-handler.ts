@@ -4,6 +4,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { areQcValuesEqual } from '@/lib/qc-values';
 
+import { storeJob } from '../job-cache';
 import { jobKeys } from '../job-keys';
 import type { QcDrafts } from '../qc-drafts';
 import { ignoreNotFound, requireResponseId } from './handler-steps';
@@ -57,9 +58,7 @@ export function createQcHandler(
       // Otherwise the next edit offline would start from the old values and version.
       const job = await getJob(client, jobId).catch(ignoreNotFound);
       if (job !== null) requireResponseId(job, jobId);
-      await queryClient.cancelQueries({ queryKey: jobKeys.getDetail(jobId), exact: true });
-      queryClient.setQueryData(jobKeys.getDetail(jobId), job);
-      void queryClient.invalidateQueries({ queryKey: jobKeys.lists });
+      await storeJob(queryClient, jobId, job);
       await drafts.confirmItem(payload.filterId, id, {
         uploadedIds: photos.map((photo) => photo.id),
         removedIds: payload.removedImageIds,
