@@ -7,7 +7,7 @@ import { i18n } from '@/localization';
 import type { PushAdapter, PushMessage } from './push-adapter';
 
 /** The server names this channel in each FCM message. */
-const ANDROID_CHANNEL_ID = 'updates';
+const UPDATES_CHANNEL_ID = 'updates';
 /** app.json's `defaultChannel`, which FCM uses for a message whose own channel does not exist. */
 const MUTED_CHANNEL_ID = 'muted';
 
@@ -30,9 +30,9 @@ async function setMuted(isMuted: boolean): Promise<void> {
       name: i18n.t('updates:androidMutedChannelName'),
       importance: Notifications.AndroidImportance.NONE,
     });
-    await Notifications.deleteNotificationChannelAsync(ANDROID_CHANNEL_ID);
+    await Notifications.deleteNotificationChannelAsync(UPDATES_CHANNEL_ID);
   } else {
-    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    await Notifications.setNotificationChannelAsync(UPDATES_CHANNEL_ID, {
       name: i18n.t('updates:androidChannelName'),
       importance: Notifications.AndroidImportance.HIGH,
     });
