@@ -19,6 +19,7 @@ export function buildNotification(
       organisation_name: 'Deccan Motors Pvt Ltd',
       centre_name: 'Chakan Service Centre',
       reason: '',
+      former_centre_name: '',
       failed_serials: '',
       author_name: '',
       comment_text: '',
