@@ -103,8 +103,9 @@ export function PagedList<Row>({
 
   return (
     <FlashList
-      // FlashList estimates new rows from earlier ones, and renders none if those last measured 0
-      // on a hidden screen. Remounting an emptied list discards that estimate.
+      // FlashList 2.0.2 sizes a new row by a running average. Rows on a hidden screen measure 0, and
+      // rounding can take the average below 0: an emptied list then never renders a row again.
+      // Remounting discards the average. FlashList 2.3.3 clamps it, and needs no key.
       key={hasShownRows && rows?.length === 0 ? 'emptied' : 'default'}
       data={rows}
       keyExtractor={getKey}
