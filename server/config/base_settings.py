@@ -84,6 +84,10 @@ TEMPLATES = [
 ]
 EMAIL_TIMEOUT = 10
 
+# A larger body goes to a temporary file. At Django's 2.5 MB, each photo that is being uploaded
+# would be in memory twice: as the request's body and as its parsed file.
+FILE_UPLOAD_MAX_MEMORY_SIZE = 64 * 1024
+
 AUDITLOG_STORE_JSON_CHANGES = True
 # An entry keeps a centre's or organisation's name as it was, instead of its id.
 AUDITLOG_USE_FK_STRING_REPRESENTATION = True

@@ -25,5 +25,7 @@ def build_s3_storage_settings(env: environ.Env) -> dict[str, Any]:
         "client_config": client_config,
         # A key is its record's UUID, so a retry replaces what an interrupted request left.
         "file_overwrite": True,
+        # A larger object is downloaded to a temporary file. The default has no limit.
+        "max_memory_size": 1024 * 1024,
     }
     return {"default": {"BACKEND": "storages.backends.s3.S3Storage", "OPTIONS": options}}

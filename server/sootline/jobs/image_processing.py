@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from multiprocessing import get_context
 from threading import Lock
+from typing import IO
 
 from PIL import Image, ImageOps
 
@@ -18,7 +19,7 @@ MAX_THUMBNAIL_BYTES = 20_000
 THUMBNAIL_SETTINGS = ((400, 70), (320, 60), (256, 50), (160, 50))
 
 # Each request has its own thread. These keep simultaneous uploads from multiplying the memory.
-small_image_executor = ThreadPoolExecutor(max_workers=1)
+image_executor = ThreadPoolExecutor(max_workers=1)
 large_image_lock = Lock()
 
 
@@ -30,33 +31,34 @@ class ProcessedImage:
     height: int
 
 
-def process_image(content: bytes) -> ProcessedImage:
+def process_image(file: IO[bytes]) -> ProcessedImage:
     """Convert an upload to an upright JPEG of at most 2000 px, without metadata.
 
     The app sends nothing larger than that. A larger image can take hundreds of megabytes to
     decode, so a child process converts it, and the memory returns to the system when it exits.
     """
-    width, height = read_image_size(content)
+    width, height = image_executor.submit(read_image_size, file).result()
     if width * height > MAX_IMAGE_PIXELS or max(width, height) > MAX_IMAGE_SIDE:
         raise Image.DecompressionBombError(f"The image has {width}x{height} pixels.")
     if max(width, height) <= MAX_STORED_SIDE:
-        return small_image_executor.submit(convert_image, content).result()
+        return image_executor.submit(convert_image, file).result()
     with large_image_lock, ProcessPoolExecutor(1, get_context("spawn")) as executor:
-        return executor.submit(convert_image, content).result()
+        file.seek(0)
+        return executor.submit(convert_image, BytesIO(file.read())).result()
 
 
-def read_image_size(content: bytes) -> tuple[int, int]:
-    """Read the header only, without decoding a pixel."""
-    return Image.open(BytesIO(content), formats=ACCEPTED_FORMATS).size
+def read_image_size(file: IO[bytes]) -> tuple[int, int]:
+    """Decode no pixel. Pillow reads a WebP file whole, and only the header of the others."""
+    return Image.open(file, formats=ACCEPTED_FORMATS).size
 
 
-def convert_image(content: bytes) -> ProcessedImage:
-    image = decode_image(content)
+def convert_image(file: IO[bytes]) -> ProcessedImage:
+    image = decode_image(file)
     return ProcessedImage(encode_jpeg(image, JPEG_QUALITY), encode_thumbnail(image), *image.size)
 
 
-def decode_image(content: bytes) -> Image.Image:
-    image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+def decode_image(file: IO[bytes]) -> Image.Image:
+    image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
     image.draft("RGB", (MAX_STORED_SIDE, MAX_STORED_SIDE))
     if image.mode == "I;16":
         # `convert` clips 16-bit grey to white unless it is scaled first.

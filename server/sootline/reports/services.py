@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.core.files.base import ContentFile
 from django.db import transaction
 
 from sootline.accounts.models import User
@@ -23,5 +24,5 @@ def generate_report(*, job_id: UUID, actor: User) -> Report:
     if requirements := [row for row in get_missing_requirements(job=job) if row["filter_id"]]:
         raise MissingRequirementsError(requirements)
     certificate = get_certificate(job=job, revision=get_next_revision(job=job), issuer=actor)
-    content = render_certificate(certificate)
-    return store_report(job=job, content=content, source=ReportSource.GENERATED, actor=actor)
+    file = ContentFile(render_certificate(certificate))
+    return store_report(job=job, file=file, source=ReportSource.GENERATED, actor=actor)

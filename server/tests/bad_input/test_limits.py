@@ -175,6 +175,17 @@ def test_report_of_20_mb(excess, expected, job, technician_client):
     assert get_outcome(technician_client.post(f"/jobs/{job.id}/report", files=files)) == expected
 
 
+def test_ten_simultaneous_downloads_of_a_20_mb_report(job, technician_client):
+    content = encode_pdf().ljust(20 * MEGABYTE, b"\n")
+    path = f"/jobs/{job.id}/report"
+    technician_client.post(path, files={"file": ("report.pdf", content)})
+
+    with ThreadPoolExecutor(10) as executor:
+        responses = executor.map(technician_client.get, [path] * 10)
+
+    assert [response.content == content for response in responses] == [True] * 10
+
+
 @pytest.mark.parametrize(("excess", "expected"), [(0, "accepted"), (1, "413 payload_too_large")])
 def test_json_body_of_1_mb(excess, expected, oem_client, oem_user):
     body = build_submission(oem_user)

@@ -7,10 +7,10 @@ from typing import Any
 from xlsxwriter import Workbook
 
 from sootline.analytics.exports.columns import COLUMNS, CellType, Row
+from sootline.core.streaming import iterate_file_chunks
 
 # A sheet has 1,048,576 rows, and the first holds the headings.
 MAX_XLSX_ROWS = 1_048_575
-CHUNK_SIZE = 256 * 1024
 
 
 class HistorySheet:
@@ -63,6 +63,4 @@ def encode_xlsx(batches: Iterable[list[Row]]) -> Iterator[bytes]:
             # Lets the server stop the export when the client disconnects.
             yield b""
         workbook.close()
-        with path.open("rb") as file:
-            while chunk := file.read(CHUNK_SIZE):
-                yield chunk
+        yield from iterate_file_chunks(path.open("rb"))

@@ -1,17 +1,11 @@
 import csv
 from io import StringIO
 
-from asgiref.sync import async_to_sync
+from sootline.core.tests.downloads import read_download
 
 
 def download_history(client, extension, **query):
-    response = client.get(f"/api/exports/history.{extension}", query)
-    assert response.status_code == 200
-
-    async def read_content():
-        return b"".join([chunk async for chunk in response.streaming_content])
-
-    return async_to_sync(read_content)()
+    return read_download(client.get(f"/api/exports/history.{extension}", query))
 
 
 def read_csv(client, **query):

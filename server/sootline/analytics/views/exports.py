@@ -1,6 +1,5 @@
-from collections.abc import AsyncIterator, Callable, Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 
-from asgiref.sync import sync_to_async
 from django.db.models import QuerySet
 from django.http import StreamingHttpResponse
 from django.utils import timezone
@@ -26,6 +25,7 @@ from sootline.core.errors import UnprocessableError
 from sootline.core.permissions import RolePermission
 from sootline.core.roles import Role
 from sootline.core.serializers import validate_input
+from sootline.core.streaming import build_download_response
 from sootline.jobs.models import Job
 from sootline.jobs.selectors.criteria import filter_jobs
 from sootline.jobs.serializers.lists import JobCriteriaSerializer
@@ -84,7 +84,7 @@ class HistoryCsvView(HistoryView):
     def get(self, request: Request) -> StreamingHttpResponse:
         """Stream one row for each filter of the user's jobs that match."""
         chunks = encode_csv(self.iterate_batches())
-        return build_download_response(chunks, "csv", "text/csv; charset=utf-8")
+        return build_history_response(chunks, "csv", "text/csv; charset=utf-8")
 
 
 class HistoryXlsxView(HistoryView):
@@ -101,7 +101,7 @@ class HistoryXlsxView(HistoryView):
         batches = self.iterate_batches()
         if query:
             batches = record_progress(batches, actor=get_actor(request), **query)
-        return build_download_response(encode_xlsx(batches), "xlsx", XLSX_TYPE)
+        return build_history_response(encode_xlsx(batches), "xlsx", XLSX_TYPE)
 
 
 class ExportProgressView(APIView):
@@ -118,19 +118,8 @@ def estimate_file_size(encode: Encoder, sample: list[Row], row_count: int) -> in
     return empty_size + (sample_size - empty_size) * row_count // max(len(sample), 1)
 
 
-async def iterate_in_thread(chunks: Iterator[bytes]) -> AsyncIterator[bytes]:
-    """Under ASGI, Django would collect a synchronous iterator's chunks before it sent any."""
-    while (chunk := await sync_to_async(lambda: next(chunks, None))()) is not None:
-        yield chunk
-
-
-def build_download_response(
+def build_history_response(
     chunks: Iterator[bytes], extension: str, content_type: str
 ) -> StreamingHttpResponse:
     file_name = f"sootline-history-{timezone.localdate()}.{extension}"
-    headers = {
-        "Content-Type": content_type,
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
-    return StreamingHttpResponse(iterate_in_thread(chunks), headers=headers)
+    return build_download_response(chunks, file_name=file_name, content_type=content_type)

@@ -1,4 +1,3 @@
-from hashlib import sha256
 from uuid import UUID
 
 from django.core.files import File
@@ -29,7 +28,11 @@ from sootline.jobs.services.access import (
     require_status,
 )
 from sootline.jobs.services.quality_check import record_qc_change
-from sootline.jobs.services.uploads import process_uploaded_image, read_upload
+from sootline.jobs.services.uploads import (
+    compute_file_digest,
+    process_uploaded_image,
+    validate_file_size,
+)
 
 UPLOADER_ROLES: dict[str, tuple[Role, ...]] = {
     ImageKind.DISPUTE: (Role.OEM,),
@@ -44,16 +47,16 @@ def upload_intake_image(
 ) -> tuple[JobImage, bool]:
     """Hold an image until `actor` submits or edits the job `job_id`. Return it and `is_created`."""
     lock_uploader(actor)
-    content = read_upload(file=file, max_bytes=MAX_IMAGE_BYTES)
+    validate_file_size(file=file, max_bytes=MAX_IMAGE_BYTES)
     image = JobImage(id=image_id, held_for_job_id=job_id, kind=ImageKind.INTAKE, uploaded_by=actor)
-    if earlier_image := find_repeated_upload(image=image, content=content):
+    if earlier_image := find_repeated_upload(image=image, file=file):
         return earlier_image, False
 
     get_approved_organisation(actor=actor)
     if Job.objects.filter(id=job_id).exists():
         job = get_visible_job(job_id=job_id, actor=actor)
         require_status(job=job, rule=CONTENT_RULE)
-    store_held_image(image=image, content=content)
+    store_held_image(image=image, file=file)
     return image, True
 
 
@@ -69,12 +72,12 @@ def upload_attachment_image(
     if actor.role not in UPLOADER_ROLES[kind]:
         raise ForbiddenError(f"Role {actor.role} cannot upload an image of kind {kind}.")
     lock_uploader(actor)
-    content = read_upload(file=file, max_bytes=MAX_IMAGE_BYTES)
+    validate_file_size(file=file, max_bytes=MAX_IMAGE_BYTES)
     image = JobImage(id=image_id, held_for_job_id=job_id, kind=kind, uploaded_by=actor)
-    if earlier_image := find_repeated_upload(image=image, content=content):
+    if earlier_image := find_repeated_upload(image=image, file=file):
         return earlier_image, False
 
-    store_held_image(image=image, content=content)
+    store_held_image(image=image, file=file)
     return image, True
 
 
@@ -91,16 +94,16 @@ def upload_after_image(
     """Add an image to the filter's open round. Return it and `is_created`."""
     job = lock_job_for_staff(job_id=job_id, actor=actor)
     qc_round = get_round(job=job, filter_id=filter_id, round_number=round_number)
-    content = read_upload(file=file, max_bytes=MAX_IMAGE_BYTES)
+    validate_file_size(file=file, max_bytes=MAX_IMAGE_BYTES)
     image = JobImage(
         id=image_id, job=job, qc_round=qc_round, kind=ImageKind.AFTER, uploaded_by=actor
     )
-    if earlier_image := find_repeated_upload(image=image, content=content):
+    if earlier_image := find_repeated_upload(image=image, file=file):
         return earlier_image, False
 
     require_editable_round(job=job, qc_round=qc_round)
     validate_image_count(image_count=qc_round.images.count(), max_count=MAX_AFTER_IMAGES_PER_ROUND)
-    store_image(image=image, content=content)
+    store_image(image=image, file=file)
     record_qc_change(job=job)
     return image, True
 
@@ -131,14 +134,14 @@ def lock_uploader(actor: User) -> None:
     User.objects.select_for_update(no_key=True).get(id=actor.id)
 
 
-def find_repeated_upload(*, image: JobImage, content: bytes) -> JobImage | None:
+def find_repeated_upload(*, image: JobImage, file: "File[bytes]") -> JobImage | None:
     """Return the stored duplicate of the unsaved `image`. Raise if its id has another use."""
     earlier_image = JobImage.objects.select_related("qc_round").filter(id=image.id).first()
     if earlier_image is None:
         return None
     if earlier_image.uploaded_by_id != image.uploaded_by_id:
         raise NotFoundError
-    is_same_content = earlier_image.upload_digest == sha256(content).hexdigest()
+    is_same_content = earlier_image.upload_digest == compute_file_digest(file)
     if not is_same_content or get_upload_target(earlier_image) != get_upload_target(image):
         raise IdConflictError(f"Image {image.id} exists with other content.")
     return earlier_image
@@ -149,10 +152,10 @@ def get_upload_target(image: JobImage) -> tuple[str, UUID | None, UUID | None]:
     return image.kind, image.job_id or image.held_for_job_id, filter_id
 
 
-def store_held_image(*, image: JobImage, content: bytes) -> None:
+def store_held_image(*, image: JobImage, file: "File[bytes]") -> None:
     held_images = JobImage.objects.filter(uploaded_by=image.uploaded_by, job__isnull=True)
     validate_image_count(image_count=held_images.count(), max_count=MAX_HELD_IMAGES_PER_USER)
-    store_image(image=image, content=content)
+    store_image(image=image, file=file)
 
 
 def validate_image_count(*, image_count: int, max_count: int) -> None:
@@ -164,12 +167,12 @@ def validate_image_count(*, image_count: int, max_count: int) -> None:
         )
 
 
-def store_image(*, image: JobImage, content: bytes) -> None:
-    processed = process_uploaded_image(content)
+def store_image(*, image: JobImage, file: "File[bytes]") -> None:
+    processed = process_uploaded_image(file)
     image.file = ContentFile(processed.content, name=f"{image.id}.jpg")
     image.thumbnail = ContentFile(processed.thumbnail_content, name=f"{image.id}.jpg")
     image.width, image.height = processed.width, processed.height
-    image.upload_digest = sha256(content).hexdigest()
+    image.upload_digest = compute_file_digest(file)
     image.save()
 
 

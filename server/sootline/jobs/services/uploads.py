@@ -1,4 +1,5 @@
 import struct
+from hashlib import sha256
 
 from django.core.files import File
 from PIL import UnidentifiedImageError
@@ -10,17 +11,22 @@ from sootline.jobs.image_processing import ProcessedImage, process_image
 from sootline.jobs.limits import MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE
 
 
-def read_upload(*, file: "File[bytes]", max_bytes: int) -> bytes:
+def validate_file_size(*, file: "File[bytes]", max_bytes: int) -> None:
     if file.size > max_bytes:
         raise FileTooLargeError(size_bytes=file.size, max_bytes=max_bytes)
-    file.seek(0)
-    return file.read()
 
 
-def process_uploaded_image(content: bytes) -> ProcessedImage:
+def compute_file_digest(file: "File[bytes]") -> str:
+    digest = sha256()
+    for chunk in file.chunks():
+        digest.update(chunk)
+    return digest.hexdigest()
+
+
+def process_uploaded_image(file: "File[bytes]") -> ProcessedImage:
     """Call `process_image`, and convert each of Pillow's refusals to a 4xx."""
     try:
-        return process_image(content)
+        return process_image(file)
     except UnidentifiedImageError as error:
         raise InvalidFieldError(
             field="file",

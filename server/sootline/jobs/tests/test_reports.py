@@ -1,6 +1,7 @@
 import pytest
 
 from sootline.core.tests.assertions import assert_error
+from sootline.core.tests.downloads import read_download
 from sootline.jobs.limits import MAX_REPORT_BYTES
 from sootline.jobs.tests.api import advance_job, get_detail, post_report
 from sootline.jobs.tests.files import encode_image, encode_pdf
@@ -15,7 +16,7 @@ def test_oem_downloads_the_latest_revision(ready_job, technician_client, oem_cli
     post_report(technician_client, ready_job, content)
     advance_job(technician_client, ready_job, "Delivery")
 
-    assert download_report(oem_client, ready_job).content == content
+    assert read_download(download_report(oem_client, ready_job)) == content
 
 
 def test_download_is_named_after_the_ticket(create_job, oem_client):
@@ -42,7 +43,7 @@ def test_staff_download_a_replaced_revision(qc_job, technician_client):
     post_report(technician_client, qc_job, first_content)
     post_report(technician_client, qc_job)
 
-    assert download_report(technician_client, qc_job, revision=1).content == first_content
+    assert read_download(download_report(technician_client, qc_job, revision=1)) == first_content
 
 
 def test_detail_describes_the_report(qc_job, technician_client):

@@ -23,7 +23,6 @@ from sootline.jobs.services.images import (
 )
 from sootline.jobs.views.responses import (
     FileContentNegotiation,
-    build_file_response,
     create_image_url_builder,
     get_creation_status,
 )
@@ -83,4 +82,5 @@ class SignedImageView(APIView):
             "Content-Type": "image/jpeg",
             "Cache-Control": f"private, max-age={URL_LIFETIME.total_seconds():.0f}",
         }
-        return build_file_response(get_signed_image_file(token=token), headers)
+        with get_signed_image_file(token=token).open("rb") as file:
+            return HttpResponse(file.read(), headers=headers)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.http import HttpResponse
+from django.http import StreamingHttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -11,6 +11,7 @@ from rest_framework.views import APIView
 
 from sootline.accounts.authentication import get_actor
 from sootline.core.serializers import validate_input
+from sootline.core.streaming import build_download_response, iterate_file_chunks
 from sootline.jobs.selectors.files import (
     build_report_file_name,
     describe_report,
@@ -23,7 +24,7 @@ from sootline.jobs.serializers.files import (
     ReportUploadSerializer,
 )
 from sootline.jobs.services.reports import upload_report
-from sootline.jobs.views.responses import FileContentNegotiation, build_file_response
+from sootline.jobs.views.responses import FileContentNegotiation
 
 
 class JobReportView(APIView):
@@ -35,17 +36,21 @@ class JobReportView(APIView):
         parameters=[ReportQuerySerializer],
         responses={(200, "application/pdf"): OpenApiTypes.BINARY},
     )
-    def get(self, request: Request, job_id: UUID) -> HttpResponse:
+    def get(self, request: Request, job_id: UUID) -> StreamingHttpResponse:
         actor = get_actor(request)
         query = validate_input(ReportQuerySerializer, request.query_params)
         job = get_visible_job(job_id=job_id, actor=actor)
         report = get_visible_report(job=job, actor=actor, **query)
-        headers = {
-            "Content-Type": "application/pdf",
-            "Content-Disposition": f'attachment; filename="{build_report_file_name(report)}"',
-            "Cache-Control": "no-store",
-        }
-        return build_file_response(report.file, headers)
+        file = report.file.open("rb")
+        # S3 storage downloads on first use. A failure here is still in time to become a 503.
+        file.seek(0)
+        response = build_download_response(
+            iterate_file_chunks(file),
+            file_name=build_report_file_name(report),
+            content_type="application/pdf",
+        )
+        response["Content-Length"] = report.size_bytes
+        return response
 
     @extend_schema(
         operation_id="uploadReport",

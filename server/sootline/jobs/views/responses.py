@@ -1,7 +1,5 @@
 from typing import Any
 
-from django.db.models.fields.files import FieldFile
-from django.http import HttpResponse
 from rest_framework import status
 from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.request import Request
@@ -34,9 +32,3 @@ def build_job_response(request: Request, job: Job, *, is_created: bool = False) 
     image_urls = create_image_url_builder(request)
     detail = describe_job(job=job, actor=get_actor(request), image_urls=image_urls)
     return Response(detail, get_creation_status(is_created=is_created))
-
-
-def build_file_response(file: FieldFile, headers: dict[str, str]) -> HttpResponse:
-    # Under ASGI, FileResponse would buffer the whole file too, and warn about it.
-    with file.open("rb"):
-        return HttpResponse(file.read(), headers=headers)

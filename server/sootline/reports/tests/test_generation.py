@@ -12,6 +12,7 @@ from pypdf import PdfReader
 from sootline.accounts.tests.factories import OemUserFactory
 from sootline.analytics.tests.scenarios import NOT_CLEANED, TimedJob, build_values
 from sootline.core.tests.assertions import assert_error, get_errors
+from sootline.core.tests.downloads import read_download
 from sootline.jobs.image_processing import encode_jpeg
 from sootline.jobs.models import JobImage
 from sootline.jobs.services.images import upload_after_image
@@ -47,7 +48,7 @@ def post_generation(client, job):
 
 def generate_pdf(client, job):
     assert post_generation(client, job).status_code == 201
-    return PdfReader(BytesIO(client.get(f"/api/jobs/{job.job.id}/report").content))
+    return PdfReader(BytesIO(read_download(client.get(f"/api/jobs/{job.job.id}/report"))))
 
 
 def generate_text(client, job):
