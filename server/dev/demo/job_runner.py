@@ -32,7 +32,7 @@ PHOTO_VARIANT_COUNT = 5
 KM_PER_DAY = 310
 ENGINE_HOURS_PER_DAY = 8
 # Older jobs get an uploaded report, which is much quicker to make.
-GENERATED_REPORT_MAX_AGE = timedelta(days=30)
+GENERATED_REPORT_MAX_AGE = timedelta(days=6)
 CLEANING_METHODS = (CleaningMethod.THERMAL, CleaningMethod.PNEUMATIC, CleaningMethod.AQUEOUS)
 
 

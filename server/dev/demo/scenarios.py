@@ -1,5 +1,6 @@
 """The demo's jobs: recent ones in every status, and a year of finished ones."""
 
+from collections import deque
 from dataclasses import replace
 from datetime import timedelta
 from itertools import cycle
@@ -21,10 +22,13 @@ from dev.demo.plans import JobPlan, Outcome, Step
 from dev.demo.vehicles import Vehicle, generate_vehicle
 
 MINUTE, HOUR, DAY = timedelta(minutes=1), timedelta(hours=1), timedelta(days=1)
+MONTH = 30 * DAY
 
 FLEET_PATTERN = (DECCAN, NARMADA, DECCAN, KONKAN, DECCAN, MALWA, DECCAN, NARMADA, KONKAN)
-MIN_DAYS_SINCE_CLEANING, MAX_DAYS_SINCE_CLEANING = 6, 188
-CLEANING_INTERVAL_DAYS = 180
+# Finished jobs in each 30 days, latest first. The growth leads up to the number of recent jobs.
+MONTHLY_JOB_COUNTS = (21, 18, 15, 12, 10, 8, 6, 5, 4, 3, 2)
+MIN_HISTORY_AGE = 5 * DAY
+CLEANING_INTERVAL = 140 * DAY
 USUAL_CENTRES = {
     DECCAN: (CHAKAN, CHAKAN, HOSUR),
     NARMADA: (CHAKAN, NAVI_MUMBAI, HOSUR),
@@ -117,19 +121,24 @@ def _build_returning_filter_plans() -> list[JobPlan]:
 
 
 def _build_history_plans(random: Random) -> list[JobPlan]:
-    """Two cleanings of each vehicle, at even steps. The longest ago are due soon or overdue."""
+    """Each job goes to the vehicle that has been due the longest, or else to a new vehicle."""
     history = [
         JobPlan(vehicles.SIGNA_4821, plans.CLOSED, 190 * DAY),
         JobPlan(vehicles.SIGNA_2204, plans.CLOSED, 265 * DAY),
         JobPlan(vehicles.EICHER_0937, plans.CLOSED, 130 * DAY),
         JobPlan(vehicles.JCB_5512, plans.CLOSED, 95 * DAY),
     ]
-    days_since_cleaning = range(MAX_DAYS_SINCE_CLEANING, MIN_DAYS_SINCE_CLEANING, -6)
-    for days_ago, organisation in zip(days_since_cleaning, cycle(FLEET_PATTERN)):
-        vehicle = generate_vehicle(organisation, random)
-        for age in (days_ago, days_ago + CLEANING_INTERVAL_DAYS + random.randint(-2, 2)):
-            centre = random.choice(USUAL_CENTRES[organisation])
-            history.append(JobPlan(vehicle, plans.CLOSED, age * DAY, centre))
+    organisations = cycle(FLEET_PATTERN)
+    last_cleanings: deque[JobPlan] = deque()
+    for age in _list_history_ages():
+        if last_cleanings and last_cleanings[0].time_since_last_step - age >= CLEANING_INTERVAL:
+            vehicle = last_cleanings.popleft().vehicle
+        else:
+            vehicle = generate_vehicle(next(organisations), random)
+        centre = random.choice(USUAL_CENTRES[vehicle.organisation])
+        plan = JobPlan(vehicle, plans.CLOSED, age, centre)
+        last_cleanings.append(plan)
+        history.append(plan)
 
     # A transfer starts at the busy centre, so it cannot also end there.
     indexes = [index for index, plan in enumerate(history) if plan.centre is not NAVI_MUMBAI]
@@ -137,3 +146,13 @@ def _build_history_plans(random: Random) -> list[JobPlan]:
     for index, (steps, outcome) in zip(indexes[4::stride], IRREGULAR_HISTORIES, strict=False):
         history[index] = replace(history[index], steps=steps, first_outcome=outcome)
     return history
+
+
+def _list_history_ages() -> list[timedelta]:
+    """Return the time since each finished job closed, oldest first."""
+    ages = [
+        MIN_HISTORY_AGE + (month_index + job_index / job_count) * MONTH
+        for month_index, job_count in enumerate(MONTHLY_JOB_COUNTS)
+        for job_index in range(job_count)
+    ]
+    return ages[::-1]
