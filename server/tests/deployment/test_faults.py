@@ -182,6 +182,14 @@ def test_decision_made_without_redis_and_the_worker_is_mailed_later(deployment, 
     deployment.mail.wait_for_message(oem.get("/me")["email"])
 
 
+def test_report_download_without_the_storage_returns_503(deployment, users, delivered_job):
+    deployment.store.stop_process(signal.SIGKILL)
+
+    response = users.oem.send_request("GET", f"/jobs/{delivered_job['id']}/report")
+
+    assert_error(response, 503, "storage_unavailable")
+
+
 def test_storage_outage_returns_503_and_loses_no_file(deployment, users):
     stored_image = require_success(ImageUpload.create().send(users.oem))
     upload = ImageUpload.create()
