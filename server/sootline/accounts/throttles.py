@@ -1,13 +1,22 @@
-"""Throttles that count in PostgreSQL, so that they hold while Redis is down."""
+"""Throttles that count in PostgreSQL, so that they hold while Redis is down.
 
+A request is counted before it runs, so simultaneous requests cannot exceed a limit. ThrottledView
+deletes its entry afterwards if its outcome does not count.
+"""
+
+from contextlib import suppress
 from datetime import timedelta
+from functools import cached_property
+from typing import Any
 
-from django.db.models import QuerySet
+from django.db import Error as DatabaseError
+from django.db import connection, transaction
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
+from rest_framework.exceptions import Throttled
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import SimpleRateThrottle
+from rest_framework.throttling import BaseThrottle, SimpleRateThrottle
 from rest_framework.views import APIView
 
 from sootline.accounts.errors import (
@@ -23,8 +32,9 @@ class AddressThrottle(SimpleRateThrottle):
 
     num_requests: int
     duration: int
-    # If set, only requests that fail with one of these errors count; see FailureCountingView.
+    # If set, only these failures count, so that a whole workshop can sign in from one address.
     failure_errors: tuple[type[Exception], ...] = ()
+    entry: ThrottleEntry | None = None
 
     def get_subject(self, request: Request) -> str:
         # A connection through a Unix socket has no address.
@@ -34,28 +44,46 @@ class AddressThrottle(SimpleRateThrottle):
         subject = self.get_subject(request).encode(errors="replace")
         return salted_hmac(str(self.scope), subject, algorithm="sha256").hexdigest()
 
+    def delete_entries(self, request: Request, view: APIView) -> None:
+        ThrottleEntry.objects.filter(key=self.get_cache_key(request, view)).delete()
+
     def allow_request(self, request: Request, view: APIView) -> bool:
         # A request without an e-mail address goes on to its validation error.
         if not self.get_subject(request):
             return True
+        return self.create_entry_within_limit(self.get_cache_key(request, view))
+
+    @transaction.atomic
+    def create_entry_within_limit(self, key: str) -> bool:
+        lock_throttle_key(key)
         now = timezone.now()
-        entries = self.get_entries(request, view).filter(expires_at__gt=now).order_by("-expires_at")
+        entries = ThrottleEntry.objects.filter(key=key, expires_at__gt=now).order_by("-expires_at")
         if blocking_entry := entries[self.num_requests - 1 :].first():
             self.wait_seconds = (blocking_entry.expires_at - now).total_seconds()
             return False
-        if not self.failure_errors:
-            self.record_request(request, view)
+        expires_at = now + timedelta(seconds=self.duration)
+        self.entry = ThrottleEntry.objects.create(key=key, expires_at=expires_at)
         return True
 
     def wait(self) -> float:
         return self.wait_seconds
 
-    def get_entries(self, request: Request, view: APIView) -> QuerySet[ThrottleEntry]:
-        return ThrottleEntry.objects.filter(key=self.get_cache_key(request, view))
+    def record_outcome(self, error: Exception | None) -> None:
+        """Delete the request's entry unless ending with `error` counts against the limit."""
+        if self.failure_errors:
+            is_counted = isinstance(error, self.failure_errors)
+        else:
+            is_counted = not isinstance(error, Throttled)
+        if self.entry and not is_counted:
+            # If the database has failed, the entry stays and the response is still sent.
+            with suppress(DatabaseError):
+                self.entry.delete()
 
-    def record_request(self, request: Request, view: APIView) -> None:
-        expires_at = timezone.now() + timedelta(seconds=self.duration)
-        ThrottleEntry.objects.create(key=self.get_cache_key(request, view), expires_at=expires_at)
+
+def lock_throttle_key(key: str) -> None:
+    """Hold an advisory lock until the transaction ends, since `key` may have no row to lock."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])
 
 
 class AccountThrottle(AddressThrottle):
@@ -68,14 +96,27 @@ class AccountThrottle(AddressThrottle):
         return UserManager.normalize_email(email) if isinstance(email, str) else ""
 
 
-class FailureCountingView(APIView):
-    """Counts failures and not successes, so that a whole workshop can sign in from one address."""
+class ThrottledView(APIView):
+    """Tells the throttles that counted a request how it ended."""
+
+    error: Exception | None = None
+
+    @cached_property
+    def throttles(self) -> list[BaseThrottle]:
+        return super().get_throttles()
+
+    def get_throttles(self) -> list[BaseThrottle]:
+        return self.throttles
 
     def handle_exception(self, exc: Exception) -> Response:
-        for throttle in self.get_throttles():
-            if isinstance(throttle, AddressThrottle) and isinstance(exc, throttle.failure_errors):
-                throttle.record_request(self.request, self)
+        self.error = exc
         return super().handle_exception(exc)
+
+    def finalize_response(self, *args: Any, **kwargs: Any) -> Response:
+        for throttle in self.throttles:
+            if isinstance(throttle, AddressThrottle):
+                throttle.record_outcome(self.error)
+        return super().finalize_response(*args, **kwargs)
 
 
 class RegistrationThrottle(AddressThrottle):

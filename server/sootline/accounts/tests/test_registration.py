@@ -4,7 +4,6 @@ from rest_framework.test import APIClient
 from sootline.accounts.models import Organisation
 from sootline.accounts.tests.clients import create_bearer_client
 from sootline.accounts.tests.factories import OrganisationFactory, build_registration
-from sootline.accounts.throttles import RegistrationThrottle
 from sootline.core.tests.assertions import assert_error
 from sootline.core.tests.concurrency import run_concurrently
 
@@ -102,8 +101,8 @@ def test_simultaneous_registrations_of_one_email_create_one_organisation():
     assert Organisation.objects.count() == 1
 
 
-def test_registration_is_throttled_by_address(monkeypatch):
-    monkeypatch.setitem(RegistrationThrottle.THROTTLE_RATES, "registration", "1/hour")
+def test_registration_is_throttled_by_address(set_throttle_rate):
+    set_throttle_rate("registration", "1/hour")
     post_registration()
 
     assert_error(post_registration(email="second@example.com"), 429, "throttled")

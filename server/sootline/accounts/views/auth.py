@@ -15,12 +15,12 @@ from sootline.accounts.serializers.auth import (
     TokenPairSerializer,
 )
 from sootline.accounts.services import deletion, organisations, sessions
-from sootline.accounts.throttles import SIGN_IN_THROTTLES, FailureCountingView, RegistrationThrottle
+from sootline.accounts.throttles import SIGN_IN_THROTTLES, RegistrationThrottle, ThrottledView
 from sootline.accounts.tokens import create_session
 from sootline.core.serializers import validate_input
 
 
-class AuthViewSet(FailureCountingView, ViewSet):
+class AuthViewSet(ThrottledView, ViewSet):
     authentication_classes = []
     permission_classes = []
 

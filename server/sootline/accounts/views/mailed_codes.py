@@ -20,12 +20,12 @@ from sootline.accounts.throttles import (
     CODE_THROTTLES,
     RESET_REQUEST_THROTTLES,
     FailedSignInAccountThrottle,
-    FailureCountingView,
+    ThrottledView,
 )
 from sootline.core.serializers import validate_input
 
 
-class MailedCodeViewSet(FailureCountingView, ViewSet):
+class MailedCodeViewSet(ThrottledView, ViewSet):
     authentication_classes = []
     permission_classes = []
     throttle_classes = CODE_THROTTLES
@@ -54,7 +54,7 @@ class MailedCodeViewSet(FailureCountingView, ViewSet):
         """Replace the password, revoke every session and sign in."""
         tokens = passwords.reset_password(**validate_input(PasswordResetSerializer, request.data))
         # The guesses that led to the reset must not block the new password.
-        FailedSignInAccountThrottle().get_entries(request, self).delete()
+        FailedSignInAccountThrottle().delete_entries(request, self)
         return Response(tokens)
 
     @extend_schema(

@@ -13,7 +13,7 @@ from sootline.accounts.serializers.users import MeSerializer, ProfileSerializer
 from sootline.accounts.services.deletion import delete_account
 from sootline.accounts.services.passwords import change_own_password
 from sootline.accounts.services.users import update_profile
-from sootline.accounts.throttles import FailedSignInAccountThrottle, FailureCountingView
+from sootline.accounts.throttles import FailedSignInAccountThrottle, ThrottledView
 from sootline.core.audit import AuditedView
 from sootline.core.permissions import IsOem
 from sootline.core.serializers import validate_input
@@ -30,7 +30,7 @@ class MeView(AuditedView):
         return Response(MeSerializer(update_profile(user=get_actor(request), changes=changes)).data)
 
 
-class PasswordChangeView(FailureCountingView, AuditedView):
+class PasswordChangeView(ThrottledView, AuditedView):
     throttle_classes = [FailedSignInAccountThrottle]
 
     @extend_schema(
@@ -48,7 +48,7 @@ class PasswordChangeView(FailureCountingView, AuditedView):
         )
 
 
-class AccountDeletionView(FailureCountingView, AuditedView):
+class AccountDeletionView(ThrottledView, AuditedView):
     permission_classes = [IsOem]
     throttle_classes = [FailedSignInAccountThrottle]
 
