@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser/text-input.css';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';

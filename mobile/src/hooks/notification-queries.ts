@@ -1,7 +1,9 @@
 import {
+  getCommentNotificationCounts,
   getNotificationCounts,
   listNotifications,
   markAllNotificationsRead,
+  markCommentNotificationsRead,
   markJobNotificationsRead,
   markNotificationRead,
 } from '@sootline/api-client';
@@ -60,6 +62,28 @@ export function useMarkJobNotificationsRead(jobId: string): void {
   useEffect(() => {
     if (isFocused && unreadCount) markRead(jobId);
   }, [isFocused, unreadCount, jobId, markRead]);
+}
+
+/** A comment is unread while the user's notification of it is. */
+export function useUnreadCommentCount(jobId: string): number {
+  const client = useApiClient();
+  const { data } = useQuery({
+    queryKey: notificationKeys.getCommentCounts(jobId),
+    queryFn: () => getCommentNotificationCounts(client, jobId),
+    refetchInterval: usePollInterval(),
+  });
+  return data?.unread ?? 0;
+}
+
+/** Mark the job's comments as read while the focused screen shows them, new arrivals included. */
+export function useMarkCommentsRead(jobId: string, { areShown }: { areShown: boolean }): void {
+  const isFocused = useIsFocused();
+  const unreadCount = useUnreadCommentCount(jobId);
+  const { mutate: markRead } = useMarkRead(markCommentNotificationsRead);
+
+  useEffect(() => {
+    if (isFocused && areShown && unreadCount > 0) markRead(jobId);
+  }, [isFocused, areShown, unreadCount, jobId, markRead]);
 }
 
 type OpenedNotification = Pick<Notification, 'id' | 'job_id'> & { kind: string };

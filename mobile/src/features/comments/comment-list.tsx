@@ -44,7 +44,7 @@ export function CommentList(props: CommentListProps): ReactNode {
     if (lastQueuedId) listRef.current?.scrollToOffset({ offset: 0 });
   }, [lastQueuedId]);
 
-  function formatDay(timestamp: string) {
+  function formatDayHeading(timestamp: string) {
     if (isToday(timestamp)) return t('time.today');
     return isYesterday(timestamp) ? t('time.yesterday') : formatDate(timestamp);
   }
@@ -57,7 +57,7 @@ export function CommentList(props: CommentListProps): ReactNode {
         {isFirstOfDay && (
           <View style={styles.day}>
             <Text variant="caption" color="textSecondary" role="heading">
-              {formatDay(comment.created_at)}
+              {formatDayHeading(comment.created_at)}
             </Text>
           </View>
         )}

@@ -78,12 +78,58 @@ describe('the list', () => {
     expect(await screen.findByText('The first comment')).toBeVisible();
   });
 
+  it('says offline that comments which never loaded are not on the phone', async () => {
+    const { services } = await renderJob('oem', buildCentreJob({ status: 'Processing' }));
+    await screen.findByText('Timeline');
+    act(() => services.network.setOnline(false));
+
+    pressButton('Comments');
+
+    expect(await screen.findByText('These comments are not on your phone')).toBeVisible();
+  });
+
   it('opens a photo in the viewer', async () => {
     await openComments([buildComment({ images: [buildJobImage({ kind: 'comment' })] })]);
 
     fireEvent.press(await screen.findByRole('button', { name: 'Comment photo 1 of 1' }));
 
     expect(await screen.findByRole('button', { name: 'Save to device' })).toBeVisible();
+  });
+});
+
+describe('unread comments', () => {
+  const READ_ROUTE = 'POST /notifications/read-comments';
+
+  async function openJobWithUnreadComment() {
+    const api = createInMemoryApi();
+    api.stubResponse(LIST_ROUTE, () => ({ results: [buildComment()], next: null }));
+    api.stubResponse(READ_ROUTE, () => null);
+    api.stubResponse('GET /notifications/comment-counts', () => ({
+      unread: api.listRequests(READ_ROUTE).length === 0 ? 1 : 0,
+    }));
+    await renderJob('oem', buildCentreJob({ status: 'Processing', comment_count: 1 }), { api });
+    await screen.findByRole('button', { name: 'Comments, 1 unread' });
+    return api;
+  }
+
+  it('are read once the list has shown them', async () => {
+    await openJobWithUnreadComment();
+    pressButton('Comments, 1 unread');
+    await screen.findByText('The filters are packed.');
+
+    pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Comments, 1' })).toBeVisible();
+  });
+
+  it('stay unread when the list does not load', async () => {
+    const api = await openJobWithUnreadComment();
+    api.stubError(LIST_ROUTE, 500, 'error');
+
+    pressButton('Comments, 1 unread');
+
+    await screen.findByText('Could not load the comments');
+    expect(api.listRequests(READ_ROUTE)).toEqual([]);
   });
 });
 
@@ -158,6 +204,19 @@ describe('a queued comment', () => {
     pressButton('Retry');
 
     expect(await screen.findByText('Imran Shaikh')).toBeVisible();
+  });
+
+  it('cannot be retried once the job is unavailable', async () => {
+    const { api, services, job } = await openComments();
+    api.stubError(CREATE_ROUTE, 404, 'not_found');
+    sendText('When can we collect?');
+    await screen.findByText(/^Not sent\./);
+    api.jobs.length = 0;
+
+    act(() => services.socketServer.sendEvent({ type: 'job.changed', job_id: job.id }));
+
+    await screen.findByText(/no more comments can be sent/);
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
   it('can be discarded offline, with its photo', async () => {

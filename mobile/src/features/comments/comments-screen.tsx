@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { JobUnavailableState } from '@/components/job-unavailable-state';
-import { EmptyState, FailedState, Notice, Screen, SkeletonCards, useGoBack } from '@/components/ui';
+import { EmptyState, FailedState, Notice, Screen, useGoBack } from '@/components/ui';
 import { useComments } from '@/hooks/comment-queries';
 import { useJob } from '@/hooks/job-queries';
+import { useMarkCommentsRead } from '@/hooks/notification-queries';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getJobSubtitle } from '@/lib/job-text';
 import { getErrorMessage } from '@/localization';
@@ -15,6 +16,7 @@ import { componentStyles } from '@/theme';
 
 import { CommentComposer } from './comment-composer';
 import { CommentList } from './comment-list';
+import { CommentSkeleton } from './comment-skeleton';
 
 export function CommentsScreen(): ReactNode {
   const { t } = useTranslation(['comments', 'common']);
@@ -30,6 +32,7 @@ export function CommentsScreen(): ReactNode {
     (item) => item.jobId === jobId && !comments.some(({ id }) => id === item.id),
   );
   const isEmpty = comments.length + queuedComments.length === 0;
+  useMarkCommentsRead(jobId, { areShown: query.isSuccess && !query.isFetching });
 
   function refetchAll() {
     void refetchJob();
@@ -38,10 +41,15 @@ export function CommentsScreen(): ReactNode {
 
   function renderPlaceholder() {
     if (isJobUnavailable) return <JobUnavailableState />;
+    if (!query.data && !isOnline) {
+      return (
+        <EmptyState icon="offline" title={t('offline.title')} message={t('offline.message')} />
+      );
+    }
     if (query.isLoadingError) {
       return <FailedState title={t('loadFailed')} error={query.error} onRetry={refetchAll} />;
     }
-    if (query.isPending) return <SkeletonCards />;
+    if (query.isPending) return <CommentSkeleton />;
     return <EmptyState icon="message" title={t('empty.title')} message={t('empty.message')} />;
   }
 

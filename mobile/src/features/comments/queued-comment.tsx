@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { QueuedPhotoTiles } from '@/components/queued-photo-tiles';
 import { Button, ConfirmDialog, Row, showToast, Text } from '@/components/ui';
+import { useJob } from '@/hooks/job-queries';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorCodeMessage } from '@/localization';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
@@ -23,7 +24,8 @@ export function QueuedComment({ item }: { item: QueueItem<'comment'> }): ReactNo
   const [isConfirming, setIsConfirming] = useState(false);
   const refusalCode = item.refusal?.[0]?.code;
   const hasFailed = hasQueueFailed || refusalCode !== undefined;
-  const canRetry = isOnline && hasFailed;
+  const isJobUnavailable = useJob(item.jobId).data === null;
+  const canRetry = isOnline && hasFailed && !isJobUnavailable;
 
   const discard = useMutation({
     mutationFn: () => discardComment(item.id),

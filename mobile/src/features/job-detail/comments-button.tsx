@@ -5,26 +5,36 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
+import { useUnreadCommentCount } from '@/hooks/notification-queries';
 import { formatBadgeCount } from '@/lib/format';
 import { colors, radii, spacing } from '@/theme';
 
+/** Its badge counts the unread comments or, when there are none, all comments. */
 export function CommentsButton({ job }: { job: JobDetail }): ReactNode {
-  const { t } = useTranslation('job-detail');
+  const { t } = useTranslation('job-detail', { keyPrefix: 'comments' });
   const router = useRouter();
-  const count = job.comment_count;
+  const unreadCount = useUnreadCommentCount(job.id);
+  const hasUnread = unreadCount > 0;
+  const count = hasUnread ? unreadCount : job.comment_count;
+  const countText = formatBadgeCount(count);
 
   return (
     <View>
       <IconButton
         icon="message"
         color="contact"
-        label={count > 0 ? t('comments.openWithCount', { count }) : t('comments.open')}
+        label={count > 0 ? t(hasUnread ? 'openWithUnread' : 'openWithCount', { count }) : t('open')}
         onPress={() => router.push(`/jobs/${job.id}/comments`)}
       />
       {count > 0 && (
-        <View aria-hidden style={styles.badge}>
-          <Text variant="badge" color="onPrimary" maxFontSizeMultiplier={1.3}>
-            {formatBadgeCount(count)}
+        <View aria-hidden style={[styles.badge, hasUnread && styles.unreadBadge]}>
+          <Text
+            variant="badge"
+            color={hasUnread ? 'onPrimary' : 'text'}
+            allowFontScaling={false}
+            numberOfLines={1}
+          >
+            {hasUnread ? t('unreadBadge', { unreadCount: countText }) : countText}
           </Text>
         </View>
       )}
@@ -35,7 +45,7 @@ export function CommentsButton({ job }: { job: JobDetail }): ReactNode {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: -spacing.xs,
+    top: -spacing.sm,
     right: -spacing.xs,
     minWidth: spacing.xl,
     minHeight: spacing.xl,
@@ -43,7 +53,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
-    backgroundColor: colors.contact,
+    backgroundColor: colors.disabled,
     pointerEvents: 'none',
   },
+  unreadBadge: { backgroundColor: colors.danger },
 });

@@ -7,6 +7,10 @@ export const comments = {
     title: 'No comments yet',
     message: 'Ask a question or share a photo. The customer, the centre and Sootline all see it.',
   },
+  offline: {
+    title: 'These comments are not on your phone',
+    message: 'They load as soon as you are back online.',
+  },
   party: { oem: 'Customer', centre: 'Centre', admin: 'Admin' },
   ownTime: 'Sent by you, {{time}}',
   composer: {

@@ -133,6 +133,7 @@ export const jobDetail = {
     afterImages: 'View After Images',
   },
   chooseCentre: 'Choose Centre',
+  backToJob: 'Back to the job',
   sendAgain: 'Send again',
   edit: 'Edit job',
   editAndResubmit: 'Edit and resubmit',
@@ -140,6 +141,8 @@ export const jobDetail = {
   comments: {
     open: 'Comments',
     openWithCount: 'Comments, {{count}}',
+    openWithUnread: 'Comments, {{count}} unread',
+    unreadBadge: '{{unreadCount}} new',
     admin: 'Sootline admin',
     adminDetail: 'Ask about this job',
   },
@@ -147,7 +150,7 @@ export const jobDetail = {
     action: 'Cancel job',
     subtitle: 'Possible until a centre accepts it',
     title: 'Cancel this job?',
-    description: 'It moves to Closed and cannot be reopened. Your reason stays in its timeline.',
+    description: 'It cannot be reopened. Your reason stays in its timeline.',
     submit: 'Yes, cancel it',
     done: 'Job cancelled',
   },
@@ -217,6 +220,7 @@ export const jobDetail = {
   checklist: {
     title: 'Before delivery',
     progress: '{{doneCount}} of {{totalCount}} done',
+    complete: 'The checklist is done. Start the delivery.',
     needsValuesAndPhoto: 'Needs QC values and an after photo',
     needsValues: 'Needs QC values',
     needsPhoto: 'Needs an after photo',

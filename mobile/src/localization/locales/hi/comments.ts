@@ -7,6 +7,10 @@ export const comments = {
     title: 'अभी कोई कमेंट नहीं',
     message: 'सवाल पूछें या फ़ोटो भेजें। इसे ग्राहक, सेंटर और Sootline, तीनों देख सकते हैं।',
   },
+  offline: {
+    title: 'ये कमेंट आपके फ़ोन में नहीं हैं',
+    message: 'इंटरनेट आते ही ये लोड हो जाएँगे।',
+  },
   party: { oem: 'ग्राहक', centre: 'सेंटर', admin: 'एडमिन' },
   ownTime: 'आपने भेजा, {{time}}',
   composer: {

@@ -133,6 +133,7 @@ export const jobDetail = {
     afterImages: 'सफ़ाई के बाद की फ़ोटो देखें',
   },
   chooseCentre: 'सेंटर चुनें',
+  backToJob: 'जॉब पर वापस जाएँ',
   sendAgain: 'फिर भेजें',
   edit: 'जॉब में बदलाव करें',
   editAndResubmit: 'बदलकर फिर सबमिट करें',
@@ -140,6 +141,8 @@ export const jobDetail = {
   comments: {
     open: 'कमेंट',
     openWithCount: 'कमेंट, {{count}}',
+    openWithUnread: 'कमेंट, {{count}} बिना पढ़े',
+    unreadBadge: 'नए {{unreadCount}}',
     admin: 'Sootline एडमिन',
     adminDetail: 'इस जॉब के बारे में पूछें',
   },
@@ -147,7 +150,7 @@ export const jobDetail = {
     action: 'जॉब रद्द करें',
     subtitle: 'सेंटर के स्वीकार करने से पहले तक',
     title: 'यह जॉब रद्द करें?',
-    description: 'यह “बंद” में चला जाएगा और फिर नहीं खुलेगा। आपकी बताई वजह टाइमलाइन में रहेगी।',
+    description: 'यह फिर नहीं खुलेगा। आपकी बताई वजह टाइमलाइन में रहेगी।',
     submit: 'हाँ, रद्द करें',
     done: 'जॉब रद्द हो गया',
   },
@@ -216,6 +219,7 @@ export const jobDetail = {
   checklist: {
     title: 'डिलीवरी से पहले',
     progress: '{{totalCount}} में से {{doneCount}} पूरे',
+    complete: 'चेकलिस्ट पूरी है। डिलीवरी शुरू करें।',
     needsValuesAndPhoto: 'QC रीडिंग और सफ़ाई के बाद की फ़ोटो बाकी',
     needsValues: 'QC रीडिंग बाकी',
     needsPhoto: 'सफ़ाई के बाद की फ़ोटो बाकी',

@@ -37,6 +37,23 @@ export async function markJobNotificationsRead(client: ApiClient, jobId: string)
   await client.post('/notifications/read-job', { job_id: jobId });
 }
 
+export async function getCommentNotificationCounts(
+  client: ApiClient,
+  jobId: string,
+): Promise<NotificationCounts> {
+  const { data } = await client.get<NotificationCounts>('/notifications/comment-counts', {
+    params: { job_id: jobId },
+  });
+  return data;
+}
+
+export async function markCommentNotificationsRead(
+  client: ApiClient,
+  jobId: string,
+): Promise<void> {
+  await client.post('/notifications/read-comments', { job_id: jobId });
+}
+
 export async function getNotificationPreferences(
   client: ApiClient,
 ): Promise<NotificationPreferences> {
