@@ -1,3 +1,4 @@
+import { formatPhone } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +21,7 @@ export function ContactRow({ name, detail, phone, accessory }: ContactRowProps):
   function startCall(phoneNumber: string) {
     linking
       .openUrl(`tel:${phoneNumber}`)
-      .catch(() => showToast(t('callFailed', { phone: phoneNumber }), 'error'));
+      .catch(() => showToast(t('callFailed', { phone: formatPhone(phoneNumber) }), 'error'));
   }
 
   return (

@@ -37,17 +37,18 @@ export function DeliveryChecklist({ job }: { job: JobDetail }): ReactNode {
 }
 
 function FilterChecklistRow({ job, filter }: { job: JobDetail; filter: JobFilter }) {
-  const { t } = useTranslation(['job-detail', 'job']);
+  const { t } = useTranslation(['job-detail', 'job', 'common']);
   const router = useRouter();
   const requirement = getFilterRequirement(job, filter);
   const pendingRow = usePendingQcRow(filter.id);
   const reduction = filter.back_pressure_reduction_percent;
-  const round =
-    filter.round_number > 1 ? t('job:round', { number: filter.round_number }) : undefined;
+  const round = filter.round_number > 1 && t('job:round', { number: filter.round_number });
   const summary = joinDetails(
     getVerdictLabel(filter),
-    reduction === null ? undefined : formatReduction(reduction),
-    t('checklist.afterPhotoCount', { count: getAfterImages(job, filter).length }),
+    reduction !== null && formatReduction(reduction),
+    t(filter.is_not_cleaned ? 'common:photoCount' : 'checklist.afterPhotoCount', {
+      count: getAfterImages(job, filter).length,
+    }),
   );
 
   return (

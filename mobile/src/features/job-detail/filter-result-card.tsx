@@ -37,11 +37,8 @@ function getResultImages(job: JobDetail, filter: JobFilter): JobImage[] {
   const intakeImages = getImagesOfKind(job, 'intake');
   const tiedImages = intakeImages.filter((image) => image.filter_id === filter.id);
   const isOnlyFilter = job.filters.length === 1;
-  const beforeImages = (tiedImages.length === 0 && isOnlyFilter ? intakeImages : tiedImages).slice(
-    0,
-    1,
-  );
-  return [...beforeImages, ...getAfterImages(job, filter)].slice(0, PHOTO_COUNT);
+  const beforeImages = tiedImages.length === 0 && isOnlyFilter ? intakeImages : tiedImages;
+  return [...beforeImages.slice(0, 1), ...getAfterImages(job, filter)].slice(0, PHOTO_COUNT);
 }
 
 export function FilterResultCard({ job, filter, hasQcLink }: FilterResultCardProps): ReactNode {
@@ -91,17 +88,17 @@ export function FilterResultCard({ job, filter, hasQcLink }: FilterResultCardPro
         })}
       </Row>
       <ResultTiles filter={filter} />
-      {roundDetails !== '' && (
-        <Text variant="caption" color="textSecondary">
-          {roundDetails}
-        </Text>
-      )}
       {filter.failure_reason && (
         <Notice
           tone="warning"
           title={t(`job:failureReason.${filter.failure_reason}`)}
           message={filter.failure_note || t('results.failedAdvice')}
         />
+      )}
+      {roundDetails !== '' && (
+        <Text variant="caption" color="textSecondary">
+          {roundDetails}
+        </Text>
       )}
       <EarlierRounds job={job} filter={filter} />
       {(hasQcLink || hasHistory) && <Divider />}
@@ -126,17 +123,17 @@ export function FilterResultCard({ job, filter, hasQcLink }: FilterResultCardPro
 function ResultTiles({ filter }: { filter: JobFilter }) {
   const { t } = useTranslation('job-detail');
   const { back_pressure_reduction_percent: reduction, mass_removed_grams: massRemoved } = filter;
-  const pressureBefore = formatMeasurement(filter.back_pressure_before_kpa);
+  const initialPressure = formatMeasurement(filter.initial_back_pressure_kpa);
 
   if (filter.is_not_cleaned || reduction === null || massRemoved === null) {
     return (
       <StatTileRow>
         <StatTile
-          value={t('results.pressure', { value: pressureBefore })}
+          value={t('results.pressure', { value: initialPressure })}
           label={t('results.pressureOnArrival')}
         />
         <StatTile
-          value={t('results.weight', { value: formatMeasurement(filter.weight_before_kg) })}
+          value={t('results.weight', { value: formatMeasurement(filter.initial_weight_kg) })}
           label={t('results.weightOnArrival')}
         />
       </StatTileRow>
@@ -148,7 +145,7 @@ function ResultTiles({ filter }: { filter: JobFilter }) {
         value={formatReduction(reduction)}
         color={reduction > 0 && filter.qc_pass ? 'success' : 'text'}
         label={t('results.pressureRange', {
-          before: pressureBefore,
+          before: initialPressure,
           after: formatMeasurement(filter.back_pressure_after_kpa),
         })}
       />

@@ -54,6 +54,15 @@ describe('in progress', () => {
     expect(await screen.findByRole('heading', { name: 'Comments' })).toBeVisible();
   });
 
+  it('counts only the unread comments while there are some', async () => {
+    const api = createInMemoryApi();
+    api.stubResponse('GET /notifications/comment-counts', () => ({ unread: 2 }));
+
+    await renderJob('oem', buildCentreJob({ status: 'Accepted', comment_count: 3 }), { api });
+
+    expect(await screen.findByRole('button', { name: 'Comments, 2 unread' })).toBeVisible();
+  });
+
   it('says when the promised date has passed', async () => {
     await renderJob(
       'oem',
@@ -182,8 +191,16 @@ describe('delivered', () => {
     expect(screen.getByText('Round 1 · Failed')).toBeVisible();
   });
 
-  it('starts a new job from a closed one on Send again', async () => {
-    const job = buildDeliveredJob({ status: 'Closed', allowed_actions: [] });
+  it('shows the reduction after a rework from the pressure on arrival', async () => {
+    const filter = buildPassedFilter({ round_number: 2, back_pressure_before_kpa: '9.100' });
+
+    await renderJob('oem', buildDeliveredJob({ filters: [filter] }));
+
+    expect(await screen.findByText('18.4 to 4.2 kPa')).toBeVisible();
+  });
+
+  it.each(['Closed', 'Cancelled'] as const)('starts a new job from a %s one', async (status) => {
+    const job = buildDeliveredJob({ status, allowed_actions: [] });
     await renderJob('oem', job);
 
     fireEvent.press(await screen.findByRole('button', { name: 'Send again' }));

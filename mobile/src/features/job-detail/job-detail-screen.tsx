@@ -32,8 +32,8 @@ function OemJobDetail({ job, refreshError }: LoadedJobProps) {
   const canSubmitJobs = useCurrentUser().organisation?.status === 'Approved';
   const offlineReason = useOfflineReason();
   const isDisabled = offlineReason !== undefined;
-  const isClosed = job.status === 'Closed';
-  const isDelivered = job.status === 'Delivered' || isClosed;
+  const hasEnded = job.status === 'Closed' || job.status === 'Cancelled';
+  const isDelivered = job.status === 'Delivered' || job.status === 'Closed';
   // The server sends an OEM no verdict until a round has reached Delivery.
   const hasResults = job.filters.some((filter) => filter.qc_pass !== null);
 
@@ -62,7 +62,7 @@ function OemJobDetail({ job, refreshError }: LoadedJobProps) {
         />
       );
     }
-    if (canSubmitJobs && isClosed) {
+    if (canSubmitJobs && hasEnded) {
       return (
         <Button
           label={t('sendAgain')}
@@ -80,7 +80,7 @@ function OemJobDetail({ job, refreshError }: LoadedJobProps) {
       refreshError={refreshError}
       footer={renderFooter()}
       // Send again starts a draft, which needs no connection.
-      footerHint={isClosed ? undefined : offlineReason}
+      footerHint={hasEnded ? undefined : offlineReason}
     >
       {isDelivered ? <ResultsHeadline job={job} /> : <StatusCard job={job} />}
       <EventNotice job={job} />

@@ -1,6 +1,7 @@
 import { countOverdueDays, type JobDetail } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { StageProgress } from '@/components/stage-progress';
 import { Card, Chip, Column, Divider, Row, Text } from '@/components/ui';
@@ -12,7 +13,7 @@ import { ContactRow } from './contact-row';
 
 function Headline({ title, message }: { title: string; message: string }) {
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.headline}>
       <Text variant="title" role="heading">
         {title}
       </Text>
@@ -21,8 +22,13 @@ function Headline({ title, message }: { title: string; message: string }) {
   );
 }
 
+interface CentreContactRowProps {
+  job: JobDetail;
+  accessory?: ReactNode;
+}
+
 /** The job's centre or, until it has one, the admin, who reads the comments meanwhile. */
-export function CentreContactRow({ job }: { job: JobDetail }): ReactNode {
+export function CentreContactRow({ job, accessory }: CentreContactRowProps): ReactNode {
   const { t } = useTranslation('job-detail');
   const { centre } = job;
 
@@ -31,7 +37,7 @@ export function CentreContactRow({ job }: { job: JobDetail }): ReactNode {
       name={centre?.name ?? t('comments.admin')}
       detail={centre ? centre.address || centre.city : t('comments.adminDetail')}
       phone={centre?.phone}
-      accessory={<CommentsButton job={job} />}
+      accessory={accessory}
     />
   );
 }
@@ -70,11 +76,12 @@ export function StatusCard({ job }: { job: JobDetail }): ReactNode {
       <ExpectedDate job={job} />
       <StageProgress status={job.status} />
       <Divider />
-      <CentreContactRow job={job} />
+      <CentreContactRow job={job} accessory={<CommentsButton job={job} />} />
     </Card>
   );
 }
 
+/** It has the comments button, because the results push the centre's row far down the screen. */
 export function ResultsHeadline({ job }: { job: JobDetail }): ReactNode {
   const { t } = useTranslation('job-detail');
   const filterCount = job.filters.length;
@@ -90,5 +97,14 @@ export function ResultsHeadline({ job }: { job: JobDetail }): ReactNode {
       : t(`results.all${verdict}`, { count: filterCount });
   }
 
-  return <Headline title={getTitle()} message={t(`oemStatus.${job.status}.message`)} />;
+  return (
+    <Row gap="md" justify="space-between">
+      <Headline title={getTitle()} message={t(`oemStatus.${job.status}.message`)} />
+      <CommentsButton job={job} />
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({
+  headline: { flexShrink: 1 },
+});

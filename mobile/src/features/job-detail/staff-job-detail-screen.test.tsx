@@ -173,6 +173,12 @@ describe('quality check', () => {
     expect(screen.getByRole('button', { name: 'Advance to Delivery' })).toBeEnabled();
   });
 
+  it('says so when the checklist is done', async () => {
+    await openJob({ ...qualityCheck, missing_requirements: [] });
+
+    expect(screen.getByText('The checklist is done. Start the delivery.')).toBeVisible();
+  });
+
   it('offers Create report only once every filter has its QC', async () => {
     const filter = buildJobFilter();
     await openJob({

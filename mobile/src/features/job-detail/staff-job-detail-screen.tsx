@@ -1,3 +1,4 @@
+import type { JobStatus } from '@sootline/api-client';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,15 @@ import { StageTimeline } from './stage-timeline';
 import { FiltersCard, IntakePhotosCard, NotesCard, VehicleCard } from './submission-cards';
 import { useAdvanceRequirement, useOfflineReason } from './use-blocked-reason';
 
+/** The statuses in which the centre next collects or returns the filters, so needs the address. */
+const TRANSPORT_STATUSES: JobStatus[] = [
+  'CentreSelected',
+  'Accepted',
+  'Logistics',
+  'Delivery',
+  'Disputed',
+];
+
 export function StaffJobDetailScreen(): ReactNode {
   const { t } = useTranslation('job-detail');
   return (
@@ -36,6 +46,8 @@ function StaffJobDetail({ job, refreshError }: LoadedJobProps) {
   const requirement = useAdvanceRequirement(job);
   const blockedReason = offlineReason ?? requirement;
   const isIncoming = job.allowed_actions.includes('accept');
+  const isTransportNext = TRANSPORT_STATUSES.includes(job.status);
+  const isReadyForDelivery = job.next_status === 'Delivery' && requirement === undefined;
   const [chosenDate, setChosenDate] = useState<string>();
   const promisedDate = chosenDate ?? job.suggested_promised_date ?? '';
 
@@ -84,7 +96,9 @@ function StaffJobDetail({ job, refreshError }: LoadedJobProps) {
       )}
       <Card>
         <StageProgress status={job.status} />
-        <Text variant="detail">{t(`staffStatus.${job.status}`)}</Text>
+        <Text variant="detail">
+          {t(isReadyForDelivery ? 'checklist.complete' : `staffStatus.${job.status}`)}
+        </Text>
         <Divider />
         <ContactRow
           name={job.organisation.name}
@@ -108,13 +122,12 @@ function StaffJobDetail({ job, refreshError }: LoadedJobProps) {
         {job.can_change_promised_date && <PromisedDateRow job={job} />}
       </Card>
       <EventNotice job={job} />
-      {/* The address comes first, except while the filters are on the bench. */}
-      {!job.can_edit_qc && <PickupCard job={job} canCall />}
+      {isTransportNext && <PickupCard job={job} canCall />}
       {renderFilters()}
       {job.allowed_actions.includes('rework') && <ReworkCard job={job} />}
       <IntakePhotosCard job={job} title={t('photos.staffTitle')} />
       <NotesCard job={job} />
-      {job.can_edit_qc && <PickupCard job={job} canCall />}
+      {!isTransportNext && <PickupCard job={job} canCall />}
       <VehicleCard job={job} />
       <StageTimeline job={job} />
     </JobScreen>

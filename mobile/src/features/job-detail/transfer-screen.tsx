@@ -5,15 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CentreList } from '@/components/centre-list';
 import { JobLoader } from '@/components/job-loader';
-import {
-  Button,
-  EmptyState,
-  FailedState,
-  ReasonSheet,
-  Screen,
-  SkeletonCards,
-  useGoBack,
-} from '@/components/ui';
+import { QueryPlaceholder } from '@/components/query-placeholder';
+import { Button, EmptyState, ReasonSheet, Screen, useGoBack } from '@/components/ui';
 import { useCentres } from '@/hooks/use-centres';
 import { getJobSubtitle } from '@/lib/job-text';
 
@@ -26,7 +19,7 @@ export function TransferScreen(): ReactNode {
 }
 
 function TransferForm({ job }: { job: JobDetail }) {
-  const { t } = useTranslation(['job-detail', 'choose-centre']);
+  const { t } = useTranslation('job-detail');
   const router = useRouter();
   const goBack = useGoBack();
   const centresQuery = useCentres();
@@ -54,17 +47,7 @@ function TransferForm({ job }: { job: JobDetail }) {
   }
 
   function renderCentres() {
-    if (!otherCentres) {
-      return centresQuery.error ? (
-        <FailedState
-          title={t('choose-centre:loadFailed')}
-          error={centresQuery.error}
-          onRetry={centresQuery.refetch}
-        />
-      ) : (
-        <SkeletonCards />
-      );
-    }
+    if (!otherCentres) return <QueryPlaceholder query={centresQuery} />;
     if (otherCentres.length === 0) {
       return (
         <EmptyState
@@ -72,7 +55,7 @@ function TransferForm({ job }: { job: JobDetail }) {
           title={t('transfer.emptyTitle')}
           message={t('transfer.emptyMessage')}
           action={{
-            label: t('choose-centre:unavailable.action'),
+            label: t('backToJob'),
             variant: 'secondary',
             onPress: goBack,
           }}

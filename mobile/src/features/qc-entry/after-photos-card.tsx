@@ -1,6 +1,5 @@
 import type { JobDetail, JobFilter } from '@sootline/api-client';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoGrid } from '@/components/photo-grid';
@@ -10,6 +9,7 @@ import { getAfterImages } from '@/lib/job-images';
 import { useServices } from '@/services/services-context';
 import { listKeptPhotos } from '@/stores/qc-drafts';
 
+import { useIsNotCleaned } from './use-is-not-cleaned';
 import type { QcDraftForm } from './use-qc-draft';
 
 const MAX_AFTER_PHOTO_COUNT = 10;
@@ -24,11 +24,7 @@ export function AfterPhotosCard({ job, filter, draftForm }: AfterPhotosCardProps
   const { t } = useTranslation('qc-entry');
   const { localFiles } = useServices();
   const { form, draft, editDraft, pendingQc } = draftForm;
-  const [qcPass, isNotCleaned] = useWatch({
-    control: form.control,
-    name: ['qc_pass', 'is_not_cleaned'],
-  });
-  const title = t(qcPass === false && isNotCleaned ? 'photos.damageTitle' : 'photos.title');
+  const title = t(useIsNotCleaned(form) ? 'photos.damageTitle' : 'photos.title');
   const savedImages = getAfterImages(job, filter);
 
   if (!filter.is_editable) {

@@ -1,11 +1,12 @@
 import type { CleaningMethod } from '@sootline/api-client';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChoiceButtons } from '@/components/ui';
 
 import type { QcForm } from './qc-form';
+import { useIsNotCleaned } from './use-is-not-cleaned';
 
 const CLEANING_METHODS: CleaningMethod[] = ['pneumatic', 'thermal', 'aqueous', 'ultrasonic'];
 
@@ -16,10 +17,9 @@ interface CleaningMethodCardProps {
 
 export function CleaningMethodCard({ form, isReadOnly }: CleaningMethodCardProps): ReactNode {
   const { t } = useTranslation('qc-entry');
-  const { control } = form;
-  const { field } = useController({ control, name: 'cleaning_method' });
-  const [qcPass, isNotCleaned] = useWatch({ control, name: ['qc_pass', 'is_not_cleaned'] });
-  if ((qcPass === false && isNotCleaned) || (isReadOnly && field.value === null)) return null;
+  const { field } = useController({ control: form.control, name: 'cleaning_method' });
+  const isNotCleaned = useIsNotCleaned(form);
+  if (isNotCleaned || (isReadOnly && field.value === null)) return null;
 
   return (
     <Card title={t('method.title')} accessory={isReadOnly ? undefined : t('method.optional')}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, Notice, Row, Sheet, Text } from '@/components/ui';
+import { Button, Column, Notice, Row, Sheet, Text, useIsLargeText } from '@/components/ui';
 import { formatTimestamp } from '@/lib/format';
 import type { QcInput } from '@/lib/qc-values';
 import { colors, radii, spacing } from '@/theme';
@@ -12,6 +12,7 @@ import { toQcInput } from './qc-form';
 import { listSummaryRows } from './qc-summary';
 
 interface ConflictSheetProps {
+  isOpen: boolean;
   input: QcInput;
   savedFilter: JobFilter;
   /** True when `input` was entered for an earlier round than that of `savedFilter`. */
@@ -23,6 +24,7 @@ interface ConflictSheetProps {
 }
 
 export function ConflictSheet({
+  isOpen,
   input,
   savedFilter,
   isNewRound,
@@ -32,6 +34,7 @@ export function ConflictSheet({
   onClose,
 }: ConflictSheetProps): ReactNode {
   const { t } = useTranslation('qc-entry');
+  const isLargeText = useIsLargeText();
   const { checked_by_name: name, checked_at: savedAt } = savedFilter;
   const savedRows = listSummaryRows(toQcInput(savedFilter, input.pressureUnit));
 
@@ -44,7 +47,7 @@ export function ConflictSheet({
 
   return (
     <Sheet
-      isOpen
+      isOpen={isOpen}
       onClose={onClose}
       title={t('conflict.title')}
       description={getDescription()}
@@ -62,7 +65,7 @@ export function ConflictSheet({
       {warning !== undefined && <Notice tone="warning" message={warning} />}
       <Column gap="xs">
         <Row aria-hidden style={styles.row}>
-          <Text style={styles.cell} />
+          {!isLargeText && <Text style={styles.cell} />}
           <Text variant="label" style={styles.cell}>
             {t('conflict.mine')}
           </Text>
@@ -76,11 +79,16 @@ export function ConflictSheet({
           return (
             <Row
               key={label}
+              wrap={isLargeText}
               accessible
               aria-label={t('conflict.row', { label, mine, saved })}
               style={[styles.row, mine !== saved && styles.differentRow]}
             >
-              <Text variant="caption" color="textSecondary" style={styles.cell}>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                style={isLargeText ? styles.stackedLabel : styles.cell}
+              >
                 {label}
               </Text>
               <Text variant={variant} isTabular style={styles.cell}>
@@ -101,4 +109,5 @@ const styles = StyleSheet.create({
   row: { padding: spacing.sm, borderRadius: radii.sm },
   differentRow: { backgroundColor: colors.warningSoft },
   cell: { flex: 1 },
+  stackedLabel: { width: '100%' },
 });

@@ -21,7 +21,7 @@ interface EarlierRoundsCardProps {
 
 export function EarlierRoundsCard(props: EarlierRoundsCardProps): ReactNode {
   const { t } = useTranslation('qc-entry');
-  const rounds = [...props.filter.earlier_rounds].sort((a, b) => b.round_number - a.round_number);
+  const rounds = [...props.filter.earlier_rounds].reverse();
   if (rounds.length === 0) return null;
 
   return (
@@ -56,7 +56,7 @@ function EarlierRound(props: EarlierRoundsCardProps & { round: QcRound }) {
         )}
       </Text>
       {MEASUREMENTS.map((measurement) => (
-        <Text key={measurement.name} variant="detail" isTabular>
+        <Text key={measurement.name} variant="detail">
           {t('earlierRounds.change', {
             title: t(`${measurement.name}.title`),
             before: input[measurement.beforeField] || MISSING_VALUE,

@@ -1,22 +1,24 @@
-import { parseMeasurement } from '@sootline/api-client';
+import { parseMeasurement, type JobFilter } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip, Column, FormTextField, Row, Text, TextField } from '@/components/ui';
+import { Chip, Column, FormTextField, Row, Text, TextField, useIsLargeText } from '@/components/ui';
 import { formatNumber } from '@/lib/format';
+import { spacing } from '@/theme';
 
-import { getUnit, type Measurement, type QcForm } from './qc-form';
+import { getInitialReading, getUnit, type Measurement, type QcForm } from './qc-form';
+import { useIsNotCleaned } from './use-is-not-cleaned';
 
 const GRAMS_PER_KILOGRAM = 1000;
 
 interface MeasurementFieldsProps {
   form: QcForm;
+  filter: JobFilter;
   measurement: Measurement;
   /** The field that the after field's return key focuses. */
   nextField?: Measurement['beforeField'];
-  isReadOnly: boolean;
   /** Shown above the inputs. */
   children?: ReactNode;
 }
@@ -34,24 +36,27 @@ function getDecrease(name: Measurement['name'], beforeInput: string, afterInput:
 
 export function MeasurementFields({
   form,
+  filter,
   measurement,
   nextField,
-  isReadOnly,
   children,
 }: MeasurementFieldsProps): ReactNode {
   const { t } = useTranslation('qc-entry');
   const { name, beforeField, afterField } = measurement;
-  const [before, after, qcPass, isNotCleaned, pressureUnit] = useWatch({
+  const [before, after, pressureUnit] = useWatch({
     control: form.control,
-    name: [beforeField, afterField, 'qc_pass', 'is_not_cleaned', 'pressureUnit'],
+    name: [beforeField, afterField, 'pressureUnit'],
   });
-  const isAfterCopied = qcPass === false && isNotCleaned;
-  const decrease = isAfterCopied ? null : getDecrease(name, before, after);
+  const isNotCleaned = useIsNotCleaned(form);
+  const isLargeText = useIsLargeText();
+  const unit = getUnit(measurement, pressureUnit);
+  const initialReading = getInitialReading(filter, measurement, unit);
+  const decrease = isNotCleaned ? null : getDecrease(name, initialReading ?? before, after);
   const fieldProps = {
-    suffix: t(`unit.${getUnit(measurement, pressureUnit)}`),
+    suffix: t(`unit.${unit}`),
     keyboardType: 'decimal-pad',
     autoComplete: 'off',
-    style: styles.field,
+    style: isLargeText ? styles.stackedField : styles.field,
   } as const;
   const afterProps = { ...fieldProps, label: t('after'), 'aria-label': t(`${name}.after`) };
 
@@ -71,17 +76,17 @@ export function MeasurementFields({
         )}
       </Row>
       {children}
-      <Row style={styles.fields}>
+      <Row wrap={isLargeText} style={styles.fields}>
         <FormTextField
           {...fieldProps}
           form={form}
           name={beforeField}
-          nextField={isAfterCopied ? nextField : afterField}
+          nextField={isNotCleaned ? nextField : afterField}
           label={t('before')}
           aria-label={t(`${name}.before`)}
-          editable={!isReadOnly}
+          editable={filter.is_editable}
         />
-        {isAfterCopied ? (
+        {isNotCleaned ? (
           <TextField {...afterProps} value={before} editable={false} />
         ) : (
           <FormTextField
@@ -91,10 +96,15 @@ export function MeasurementFields({
             nextField={nextField}
             // iOS gives a decimal pad a button only for an explicit return key type.
             returnKeyType={nextField ? 'next' : 'done'}
-            editable={!isReadOnly}
+            editable={filter.is_editable}
           />
         )}
       </Row>
+      {initialReading !== null && !isNotCleaned && (
+        <Text variant="caption" color="textSecondary">
+          {t('initialReading', { value: initialReading, unit: fieldProps.suffix })}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -102,6 +112,7 @@ export function MeasurementFields({
 const styles = StyleSheet.create({
   // As high as the chip, so that its appearance does not move the inputs.
   header: { minHeight: 28 },
-  fields: { alignItems: 'flex-start' },
+  fields: { alignItems: 'flex-start', rowGap: spacing.sm },
   field: { flex: 1 },
+  stackedField: { width: '100%' },
 });

@@ -4,16 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Card,
-  ConfirmDialog,
-  Divider,
-  Notice,
-  Row,
-  Screen,
-  useGoBack,
-} from '@/components/ui';
+import { Button, Card, Divider, Notice, Row, Screen, useGoBack } from '@/components/ui';
 import { joinDetails } from '@/lib/format';
 import type { PressureUnit } from '@/lib/pressure-units';
 import { useIsImportingPhotos } from '@/stores/submission-queue-context';
@@ -21,15 +12,14 @@ import { spacing } from '@/theme';
 
 import { AfterPhotosCard } from './after-photos-card';
 import { CleaningMethodCard } from './cleaning-method-card';
-import { ConflictSheet } from './conflict-sheet';
 import { DiscardQcButton } from './discard-qc-button';
 import { EarlierRoundsCard } from './earlier-rounds-card';
 import { MeasurementFields } from './measurement-fields';
 import { PressureUnitTabs } from './pressure-unit-tabs';
-import { MEASUREMENTS, toQcInput } from './qc-form';
+import { MEASUREMENTS } from './qc-form';
 import { FilterNotice, QueueNotice } from './qc-notices';
-import { describeIncreases } from './qc-summary';
 import { ResultCard } from './result-card';
+import { SavePrompt } from './save-prompt';
 import { useQcDraft } from './use-qc-draft';
 import { useSaveQc } from './use-save-qc';
 
@@ -87,34 +77,6 @@ export function QcEntryForm(props: QcEntryFormProps): ReactNode {
     );
   }
 
-  function renderPrompt() {
-    const { prompt } = saving;
-    if (!prompt) return null;
-    const input = toQcInput(prompt.values, form.getValues('pressureUnit'));
-    const increaseWarning = describeIncreases(input, prompt.increases);
-    return prompt.conflict ? (
-      <ConflictSheet
-        input={input}
-        savedFilter={filter}
-        isNewRound={prompt.conflict.isNewRound}
-        warning={prompt.increases.length > 0 ? increaseWarning : undefined}
-        onKeepMine={saving.confirmPrompt}
-        onKeepSaved={saving.adoptSavedValues}
-        onClose={saving.dismissPrompt}
-      />
-    ) : (
-      <ConfirmDialog
-        isOpen
-        title={t('increase.title')}
-        message={increaseWarning}
-        confirmLabel={t('increase.confirm')}
-        cancelLabel={t('increase.cancel')}
-        onConfirm={saving.confirmPrompt}
-        onCancel={saving.dismissPrompt}
-      />
-    );
-  }
-
   return (
     <Screen
       title={filter.serial}
@@ -132,21 +94,21 @@ export function QcEntryForm(props: QcEntryFormProps): ReactNode {
       <Card>
         <MeasurementFields
           form={form}
+          filter={filter}
           measurement={backPressure}
           nextField={weight.beforeField}
-          isReadOnly={isReadOnly}
         >
           <PressureUnitTabs form={form} onChange={onPressureUnitChange} />
         </MeasurementFields>
         <Divider />
-        <MeasurementFields form={form} measurement={weight} isReadOnly={isReadOnly} />
+        <MeasurementFields form={form} filter={filter} measurement={weight} />
       </Card>
       <ResultCard form={form} isReadOnly={isReadOnly} />
       <AfterPhotosCard job={job} filter={filter} draftForm={draftForm} />
       <CleaningMethodCard form={form} isReadOnly={isReadOnly} />
       <EarlierRoundsCard job={job} filter={filter} pressureUnit={pressureUnit} />
       {pendingQc && <DiscardQcButton filterId={filter.id} />}
-      {renderPrompt()}
+      <SavePrompt filter={filter} form={form} saving={saving} />
     </Screen>
   );
 }

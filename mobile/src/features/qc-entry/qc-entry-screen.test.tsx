@@ -67,6 +67,15 @@ describe('values', () => {
     expect(screen.getByText('270 g removed')).toBeVisible();
   });
 
+  it('counts the results of a later round from the values on arrival', async () => {
+    const earlier_rounds = [buildPassedFilter()];
+    await openQcEntry(buildPassedFilter({ is_editable: true, round_number: 2, earlier_rounds }));
+
+    fillFields({ 'Back-pressure before': '9.2', 'Back-pressure after': '4.6' });
+
+    expect(screen.getByText('75% lower')).toBeVisible();
+  });
+
   it('saves an after value above its before value only after confirmation', async () => {
     const { listSentValues } = await openQcEntry();
     fillFields({ 'Back-pressure before': '4.2', 'Back-pressure after': '16.2' });
@@ -102,7 +111,7 @@ describe('values', () => {
   });
 });
 
-describe('bench habits', () => {
+describe('the pressure unit', () => {
   it('converts the readings when the unit changes', async () => {
     await openQcEntry(buildPassedFilter({ is_editable: true }));
 
@@ -111,19 +120,31 @@ describe('bench habits', () => {
     expect(screen.getByLabelText('Back-pressure before')).toHaveDisplayValue('184');
   });
 
-  it('stores inches of water in kPa, and reopens them as typed', async () => {
+  async function saveInchesOfWater() {
     const { filter } = await openQcEntry();
     fireEvent.press(screen.getByRole('tab', { name: 'inH₂O' }));
     fillFields({ 'Back-pressure before': '65.25' });
     pressButton('Save QC');
     await waitUntilSent();
+    return filter;
+  }
+
+  it('stores inches of water in kPa', async () => {
+    const filter = await saveInchesOfWater();
+
+    expect(filter.back_pressure_before_kpa).toBe('16.253');
+  });
+
+  it('reopens inches of water as typed', async () => {
+    const filter = await saveInchesOfWater();
 
     await openFilter(filter);
 
-    expect(filter.back_pressure_before_kpa).toBe('16.253');
     expect(screen.getByLabelText('Back-pressure before')).toHaveDisplayValue('65.25');
   });
+});
 
+describe('Save and next', () => {
   it('saves and opens the next editable filter in one tap', async () => {
     const filters = [true, false, true].map((is_editable) => buildJobFilter({ is_editable }));
     const { listSentValues } = await openQcEntry(filters[0], { filters });
@@ -135,7 +156,7 @@ describe('bench habits', () => {
     await waitFor(() => expect(listSentValues()).toMatchObject([{ cleaning_method: 'thermal' }]));
   });
 
-  it('names the next filter in the toast after Save and next', async () => {
+  it('names the next filter in the toast', async () => {
     const filters = ['AB-1001', 'AB-1002'].map((serial) =>
       buildJobFilter({ serial, is_editable: true }),
     );

@@ -14,7 +14,7 @@ import { UnsentQcScreen } from './unsent-qc-screen';
 import { usePressureUnit } from './use-pressure-unit';
 
 export function QcEntryScreen(): ReactNode {
-  const { t } = useTranslation('qc-entry');
+  const { t } = useTranslation(['qc-entry', 'job-detail']);
   const { jobId, filterId } = useLocalSearchParams<{ jobId: string; filterId: string }>();
   const goBack = useGoBack();
   const { data: cachedJob } = useJob(jobId);
@@ -47,7 +47,12 @@ export function QcEntryScreen(): ReactNode {
           />
         ) : (
           <Screen title={t('title')} subtitle={job.ticket_number} onBack={goBack}>
-            <EmptyState icon="search" title={t('missingTitle')} message={t('missingMessage')} />
+            <EmptyState
+              icon="search"
+              title={t('missingTitle')}
+              message={t('missingMessage')}
+              action={{ label: t('job-detail:backToJob'), variant: 'secondary', onPress: goBack }}
+            />
           </Screen>
         )
       }

@@ -2,6 +2,7 @@ import { parseMeasurement, toZodTransform } from '@sootline/api-client';
 import type {
   CleaningMethod,
   FailureReason,
+  JobFilter,
   MeasurementErrorCode,
   ParseResult,
 } from '@sootline/api-client';
@@ -23,8 +24,14 @@ export const MEASUREMENTS = [
     name: 'backPressure',
     beforeField: 'back_pressure_before_kpa',
     afterField: 'back_pressure_after_kpa',
+    initialField: 'initial_back_pressure_kpa',
   },
-  { name: 'weight', beforeField: 'weight_before_kg', afterField: 'weight_after_kg' },
+  {
+    name: 'weight',
+    beforeField: 'weight_before_kg',
+    afterField: 'weight_after_kg',
+    initialField: 'initial_weight_kg',
+  },
 ] as const;
 
 export type Measurement = (typeof MEASUREMENTS)[number];
@@ -129,6 +136,18 @@ export function toQcInput(values: QcValues, pressureUnit: PressureUnit): QcInput
     failure_note: values.failure_note,
     is_not_cleaned: values.is_not_cleaned,
   };
+}
+
+/** Return the first before value, in `unit`, when an earlier round recorded one. Otherwise null. */
+export function getInitialReading(
+  filter: JobFilter,
+  { beforeField, initialField }: Measurement,
+  unit: Unit,
+): string | null {
+  const value = filter[initialField];
+  const isFromEarlierRound = filter.earlier_rounds.some((round) => round[beforeField] !== null);
+  if (value === null || !isFromEarlierRound) return null;
+  return unit === 'kg' ? value : convertFromKpa(value, unit);
 }
 
 /** Return the measurements whose after value is above the before value and is not yet saved. */

@@ -14,7 +14,7 @@ import type { QcDraftForm } from './use-qc-draft';
 interface SaveRequest {
   values: QcValues;
   onSaved: () => void;
-  /** The serial of the filter that `onSaved` opens. The toast names it, as it covers the title. */
+  /** The serial of the filter that `onSaved` opens. The toast names it. */
   nextSerial?: string;
 }
 
@@ -24,10 +24,12 @@ interface QcPrompt extends SaveRequest {
   conflict: { isNewRound: boolean } | null;
 }
 
-interface QcSaving {
+export interface QcSaving {
   isSaving: boolean;
   hasFailed: boolean;
+  /** The latest prompt. It stays after it is answered, for its closing animation. */
   prompt: QcPrompt | null;
+  isPromptOpen: boolean;
   /** Validate the form and queue its changes. `onSaved` runs once they are stored on the phone. */
   saveForm: (onSaved: () => void, nextSerial?: string) => void;
   /** Save the prompt's values: after a conflict, over the other user's. */
@@ -43,6 +45,7 @@ export function useSaveQc(filter: JobFilter, draftForm: QcDraftForm): QcSaving {
   const { submitQc, discardQc } = useSubmissionStores();
   const isOnline = useIsOnline();
   const [prompt, setPrompt] = useState<QcPrompt | null>(null);
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
   const { baseFilter } = draft;
   const isNewRound = filter.round_number !== baseFilter.round_number;
 
@@ -55,7 +58,7 @@ export function useSaveQc(filter: JobFilter, draftForm: QcDraftForm): QcSaving {
   });
 
   function queueValues({ values, onSaved, nextSerial }: SaveRequest, { isRebased = false } = {}) {
-    setPrompt(null);
+    setIsPromptOpen(false);
     const onSuccess = () => {
       const message = isOnline ? t('saved', { serial: filter.serial }) : t('savedOffline');
       showToast(nextSerial ? `${message}\n${t('nextFilter', { serial: nextSerial })}` : message);
@@ -77,16 +80,17 @@ export function useSaveQc(filter: JobFilter, draftForm: QcDraftForm): QcSaving {
     if (!pendingQc && areQcValuesEqual(values, filter)) return onSaved();
     const increases = findNewIncreases(values, pendingQc?.queuedValues ?? baseFilter);
     const conflict = hasConflict(values) ? { isNewRound } : null;
-    if (increases.length > 0 || conflict) setPrompt({ ...request, increases, conflict });
-    else queueValues(request);
+    if (increases.length === 0 && !conflict) return queueValues(request);
+    setPrompt({ ...request, increases, conflict });
+    setIsPromptOpen(true);
   }
 
   function confirmPrompt() {
-    if (prompt) queueValues(prompt, { isRebased: prompt.conflict !== null });
+    if (prompt && isPromptOpen) queueValues(prompt, { isRebased: prompt.conflict !== null });
   }
 
   function adoptSavedValues() {
-    setPrompt(null);
+    setIsPromptOpen(false);
     if (isNewRound) return void discardQc(filter.id);
     const input = toQcInput(filter, form.getValues('pressureUnit'));
     form.reset(input);
@@ -97,10 +101,11 @@ export function useSaveQc(filter: JobFilter, draftForm: QcDraftForm): QcSaving {
     isSaving: save.isPending,
     hasFailed: save.isError,
     prompt,
+    isPromptOpen,
     saveForm: (onSaved, nextSerial) =>
       void form.handleSubmit((values) => saveOrPrompt({ values, onSaved, nextSerial }))(),
     confirmPrompt,
-    dismissPrompt: () => setPrompt(null),
+    dismissPrompt: () => setIsPromptOpen(false),
     adoptSavedValues,
   };
 }

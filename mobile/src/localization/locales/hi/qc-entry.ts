@@ -6,6 +6,7 @@ export const qcEntry = {
   empty: 'खाली',
   before: 'पहले',
   after: 'बाद में',
+  initialReading: 'बदलाव पहली बार पहुँचने की रीडिंग {{value}}\u00a0{{unit}} से गिना जाता है।',
   unit: { kpa: 'kPa', mbar: 'mbar', inches_of_water: 'inH₂O', kg: 'किलो' },
   backPressure: {
     title: 'बैक-प्रेशर',
