@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { buildCentreJob, renderJob } from '@/dev/testing/job-screens';
 
-/** Open an Accepted job, then move it to Processing behind the app's back. */
+/** Open an Accepted job, then move it to Processing on the server without an event. */
 async function openStaleJob() {
   const job = buildCentreJob({ status: 'Accepted' });
   const { api, services } = await renderJob('oem', job);

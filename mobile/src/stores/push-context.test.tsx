@@ -9,7 +9,7 @@ import { buildPushMessage } from '@/dev/testing/sample-notifications';
 
 const JOB_SCREEN_TEXT = 'The centre accepted the job';
 
-function preparePhone() {
+function createFixture() {
   const api = createInMemoryApi();
   const user = buildMe();
   const job = buildCentreJob({ status: 'Accepted' });
@@ -29,7 +29,7 @@ function preparePhone() {
 
 describe('registration', () => {
   it('registers a rotated token under the same device id', async () => {
-    const { services, credentials, waitForRegistrations } = preparePhone();
+    const { services, credentials, waitForRegistrations } = createFixture();
     await renderApp({ services, credentials });
     const [{ id }] = await waitForRegistrations(1);
 
@@ -45,7 +45,7 @@ describe('registration', () => {
   });
 
   it('registers on reconnect after an offline launch', async () => {
-    const { services, credentials, waitForRegistrations } = preparePhone();
+    const { services, credentials, waitForRegistrations } = createFixture();
     const { restartApp } = await renderApp({ services, credentials });
     await waitForRegistrations(1);
     act(() => services.network.setOnline(false));
@@ -57,7 +57,7 @@ describe('registration', () => {
   });
 
   it('uses a new device id for each sign-in', async () => {
-    const { services, credentials, waitForRegistrations } = preparePhone();
+    const { services, credentials, waitForRegistrations } = createFixture();
     await renderApp({ services, credentials });
     await signOutFromProfile();
 
@@ -68,7 +68,7 @@ describe('registration', () => {
   });
 
   it('asks for permission after sign-in, and only once', async () => {
-    const { services, credentials } = preparePhone();
+    const { services, credentials } = createFixture();
     const { restartApp } = await renderApp({ services });
     expect(services.push.promptCount).toBe(0);
 
@@ -82,7 +82,7 @@ describe('registration', () => {
 
 describe('a push in the foreground', () => {
   it('refetches its job', async () => {
-    const { services, credentials, job, message } = preparePhone();
+    const { services, credentials, job, message } = createFixture();
     await renderApp({ services, credentials, url: `/jobs/${job.id}` });
     await screen.findByText(JOB_SCREEN_TEXT);
     job.status = 'Processing';
@@ -93,7 +93,7 @@ describe('a push in the foreground', () => {
   });
 
   it("is not shown when it is another user's", async () => {
-    const { services, credentials, message } = preparePhone();
+    const { services, credentials, message } = createFixture();
     await renderApp({ services, credentials });
 
     act(() => services.push.emitMessages(buildPushMessage(buildMe()), message));
@@ -102,7 +102,7 @@ describe('a push in the foreground', () => {
   });
 
   it("leaves the system's list at sign-out", async () => {
-    const { services, credentials, message } = preparePhone();
+    const { services, credentials, message } = createFixture();
     await renderApp({ services, credentials });
     act(() => services.push.emitMessages(message));
 
@@ -114,12 +114,12 @@ describe('a push in the foreground', () => {
 
 describe('after an offline sign-out', () => {
   async function signOutOffline() {
-    const phone = preparePhone();
-    await renderApp({ services: phone.services, credentials: phone.credentials });
-    await phone.waitForRegistrations(1);
-    act(() => phone.services.network.setOnline(false));
+    const fixture = createFixture();
+    await renderApp({ services: fixture.services, credentials: fixture.credentials });
+    await fixture.waitForRegistrations(1);
+    act(() => fixture.services.network.setOnline(false));
     await signOutFromProfile();
-    return phone;
+    return fixture;
   }
 
   it('mutes pushes', async () => {
@@ -141,7 +141,7 @@ describe('after an offline sign-out', () => {
 
 describe('a tap', () => {
   it('opens the job', async () => {
-    const { services, credentials, message } = preparePhone();
+    const { services, credentials, message } = createFixture();
     await renderApp({ services, credentials });
 
     act(() => services.push.tapMessage(message));
@@ -150,7 +150,7 @@ describe('a tap', () => {
   });
 
   it('opens the job above the list on a cold start', async () => {
-    const { services, credentials, message } = preparePhone();
+    const { services, credentials, message } = createFixture();
     services.push.tapMessage(message);
 
     await renderApp({ services, credentials });
@@ -161,7 +161,7 @@ describe('a tap', () => {
   });
 
   it('waits for sign-in', async () => {
-    const { services, credentials, message } = preparePhone();
+    const { services, credentials, message } = createFixture();
     services.push.tapMessage(message);
     await renderApp({ services });
 
@@ -171,7 +171,7 @@ describe('a tap', () => {
   });
 
   it("opens nothing when the push is another user's", async () => {
-    const { api, services, credentials, job } = preparePhone();
+    const { api, services, credentials, job } = createFixture();
     services.push.tapMessage(buildPushMessage(buildMe(), { job_id: job.id }));
 
     await renderApp({ services, credentials });

@@ -6,8 +6,8 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
+import { APP_VERSION } from '@/config/app-version';
 import type { KeyValueStorage } from '@/services/storage';
 
 /** Android cannot read a value above 2 MB, and a UTF-16 code unit takes at most 3 bytes in UTF-8. */
@@ -31,7 +31,7 @@ export function createPersistOptions(storage: KeyValueStorage, user: Me): Persis
   return {
     persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeCache }),
     // Another version of the app may expect other fields.
-    buster: `${Constants.expoConfig?.version}/${getCacheScope(user)}`,
+    buster: `${APP_VERSION}/${getCacheScope(user)}`,
     maxAge: MAX_CACHE_AGE_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: isPersistedQuery,

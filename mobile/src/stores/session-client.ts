@@ -30,7 +30,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
     onExpired,
   };
 
-  // The old tokens die before the new ones arrive. A 401 in between waits, and is then repeated.
+  // The old tokens are revoked before the new ones arrive. A 401 in between waits, and is then repeated.
   const sendRequest: AxiosAdapter = (config) =>
     adapter(config).catch(async (error: unknown) => {
       await pendingExchange;

@@ -101,7 +101,7 @@ describe('after another person has signed in', () => {
 });
 
 describe('replaceTokens', () => {
-  /** Start an exchange whose old tokens are dead at once, and whose response the test delivers. */
+  /** Start an exchange whose old tokens are revoked at once, and whose response the test delivers. */
   async function startExchange() {
     const { api, services, store, session } = await createSignedInStore();
     const newTokens = { access: 'new-access', refresh: 'new-refresh' };
@@ -111,7 +111,10 @@ describe('replaceTokens', () => {
     const exchange = store
       .getState()
       .replaceTokens(() => new Promise((resolve) => (respond = resolve)));
-    const completeExchange = () => (respond(newTokens), exchange);
+    function completeExchange() {
+      respond(newTokens);
+      return exchange;
+    }
     return { services, session, newTokens, completeExchange };
   }
 

@@ -19,6 +19,8 @@ export interface SessionState {
   isRestored: boolean;
   session: Session | null;
   endReason: SessionEndReason | null;
+  /** The address of the user whose session expired, for Sign-in to fill in. */
+  expiredEmail: string | null;
   /** For the routes that need no session. */
   anonymousClient: ApiClient;
   restoreSession(): Promise<void>;
@@ -63,6 +65,7 @@ export function createSessionStore(
       isRestored: false,
       session: null,
       endReason: null,
+      expiredEmail: null,
       anonymousClient,
 
       async restoreSession() {
@@ -109,8 +112,10 @@ export function createSessionStore(
 
       async signOut(reason) {
         const { session } = get();
-        set({ session: null, endReason: reason ?? null });
-        if (session && reason !== 'expired') revokeTokens(session.tokens);
+        const isExpired = reason === 'expired';
+        const expiredEmail = session && isExpired ? session.user.email : null;
+        set({ session: null, endReason: reason ?? null, expiredEmail });
+        if (session && !isExpired) revokeTokens(session.tokens);
         await sessionStorage.clear();
       },
     };

@@ -6,10 +6,15 @@ import { FormTextField } from '@/components/ui';
 
 import type { ContactValues } from './account-schemas';
 
+interface ContactFieldsProps {
+  /** The form's next field after the phone number, if it has one. */
+  nextField?: 'email' | 'password';
+}
+
 /** The fields of `contactSchema`, bound to the nearest FormProvider. */
-export function ContactFields(): ReactElement {
+export function ContactFields({ nextField }: ContactFieldsProps): ReactElement {
   const { t } = useTranslation('auth');
-  const form = useFormContext<ContactValues>();
+  const form = useFormContext<ContactValues & { email?: string; password?: string }>();
 
   return (
     <>
@@ -25,6 +30,7 @@ export function ContactFields(): ReactElement {
       <FormTextField
         form={form}
         name="phone"
+        nextField={nextField}
         label={t('fields.phone')}
         keyboardType="phone-pad"
         autoComplete="tel"

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { newPasswordSchema } from '@/components/account/account-schemas';
-import { NewPasswordField } from '@/components/account/new-password-field';
+import { NewPasswordField } from '@/components/account/credential-fields';
 import { SubmitButton } from '@/components/submit-button';
 import { Sheet } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
@@ -50,12 +50,7 @@ export function FirstPasswordSheet({
       description={t('firstPassword.description')}
       footer={<SubmitButton label={t('firstPassword.action')} submit={submit} />}
     >
-      <NewPasswordField
-        form={form}
-        name="password"
-        label={t('fields.newPassword')}
-        onSubmitEditing={submit.submitForm}
-      />
+      <NewPasswordField form={form} name="password" onSubmitEditing={submit.submitForm} />
     </Sheet>
   );
 }

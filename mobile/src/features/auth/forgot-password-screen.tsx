@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { emailSchema } from '@/components/account/account-schemas';
-import { emailInputProps } from '@/components/account/input-props';
+import { EmailField } from '@/components/account/credential-fields';
 import { SubmitButton } from '@/components/submit-button';
-import { Button, Card, FormTextField, Screen, Text, useGoBack } from '@/components/ui';
+import { Button, Card, Screen, Text, useGoBack } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSession } from '@/stores/session-context';
 
@@ -42,11 +42,9 @@ export function ForgotPasswordScreen(): ReactElement {
     >
       <Card>
         <Text color="textSecondary">{t('reset.emailMessage')}</Text>
-        <FormTextField
+        <EmailField
           form={form}
           name="email"
-          label={t('fields.email')}
-          {...emailInputProps}
           returnKeyType="send"
           onSubmitEditing={submit.submitForm}
         />

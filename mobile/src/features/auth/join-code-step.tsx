@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { emailSchema } from '@/components/account/account-schemas';
+import { EmailField } from '@/components/account/credential-fields';
 import { SubmitButton } from '@/components/submit-button';
 import { Card, FormTextField, Screen, Text, useGoBack } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { i18n } from '@/localization';
 import { useSession } from '@/stores/session-context';
 
-import { emailInputProps } from '@/components/account/input-props';
 import type { CheckedInvitation } from './join-details-step';
 
 const invitationCodeSchema = z.object({
@@ -47,13 +47,7 @@ export function JoinCodeStep({ onContinue }: JoinCodeStepProps): ReactElement {
     >
       <Card>
         <Text color="textSecondary">{t('join.codeMessage')}</Text>
-        <FormTextField
-          form={form}
-          name="email"
-          nextField="code"
-          label={t('fields.email')}
-          {...emailInputProps}
-        />
+        <EmailField form={form} name="email" nextField="code" />
         <FormTextField
           form={form}
           name="code"

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { contactSchema, newPasswordSchema } from '@/components/account/account-schemas';
 import { ContactFields } from '@/components/account/contact-fields';
-import { NewPasswordField } from '@/components/account/new-password-field';
+import { NewPasswordField } from '@/components/account/credential-fields';
 import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
 import { SubmitButton } from '@/components/submit-button';
 import { Card, Notice, Screen, useGoBack } from '@/components/ui';
@@ -56,7 +56,7 @@ export function JoinDetailsStep({ invitation }: { invitation: CheckedInvitation 
       )}
       <Card title={t('join.details')}>
         <FormProvider {...form}>
-          <ContactFields />
+          <ContactFields nextField="password" />
         </FormProvider>
         <NewPasswordField
           form={form}

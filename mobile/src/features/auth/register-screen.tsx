@@ -14,13 +14,12 @@ import {
 } from '@/components/account/account-schemas';
 import { CompanyFields } from '@/components/account/company-fields';
 import { ContactFields } from '@/components/account/contact-fields';
-import { NewPasswordField } from '@/components/account/new-password-field';
+import { EmailField, NewPasswordField } from '@/components/account/credential-fields';
 import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
 import { SubmitButton } from '@/components/submit-button';
-import { Card, FormTextField, Screen } from '@/components/ui';
+import { Card, Screen } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 
-import { emailInputProps } from '@/components/account/input-props';
 import { useCredentialExchange } from './use-credential-exchange';
 
 const registrationSchema = companySchema
@@ -61,17 +60,11 @@ export function RegisterScreen(): ReactElement {
           <CompanyFields />
         </Card>
         <Card title={t('register.contact')}>
-          <ContactFields />
+          <ContactFields nextField="email" />
         </Card>
       </FormProvider>
       <Card title={t('register.credentials')}>
-        <FormTextField
-          form={form}
-          name="email"
-          nextField="password"
-          label={t('fields.email')}
-          {...emailInputProps}
-        />
+        <EmailField form={form} name="email" nextField="password" />
         <NewPasswordField
           form={form}
           name="password"

@@ -36,6 +36,7 @@ export function RemovedAccountNotice({
   }
 
   function confirmDeletion(): void {
+    setErrorMessage(undefined);
     setIsDeleting(true);
     deleteAccount().catch((error: unknown) => {
       setErrorMessage(getErrorMessage(error));

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { newPasswordSchema } from '@/components/account/account-schemas';
-import { NewPasswordField } from '@/components/account/new-password-field';
+import { NewPasswordField } from '@/components/account/credential-fields';
 import { SubmitButton } from '@/components/submit-button';
 import { Button, Card, FormTextField, Notice, Screen, showToast } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
@@ -64,12 +64,7 @@ function ResetPasswordForm({ email }: { email: string }): ReactElement {
           keyboardType="number-pad"
           autoComplete="one-time-code"
         />
-        <NewPasswordField
-          form={form}
-          name="new_password"
-          label={t('fields.newPassword')}
-          onSubmitEditing={submit.submitForm}
-        />
+        <NewPasswordField form={form} name="new_password" onSubmitEditing={submit.submitForm} />
       </Card>
       <Button label={t('reset.requestCode')} variant="text" onPress={requestCode} />
     </Screen>

@@ -2,19 +2,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import { buildMe, buildOrganisation, buildStaffMe, createInMemoryApi } from '@/dev/in-memory-api';
+import { signOutFromProfile, submitSignIn } from '@/dev/testing/account-actions';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
-
-function submitCredentials({ email, password }) {
-  fillFields({ 'E-mail': email, Password: password });
-  pressButton('Sign in');
-}
 
 async function signInAs(user) {
   const api = createInMemoryApi();
   const credentials = api.addUser(user);
   const app = await renderApp({ api });
-  submitCredentials(credentials);
+  await submitSignIn(credentials);
   return { api, ...app };
 }
 
@@ -48,7 +44,7 @@ it('accepts an address with capitals and a trailing space', async () => {
   const { email, password } = api.addUser();
   await renderApp({ api });
 
-  submitCredentials({ email: `${email.toUpperCase()} `, password });
+  await submitSignIn({ email: `${email.toUpperCase()} `, password });
 
   expect(await screen.findByRole('tab', { name: 'Jobs' })).toBeOnTheScreen();
 });
@@ -67,7 +63,7 @@ it('reports a wrong password', async () => {
   const { email } = api.addUser();
   await renderApp({ api });
 
-  submitCredentials({ email, password: 'wrong-password' });
+  await submitSignIn({ email, password: 'wrong-password' });
 
   expect(await screen.findByText('The e-mail or password is not right.')).toBeOnTheScreen();
 });
@@ -77,7 +73,7 @@ it('signs in on Retry after a network failure', async () => {
   const credentials = api.addUser();
   const { services } = await renderApp({ api });
   services.network.setOnline(false);
-  submitCredentials(credentials);
+  await submitSignIn(credentials);
   await screen.findByText(/Could not reach Sootline/);
 
   services.network.setOnline(true);
@@ -99,11 +95,30 @@ it('sends one request when the return key is pressed twice', async () => {
   expect(api.listRequests('POST /auth/login')).toHaveLength(1);
 });
 
+it('fills in the address after an expired session', async () => {
+  const api = createInMemoryApi();
+  const credentials = api.addUser();
+  const { restartApp } = await renderApp({ api, credentials });
+  api.usersByToken.clear();
+
+  await restartApp();
+
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(credentials.email);
+});
+
+it('leaves the address empty after a sign-out, for the next person', async () => {
+  await signInAs(buildMe());
+
+  await signOutFromProfile();
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('');
+});
+
 describe('with a temporary password', () => {
   async function submitNewPassword(api, newPassword) {
     api.stubError('POST /auth/login', 403, 'password_change_required');
     await renderApp({ api });
-    submitCredentials({ email: 'new.staff@example.com', password: 'temporary' });
+    await submitSignIn({ email: 'new.staff@example.com', password: 'temporary' });
     fireEvent.changeText(await screen.findByLabelText('New password'), newPassword);
     pressButton('Save and sign in');
   }
@@ -136,7 +151,7 @@ it('closes the keyboard, which would cover the refusal', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
   await renderApp({ api: createInMemoryApi() });
 
-  submitCredentials({ email: 'asha@example.com', password: 'wrong password' });
+  await submitSignIn({ email: 'asha@example.com', password: 'wrong password' });
   await screen.findByText('The e-mail or password is not right.');
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);

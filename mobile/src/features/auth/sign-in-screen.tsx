@@ -10,8 +10,9 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { emailSchema, passwordSchema } from '@/components/account/account-schemas';
+import { CurrentPasswordField, EmailField } from '@/components/account/credential-fields';
 import { SubmitButton } from '@/components/submit-button';
-import { Button, Column, FormTextField, Logo, Notice, Screen, Text } from '@/components/ui';
+import { Button, Column, Logo, Notice, Screen, Text } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { joinDetails } from '@/lib/format';
 import { LANGUAGE_NAMES } from '@/localization';
@@ -20,7 +21,6 @@ import { spacing } from '@/theme';
 
 import { FirstPasswordSheet } from './first-password-sheet';
 import { RemovedAccountNotice } from './removed-account-notice';
-import { emailInputProps } from '@/components/account/input-props';
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
@@ -29,19 +29,19 @@ export function SignInScreen(): ReactElement {
   const router = useRouter();
   const signIn = useSession((state) => state.signIn);
   const endReason = useSession((state) => state.endReason);
+  const expiredEmail = useSession((state) => state.expiredEmail);
   const [temporaryCredentials, setTemporaryCredentials] = useState<LoginRequest | null>(null);
   const [removedCredentials, setRemovedCredentials] = useState<LoginRequest | null>(null);
   const form = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: expiredEmail ?? '', password: '' },
   });
   const submit = useFormSubmit(form, async (credentials) => {
     setRemovedCredentials(null);
     await signIn(credentials).catch((error: unknown) => {
-      if (hasErrorCode(error, 'password_change_required'))
-        return setTemporaryCredentials(credentials);
-      if (hasErrorCode(error, 'account_removed')) return setRemovedCredentials(credentials);
-      throw error;
+      if (hasErrorCode(error, 'password_change_required')) setTemporaryCredentials(credentials);
+      else if (hasErrorCode(error, 'account_removed')) setRemovedCredentials(credentials);
+      else throw error;
     });
   });
 
@@ -81,19 +81,10 @@ export function SignInScreen(): ReactElement {
           onDeleted={() => setRemovedCredentials(null)}
         />
       )}
-      <FormTextField
-        form={form}
-        name="email"
-        nextField="password"
-        label={t('fields.email')}
-        {...emailInputProps}
-      />
-      <FormTextField
+      <EmailField form={form} name="email" nextField="password" />
+      <CurrentPasswordField
         form={form}
         name="password"
-        label={t('fields.password')}
-        isPassword
-        autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={submit.submitForm}
       />

@@ -1,22 +1,16 @@
-import type { Analytics, FailureCount, JobStatus, StageTime } from '@sootline/api-client';
+import type { Analytics, FailureCount, StageTime } from '@sootline/api-client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarRow } from '@/components/bar-row';
 import { Card, Column, StatTile, StatTileRow, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/format';
+import { listStages } from '@/lib/job-stages';
 import { formatReduction } from '@/lib/qc-result-text';
 import { i18n } from '@/localization';
 
 /** The stages whose duration the centre controls. */
-const CENTRE_STAGES: JobStatus[] = [
-  'CentreSelected',
-  'Accepted',
-  'Logistics',
-  'Processing',
-  'QualityCheck',
-  'Delivery',
-];
+const CENTRE_STAGES = listStages('CentreSelected', 'Delivery');
 
 const HOURS_PER_DAY = 24;
 
@@ -45,6 +39,49 @@ function FigureTile({ label, value, formatValue = formatNumber }: FigureTileProp
     return <StatTile label={label} value={t('figures.noData')} color="textSecondary" />;
   }
   return <StatTile label={label} value={formatValue(value)} />;
+}
+
+function ResultTiles({ totals }: Pick<Analytics, 'totals'>): ReactElement {
+  const { t } = useTranslation('centre', { keyPrefix: 'figures' });
+
+  return (
+    <>
+      <StatTileRow>
+        <FigureTile
+          label={t('turnaround')}
+          value={totals.turnaround_days}
+          formatValue={formatDays}
+        />
+        <FigureTile
+          label={t('reduction')}
+          value={totals.back_pressure_reduction_percent}
+          formatValue={formatReduction}
+        />
+      </StatTileRow>
+      <StatTileRow>
+        <FigureTile
+          label={t('passRate')}
+          value={totals.pass_rate_percent}
+          formatValue={formatPercent}
+        />
+        <FigureTile
+          label={t('firstRoundPassRate')}
+          value={totals.first_round_pass_rate_percent}
+          formatValue={formatPercent}
+        />
+      </StatTileRow>
+      <StatTileRow>
+        <FigureTile
+          label={t('filters', { count: totals.filter_count })}
+          value={totals.filter_count}
+        />
+        <FigureTile
+          label={t('disputes', { count: totals.dispute_count })}
+          value={totals.dispute_count}
+        />
+      </StatTileRow>
+    </>
+  );
 }
 
 function StageTimesCard({ stages }: { stages: StageTime[] }): ReactElement {
@@ -101,40 +138,7 @@ export function CentreFigures({ analytics }: { analytics: Analytics }): ReactEle
               value={totals.delivered_job_count}
             />
           </StatTileRow>
-          <StatTileRow>
-            <FigureTile
-              label={t('turnaround')}
-              value={totals.turnaround_days}
-              formatValue={formatDays}
-            />
-            <FigureTile
-              label={t('reduction')}
-              value={totals.back_pressure_reduction_percent}
-              formatValue={formatReduction}
-            />
-          </StatTileRow>
-          <StatTileRow>
-            <FigureTile
-              label={t('passRate')}
-              value={totals.pass_rate_percent}
-              formatValue={formatPercent}
-            />
-            <FigureTile
-              label={t('firstRoundPassRate')}
-              value={totals.first_round_pass_rate_percent}
-              formatValue={formatPercent}
-            />
-          </StatTileRow>
-          <StatTileRow>
-            <FigureTile
-              label={t('filters', { count: totals.filter_count })}
-              value={totals.filter_count}
-            />
-            <FigureTile
-              label={t('disputes', { count: totals.dispute_count })}
-              value={totals.dispute_count}
-            />
-          </StatTileRow>
+          {hasDeliveries && <ResultTiles totals={totals} />}
         </Column>
         <Text variant="caption" color="textSecondary">
           {t(hasDeliveries ? 'basis' : 'noDeliveries')}

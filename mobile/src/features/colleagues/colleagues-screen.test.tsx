@@ -54,6 +54,19 @@ it('says why an address cannot be invited', async () => {
   expect(await screen.findByText('This person is already your colleague.')).toBeOnTheScreen();
 });
 
+it('starts the next invitation with an empty address', async () => {
+  const api = await openColleagues();
+  api.stubResponse('POST /organisations/:id/invitations', () => EXPIRED_INVITATION);
+  pressButton('Invite a colleague');
+  fillFields({ 'Their e-mail': 'dev@example.com' });
+  pressButton('Send invitation');
+  await screen.findByText('Invitation sent to dev@example.com');
+
+  pressButton('Invite a colleague');
+
+  expect(await screen.findByLabelText('Their e-mail')).toHaveDisplayValue('');
+});
+
 it('keeps the confirmation open when a removal fails', async () => {
   const api = await openColleagues();
   api.stubError('DELETE /organisations/:id/users/:userId', 503, 'error');

@@ -60,7 +60,7 @@ export function ColleaguesScreen(): ReactElement {
       ) : (
         <QueryPlaceholder query={usersQuery} />
       )}
-      {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
+      <InviteSheet isOpen={isInviting} onClose={() => setIsInviting(false)} />
     </Screen>
   );
 }

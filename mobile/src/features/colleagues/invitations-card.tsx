@@ -4,56 +4,60 @@ import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Divider, ListRow, showToast } from '@/components/ui';
+import { Button, Card, Divider, showToast, Text } from '@/components/ui';
 import { formatDate } from '@/lib/format';
 import { getErrorMessage } from '@/localization';
 
 import { useInvite } from './colleague-queries';
 import { ConfirmedActionButton } from './confirmed-action-button';
-import { RowActions } from './row-actions';
+import { MemberRow } from './member-row';
 
-function InvitationRow({ invitation }: { invitation: Invitation }): ReactElement {
+function InvitationActions({
+  invitation: { id, email },
+}: {
+  invitation: Invitation;
+}): ReactElement {
   const { t } = useTranslation('colleagues', { keyPrefix: 'invitations' });
   const invite = useInvite();
-  const { id, email, expires_at, is_expired } = invitation;
 
   return (
     <>
-      <ListRow
-        icon="mail"
-        title={email}
-        subtitle={t(is_expired ? 'expired' : 'expires', { date: formatDate(expires_at) })}
-        subtitleColor={is_expired ? 'danger' : 'textSecondary'}
+      <Button
+        label={t('resend')}
+        accessibilityLabel={t('resendLabel', { name: email })}
+        variant="text"
+        isBusy={invite.isPending}
+        onPress={() =>
+          invite.mutate(email, { onError: (error) => showToast(getErrorMessage(error), 'error') })
+        }
       />
-      <RowActions>
-        <Button
-          label={t('resend')}
-          accessibilityLabel={t('resendLabel', { name: email })}
-          variant="text"
-          isBusy={invite.isPending}
-          onPress={() =>
-            invite.mutate(email, { onError: (error) => showToast(getErrorMessage(error), 'error') })
-          }
-        />
-        <ConfirmedActionButton
-          action="withdraw"
-          name={email}
-          sendWrite={(client, organisationId) => withdrawInvitation(client, organisationId, id)}
-        />
-      </RowActions>
+      <ConfirmedActionButton
+        action="withdraw"
+        name={email}
+        sendWrite={(client, organisationId) => withdrawInvitation(client, organisationId, id)}
+      />
     </>
   );
 }
 
 export function InvitationsCard({ invitations }: { invitations: Invitation[] }): ReactElement {
-  const { t } = useTranslation('colleagues');
+  const { t } = useTranslation('colleagues', { keyPrefix: 'invitations' });
 
   return (
-    <Card title={t('invitations.title')} accessory={String(invitations.length)}>
+    <Card title={t('title')} accessory={String(invitations.length)}>
       {invitations.map((invitation, index) => (
         <Fragment key={invitation.id}>
           {index > 0 && <Divider />}
-          <InvitationRow invitation={invitation} />
+          <MemberRow
+            title={invitation.email}
+            actions={<InvitationActions invitation={invitation} />}
+          >
+            <Text variant="caption" color={invitation.is_expired ? 'danger' : 'textSecondary'}>
+              {t(invitation.is_expired ? 'expired' : 'expires', {
+                date: formatDate(invitation.expires_at),
+              })}
+            </Text>
+          </MemberRow>
         </Fragment>
       ))}
     </Card>

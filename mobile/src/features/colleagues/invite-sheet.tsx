@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { emailSchema } from '@/components/account/account-schemas';
-import { emailInputProps } from '@/components/account/input-props';
+import { EmailField } from '@/components/account/credential-fields';
 import { SubmitButton } from '@/components/submit-button';
-import { FormTextField, Sheet } from '@/components/ui';
+import { Sheet } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { i18n } from '@/localization';
 
@@ -21,7 +22,12 @@ const invitationSchema = z.object({
     .pipe(emailSchema),
 });
 
-export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface InviteSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function InviteSheet({ isOpen, onClose }: InviteSheetProps): ReactElement {
   const { t } = useTranslation('colleagues', { keyPrefix: 'invite' });
   const invite = useInvite();
   const form = useForm({ resolver: zodResolver(invitationSchema), defaultValues: { email: '' } });
@@ -30,19 +36,22 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
     onClose();
   });
 
+  useEffect(() => {
+    if (isOpen) form.reset();
+  }, [isOpen, form]);
+
   return (
     <Sheet
-      isOpen
+      isOpen={isOpen}
       onClose={onClose}
       title={t('title')}
       description={t('description')}
       footer={<SubmitButton label={t('action')} submit={submit} />}
     >
-      <FormTextField
+      <EmailField
         form={form}
         name="email"
         label={t('email')}
-        {...emailInputProps}
         // Autofill would offer the owner's own address.
         autoComplete="off"
         returnKeyType="send"

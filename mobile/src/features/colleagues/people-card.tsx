@@ -4,20 +4,19 @@ import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, ListRow } from '@/components/ui';
+import { Card, Chip, Divider, Text } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useStoreUser } from '@/hooks/use-user-query';
-import { joinDetails } from '@/lib/format';
 
 import { ConfirmedActionButton } from './confirmed-action-button';
-import { RowActions } from './row-actions';
+import { MemberRow } from './member-row';
 
 function OwnerActions({ colleague }: { colleague: OrganisationUser }): ReactElement {
   const user = useCurrentUser();
   const storeUser = useStoreUser();
 
   return (
-    <RowActions>
+    <>
       <ConfirmedActionButton
         action="transfer"
         name={colleague.name}
@@ -33,7 +32,7 @@ function OwnerActions({ colleague }: { colleague: OrganisationUser }): ReactElem
           removeColleague(client, organisationId, colleague.id)
         }
       />
-    </RowActions>
+    </>
   );
 }
 
@@ -46,12 +45,16 @@ export function PeopleCard({ people }: { people: OrganisationUser[] }): ReactEle
       {people.map((person, index) => (
         <Fragment key={person.id}>
           {index > 0 && <Divider />}
-          <ListRow
-            icon={person.is_owner ? 'owner' : 'profile'}
+          <MemberRow
+            name={person.name}
             title={person.id === user.id ? t('you', { name: person.name }) : person.name}
-            subtitle={`${joinDetails(person.is_owner && t('owner'), formatPhone(person.phone))}\n${person.email}`}
-          />
-          {user.is_owner && person.id !== user.id && <OwnerActions colleague={person} />}
+            badge={person.is_owner && <Chip tone="info" label={t('owner')} />}
+            actions={user.is_owner && person.id !== user.id && <OwnerActions colleague={person} />}
+          >
+            <Text variant="caption" color="textSecondary" selectable>
+              {`${formatPhone(person.phone)}\n${person.email}`}
+            </Text>
+          </MemberRow>
         </Fragment>
       ))}
     </Card>

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { newPasswordSchema, passwordSchema } from '@/components/account/account-schemas';
-import { NewPasswordField } from '@/components/account/new-password-field';
+import { CurrentPasswordField, NewPasswordField } from '@/components/account/credential-fields';
 import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
 import { SubmitButton } from '@/components/submit-button';
-import { Card, FormTextField, Notice, Screen, showToast, useGoBack } from '@/components/ui';
+import { Card, Notice, Screen, showToast, useGoBack } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { useSession } from '@/stores/session-context';
@@ -42,20 +42,13 @@ export function ChangePasswordScreen(): ReactElement {
       footer={<SubmitButton label={t('common:actions.save')} submit={submit} />}
     >
       <Card>
-        <FormTextField
+        <CurrentPasswordField
           form={form}
           name="current_password"
           nextField="new_password"
           label={t('auth:fields.currentPassword')}
-          isPassword
-          autoComplete="current-password"
         />
-        <NewPasswordField
-          form={form}
-          name="new_password"
-          label={t('auth:fields.newPassword')}
-          onSubmitEditing={submit.submitForm}
-        />
+        <NewPasswordField form={form} name="new_password" onSubmitEditing={submit.submitForm} />
       </Card>
       <Notice message={t('password.message')} />
       <DiscardChangesDialog hasChanges={submit.hasUnsavedChanges} />

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { passwordSchema } from '@/components/account/account-schemas';
+import { CurrentPasswordField } from '@/components/account/credential-fields';
 import { SubmitButton } from '@/components/submit-button';
-import { Card, ConfirmDialog, FormTextField, Screen, useGoBack } from '@/components/ui';
+import { Card, ConfirmDialog, Screen, useGoBack } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 
@@ -17,7 +18,7 @@ import { useAccountDeletion } from './use-account-deletion';
 const deletionSchema = z.object({ password: passwordSchema });
 
 export function DeleteAccountForm(): ReactElement {
-  const { t } = useTranslation(['profile', 'auth']);
+  const { t } = useTranslation('profile');
   const goBack = useGoBack();
   const { email } = useCurrentUser();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -40,13 +41,10 @@ export function DeleteAccountForm(): ReactElement {
     >
       <DeletionSummary />
       <Card>
-        <FormTextField
+        <CurrentPasswordField
           form={form}
           name="password"
-          label={t('auth:fields.password')}
           hint={t('deletion.passwordHint')}
-          isPassword
-          autoComplete="current-password"
           returnKeyType="done"
         />
       </Card>

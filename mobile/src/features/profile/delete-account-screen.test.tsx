@@ -31,7 +31,7 @@ it('asks an owner with colleagues to hand ownership over', async () => {
   expect(await screen.findByText('Hand ownership over first')).toBeOnTheScreen();
 });
 
-it('is open to an organisation that awaits approval, and says what stays', async () => {
+it('is open to an organisation that awaits approval', async () => {
   const user = buildMe({ organisation: buildOrganisation({ status: 'Pending' }) });
   await openDeletion({ user, url: '/' });
 
@@ -41,17 +41,26 @@ it('is open to an organisation that awaits approval, and says what stays', async
   expect(await screen.findByText('Job records and issued reports')).toBeOnTheScreen();
 });
 
-it("deletes this account's photos and downloads, and no other account's photos", async () => {
+it("deletes this account's photos and no other account's", async () => {
   const { api, services, user } = await openDeletion();
   api.stubResponse('POST /me/delete', () => undefined);
   await savePhoto(services, user.id);
   const otherPath = await savePhoto(services, 'other-account');
-  await services.documents.cacheBytes(new Uint8Array(1), { name: 'a.csv', mimeType: 'text/csv' });
 
   await confirmDeletion();
 
   await screen.findByText('Your account has been deleted');
   expect(services.localFiles.listSavedPaths()).toEqual([otherPath]);
+});
+
+it('deletes the downloads', async () => {
+  const { api, services } = await openDeletion();
+  api.stubResponse('POST /me/delete', () => undefined);
+  await services.documents.cacheBytes(new Uint8Array(1), { name: 'a.csv', mimeType: 'text/csv' });
+
+  await confirmDeletion();
+
+  await screen.findByText('Your account has been deleted');
   expect(services.documents.contentByUri.size).toBe(0);
 });
 

@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Row, Text } from '@/components/ui';
-import { colors, radii, sizes } from '@/theme';
+import { Avatar } from '@/components/account/avatar';
+import { Row, Text, useIsLargeText } from '@/components/ui';
 
 export function ProfileIdentity({ user }: { user: Me }): ReactElement {
   const { t } = useTranslation(['common', 'profile']);
+  const isLargeText = useIsLargeText();
 
   return (
     <Row gap="md">
-      <View style={styles.avatar}>
-        <Icon name="profile" size={28} />
-      </View>
+      {!isLargeText && <Avatar name={user.name} size="large" />}
       <View style={styles.name}>
         <Text variant="title">{user.name}</Text>
         <Text variant="caption" color="textSecondary">
@@ -36,13 +35,5 @@ export function ProfileDetail({ label, value }: { label: string; value: string }
 }
 
 const styles = StyleSheet.create({
-  avatar: {
-    width: sizes.control,
-    height: sizes.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.accentSoft,
-  },
   name: { flex: 1 },
 });

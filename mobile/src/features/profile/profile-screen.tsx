@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { Card, Chip, Divider, ListRow, Screen, Text } from '@/components/ui';
+import { APP_VERSION } from '@/config/app-version';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { useUserQuery } from '@/hooks/use-user-query';
 
@@ -69,6 +70,7 @@ export function ProfileScreen(): ReactElement {
               <ListRow
                 icon="chart"
                 title={t('centre:link')}
+                subtitle={t('centre:linkDetail')}
                 onPress={() => router.push('/centre')}
               />
             </>
@@ -77,6 +79,9 @@ export function ProfileScreen(): ReactElement {
       )}
       <AccountSettingsCard />
       <SignOutButton variant="secondary" />
+      <Text variant="caption" color="textSecondary" align="center" selectable>
+        {t('version', { version: APP_VERSION })}
+      </Text>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 export const centre = {
   link: 'Intake and figures',
+  linkDetail: 'Pause new jobs, see turnaround and pass rate',
   intake: {
     title: 'Intake',
     label: 'Accept new jobs',
@@ -28,11 +29,12 @@ export const centre = {
     disputes_other: 'issues raised',
     passRate: 'pass rate',
     firstRoundPassRate: 'passed first time',
-    reduction: 'back-pressure',
+    reduction: 'back-pressure after cleaning',
     filters_one: 'filter checked',
     filters_other: 'filters checked',
     basis: 'Turnaround and QC count the jobs that were first delivered in this period.',
-    noDeliveries: 'No job was delivered in this period, so there are no results yet.',
+    noDeliveries:
+      'No job was delivered in this period. Turnaround and QC results appear after a delivery.',
     stages: 'Average time in each stage',
     failures: 'Why filters failed',
     days_one: '{{value}} day',

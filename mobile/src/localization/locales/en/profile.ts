@@ -4,6 +4,7 @@ export const profile = {
   approved: 'Approved',
   centre: 'Your centre',
   notifications: 'Notifications',
+  version: 'Sootline version {{version}}',
   password: {
     title: 'Change password',
     message: 'You stay signed in on this phone, and are signed out everywhere else.',
@@ -40,12 +41,6 @@ export const profile = {
         'This cannot be undone. Your personal details are removed. Job records and issued reports stay.',
       action: 'Delete for good',
     },
-  },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you have typed here has not been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
   },
   contact: {
     title: 'Contact details',

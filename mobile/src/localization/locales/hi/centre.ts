@@ -1,5 +1,6 @@
 export const centre = {
   link: 'नए जॉब और आँकड़े',
+  linkDetail: 'नए जॉब रोकें, औसत समय और पास रेट देखें',
   intake: {
     title: 'नए जॉब',
     label: 'नए जॉब लें',
@@ -27,11 +28,11 @@ export const centre = {
     disputes_other: 'दर्ज शिकायतें',
     passRate: 'पास रेट',
     firstRoundPassRate: 'पहली बार में पास',
-    reduction: 'बैक-प्रेशर',
+    reduction: 'सफ़ाई के बाद बैक-प्रेशर',
     filters_one: 'चेक हुआ फ़िल्टर',
     filters_other: 'चेक हुए फ़िल्टर',
     basis: 'समय और QC के आँकड़े उन जॉब के हैं जो इस दौरान पहली बार डिलीवर हुए।',
-    noDeliveries: 'इस दौरान कोई जॉब डिलीवर नहीं हुआ, इसलिए अभी कोई नतीजा नहीं है।',
+    noDeliveries: 'इस दौरान कोई जॉब डिलीवर नहीं हुआ। समय और QC के नतीजे डिलीवरी के बाद दिखेंगे।',
     stages: 'हर स्टेज में लगा औसत समय',
     failures: 'फ़िल्टर फ़ेल होने की वजह',
     days_one: '{{value}} दिन',
