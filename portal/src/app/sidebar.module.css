@@ -39,23 +39,6 @@
   min-height: 40px;
   flex: none;
   padding: 0 12px;
-  border: 0;
-  border-radius: var(--mantine-radius-sm);
-  background: none;
-  color: var(--mantine-color-dimmed);
-  font-size: var(--mantine-font-size-sm);
-  font-weight: 600;
-  text-decoration: none;
-  cursor: pointer;
-}
-
-.item:hover {
-  background: var(--color-background);
-}
-
-.item[aria-current] {
-  background: var(--color-accent-tint);
-  color: var(--mantine-color-text);
 }
 
 .count {
@@ -108,7 +91,7 @@
     display: none;
   }
 
-  .item {
+  .sidebar .item {
     flex-direction: column;
     gap: 4px;
     padding: 12px 2px 8px;

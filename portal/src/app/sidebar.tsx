@@ -3,6 +3,8 @@ import type { Me } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
 
+import { Caption } from '@/components/ui/caption';
+import choiceClasses from '@/components/ui/choice.module.css';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Logo } from '@/components/ui/logo';
 import { useJobCounts, useOrganisationCounts } from '@/hooks/use-counts';
@@ -10,6 +12,8 @@ import { useSignOut } from '@/hooks/use-sign-out';
 import { formatNumber } from '@/lib/format';
 
 import classes from './sidebar.module.css';
+
+const ITEM_CLASS_NAME = `${choiceClasses.choice} ${classes.item} mantine-focus-auto`;
 
 export function Sidebar({ user, isPolling }: { user: Me; isPolling: boolean }): ReactNode {
   const jobCounts = useJobCounts();
@@ -54,12 +58,12 @@ export function Sidebar({ user, isPolling }: { user: Me; isPolling: boolean }): 
           <Text size="sm" fw={600} px="sm" truncate>
             {user.name}
           </Text>
-          <Text size="xs" fw={500} px="sm" mb="xs" c="dimmed" truncate>
+          <Caption px="sm" mb="xs" truncate>
             {user.email}
-          </Text>
+          </Caption>
         </div>
         <SidebarLink to="/change-password" icon="key" label="Change password" />
-        <button type="button" className={`${classes.item} mantine-focus-auto`} onClick={signOut}>
+        <button type="button" className={ITEM_CLASS_NAME} onClick={signOut}>
           <Icon name="logout" />
           Sign out
         </button>
@@ -77,7 +81,7 @@ interface SidebarLinkProps {
 
 function SidebarLink({ to, icon, label, waitingCount = 0 }: SidebarLinkProps) {
   return (
-    <NavLink to={to} className={`${classes.item} mantine-focus-auto`}>
+    <NavLink to={to} className={ITEM_CLASS_NAME}>
       <Icon name={icon} />
       {label}
       {waitingCount > 0 && (

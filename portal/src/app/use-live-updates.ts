@@ -1,12 +1,10 @@
-import { connectLiveUpdates } from '@sootline/api-client';
+import { connectLiveUpdates, POLL_INTERVAL_MS } from '@sootline/api-client';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { createLiveRefresher } from '@/services/live-queries';
 import { useApiClient } from '@/stores/api-context';
 import { useSessionStore } from '@/stores/session-store';
-
-const POLL_INTERVAL_MS = 10_000;
 
 /** Keep lists and counts current: by the socket's events, or by polling while it is down. */
 export function useLiveUpdates(): { isPolling: boolean } {

@@ -6,6 +6,7 @@ import { useState, type MouseEvent, type ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { ReasonDialog } from '@/components/ui/reason-dialog';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
+import { getErrorMessage } from '@/lib/error-messages';
 
 interface DecisionButtonsProps {
   /** Names the item in dialogs and messages: a ticket number or a company name. */
@@ -32,7 +33,7 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
     mutationFn: approve,
     onSuccess: () => showSuccessToast(`${subject} approved`),
     onError: async (error) => {
-      showErrorToast(`${subject} was not approved`, error);
+      showErrorToast(`${subject} was not approved`, getErrorMessage(error));
       if (hasErrorStatus(error, 409)) await queryClient.invalidateQueries();
     },
   });

@@ -1,6 +1,7 @@
 import { Stack } from '@mantine/core';
 import type { JobSummary } from '@sootline/api-client';
 import type { ReactNode } from 'react';
+
 import { OffRoadChip } from '@/components/job-chips';
 import { CaptionedText } from '@/components/ui/captioned-text';
 

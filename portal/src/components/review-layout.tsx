@@ -1,6 +1,7 @@
-import { Box, Drawer, Group, Kbd, Text } from '@mantine/core';
+import { Box, Drawer, Group, Kbd } from '@mantine/core';
 import { Fragment, useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 
+import { Caption } from '@/components/ui/caption';
 import { Card } from '@/components/ui/card';
 import type { ReviewSelection } from '@/hooks/use-review-selection';
 
@@ -69,7 +70,7 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
   );
 
   return (
-    <Group align="flex-start" wrap="nowrap" gap={18}>
+    <Group align="flex-start" wrap="nowrap" gap="section">
       <Box ref={listRef} flex={1} miw={0} onKeyDown={handleShortcut}>
         {children}
       </Box>
@@ -86,10 +87,10 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
             {panel}
           </Card>
           {hasDecisions && (
-            <Text size="xs" fw={500} c="dimmed" mt="xs" ta="center">
+            <Caption mt="xs" ta="center">
               Select a row, then <Kbd>J</Kbd> next · <Kbd>K</Kbd> previous · <Kbd>A</Kbd> approve ·{' '}
               <Kbd>R</Kbd> reject
-            </Text>
+            </Caption>
           )}
         </Box>
       )}

@@ -1,6 +1,7 @@
-import { Box, Group, Stack, Text, Title } from '@mantine/core';
+import { Box, Group, Stack, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 
+import { Caption } from '@/components/ui/caption';
 import { colors } from '@/theme/tokens';
 
 interface ReviewPanelProps {
@@ -25,9 +26,7 @@ export function ReviewPanel({
         <Group justify="space-between" wrap="nowrap" gap="sm">
           <Box miw={0}>
             <Title order={2}>{title}</Title>
-            <Text size="xs" fw={500} c="dimmed">
-              {caption}
-            </Text>
+            <Caption>{caption}</Caption>
           </Box>
           {status}
         </Group>

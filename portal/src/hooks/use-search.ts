@@ -1,11 +1,11 @@
 import { useDebouncedValue } from '@mantine/hooks';
+import { MAX_SEARCH_LENGTH } from '@sootline/api-client';
 import { useState } from 'react';
 import { useSearchParams } from 'react-router';
 
 import { useSearchParamSetter } from './use-search-param-setter';
 
 const SEARCH_DEBOUNCE_MS = 250;
-export const MAX_SEARCH_LENGTH = 100;
 
 export interface Search {
   /** The input's current text. */

@@ -1,6 +1,8 @@
 import { parseEmail, parsePhone, toZodTransform } from '@sootline/api-client';
 import { z } from 'zod';
 
+import { createOptionalParsedSchema } from './field-schemas';
+
 export const emailSchema = z
   .string()
   .transform(
@@ -11,7 +13,9 @@ export const emailSchema = z
     ),
   );
 
-export const optionalPhoneSchema = z.string().transform((input, context) => {
-  const getMessage = () => 'Enter a 10-digit mobile number, or a landline with its area code.';
-  return input.trim() && toZodTransform(parsePhone, getMessage)(input, context);
-});
+export const optionalPhoneSchema = createOptionalParsedSchema(
+  toZodTransform(
+    parsePhone,
+    () => 'Enter a 10-digit mobile number, or a landline with its area code.',
+  ),
+);

@@ -17,3 +17,10 @@ export function createOptionalTextSchema(maxLength: number): z.ZodString {
 export function createTextSchema(requiredMessage: string, maxLength: number): z.ZodString {
   return createOptionalTextSchema(maxLength).min(1, requiredMessage);
 }
+
+/** Accept blank text as an empty string, and pass any other text to `transform`. */
+export function createOptionalParsedSchema(
+  transform: (input: string, context: z.RefinementCtx) => string,
+): z.ZodType<string> {
+  return z.string().transform((input, context) => input.trim() && transform(input, context));
+}

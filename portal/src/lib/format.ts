@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { getElapsedTime } from '@sootline/api-client';
 
 const LOCALE = 'en-IN';
 const TIME_ZONE = 'Asia/Kolkata';
@@ -37,11 +37,10 @@ export function formatTimestamp(timestamp: string, now = new Date()): string {
 
 /** Format the time from `timestamp` to `now` in its largest whole unit: "48 min", "5 hr". */
 export function formatElapsedTime(timestamp: string, now: Date): string {
-  const minutes = differenceInMinutes(now, timestamp);
-  if (minutes < 1) return 'Just now';
-  if (minutes < MINUTES_PER_HOUR) return `${minutes} min`;
-  if (minutes < MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_HOUR)} hr`;
-  return formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day');
+  const { count, unit } = getElapsedTime(timestamp, now);
+  if (count === 0) return 'Just now';
+  if (unit === 'days') return formatCount(count, 'day');
+  return `${count} ${unit === 'hours' ? 'hr' : 'min'}`;
 }
 
 /** Format an ISO date or timestamp in India's time zone: "8 Jan 2027". */
@@ -76,5 +75,3 @@ export function formatDays(days: number | null): string {
   if (minutes < MINUTES_PER_HOUR) return `${Math.round(minutes)} min`;
   return days < 1 ? `${(minutes / MINUTES_PER_HOUR).toFixed(1)} hr` : `${days.toFixed(1)} days`;
 }
-
-export { joinDetails } from '@sootline/api-client';

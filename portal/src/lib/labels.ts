@@ -57,3 +57,8 @@ export const CLEANING_METHOD_LABELS: Record<CleaningMethod, string> = {
   aqueous: 'Aqueous',
   ultrasonic: 'Ultrasonic',
 };
+
+/** "Ravi Patil, technician". */
+export function formatActor(name: string, role: Role): string {
+  return `${name}, ${ROLE_LABELS[role].toLowerCase()}`;
+}

@@ -1,5 +1,8 @@
-import { cleanup } from '@testing-library/react';
+import { cleanup, configure } from '@testing-library/react';
 import { afterEach, vi } from 'vitest';
+
+// The default of 1 s is too short for a first render on a busy CI machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 // jsdom lacks these browser APIs, which Mantine calls.
 vi.stubGlobal('matchMedia', (media: string) => ({

@@ -27,6 +27,7 @@
 @import '@mantine/core/styles/Checkbox.layer.css';
 @import '@mantine/core/styles/ColorSwatch.layer.css';
 @import '@mantine/core/styles/DataList.layer.css';
+@import '@mantine/core/styles/Divider.layer.css';
 @import '@mantine/core/styles/Drawer.layer.css';
 @import '@mantine/core/styles/Image.layer.css';
 @import '@mantine/core/styles/Kbd.layer.css';

@@ -23,7 +23,7 @@ export const theme = createTheme({
       h3: { fontSize: rem(16), lineHeight: rem(23) },
     },
   },
-  spacing: { xs: rem(8), sm: rem(12), md: rem(16), lg: rem(20), xl: rem(32) },
+  spacing: { xs: rem(8), sm: rem(12), md: rem(16), section: rem(18), lg: rem(20), xl: rem(32) },
   radius: { xs: rem(6), sm: rem(10), md: rem(14), lg: rem(20), xl: rem(999) },
   defaultRadius: 'sm',
   cursorType: 'pointer',

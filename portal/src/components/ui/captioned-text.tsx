@@ -1,6 +1,8 @@
 import { Box, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
+import { Caption } from './caption';
+
 interface CaptionedTextProps {
   children: ReactNode;
   caption?: ReactNode;
@@ -15,9 +17,7 @@ export function CaptionedText({ children, caption, isSingleLine }: CaptionedText
       <Text size="sm" fw={600} style={{ whiteSpace: isSingleLine ? 'nowrap' : undefined }}>
         {children}
       </Text>
-      <Text size="xs" fw={500} c="dimmed" style={{ fontVariantNumeric: 'normal' }}>
-        {caption}
-      </Text>
+      <Caption style={{ fontVariantNumeric: 'normal' }}>{caption}</Caption>
     </Box>
   );
 }

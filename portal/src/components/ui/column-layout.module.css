@@ -1,7 +1,7 @@
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 8fr) minmax(0, 5fr);
-  gap: 18px;
+  gap: var(--mantine-spacing-section);
 }
 
 @media (width < 1100px) {

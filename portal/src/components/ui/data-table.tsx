@@ -1,7 +1,7 @@
 import { Button, Center, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
-
 import { Link } from 'react-router';
+
 import type { PagedRows } from '@/hooks/use-paged-rows';
 import type { Search } from '@/hooks/use-search';
 

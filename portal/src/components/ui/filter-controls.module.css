@@ -23,22 +23,6 @@
 .segment {
   min-height: 36px;
   padding: 0 14px;
-  border: 0;
-  border-radius: var(--mantine-radius-sm);
-  background: none;
-  color: var(--mantine-color-dimmed);
-  font-size: var(--mantine-font-size-sm);
-  font-weight: 600;
-  cursor: pointer;
-}
-
-.segment:hover {
-  background: var(--color-background);
-}
-
-.segment[aria-pressed='true'] {
-  background: var(--color-accent-tint);
-  color: var(--mantine-color-text);
 }
 
 .segment span {

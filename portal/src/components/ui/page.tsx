@@ -14,7 +14,7 @@ interface PageProps {
 
 export function Page({ title, subtitle, parent, actions, children }: PageProps): ReactNode {
   return (
-    <Stack gap={18}>
+    <Stack gap="section">
       <title>{`${title} · Sootline`}</title>
       <Group justify="space-between" gap="sm">
         <div style={{ minWidth: 0, overflowWrap: 'anywhere' }}>

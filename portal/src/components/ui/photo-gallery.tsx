@@ -90,7 +90,7 @@ export function PhotoGallery({
                 <Icon name="chevronRight" size={24} />
               </ActionIcon>
             </Group>
-          )}{' '}
+          )}
         </Group>
       </Modal>
     </>

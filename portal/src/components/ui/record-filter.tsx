@@ -1,6 +1,8 @@
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
+
 import { colors } from '@/theme/tokens';
+
 import { Icon } from './icon';
 
 interface RecordFilterProps {

@@ -1,7 +1,8 @@
 import { CloseButton, TextInput } from '@mantine/core';
+import { MAX_SEARCH_LENGTH } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
-import { MAX_SEARCH_LENGTH, type Search } from '@/hooks/use-search';
+import type { Search } from '@/hooks/use-search';
 
 import { Icon } from './icon';
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { formatNumber } from '@/lib/format';
 
+import choiceClasses from './choice.module.css';
 import classes from './filter-controls.module.css';
 
 interface SegmentedFilterProps<Value> {
@@ -21,7 +22,7 @@ export function SegmentedFilter<Value extends string>(
         <button
           key={segment.value}
           type="button"
-          className={`${classes.segment} mantine-focus-auto`}
+          className={`${choiceClasses.choice} ${classes.segment} mantine-focus-auto`}
           aria-pressed={segment.value === value}
           onClick={() => onChange(segment.value)}
         >

@@ -1,7 +1,5 @@
 import { notifications } from '@mantine/notifications';
 
-import { getErrorMessage } from '@/lib/error-messages';
-
 import { Icon } from './icon';
 
 const ERROR_DURATION_MS = 10_000;
@@ -17,11 +15,7 @@ export function showSuccessToast(title: string): void {
   });
 }
 
-export function showErrorToast(title: string, error: unknown): void {
-  showFailureToast(title, getErrorMessage(error));
-}
-
-export function showFailureToast(title: string, message: string): void {
+export function showErrorToast(title: string, message: string): void {
   notifications.show({
     title,
     message,

@@ -113,7 +113,7 @@ export default function AccountsPage(): ReactNode {
         selection={selection}
         renderPanel={(organisation) => <AccountReviewPanel organisation={organisation} />}
       >
-        <Group gap="xs" mb={18}>
+        <Group gap="xs" mb="section">
           <SegmentedFilter
             label="Status"
             segments={[

@@ -2,6 +2,7 @@ import { Button, Group } from '@mantine/core';
 import { listInvitations, withdrawInvitation, type Invitation } from '@sootline/api-client';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { QueryContent } from '@/components/ui/query-content';

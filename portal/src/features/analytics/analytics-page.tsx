@@ -58,7 +58,7 @@ export default function AnalyticsPage(): ReactNode {
       <QueryContent query={query} subject="the figures" skeleton={<AnalyticsSkeleton />}>
         {(analytics) => (
           <Stack
-            gap={18}
+            gap="section"
             aria-busy={query.isPlaceholderData}
             opacity={query.isPlaceholderData ? 0.5 : 1}
           >
@@ -111,8 +111,8 @@ function AnalyticsSections({
 
 function AnalyticsSkeleton() {
   return (
-    <Stack gap={18}>
-      <SimpleGrid cols={{ base: 2, md: 4 }} spacing={18}>
+    <Stack gap="section">
+      <SimpleGrid cols={{ base: 2, md: 4 }} spacing="section">
         {Array.from({ length: 4 }, (_, index) => (
           <Skeleton key={index} h={118} radius="lg" />
         ))}

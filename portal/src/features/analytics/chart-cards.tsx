@@ -2,6 +2,7 @@ import { Skeleton, Text } from '@mantine/core';
 import type { FailureCount, JobStatus, MonthJobCount, StageTime } from '@sootline/api-client';
 import { lazy, Suspense, type ReactNode } from 'react';
 
+import { Caption } from '@/components/ui/caption';
 import { SectionCard } from '@/components/ui/section-card';
 import { formatDays, formatNumber } from '@/lib/format';
 import { FAILURE_REASON_LABELS, STATUS_LABELS } from '@/lib/labels';
@@ -29,9 +30,7 @@ export function MonthlyJobsCard({ months }: { months: MonthJobCount[] }): ReactN
       title="Jobs per month"
       aside={
         months.some((month) => month.is_current) && (
-          <Text size="xs" fw={500} c="dimmed">
-            The yellow bar is this month so far
-          </Text>
+          <Caption>The yellow bar is this month so far</Caption>
         )
       }
     >

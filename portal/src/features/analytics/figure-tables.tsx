@@ -3,6 +3,7 @@ import { listCentreFigures } from '@sootline/api-client';
 import type { AnalyticsQuery, CentreFigures, VehicleModelFigures } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
+import { Caption } from '@/components/ui/caption';
 import { DataTable } from '@/components/ui/data-table';
 import { SectionCard } from '@/components/ui/section-card';
 import { Table, type Column } from '@/components/ui/table';
@@ -82,11 +83,7 @@ export function VehicleModelTable({ models }: { models: VehicleModelFigures[] })
   return (
     <SectionCard
       title="Results by make and model"
-      aside={
-        <Text size="xs" fw={500} c="dimmed">
-          Up to 20, by delivered jobs
-        </Text>
-      }
+      aside={<Caption>Up to 20, by delivered jobs</Caption>}
     >
       {rows.length > 0 ? (
         // Aligns the cells' text with the card's title.

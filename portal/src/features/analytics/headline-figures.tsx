@@ -2,6 +2,7 @@ import { SimpleGrid, Text } from '@mantine/core';
 import type { Analytics } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
+import { Caption } from '@/components/ui/caption';
 import { Card } from '@/components/ui/card';
 import { formatCount, formatDays, formatNumber, formatPercent } from '@/lib/format';
 
@@ -15,7 +16,7 @@ export function HeadlineFigures({ analytics }: { analytics: Headlines }): ReactN
   const passCaption = `${formatNumber(totals.passed_count)} of ${formatCount(totals.filter_count, 'filter')} · ${formatPercent(totals.first_round_pass_rate_percent)} first time`;
 
   return (
-    <SimpleGrid cols={{ base: 2, md: 4 }} spacing={18}>
+    <SimpleGrid cols={{ base: 2, md: 4 }} spacing="section">
       <Headline
         label="Jobs"
         value={formatNumber(analytics.job_count)}
@@ -54,9 +55,7 @@ function Headline({ label, value, caption }: Record<'label' | 'value' | 'caption
         <Text fz={28} lh="38px" fw={700} lts="-0.02em">
           {value}
         </Text>
-        <Text size="xs" fw={500} c="dimmed">
-          {caption}
-        </Text>
+        <Caption>{caption}</Caption>
       </div>
     </Card>
   );

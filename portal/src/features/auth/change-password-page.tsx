@@ -1,10 +1,8 @@
-import { Button } from '@mantine/core';
 import { changePassword } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { Card } from '@/components/ui/card';
-import { Form } from '@/components/ui/form';
 import { Page } from '@/components/ui/page';
 import { PasswordField } from '@/components/ui/password-field';
 import { showSuccessToast } from '@/components/ui/toast';
@@ -13,6 +11,7 @@ import { useCurrentUser } from '@/hooks/use-current-user';
 import { useApiClient } from '@/stores/api-context';
 import { startSession } from '@/stores/session-store';
 
+import { AuthForm } from './auth-form';
 import { NEW_PASSWORD_VALUES, NewPasswordFields, newPasswordSchema } from './new-password-fields';
 
 const changeSchema = newPasswordSchema.safeExtend({
@@ -34,21 +33,14 @@ export default function ChangePasswordPage(): ReactNode {
   return (
     <Page title="Change password" subtitle="You stay signed in here, and are signed out elsewhere">
       <Card p={24} maw={460}>
-        <Form
-          submission={submission}
-          actions={
-            <Button type="submit" loading={submission.isPending}>
-              Change password
-            </Button>
-          }
-        >
+        <AuthForm submission={submission} submitLabel="Change password">
           <PasswordField
             label="Current password"
             autoComplete="current-password"
             {...form.getInputProps('current_password')}
           />
           <NewPasswordFields form={form} email={email} />
-        </Form>
+        </AuthForm>
       </Card>
     </Page>
   );

@@ -1,13 +1,12 @@
 import { setFirstPassword, type LoginRequest } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
-import { Form } from '@/components/ui/form';
 import { StandalonePage } from '@/components/ui/standalone-page';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useApiClient } from '@/stores/api-context';
 import { startSession } from '@/stores/session-store';
 
-import { AuthActions } from './auth-actions';
+import { AuthForm } from './auth-form';
 import { NEW_PASSWORD_VALUES, NewPasswordFields, newPasswordSchema } from './new-password-fields';
 
 interface FirstPasswordFormProps {
@@ -31,18 +30,9 @@ export function FirstPasswordForm({ temporaryLogin, onBack }: FirstPasswordFormP
       title="Choose your password"
       description={`It replaces the temporary password for ${email}.`}
     >
-      <Form
-        submission={submission}
-        actions={
-          <AuthActions
-            submitLabel="Save and sign in"
-            isPending={submission.isPending}
-            onBack={onBack}
-          />
-        }
-      >
+      <AuthForm submission={submission} submitLabel="Save and sign in" onBack={onBack}>
         <NewPasswordFields form={form} email={email} autoFocus />
-      </Form>
+      </AuthForm>
     </StandalonePage>
   );
 }

@@ -1,19 +1,21 @@
-import { Anchor, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import { requestPasswordReset, resetPassword } from '@sootline/api-client';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { Form } from '@/components/ui/form';
 import { StandalonePage } from '@/components/ui/standalone-page';
+import { TextButton } from '@/components/ui/text-button';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
 import { useApiForm } from '@/hooks/use-api-form';
 import { emailSchema } from '@/lib/contact-schemas';
+import { getErrorMessage } from '@/lib/error-messages';
 import { createTextSchema } from '@/lib/field-schemas';
 import { useApiClient } from '@/stores/api-context';
 import { startSession } from '@/stores/session-store';
 
-import { AuthActions } from './auth-actions';
+import { AuthForm } from './auth-form';
+import { EmailField } from './email-field';
 import { NEW_PASSWORD_VALUES, NewPasswordFields, newPasswordSchema } from './new-password-fields';
 
 const requestSchema = z.object({ email: emailSchema });
@@ -40,20 +42,9 @@ export function ResetRequestForm(
 
   return (
     <StandalonePage title="Reset your password" description="We will e-mail you a 6-digit code.">
-      <Form
-        submission={submission}
-        actions={
-          <AuthActions submitLabel="Send code" isPending={submission.isPending} onBack={onBack} />
-        }
-      >
-        <TextInput
-          label="E-mail"
-          type="email"
-          autoComplete="username"
-          autoFocus
-          {...form.getInputProps('email')}
-        />
-      </Form>
+      <AuthForm submission={submission} submitLabel="Send code" onBack={onBack}>
+        <EmailField {...form.getInputProps('email')} />
+      </AuthForm>
     </StandalonePage>
   );
 }
@@ -69,7 +60,7 @@ export function ResetCodeForm({ email, onBack }: ResetFormProps): ReactNode {
   const resend = useMutation({
     mutationFn: () => requestPasswordReset(client, { email }),
     onSuccess: () => showSuccessToast('A new code is on its way'),
-    onError: (error) => showErrorToast('Could not send a new code', error),
+    onError: (error) => showErrorToast('Could not send a new code', getErrorMessage(error)),
   });
 
   return (
@@ -77,37 +68,21 @@ export function ResetCodeForm({ email, onBack }: ResetFormProps): ReactNode {
       title="Check your e-mail"
       description={`If ${email} has an account, a code is on its way. It works for 15 minutes.`}
     >
-      <Form
-        submission={submission}
-        actions={
-          <AuthActions
-            submitLabel="Save and sign in"
-            isPending={submission.isPending}
-            onBack={onBack}
-          />
-        }
-      >
+      <AuthForm submission={submission} submitLabel="Save and sign in" onBack={onBack}>
         <TextInput
           label="Code"
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
           description={
-            <Anchor
-              component="button"
-              type="button"
-              size="sm"
-              fw={600}
-              disabled={resend.isPending}
-              onClick={() => resend.mutate()}
-            >
+            <TextButton disabled={resend.isPending} onClick={() => resend.mutate()}>
               Send a new code
-            </Anchor>
+            </TextButton>
           }
           {...form.getInputProps('code')}
         />
         <NewPasswordFields form={form} email={email} />
-      </Form>
+      </AuthForm>
     </StandalonePage>
   );
 }

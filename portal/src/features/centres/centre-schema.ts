@@ -4,7 +4,11 @@ import { z, type ZodType } from 'zod';
 
 import { pickChangedFields } from '@/lib/changed-fields';
 import { optionalPhoneSchema } from '@/lib/contact-schemas';
-import { createOptionalTextSchema, createTextSchema } from '@/lib/field-schemas';
+import {
+  createOptionalParsedSchema,
+  createOptionalTextSchema,
+  createTextSchema,
+} from '@/lib/field-schemas';
 import { formatNumber } from '@/lib/format';
 
 import { parseCoordinates, type CoordinatesErrorCode } from './coordinates';
@@ -34,14 +38,13 @@ export function formatCity({ name, state }: CityChoice): string {
   return state ? `${name}, ${state}` : name;
 }
 
-const optionalGstinSchema = z.string().transform((input, context) => {
-  const parse = toZodTransform(parseGstin, (code) =>
+const optionalGstinSchema = createOptionalParsedSchema(
+  toZodTransform(parseGstin, (code) =>
     code === 'unknown_state'
       ? 'The first two digits are not a state code.'
       : 'A GSTIN has 15 characters, like 27AAPFU0939F1ZV.',
-  );
-  return input.trim() && parse(input, context);
-});
+  ),
+);
 
 const commonSchema = z.object({
   name: createTextSchema('Enter the centre’s name.', 120),

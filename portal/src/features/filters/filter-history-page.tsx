@@ -2,6 +2,7 @@ import { Skeleton, Stack, Title } from '@mantine/core';
 import {
   getFilterHistory,
   hasOdometer,
+  joinDetails,
   type FilterCleaning,
   type FilterRecord,
 } from '@sootline/api-client';
@@ -25,7 +26,6 @@ import {
   formatDate,
   formatMeasurement,
   formatPercent,
-  joinDetails,
 } from '@/lib/format';
 import { CLEANING_METHOD_LABELS, FAILURE_REASON_LABELS, FILTER_TYPE_LABELS } from '@/lib/labels';
 import { buildAccountPath, buildSearchPath } from '@/lib/paths';
@@ -111,7 +111,7 @@ export default function FilterHistoryPage(): ReactNode {
 function OrganisationRecord({ record }: { record: FilterRecord }) {
   const nextCleaning = describeNextCleaning(record);
   return (
-    <Stack gap={18} mb="sm">
+    <Stack gap="section" mb="sm">
       <Title order={2}>
         <TextLink to={buildAccountPath(record.organisation_id)}>
           {record.organisation_name}

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import type { Column } from '@/components/ui/table';
-import { showFailureToast, showSuccessToast } from '@/components/ui/toast';
+import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
 import { formatCount } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
 
@@ -51,7 +51,7 @@ export function BulkApprovalButton({ jobs }: { jobs: JobSummary[] }): ReactNode 
     const approvedCount = sentJobs.length - refusedTickets.length;
     if (approvedCount > 0) showSuccessToast(`${formatCount(approvedCount, 'job')} approved`);
     if (refusedTickets.length > 0) {
-      showFailureToast(
+      showErrorToast(
         `${formatCount(refusedTickets.length, 'job')} not approved`,
         `Edited or already decided: ${refusedTickets.join(', ')}.`,
       );

@@ -1,8 +1,9 @@
-import { Stack, Text, Title } from '@mantine/core';
+import { Stack, Title } from '@mantine/core';
 import { formatPhone, type JobDetail, type JobFilter } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
 import { JobNotes, OpenJobWarning, VehicleFigures } from '@/components/job-intake';
+import { Caption } from '@/components/ui/caption';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { TextLink } from '@/components/ui/details';
 import { Notice } from '@/components/ui/notice';
@@ -33,14 +34,14 @@ export function JobSubmission({ job }: { job: JobDetail }): ReactNode {
         <OpenJobWarning key={filter.id} filter={filter} />
       ))}
       <JobNotes notes={job.notes} />
-      <Text size="xs" fw={500} c="dimmed">
+      <Caption>
         Sent {formatTimestamp(job.status_changed_at)} by {job.contact.name} ·{' '}
         {formatPhone(job.contact.phone)}
         <br />
         <TextLink to={`/jobs/${job.id}`}>
           {job.comment_count > 0 ? formatCount(job.comment_count, 'comment') : 'Open the job'}
         </TextLink>
-      </Text>
+      </Caption>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { MAX_COMMENT_PHOTO_COUNT, MAX_NOTE_LENGTH, MAX_PHOTO_BYTES } from '@sootline/api-client';
+
 import { formatNumber } from '@/lib/format';
 
 export const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];

@@ -2,6 +2,7 @@ import { Button, Skeleton, Stack, Text } from '@mantine/core';
 import { listComments, type Comment } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
+import { Caption } from '@/components/ui/caption';
 import { ErrorState } from '@/components/ui/error-state';
 import { OutdatedNotice } from '@/components/ui/outdated-notice';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
@@ -9,7 +10,7 @@ import { SectionCard } from '@/components/ui/section-card';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { usePagedRows } from '@/hooks/use-paged-rows';
 import { formatTimestamp } from '@/lib/format';
-import { ROLE_LABELS } from '@/lib/labels';
+import { formatActor } from '@/lib/labels';
 import { useApiClient } from '@/stores/api-context';
 import { colors } from '@/theme/tokens';
 
@@ -49,9 +50,7 @@ export function Comments({ jobId }: { jobId: string }): ReactNode {
 }
 
 function CommentBubble({ comment, isOwn }: { comment: Comment; isOwn: boolean }) {
-  const author = isOwn
-    ? 'You'
-    : `${comment.author_name}, ${ROLE_LABELS[comment.author_role].toLowerCase()}`;
+  const author = isOwn ? 'You' : formatActor(comment.author_name, comment.author_role);
   return (
     <Stack
       component="article"
@@ -63,9 +62,9 @@ function CommentBubble({ comment, isOwn }: { comment: Comment; isOwn: boolean })
       bg={isOwn ? colors.selectedRow : colors.background}
       style={{ overflowWrap: 'anywhere' }}
     >
-      <Text size="xs" fw={500} c="dimmed">
+      <Caption>
         {author} · {formatTimestamp(comment.created_at)}
-      </Text>
+      </Caption>
       {comment.text && (
         <Text size="sm" style={{ whiteSpace: 'pre-line' }}>
           {comment.text}

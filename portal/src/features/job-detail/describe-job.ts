@@ -6,8 +6,9 @@ import type {
   RequirementCode,
   StageEvent,
 } from '@sootline/api-client';
+import { joinDetails } from '@sootline/api-client';
 
-import { formatDate, formatTimestamp, joinDetails } from '@/lib/format';
+import { formatDate, formatTimestamp } from '@/lib/format';
 import { STATUS_LABELS } from '@/lib/labels';
 import type { Tone } from '@/theme/tokens';
 

@@ -79,7 +79,7 @@ function JobSections({ job }: { job: JobDetail }) {
         </Notice>
       )}
       <ColumnLayout>
-        <Stack gap={18}>
+        <Stack gap="section">
           <JobParties job={job} />
           <SectionCard title="Vehicle and intake photos">
             <VehicleFigures job={job} />
@@ -94,7 +94,7 @@ function JobSections({ job }: { job: JobDetail }) {
           ))}
           <Reports job={job} />
         </Stack>
-        <Stack gap={18}>
+        <Stack gap="section">
           <Timeline job={job} />
           <Comments jobId={job.id} />
         </Stack>

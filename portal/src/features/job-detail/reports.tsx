@@ -8,6 +8,7 @@ import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { SectionCard } from '@/components/ui/section-card';
 import { showErrorToast } from '@/components/ui/toast';
+import { getErrorMessage } from '@/lib/error-messages';
 import { formatTimestamp } from '@/lib/format';
 import { saveFile } from '@/lib/save-file';
 import { useApiClient } from '@/stores/api-context';
@@ -37,7 +38,7 @@ function ReportRow({ jobId, report }: { jobId: string; report: JobReport }) {
     meta: { isReadOnly: true },
     mutationFn: () => downloadReport(client, jobId, { revision }),
     onSuccess: (content) => saveFile(content, report.file_name, 'application/pdf'),
-    onError: (error) => showErrorToast('Could not download the report', error),
+    onError: (error) => showErrorToast('Could not download the report', getErrorMessage(error)),
   });
 
   return (

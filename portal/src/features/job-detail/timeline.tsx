@@ -12,7 +12,7 @@ import { CaptionedText } from '@/components/ui/captioned-text';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
 import { SectionCard } from '@/components/ui/section-card';
 import { formatDate, formatTimestamp } from '@/lib/format';
-import { ROLE_LABELS } from '@/lib/labels';
+import { formatActor } from '@/lib/labels';
 
 import { getEventTitle } from './describe-job';
 import classes from './timeline.module.css';
@@ -73,7 +73,7 @@ function convertEvent(event: StageEvent, job: JobDetail): TimelineEntry {
   return {
     id: event.id,
     title: getEventTitle(event, job.transfers),
-    actor: `${event.actor_name}, ${ROLE_LABELS[event.actor_role].toLowerCase()}`,
+    actor: formatActor(event.actor_name, event.actor_role),
     occurredAt: event.occurred_at,
     note: event.note,
     facts: {
