@@ -39,10 +39,12 @@ def is_searchable(character: str) -> bool:
 
 
 def build_search_condition(key: str, column: str = "search_key") -> Q:
-    """Match the rows whose `column`, which is `search_key` or a part of it, contains `key`."""
+    """Match the rows whose `column` contains `key`. An empty `key` matches nothing."""
+    if not key:
+        return Q(pk__in=[])
     # `contains` uses the trigram index, which `icontains` would ignore. Tickets and serials share
     # long prefixes whose trigrams match most rows, so only the key's suffix goes to the index.
-    return Q(
-        GreaterThan(StrIndex(column, Value(key)), 0),
-        search_key__contains=key[-INDEXED_SUFFIX_LENGTH:],
-    )
+    suffix_condition = Q((f"{column}__contains", key[-INDEXED_SUFFIX_LENGTH:]))
+    if len(key) <= INDEXED_SUFFIX_LENGTH:
+        return suffix_condition
+    return suffix_condition & Q(GreaterThan(StrIndex(column, Value(key)), 0))

@@ -2,7 +2,7 @@
 
 from collections import Counter
 from collections.abc import Iterator
-from datetime import date, time, timedelta
+from datetime import date, timedelta
 from operator import itemgetter
 from typing import Any
 from uuid import UUID
@@ -17,7 +17,7 @@ from sootline.analytics.models import STAGE_FIELDS, JobFigures
 from sootline.core.errors import NotFoundError
 from sootline.core.roles import Role
 from sootline.jobs.search import build_search_key
-from sootline.jobs.selectors.criteria import combine_local_time, filter_jobs
+from sootline.jobs.selectors.criteria import build_date_range_condition, filter_jobs
 
 MAX_VEHICLE_MODELS = 20
 
@@ -79,11 +79,9 @@ def resolve_centre_id(actor: User, centre_id: UUID | None) -> UUID | None:
 def filter_figures(
     date_from: date | None, date_to: date | None, centre_id: UUID | None
 ) -> QuerySet[JobFigures]:
-    figures = JobFigures.objects.all()
-    if date_from:
-        figures = figures.filter(first_delivered_at__gte=combine_local_time(date_from, time.min))
-    if date_to:
-        figures = figures.filter(first_delivered_at__lte=combine_local_time(date_to, time.max))
+    figures = JobFigures.objects.filter(
+        build_date_range_condition("first_delivered_at", date_from, date_to)
+    )
     return figures.filter(centre_id=centre_id) if centre_id else figures
 
 

@@ -29,7 +29,7 @@ UNDELIVERED_JOB_ORGANISATION = Subquery(
         id=OuterRef("job_id"), status__in=OPEN_STATUSES, first_delivered_at=None
     ).values("organisation_id")
 )
-IS_NOT_SENT_IN = ~Exists(
+HAS_NO_UNDELIVERED_JOB = ~Exists(
     Filter.objects.filter(
         Exact(UNDELIVERED_JOB_ORGANISATION, OuterRef("organisation_id")), serial=OuterRef("serial")
     )
@@ -47,10 +47,9 @@ def get_visible_summaries(*, actor: User) -> QuerySet[FilterSummary]:
 def list_summary_rows(*, actor: User, search: str, is_due_soon: bool) -> QuerySet[Any]:
     summaries = get_visible_summaries(actor=actor)
     if search:
-        key = build_search_key(search)
-        summaries = summaries.filter(build_search_condition(key)) if key else summaries.none()
+        summaries = summaries.filter(build_search_condition(build_search_key(search)))
     if is_due_soon:
-        summaries = summaries.filter(IS_NOT_SENT_IN, due_date__lte=get_due_soon_cutoff())
+        summaries = summaries.filter(HAS_NO_UNDELIVERED_JOB, due_date__lte=get_due_soon_cutoff())
     return select_summary_rows(summaries.order_by("due_date" if is_due_soon else "serial", "id"))
 
 

@@ -19,7 +19,14 @@ from sootline.analytics.selectors.rounds import (
     get_result_condition,
     select_rounds,
 )
-from sootline.jobs.models import CleaningMethod, FailureReason, FilterType, Job, JobStatus
+from sootline.jobs.models import (
+    VEHICLE_FIELDS,
+    CleaningMethod,
+    FailureReason,
+    FilterType,
+    Job,
+    JobStatus,
+)
 
 # With larger batches, PostgreSQL scans every filter for each one instead of using the index.
 JOBS_PER_BATCH = 200
@@ -38,12 +45,7 @@ JOB_CELLS: tuple[str | Func, ...] = (
     "organisation_name",
     "organisation_gstin",
     "centre__name",
-    "vehicle_registration",
-    "make",
-    "model",
-    "year",
-    "odometer_km",
-    "engine_hours",
+    *VEHICLE_FIELDS,
     *map(LocalTimeText, ("created_at", "accepted_at", "first_delivered_at", "closed_at")),
 )
 TURNAROUND = F("first_delivered_at") - F("accepted_at")

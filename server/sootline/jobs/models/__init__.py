@@ -1,4 +1,5 @@
 from sootline.jobs.models.choices import (
+    ABANDONED_STATUSES,
     CLOSED_STATUSES,
     EDITABLE_STATUSES,
     OPEN_STATUSES,
@@ -26,10 +27,11 @@ from sootline.jobs.models.filter import (
     QcRound,
 )
 from sootline.jobs.models.history import PromisedDateChange, StageEvent, Transfer
-from sootline.jobs.models.job import Job, TicketCounter
+from sootline.jobs.models.job import VEHICLE_FIELDS, Job, TicketCounter
 from sootline.jobs.models.performance import CentrePerformance
 
 __all__ = [
+    "ABANDONED_STATUSES",
     "CLOSED_STATUSES",
     "EDITABLE_STATUSES",
     "MEASUREMENT_FIELDS",
@@ -40,6 +42,7 @@ __all__ = [
     "SERIAL_PATTERN",
     "STATUSES_WITHOUT_CENTRE",
     "UNACCEPTED_STATUSES",
+    "VEHICLE_FIELDS",
     "CentrePerformance",
     "CleaningMethod",
     "Comment",

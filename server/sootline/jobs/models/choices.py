@@ -23,6 +23,8 @@ STATUSES_WITHOUT_CENTRE = (JobStatus.SUBMITTED, JobStatus.APPROVED, JobStatus.RE
 UNACCEPTED_STATUSES = (JobStatus.SUBMITTED, JobStatus.APPROVED, JobStatus.CENTRE_SELECTED)
 QC_STATUSES = (JobStatus.PROCESSING, JobStatus.QUALITY_CHECK)
 EDITABLE_STATUSES = (JobStatus.SUBMITTED, JobStatus.REJECTED)
+# A job is often rejected or cancelled because its details are wrong.
+ABANDONED_STATUSES = (JobStatus.REJECTED, JobStatus.CANCELLED)
 # The centre owes the filters, so a promised date applies.
 PROMISED_STATUSES = (JobStatus.ACCEPTED, JobStatus.LOGISTICS, *QC_STATUSES, JobStatus.DELIVERY)
 

@@ -24,6 +24,8 @@ class Filter(models.Model):
     position = models.PositiveSmallIntegerField()
     serial = models.CharField(max_length=30)
     type = models.CharField(max_length=10, choices=FilterType)
+    # The `number` of the latest QcRound.
+    round_count = models.PositiveSmallIntegerField(default=1)
     # Incremented by each change of QC values and each new round.
     version = models.PositiveIntegerField(default=1)
 

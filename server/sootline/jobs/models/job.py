@@ -7,7 +7,14 @@ from django.db.models import Q
 from django.utils import timezone
 
 from sootline.jobs.limits import MAX_FILTERS_PER_JOB
-from sootline.jobs.models.choices import OPEN_STATUSES, STATUSES_WITHOUT_CENTRE, JobStatus
+from sootline.jobs.models.choices import (
+    ABANDONED_STATUSES,
+    OPEN_STATUSES,
+    STATUSES_WITHOUT_CENTRE,
+    JobStatus,
+)
+
+VEHICLE_FIELDS = ("vehicle_registration", "make", "model", "year", "odometer_km", "engine_hours")
 
 
 class TicketCounter(models.Model):
@@ -64,6 +71,9 @@ class Job(models.Model):
     is_stage_reminder_sent = models.BooleanField(default=False)
     is_overdue_reminder_sent = models.BooleanField(default=False)
 
+    # The `sequence` of the latest StageEvent.
+    event_count = models.PositiveIntegerField(default=1)
+
     # Denormalised, so that a list page is one query and the detail skips empty relations.
     filter_count = models.PositiveSmallIntegerField()
     pending_qc_count = models.PositiveSmallIntegerField()
@@ -94,6 +104,13 @@ class Job(models.Model):
             models.Index(
                 name="job_vehicle_created", fields=["organisation", "vehicle_key", "created_at"]
             ),
+            # Covers the vehicle list, so that a search skips other vehicles without reading them.
+            models.Index(
+                name="job_vehicle_list",
+                fields=["organisation", "created_at"],
+                include=["id", "vehicle_key", *VEHICLE_FIELDS],
+                condition=~Q(status__in=ABANDONED_STATUSES),
+            ),
             models.Index(
                 name="job_open", fields=["created_at"], condition=Q(status__in=OPEN_STATUSES)
             ),
@@ -112,8 +129,8 @@ class Job(models.Model):
             # With fastupdate, every search would also scan the index's pending list.
             GinIndex(
                 name="job_search_trigram",
-                fields=["search_key", "company_search_key"],
-                opclasses=["gin_trgm_ops", "gin_trgm_ops"],
+                fields=["search_key", "company_search_key", "vehicle_key"],
+                opclasses=["gin_trgm_ops"] * 3,
                 fastupdate=False,
             ),
         )

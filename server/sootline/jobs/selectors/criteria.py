@@ -62,11 +62,8 @@ def filter_jobs(
         jobs = jobs.filter(organisation_id=organisation_id)
     if centre_id:
         jobs = jobs.filter(centre_id=centre_id)
-    # A `__date` lookup would not use the indexes on `created_at`.
-    if date_from:
-        jobs = jobs.filter(created_at__gte=combine_local_time(date_from, time.min))
-    if date_to:
-        jobs = jobs.filter(created_at__lte=combine_local_time(date_to, time.max))
+    if date_from or date_to:
+        jobs = jobs.filter(build_date_range_condition("created_at", date_from, date_to))
     if min_stage_hours is not None:
         latest_start = timezone.now() - timedelta(hours=min_stage_hours)
         jobs = jobs.filter(status__in=OPEN_STATUSES, status_changed_at__lte=latest_start)
@@ -81,23 +78,25 @@ def build_overdue_condition() -> Q:
     return Q(status__in=PROMISED_STATUSES, promised_date__lt=timezone.localdate())
 
 
-def is_job_overdue(*, status: str, promised_date: date | None) -> bool:
+def is_job_overdue(*, status: str, promised_date: date | None, today: date) -> bool:
     """The rule of `build_overdue_condition`, for a job that is already loaded."""
-    return (
-        promised_date is not None
-        and status in PROMISED_STATUSES
-        and promised_date < timezone.localdate()
-    )
+    return promised_date is not None and promised_date < today and status in PROMISED_STATUSES
 
 
-def combine_local_time(day: date, time_of_day: time) -> datetime:
-    return datetime.combine(day, time_of_day, tzinfo=timezone.get_default_timezone())
+def build_date_range_condition(field: str, date_from: date | None, date_to: date | None) -> Q:
+    """Match the rows whose timestamp `field` is within the days given, in India's time zone."""
+    # A `__date` lookup would not use the indexes on `field`.
+    zone = timezone.get_default_timezone()
+    condition = Q()
+    if date_from:
+        condition &= Q((f"{field}__gte", datetime.combine(date_from, time.min, zone)))
+    if date_to:
+        condition &= Q((f"{field}__lte", datetime.combine(date_to, time.max, zone)))
+    return condition
 
 
 def search_jobs(*, jobs: QuerySet[Job], key: str, actor: User) -> QuerySet[Job]:
-    if not key:
-        return jobs.none()
     condition = build_search_condition(key)
     if actor.role != Role.OEM:
-        condition |= Q(company_search_key__contains=key)
+        condition |= build_search_condition(key, "company_search_key")
     return jobs.filter(condition)

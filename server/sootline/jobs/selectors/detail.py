@@ -18,7 +18,7 @@ from sootline.jobs.selectors.files import (
     list_visible_reports,
 )
 from sootline.jobs.selectors.filters import can_edit_qc, describe_filters, list_rounds
-from sootline.jobs.selectors.lists import SUMMARY_COLUMNS, build_job_summary
+from sootline.jobs.selectors.lists import SUMMARY_COLUMNS, describe_job_rows
 from sootline.jobs.selectors.parties import describe_parties
 from sootline.jobs.selectors.performance import suggest_promised_date
 from sootline.jobs.selectors.scope import get_visible_jobs, is_job_visible, is_result_visible
@@ -35,8 +35,9 @@ def get_job_for_detail(*, job_id: UUID, actor: User) -> Job:
 def describe_job(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict[str, Any]:
     summary_row = {column: getattr(job, column) for column in SUMMARY_COLUMNS}
     summary_row["centre_name"] = job.centre and job.centre.name
+    [summary] = describe_job_rows(rows=[summary_row], actor=actor, image_urls=image_urls)
     return {
-        **build_job_summary(row=summary_row, actor=actor, image_urls=image_urls),
+        **summary,
         "year": job.year,
         "odometer_km": job.odometer_km,
         "engine_hours": job.engine_hours,

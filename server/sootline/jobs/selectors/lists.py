@@ -1,6 +1,8 @@
+from collections.abc import Iterable
 from typing import Any
 
-from django.db.models import Count, F, QuerySet
+from django.db.models import Count, F, QuerySet, Value
+from django.utils import timezone
 
 from sootline.accounts.models import User
 from sootline.core.roles import Role
@@ -41,20 +43,31 @@ def list_job_rows(
 ) -> QuerySet[Job, Any]:
     """Return the SUMMARY_COLUMNS and `centre_name` of the jobs that `filter_jobs` selects."""
     jobs = filter_jobs(actor=actor, **criteria)
-    rows: QuerySet[Job, Any] = jobs.values(*SUMMARY_COLUMNS, centre_name=F("centre__name"))
+    # A staff member's jobs are all at their centre, so their lists need no join.
+    centre_name = Value(actor.centre.name) if actor.centre else F("centre__name")
+    rows: QuerySet[Job, Any] = jobs.values(*SUMMARY_COLUMNS, centre_name=centre_name)
     return rows.order_by(ordering)
 
 
-def build_job_summary(
-    *, row: dict[str, Any], actor: User, image_urls: ImageUrlBuilder
-) -> dict[str, Any]:
-    """Convert a row of `list_job_rows` to a JobSummary."""
-    shows_qc_progress = actor.role != Role.OEM and row["status"] in QC_STATUSES
-    return row | {
-        "pending_qc_count": row["pending_qc_count"] if shows_qc_progress else 0,
-        "is_overdue": is_job_overdue(status=row["status"], promised_date=row["promised_date"]),
-        "thumbnail_url": image_urls.build_url(row["cover_image_id"], ImageVariant.THUMBNAIL),
-    }
+def describe_job_rows(
+    *, rows: Iterable[dict[str, Any]], actor: User, image_urls: ImageUrlBuilder
+) -> list[dict[str, Any]]:
+    """Convert each row of `list_job_rows` to a JobSummary."""
+    today = timezone.localdate()
+    progress_statuses = () if actor.role == Role.OEM else QC_STATUSES
+    return [
+        {
+            **row,
+            "pending_qc_count": row["pending_qc_count"]
+            if row["status"] in progress_statuses
+            else 0,
+            "is_overdue": is_job_overdue(
+                status=row["status"], promised_date=row["promised_date"], today=today
+            ),
+            "thumbnail_url": image_urls.build_url(row["cover_image_id"], ImageVariant.THUMBNAIL),
+        }
+        for row in rows
+    ]
 
 
 def get_job_counts(*, actor: User) -> dict[str, int]:

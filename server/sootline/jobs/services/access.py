@@ -68,7 +68,7 @@ def get_round(*, job: Job, filter_id: UUID, round_number: int | None) -> QcRound
 
 def require_editable_round(*, job: Job, qc_round: QcRound) -> None:
     job_filter = qc_round.filter
-    if qc_round.finished_at and job_filter.rounds.filter(number__gt=qc_round.number).exists():
+    if qc_round.number < job_filter.round_count:
         raise RoundChangedError(
             f"round_number is {qc_round.number}, but filter {job_filter.serial} has a later round."
         )

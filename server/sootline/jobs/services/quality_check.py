@@ -10,9 +10,10 @@ from sootline.accounts.models import User
 from sootline.core.errors import InvalidFieldError
 from sootline.jobs.errors import VersionConflictError
 from sootline.jobs.models import MEASUREMENT_FIELDS, MEASUREMENT_PAIRS, Job
+from sootline.jobs.selectors.quality_check import count_pending_filters
 from sootline.jobs.services.access import get_round, lock_job_for_staff, require_editable_round
 from sootline.jobs.services.changes import save_job_changes
-from sootline.jobs.services.rounds import apply_qc_change
+from sootline.jobs.services.rounds import mark_report_outdated
 
 VALUE_FIELDS = (
     *MEASUREMENT_FIELDS,
@@ -69,8 +70,8 @@ def update_qc_values(
 
 def record_qc_change(*, job: Job) -> None:
     """Save and publish the effects of a change to the locked job's QC values or after images."""
-    apply_qc_change(job=job)
-    save_job_changes(job, pending_qc_count=job.pending_qc_count)
+    mark_report_outdated(job=job)
+    save_job_changes(job, pending_qc_count=count_pending_filters(job=job))
 
 
 def merge_values(*, old_values: QcValues, changes: QcValues) -> dict[str, Any]:

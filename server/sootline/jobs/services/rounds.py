@@ -1,29 +1,31 @@
-"""The life of QC rounds. Each function needs the job's row lock; the caller saves the job."""
+"""Starts and releases QC rounds. The caller holds the job's row lock and saves the job."""
 
 from collections.abc import Collection
 from datetime import datetime
-from uuid import UUID
 
-from django.db.models import F, Max
+from django.db.models import F
 
 from sootline.jobs.errors import MissingRequirementsError
-from sootline.jobs.models import Job, QcRound
+from sootline.jobs.models import Filter, Job, QcRound
 from sootline.jobs.requirements import find_missing_requirements
 from sootline.jobs.selectors.filters import list_rounds
-from sootline.jobs.selectors.quality_check import get_missing_requirements, get_open_rounds
+from sootline.jobs.selectors.quality_check import count_pending_filters
 
 
-def start_rounds(*, job: Job, filter_ids: Collection[UUID], now: datetime) -> None:
-    """Start a new round for each of `filter_ids`. A round that was open ends unreleased."""
-    get_open_rounds(job=job).filter(filter_id__in=filter_ids).update(finished_at=now)
-    filters = job.filters.filter(id__in=filter_ids)
-    last_numbers = filters.values_list("id").annotate(last_number=Max("rounds__number"))
+def start_rounds(*, job: Job, filters: Collection[Filter], now: datetime) -> None:
+    """Start a new round for each of `filters`. A round that was open ends unreleased."""
+    QcRound.objects.filter(filter__in=filters, finished_at=None).update(finished_at=now)
     QcRound.objects.bulk_create(
-        QcRound(filter_id=filter_id, number=last_number + 1, created_at=now)
-        for filter_id, last_number in last_numbers
+        QcRound(filter=job_filter, number=job_filter.round_count + 1, created_at=now)
+        for job_filter in filters
     )
-    filters.update(version=F("version") + 1)
-    apply_qc_change(job=job)
+    Filter.objects.filter(id__in=[job_filter.id for job_filter in filters]).update(
+        round_count=F("round_count") + 1, version=F("version") + 1
+    )
+    mark_report_outdated(job=job)
+    # A new round is empty, so only the job's other filters can be complete.
+    has_other_filters = len(filters) < job.filter_count
+    job.pending_qc_count = count_pending_filters(job=job) if has_other_filters else len(filters)
 
 
 def release_rounds(*, job: Job, now: datetime) -> list[str]:
@@ -50,8 +52,5 @@ def release_rounds(*, job: Job, now: datetime) -> list[str]:
     return sorted(serial for serial, qc_pass in latest_verdicts.items() if not qc_pass)
 
 
-def apply_qc_change(*, job: Job) -> None:
-    """Update what depends on the QC data: the report's validity and `job.pending_qc_count`."""
+def mark_report_outdated(*, job: Job) -> None:
     job.reports.filter(is_outdated=False).update(is_outdated=True)
-    filter_ids = {requirement["filter_id"] for requirement in get_missing_requirements(job=job)}
-    job.pending_qc_count = len(filter_ids - {None})

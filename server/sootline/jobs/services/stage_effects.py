@@ -1,14 +1,13 @@
 """What a transition does to a job and its records, once `transition_job` has allowed it."""
 
 from collections.abc import Collection
-from uuid import UUID
 
 from django.utils import timezone
 
 from sootline.accounts.models import User
 from sootline.analytics.services.stale_figures import mark_figures_stale
 from sootline.centres.models import Centre
-from sootline.jobs.models import Job, JobStatus, StageEvent, Transfer
+from sootline.jobs.models import Filter, Job, JobAction, JobStatus, StageEvent, Transfer
 from sootline.jobs.services.rounds import release_rounds, start_rounds
 from sootline.jobs.transition_table import Transition
 from sootline.notifications.services import notify_job_transition
@@ -21,20 +20,20 @@ def apply_transition(
     transition: Transition,
     note: str = "",
     centre: Centre | None = None,
-    filter_ids: Collection[UUID] = (),
+    filters: Collection[Filter] = (),
 ) -> StageEvent:
     now = timezone.now()
     former_centre = job.centre
-    previous_event = job.events.latest("sequence")
+    job.event_count += 1
     event = StageEvent.objects.create(
         job=job,
-        sequence=previous_event.sequence + 1,
+        sequence=job.event_count,
         action=transition.action,
         from_status=transition.from_status,
         to_status=transition.to_status,
         actor=actor,
         note=note,
-        filter_ids=list(filter_ids),
+        filter_ids=[job_filter.id for job_filter in filters],
         stage_duration=now - job.status_changed_at,
         occurred_at=now,
     )
@@ -46,10 +45,10 @@ def apply_transition(
         case _, JobStatus.ACCEPTED:
             job.accepted_at = now
         case JobStatus.QUALITY_CHECK, JobStatus.PROCESSING:
-            start_rounds(job=job, filter_ids=filter_ids, now=now)
+            start_rounds(job=job, filters=filters, now=now)
         # A dispute's rounds start only here, because an admin may still decline the dispute.
         case JobStatus.DISPUTED, JobStatus.PROCESSING:
-            start_rounds(job=job, filter_ids=previous_event.filter_ids, now=now)
+            start_rounds(job=job, filters=list_disputed_filters(job), now=now)
             # The promise was about the delivery that has taken place.
             job.promised_date, job.is_overdue_reminder_sent = None, False
         case _, JobStatus.DELIVERY:
@@ -83,3 +82,8 @@ def apply_transition(
         failed_serials=failed_serials,
     )
     return event
+
+
+def list_disputed_filters(job: Job) -> list[Filter]:
+    dispute = job.events.filter(action=JobAction.DISPUTE).latest("sequence")
+    return list(job.filters.filter(id__in=dispute.filter_ids))

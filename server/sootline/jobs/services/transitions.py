@@ -10,7 +10,7 @@ from sootline.accounts.models import User
 from sootline.centres.models import Centre
 from sootline.core.errors import ForbiddenError, InvalidFieldError
 from sootline.jobs.errors import CentreUnavailableError, InvalidTransitionError
-from sootline.jobs.models import ImageKind, Job, JobAction, JobStatus
+from sootline.jobs.models import Filter, ImageKind, Job, JobAction, JobStatus
 from sootline.jobs.selectors.parties import Pickup, get_pickup_defaults
 from sootline.jobs.selectors.scope import lock_visible_job
 from sootline.jobs.services.access import get_approved_organisation, require_version
@@ -67,11 +67,11 @@ def transition_job(
     if promised_date:
         validate_promised_date(promised_date)
         job.promised_date = promised_date
-    names_filters = action in (JobAction.REWORK, JobAction.DISPUTE)
-    named_ids = resolve_filter_ids(job=job, filter_ids=filter_ids) if names_filters else []
+    has_filters = action in (JobAction.REWORK, JobAction.DISPUTE)
+    filters = resolve_filters(job=job, filter_ids=filter_ids) if has_filters else []
 
     event = apply_transition(
-        job=job, actor=actor, transition=transition, note=note, centre=centre, filter_ids=named_ids
+        job=job, actor=actor, transition=transition, note=note, centre=centre, filters=filters
     )
     if image_ids:
         images = lock_images(
@@ -127,14 +127,14 @@ def set_pickup(*, job: Job, pickup: Pickup) -> None:
     job.pickup_city_id = pickup.get("city_id")
 
 
-def resolve_filter_ids(*, job: Job, filter_ids: Collection[UUID] | None) -> list[UUID]:
-    job_filter_ids = list(job.filters.order_by("position").values_list("id", flat=True))
+def resolve_filters(*, job: Job, filter_ids: Collection[UUID] | None) -> list[Filter]:
+    filters = list(job.filters.order_by("position"))
     if not filter_ids:
-        return job_filter_ids
-    if unknown_ids := set(filter_ids) - set(job_filter_ids):
+        return filters
+    if unknown_ids := set(filter_ids) - {job_filter.id for job_filter in filters}:
         raise InvalidFieldError(
             field="filter_ids",
             code="unknown_filter",
             detail=f"Filter {min(unknown_ids)} does not belong to the job.",
         )
-    return [filter_id for filter_id in job_filter_ids if filter_id in filter_ids]
+    return [job_filter for job_filter in filters if job_filter.id in filter_ids]

@@ -72,6 +72,19 @@ def test_pages_run_newest_first_and_ignore_a_new_job(create_job, oem_client):
     assert [row["id"] for row in first_page["results"]] + second_page_ids == job_ids[::-1]
 
 
+def test_row_has_the_name_of_its_centre(create_job, admin_client, centre):
+    create_job("Accepted")
+    create_job("Submitted")
+
+    rows = admin_client.get("/api/jobs").json()["results"]
+
+    assert [row["centre_name"] for row in rows] == [None, centre.name]
+
+
+def test_staff_row_has_the_name_of_their_centre(qc_job, technician_client, centre):
+    assert technician_client.get("/api/jobs").json()["results"][0]["centre_name"] == centre.name
+
+
 def test_unknown_tab_is_refused(oem_client):
     assert_error(oem_client.get("/api/jobs?tab=open"), 400, "invalid_choice", "tab")
 

@@ -41,6 +41,30 @@ class TestRework:
 
         assert list_round_numbers(response.json()) == [2, 2]
 
+    @pytest.mark.parametrize("named_count", [1, 2])
+    def test_makes_each_named_filter_pending(self, named_count, ready_job, technician_client):
+        filter_ids = [job_filter.id for job_filter in list_filters(ready_job)[:named_count]]
+
+        response = post_action(
+            technician_client, ready_job, "rework", reason="Ash", filter_ids=filter_ids
+        )
+
+        assert response.json()["pending_qc_count"] == named_count
+
+    def test_leaves_an_unchecked_filter_pending(self, qc_job, job_filter, technician_client):
+        response = post_action(
+            technician_client, qc_job, "rework", reason="Ash", filter_ids=[job_filter.id]
+        )
+
+        assert response.json()["pending_qc_count"] == 2
+
+    def test_can_be_repeated(self, reworked_job, technician_client):
+        advance_job(technician_client, reworked_job, "QualityCheck")
+
+        response = post_action(technician_client, reworked_job, "rework", reason="Ash")
+
+        assert list_round_numbers(response.json()) == [3, 2]
+
     def test_refuses_an_unknown_filter(self, qc_job, technician_client):
         response = post_action(
             technician_client, qc_job, "rework", reason="x", filter_ids=[uuid4()]

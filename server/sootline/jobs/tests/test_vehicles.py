@@ -68,10 +68,13 @@ def test_next_page_continues_the_list(create_job, oem_client):
     assert list_registrations(oem_client, cursor=cursor) == ["OLDER"]
 
 
-@pytest.mark.parametrize("vehicle_count", [1, 5])
-def test_list_takes_3_queries(vehicle_count, create_job, oem_client, django_assert_num_queries):
+@pytest.mark.parametrize("search", ["", "MH1"])
+@pytest.mark.parametrize("vehicle_count", [2, 5])
+def test_list_takes_3_queries(
+    search, vehicle_count, create_job, oem_client, django_assert_num_queries
+):
     for index in range(vehicle_count):
         create_job(vehicle_registration=f"MH {index}")
 
     with django_assert_num_queries(3):
-        list_vehicles(oem_client)
+        list_vehicles(oem_client, search=search)

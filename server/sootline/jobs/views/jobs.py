@@ -11,7 +11,7 @@ from sootline.core.permissions import IsOem
 from sootline.core.serializers import validate_input
 from sootline.core.viewsets import ApiViewSet
 from sootline.jobs.selectors.detail import get_job_for_detail
-from sootline.jobs.selectors.lists import build_job_summary, get_job_counts, list_job_rows
+from sootline.jobs.selectors.lists import describe_job_rows, get_job_counts, list_job_rows
 from sootline.jobs.serializers.detail import JobDetailSerializer
 from sootline.jobs.serializers.lists import (
     JobCountsSerializer,
@@ -44,7 +44,7 @@ class JobViewSet(ApiViewSet):
         rows: Any = self.paginate_queryset(list_job_rows(actor=actor, **query))
         image_urls = create_image_url_builder(request)
         return self.get_paginated_response(
-            [build_job_summary(row=row, actor=actor, image_urls=image_urls) for row in rows]
+            describe_job_rows(rows=rows, actor=actor, image_urls=image_urls)
         )
 
     @extend_schema(operation_id="getJobCounts", responses=JobCountsSerializer)
