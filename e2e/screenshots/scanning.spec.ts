@@ -1,25 +1,24 @@
 import { createApprovedOem, createSubmittedJob, getDemoAccount } from '@sootline/test-support';
 
 import { fillFields, pickFiles, pressButton } from '../support/app';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { saveScreenshot } from '../support/screenshots';
+import { captureWhenShown } from './capture';
 
 test('Scan serial from a photo', async ({ openApp }) => {
   const otherJob = await createSubmittedJob(await createApprovedOem());
   const serial = otherJob.filters[0]!.serial;
   const page = await openApp({ account: await createApprovedOem(), path: '/jobs/new' });
   await pressButton(page, 'Scan serial of filter 1');
-  await saveScreenshot(page, 'app/scan-source');
+  await captureWhenShown(page, 'Type it instead', 'scan-source');
 
   await pickFiles(page, 'Take photo', ['filter-before.jpg']);
-  await expect(page.getByText('No serial found')).toBeVisible();
-  await saveScreenshot(page, 'app/scan-no-serial');
+  await captureWhenShown(page, 'No serial found', 'scan-no-serial');
 
   const plateText = `MADE IN INDIA\nP/N 5295604\nS/N: ${serial}\nBS6-2023`;
   await page.evaluate((text) => localStorage.setItem('scannedText', text), plateText);
   await pickFiles(page, 'Take photo', ['filter-before.jpg']);
-  await expect(page.getByText('Best match')).toBeVisible();
-  await saveScreenshot(page, 'app/scan-candidates');
+  await captureWhenShown(page, 'Best match', 'scan-candidates');
 
   await pressButton(page, /Best match/);
   await page.getByText(/has an open job elsewhere/).scrollIntoViewIfNeeded();
@@ -28,19 +27,16 @@ test('Scan serial from a photo', async ({ openApp }) => {
   await fillFields(page, { 'Filter 1 serial': '' });
   await page.evaluate(() => localStorage.setItem('deniedPhotoSource', 'camera'));
   await pressButton(page, 'Scan serial of filter 1');
-  await expect(page.getByText('Camera access is off')).toBeVisible();
-  await saveScreenshot(page, 'app/scan-camera-denied');
+  await captureWhenShown(page, 'Camera access is off', 'scan-camera-denied');
 });
 
 test('a live scan from a search field', async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('technician') });
   await pressButton(page, 'Scan a barcode');
-  await expect(page.getByText('Turn torch on')).toBeVisible();
-  await saveScreenshot(page, 'app/scan-live');
+  await captureWhenShown(page, 'Turn torch on', 'scan-live');
 
   await pressButton(page, 'Close');
   await page.evaluate(() => localStorage.setItem('deniedPhotoSource', 'camera'));
   await pressButton(page, 'Scan a barcode');
-  await expect(page.getByText('Camera access is off')).toBeVisible();
-  await saveScreenshot(page, 'app/scan-live-denied');
+  await captureWhenShown(page, 'Camera access is off', 'scan-live-denied');
 });

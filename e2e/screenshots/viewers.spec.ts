@@ -1,30 +1,47 @@
+import type { Page } from '@playwright/test';
 import { generateReport } from '@sootline/api-client';
-import { completeFilterQc, createJobScenario, moveJobToStatus } from '@sootline/test-support';
+import {
+  completeFilterQc,
+  createApprovedOem,
+  createJobScenario,
+  moveJobToStatus,
+} from '@sootline/test-support';
 
+import { addPhotos, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import { failRequests, goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
+import { captureWhenShown } from './capture';
 
 const REPORT_URL = /\/api\/jobs\/.*\/report/;
 // Chromium's PDF viewer gives no signal when it has drawn a page.
 const PDF_RENDER_DURATION_MS = 2000;
 
-test('Report Viewer', async ({ openApp }) => {
-  const { oem, job } = await createJobScenario('Delivered');
-  const page = await openApp({ account: oem, path: `/jobs/${job.id}/report` });
+async function captureReport(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('button', { name: 'Save to device' })).toBeVisible();
   await page.waitForTimeout(PDF_RENDER_DURATION_MS);
-  await saveScreenshot(page, 'app/report-viewer');
+  await saveScreenshot(page, `app/${name}`);
+}
 
-  await stallRequests(page, REPORT_URL);
-  await page.reload();
-  await expect(page.getByText('Downloading the report')).toBeVisible();
-  await saveScreenshot(page, 'app/report-viewer-loading');
+test('Report Viewer', async ({ openApp }) => {
+  const { oem, job } = await createJobScenario('Delivered');
+  const page = await openApp({
+    account: oem,
+    path: `/jobs/${job.id}/report`,
+    prepare: (page) => stallRequests(page, REPORT_URL),
+  });
+  await captureWhenShown(page, 'Downloading the report', 'report-viewer-loading');
 
   await failRequests(page, REPORT_URL);
   await page.reload();
-  await expect(page.getByText('Could not download the report')).toBeVisible();
-  await saveScreenshot(page, 'app/report-viewer-failed');
+  await captureWhenShown(page, 'Could not download the report', 'report-viewer-failed');
+
+  await page.unroute(REPORT_URL);
+  await pressButton(page, 'Retry');
+  await captureReport(page, 'report-viewer');
+
+  await pressButton(page, 'Save to device');
+  await captureWhenShown(page, 'Saved', 'report-viewer-saved');
 });
 
 test('Report Viewer with an earlier revision', async ({ openApp }) => {
@@ -34,25 +51,24 @@ test('Report Viewer with an earlier revision', async ({ openApp }) => {
   await generateReport(technician.client, job.id);
   await moveJobToStatus(scenario, 'Delivery');
   const page = await openApp({ account: technician, path: `/jobs/${job.id}/report?revision=1` });
-  await expect(page.getByRole('button', { name: 'Save to device' })).toBeVisible();
-  await page.waitForTimeout(PDF_RENDER_DURATION_MS);
-  await saveScreenshot(page, 'app/report-viewer-earlier');
+  await captureReport(page, 'report-viewer-earlier');
 });
 
 test('Report Viewer before there is a report', async ({ openApp }) => {
   const { oem, job } = await createJobScenario('Submitted');
   const page = await openApp({ account: oem, path: `/jobs/${job.id}/report` });
-  await expect(page.getByText('No report yet')).toBeVisible();
-  await saveScreenshot(page, 'app/report-viewer-missing');
+  await captureWhenShown(page, 'No report yet', 'report-viewer-missing');
 });
 
 test('photo viewer', async ({ openApp }) => {
   const { oem, job } = await createJobScenario('Delivered');
   const page = await openApp({ account: oem, path: `/jobs/${job.id}` });
-  await page.getByRole('button', { name: /View After Images/ }).click();
-  await page.getByRole('button', { name: 'Next photo' }).click();
-  await expect(page.getByText('2 of 2')).toBeVisible();
-  await saveScreenshot(page, 'app/photo-viewer');
+  await pressButton(page, /View After Images/);
+  await pressButton(page, 'Next photo');
+  await captureWhenShown(page, '2 of 2', 'photo-viewer');
+
+  await pressButton(page, 'Save to device');
+  await captureWhenShown(page, 'Saved DPF', 'photo-viewer-saved');
 
   await page.mouse.dblclick(260, 380, { delay: 50 });
   await expect(page.getByRole('button', { name: 'Previous photo' })).toBeDisabled();
@@ -62,10 +78,25 @@ test('photo viewer', async ({ openApp }) => {
     route.request().resourceType() === 'image' ? route.abort() : route.continue(),
   );
   await page.reload();
-  await expect(page.getByText('Could not load this photo.').first()).toBeVisible();
-  await saveScreenshot(page, 'app/photo-viewer-failed');
+  await captureWhenShown(page, 'Could not load this photo.', 'photo-viewer-failed');
 
-  await page.goto(`/jobs/${job.id}/photos?imageId=removed`);
-  await expect(page.getByText('This photo is not available')).toBeVisible();
-  await saveScreenshot(page, 'app/photo-viewer-missing');
+  await goOffline(page);
+  await captureWhenShown(page, 'not on your phone yet', 'photo-viewer-offline');
+});
+
+test('photo viewer without its photo', async ({ openApp }) => {
+  const { oem, job } = await createJobScenario('Submitted');
+  const page = await openApp({ account: oem, path: `/jobs/${job.id}/photos?imageId=removed` });
+  await captureWhenShown(page, 'This photo is not available', 'photo-viewer-missing');
+});
+
+test("a form's photo viewer", async ({ openApp }) => {
+  const page = await openApp({ account: await createApprovedOem(), path: '/jobs/new' });
+  await addPhotos(page, ['filter-before.jpg', 'filter-after.jpg']);
+  await pressButton(page, 'View or remove photo 2');
+  await captureWhenShown(page, '2 of 2', 'form-photo-viewer');
+
+  await page.mouse.dblclick(260, 300, { delay: 50 });
+  await expect(page.getByRole('button', { name: 'Previous photo' })).toBeDisabled();
+  await saveScreenshot(page, 'app/form-photo-viewer-zoomed');
 });

@@ -1,9 +1,10 @@
 import { test as base, expect } from '@playwright/test';
-import type { BrowserContext, Page } from '@playwright/test';
+import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import type { Account } from '@sootline/test-support';
 
 export { expect };
 
+export const PHONE_WIDTH = 390;
 const PHONE_HEIGHT = 844;
 
 export interface OpenAppOptions {
@@ -11,6 +12,7 @@ export interface OpenAppOptions {
   account?: Account;
   path?: string;
   width?: number;
+  reducedMotion?: BrowserContextOptions['reducedMotion'];
   /** Runs before the page loads, to set up routes or init scripts. */
   prepare?: (page: Page) => Promise<unknown>;
 }
@@ -28,7 +30,7 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await use(async ({ account, path = '/', width = 390, prepare } = {}) => {
+    await use(async ({ account, path = '/', width = PHONE_WIDTH, reducedMotion, prepare } = {}) => {
       const session = account && { tokens: account.tokens, user: account.user };
       const localStorage = session ? [{ name: 'session', value: JSON.stringify(session) }] : [];
       const context = await browser.newContext({
@@ -36,6 +38,7 @@ export const test = base.extend<Fixtures>({
         viewport: { width, height: PHONE_HEIGHT },
         deviceScaleFactor: 1.5,
         hasTouch: true,
+        reducedMotion,
         storageState: { cookies: [], origins: [{ origin, localStorage }] },
       });
       contexts.push(context);

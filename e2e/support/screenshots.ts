@@ -2,16 +2,17 @@ import type { Page, ViewportSize } from '@playwright/test';
 import { REPOSITORY_ROOT } from '@sootline/test-support';
 import path from 'node:path';
 
+import { PHONE_WIDTH } from './fixtures';
 import { setFontScale } from './font-scale';
 
 // Sheets and toasts animate in JavaScript, which Playwright's `animations` option does not stop.
 const ANIMATION_DURATION_MS = 400;
 const LAYOUT_DURATION_MS = 200;
-const PHONE_WIDTH = 390;
 const NARROW_PHONE_WIDTH = 320;
 /** The width of most Android phones. */
 const LARGE_TEXT_PHONE_WIDTH = 360;
 const LARGE_FONT_SCALE = 2;
+const HIDE_DEV_TOOLS_CSS = '.__expo_fast_refresh { display: none !important; }';
 
 async function resizeViewport(page: Page, viewport: ViewportSize): Promise<void> {
   await page.setViewportSize(viewport);
@@ -23,7 +24,7 @@ async function writeScreenshot(page: Page, name: string): Promise<void> {
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
   const outputPath = path.join(REPOSITORY_ROOT, 'screenshots', `${name}.png`);
-  await page.screenshot({ path: outputPath, animations: 'disabled' });
+  await page.screenshot({ path: outputPath, animations: 'disabled', style: HIDE_DEV_TOOLS_CSS });
 }
 
 /** Return the most that a scroll view hides, in the open sheet or dialog if there is one. */

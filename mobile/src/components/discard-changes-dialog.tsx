@@ -18,7 +18,7 @@ export function DiscardChangesDialog({
   hasChanges,
   onDiscard,
 }: DiscardChangesDialogProps): ReactElement {
-  const { t } = useTranslation('profile', { keyPrefix: 'discard' });
+  const { t } = useTranslation('common', { keyPrefix: 'discard' });
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 

@@ -10,22 +10,13 @@ import type { PhotoSource } from '@/services/photos';
 import { useServices } from '@/services/services-context';
 import type { PhotoImportError } from '@/stores/photo-imports';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
-import { colors, radii, spacing } from '@/theme';
+import { colors, MAX_FIXED_FONT_SCALE, spacing } from '@/theme';
 
+import { PhotoSourceButtons } from './photo-source-buttons';
 import { PhotoTile, photoTileStyle } from './photo-tile';
 import type { PhotoTileProps } from './photo-tile';
-import {
-  Button,
-  Column,
-  FieldError,
-  Icon,
-  Notice,
-  RemoteImage,
-  Row,
-  Sheet,
-  Text,
-  Touchable,
-} from './ui';
+import { FormPhotoViewer } from './photo-viewer/form-photo-viewer';
+import { Column, FieldError, Icon, Notice, Row, Sheet, Text, Touchable } from './ui';
 
 export type PickerPhoto = { id: string } & Pick<PhotoTileProps, 'uri' | 'badge' | 'hasError'>;
 
@@ -36,7 +27,6 @@ interface PhotoPickerProps {
   maxCount: number;
   /** Receives a resized photo in durable storage. The caller deletes its file when done. */
   onAdd: (photo: LocalPhoto) => void;
-  /** Called after the user has confirmed. */
   onRemove: (photoId: string) => void;
   error?: string;
   /** Controls shown under the opened photo. */
@@ -55,9 +45,15 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
   const [importError, setImportError] = useState<PhotoImportError | null>(null);
-  const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
-  const openPhotoIndex = photos.findIndex((photo) => photo.id === openPhotoId);
-  const openPhoto = photos[openPhotoIndex];
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
+  const viewerPhotos = photos.map(({ id, uri }, index) => ({
+    id,
+    uri,
+    label: t('photos.photo', { number: index + 1 }),
+  }));
+  const viewedIndex = photos.findIndex(({ id }) => id === viewedPhotoId);
+  const viewedPhoto = viewerPhotos[viewedIndex];
   const canAdd = pendingCount === 0 && photos.length < maxCount;
   const hasTiles = !renderAddControl || photos.length + pendingCount > 0;
 
@@ -81,8 +77,13 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
     setIsSourceSheetOpen(false);
   }
 
+  function openViewer(photoId: string): void {
+    setViewedPhotoId(photoId);
+    setIsViewerOpen(true);
+  }
+
   function removePhoto(photoId: string): void {
-    setOpenPhotoId(null);
+    setViewedPhotoId(null);
     onRemove(photoId);
   }
 
@@ -96,7 +97,7 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
             {...tileProps}
             label={t('photos.viewOrRemove', { number: index + 1 })}
             cornerIcon="close"
-            onPress={() => setOpenPhotoId(id)}
+            onPress={() => openViewer(id)}
           />
         ))}
         {Array.from({ length: pendingCount }, (_, index) => (
@@ -111,7 +112,11 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
             style={[styles.tile, styles.addTile, Boolean(error) && styles.invalidTile]}
           >
             <Icon name="addPhoto" size={24} color="textSecondary" />
-            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            >
               {t('photos.add')}
             </Text>
           </Touchable>
@@ -135,43 +140,19 @@ export function PhotoPicker(props: PhotoPickerProps): ReactElement {
         onClose={() => setIsSourceSheetOpen(false)}
         title={t('photos.addPhoto')}
       >
-        {(['camera', 'gallery'] as const).map((source) => (
-          <Button
-            key={source}
-            variant="secondary"
-            icon={source}
-            label={t(`photos.${source}`)}
-            isBusy={activeSource === source}
-            isDisabled={activeSource !== null}
-            onPress={() => importPhotos(source)}
-          />
-        ))}
+        <PhotoSourceButtons activeSource={activeSource} onSelect={importPhotos} />
       </Sheet>
-      {openPhoto && (
-        <Sheet
-          isOpen
-          onClose={() => setOpenPhotoId(null)}
-          title={t('photos.photo', { number: openPhotoIndex + 1 })}
-          footer={
-            <>
-              <Button label={t('common:actions.done')} onPress={() => setOpenPhotoId(null)} />
-              <Button
-                variant="dangerText"
-                icon="delete"
-                label={t('photos.remove')}
-                onPress={() => removePhoto(openPhoto.id)}
-              />
-            </>
-          }
-        >
-          <RemoteImage
-            imageId={openPhoto.id}
-            url={openPhoto.uri}
-            contentFit="contain"
-            style={styles.preview}
-          />
-          {renderPhotoOptions?.(openPhoto.id)}
-        </Sheet>
+      {viewedPhoto && (
+        <FormPhotoViewer
+          isOpen={isViewerOpen}
+          title={viewedPhoto.label}
+          photos={viewerPhotos}
+          index={viewedIndex}
+          options={renderPhotoOptions?.(viewedPhoto.id)}
+          onPhotoChange={setViewedPhotoId}
+          onRemove={() => removePhoto(viewedPhoto.id)}
+          onClose={() => setIsViewerOpen(false)}
+        />
       )}
     </Column>
   );
@@ -184,5 +165,4 @@ const styles = StyleSheet.create({
   pendingTile: { backgroundColor: colors.disabled },
   addTile: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inputBorder },
   invalidTile: { borderWidth: 2, borderColor: colors.danger },
-  preview: { aspectRatio: 4 / 3, borderRadius: radii.md, backgroundColor: colors.viewerBackground },
 });

@@ -12,12 +12,29 @@ import { ScanErrorNotice } from './scan-error-notice';
 import { useCameraPermission } from './use-camera-permission';
 
 interface LiveScanSheetProps {
+  isOpen: boolean;
   onScan: (serial: string) => void;
   onClose: () => void;
 }
 
-/** Shows the camera until it sees a barcode with a serial. It is open while mounted. */
-export function LiveScanSheet({ onScan, onClose }: LiveScanSheetProps): ReactElement {
+/** Shows the camera until it sees a barcode with a serial. */
+export function LiveScanSheet({ isOpen, onScan, onClose }: LiveScanSheetProps): ReactElement {
+  const { t } = useTranslation('scan');
+
+  // The camera still reports barcodes during the sheet's exit animation.
+  function reportWhileOpen(serial: string): void {
+    if (isOpen) onScan(serial);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('live.title')}>
+      <LiveScanner onScan={reportWhileOpen} />
+      <Button variant="text" label={t('typeInstead')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+function LiveScanner({ onScan }: Pick<LiveScanSheetProps, 'onScan'>): ReactElement {
   const { t } = useTranslation('scan');
   const { BarcodeCamera } = useServices().scanner;
   const isCameraGranted = useCameraPermission();
@@ -31,35 +48,30 @@ export function LiveScanSheet({ onScan, onClose }: LiveScanSheetProps): ReactEle
     else setHasSeenOtherBarcode(true);
   }
 
+  if (hasCameraFailed) return <ScanErrorNotice error="camera_unavailable" />;
+  if (isCameraGranted === false) return <ScanErrorNotice error="camera_denied" />;
   return (
-    <Sheet isOpen onClose={onClose} title={t('live.title')}>
-      {isCameraGranted === false || hasCameraFailed ? (
-        <ScanErrorNotice error={hasCameraFailed ? 'camera_unavailable' : 'camera_denied'} />
-      ) : (
-        <>
-          <View style={styles.viewfinder}>
-            {isCameraGranted && (
-              <BarcodeCamera
-                isTorchOn={isTorchOn}
-                onScan={readBarcode}
-                onError={() => setHasCameraFailed(true)}
-              />
-            )}
-            <View style={styles.target} />
-          </View>
-          <Text aria-live="polite" align="center" color="textSecondary">
-            {t(hasSeenOtherBarcode ? 'live.notSerial' : 'live.hint')}
-          </Text>
-          <Button
-            variant="secondary"
-            icon={isTorchOn ? 'torchOff' : 'torch'}
-            label={t(isTorchOn ? 'live.torchOff' : 'live.torchOn')}
-            onPress={() => setIsTorchOn(!isTorchOn)}
+    <>
+      <View style={styles.viewfinder}>
+        {isCameraGranted && (
+          <BarcodeCamera
+            isTorchOn={isTorchOn}
+            onScan={readBarcode}
+            onError={() => setHasCameraFailed(true)}
           />
-        </>
-      )}
-      <Button variant="text" label={t('photo.type')} onPress={onClose} />
-    </Sheet>
+        )}
+        <View style={styles.target} />
+      </View>
+      <Text aria-live="polite" align="center" color="textSecondary">
+        {t(hasSeenOtherBarcode ? 'live.notSerial' : 'live.hint')}
+      </Text>
+      <Button
+        variant="secondary"
+        icon={isTorchOn ? 'torchOff' : 'torch'}
+        label={t(isTorchOn ? 'live.torchOff' : 'live.torchOn')}
+        onPress={() => setIsTorchOn(!isTorchOn)}
+      />
+    </>
   );
 }
 

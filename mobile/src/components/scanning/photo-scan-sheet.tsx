@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Chip, Divider, ListRow, Sheet } from '@/components/ui';
+import { PhotoSourceButtons } from '@/components/photo-source-buttons';
+import { Button, Card, Chip, Divider, ListRow, Sheet, Text } from '@/components/ui';
 import type { PhotoSource } from '@/services/photos';
 import { useServices } from '@/services/services-context';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
@@ -16,12 +17,28 @@ import { ScanErrorNotice } from './scan-error-notice';
 import { useCameraPermission } from './use-camera-permission';
 
 interface PhotoScanSheetProps {
+  isOpen?: boolean;
   onSelect: (serial: string) => void;
   onClose: () => void;
 }
 
-/** Reads a photo of a serial plate and lets the user pick the serial. It is open while mounted. */
-export function PhotoScanSheet({ onSelect, onClose }: PhotoScanSheetProps): ReactElement {
+/** Reads a photo of a serial plate and lets the user pick the serial. */
+export function PhotoScanSheet({
+  isOpen = true,
+  onSelect,
+  onClose,
+}: PhotoScanSheetProps): ReactElement {
+  const { t } = useTranslation('scan');
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('photo.title')}>
+      <PhotoScanner onSelect={onSelect} />
+      <Button variant="text" label={t('typeInstead')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+function PhotoScanner({ onSelect }: Pick<PhotoScanSheetProps, 'onSelect'>): ReactElement {
   const { t } = useTranslation('scan');
   const services = useServices();
   const { photoImports } = useSubmissionStores();
@@ -41,12 +58,8 @@ export function PhotoScanSheet({ onSelect, onClose }: PhotoScanSheetProps): Reac
 
   const error = getError();
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
-      title={t('photo.title')}
-      description={t(photo ? 'candidates.hint' : 'photo.hint')}
-    >
+    <>
+      <Text color="textSecondary">{t(photo ? 'candidates.hint' : 'photo.hint')}</Text>
       {error && <ScanErrorNotice error={error} />}
       {photo ? (
         <>
@@ -68,20 +81,12 @@ export function PhotoScanSheet({ onSelect, onClose }: PhotoScanSheetProps): Reac
           <Button variant="secondary" icon="scan" label={t('photo.again')} onPress={scan.reset} />
         </>
       ) : (
-        (['camera', 'gallery'] as const).map((source) => (
-          <Button
-            key={source}
-            variant="secondary"
-            icon={source}
-            label={t(`photo.${source}`)}
-            isBusy={scan.isPending && scan.variables === source}
-            isDisabled={scan.isPending}
-            onPress={() => scan.mutate(source)}
-          />
-        ))
+        <PhotoSourceButtons
+          activeSource={scan.isPending ? scan.variables : null}
+          onSelect={scan.mutate}
+        />
       )}
-      <Button variant="text" label={t('photo.type')} onPress={onClose} />
-    </Sheet>
+    </>
   );
 }
 

@@ -34,9 +34,11 @@ export function ScanSearchField(props: ScanSearchFieldProps): ReactElement {
           />
         }
       />
-      {isScanning && (
-        <LiveScanSheet onScan={searchForSerial} onClose={() => setIsScanning(false)} />
-      )}
+      <LiveScanSheet
+        isOpen={isScanning}
+        onScan={searchForSerial}
+        onClose={() => setIsScanning(false)}
+      />
     </>
   );
 }

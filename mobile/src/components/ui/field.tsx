@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from
 
 import { colors, componentStyles, getTextStyle, spacing, typography } from '@/theme';
 
-import { Icon } from './icon';
+import { FirstLineIcon } from './icon';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
@@ -15,7 +15,7 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
   }
   return (
     <View aria-live="polite" style={styles.error}>
-      <Icon name="error" size={18} color="danger" />
+      <FirstLineIcon variant="caption" name="error" size={18} color="danger" />
       <Text variant="caption" color="danger" role="alert">
         {message}
       </Text>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { radii, shadows, sizes, spacing } from '@/theme';
 
 import { Button, type ButtonProps } from './button';
+import { useToastClearance } from './toast';
 
 /** The bottom padding that lets a list scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = sizes.control + 2 * spacing.lg;
@@ -11,6 +12,7 @@ export const FLOATING_BUTTON_CLEARANCE = sizes.control + 2 * spacing.lg;
 export function FloatingButton(
   props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>,
 ): ReactElement {
+  useToastClearance(sizes.control + spacing.lg);
   return <Button {...props} style={styles.button} />;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { componentStyles, radii, sizes, type ColorName } from '@/theme';
+import { colors, componentStyles, radii, sizes, type ColorName } from '@/theme';
 
 import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
@@ -14,6 +14,8 @@ type IconButtonProps = {
   color?: ColorName;
   variant?: 'outlined' | 'plain';
   size?: number;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
   isDisabled?: boolean;
 };
 
@@ -21,15 +23,17 @@ export function IconButton({
   icon,
   label,
   onPress,
-  color,
+  color = 'text',
   variant = 'outlined',
   size = sizes.touchTarget,
+  isBusy = false,
   isDisabled = false,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[
         styles.button,
@@ -37,7 +41,11 @@ export function IconButton({
         variant === 'outlined' && componentStyles.outlined,
       ]}
     >
-      <Icon name={icon} size={20} color={isDisabled ? 'inputBorder' : color} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon name={icon} size={20} color={isDisabled ? 'inputBorder' : color} />
+      )}
     </Touchable>
   );
 }

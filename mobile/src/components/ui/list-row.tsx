@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-font-scale';
 
 type ListRowProps = {
   title: string;
@@ -14,8 +15,11 @@ type ListRowProps = {
   subtitleColor?: ColorName;
   icon?: IconName;
   iconColor?: ColorName;
+  /** Stands opposite the text, or under large text. */
   trailing?: ReactNode;
-  /** Shown when the row has `onPress` and no `trailing`. */
+  /** A narrow control that stays opposite the text at every text size. */
+  control?: ReactNode;
+  /** Shown when the row has `onPress` and nothing else opposite its text. */
   trailingIcon?: IconName;
   onPress?: () => void;
   isBusy?: boolean;
@@ -28,10 +32,13 @@ export function ListRow({
   icon,
   iconColor = 'textSecondary',
   trailing,
+  control,
   trailingIcon = 'chevronRight',
   onPress,
   isBusy = false,
 }: ListRowProps): ReactElement {
+  const isStacked = useIsLargeText() && Boolean(trailing);
+  const sideContent = isStacked ? null : (trailing ?? control);
   const content = (
     <>
       {icon && <Icon name={icon} size={24} color={iconColor} />}
@@ -42,11 +49,12 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isStacked && <View style={styles.stacked}>{trailing}</View>}
       </View>
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.textSecondary} />
       ) : (
-        (trailing ?? (onPress && <Icon name={trailingIcon} size={20} color="textSecondary" />))
+        (sideContent ?? (onPress && <Icon name={trailingIcon} size={20} color="textSecondary" />))
       )}
     </>
   );
@@ -72,4 +80,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1, gap: 2 },
+  stacked: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

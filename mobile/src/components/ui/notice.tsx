@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones, type Tone } from '@/theme';
 
 import { Button, type ButtonProps } from './button';
-import { Icon } from './icon';
+import { FirstLineIcon } from './icon';
 import type { IconName } from './icon-symbols';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
@@ -31,7 +31,12 @@ export function Notice({ tone = 'info', icon, title, message, action }: NoticePr
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={foreground} />
+      <FirstLineIcon
+        variant="detail"
+        name={icon ?? TONE_ICONS[tone]}
+        size={20}
+        color={foreground}
+      />
       <View aria-live="polite" style={styles.content}>
         {title !== undefined && (
           <Text variant="label" color={foreground}>

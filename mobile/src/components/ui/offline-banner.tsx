@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { create } from 'zustand';
 
 import { useLastSyncTime } from '@/hooks/use-last-sync-time';
 import { formatRecentTime } from '@/lib/format';
@@ -13,9 +12,6 @@ import { Row } from './layout';
 import { motion } from './motion';
 import { Text } from './text';
 
-/** The height of the latest banner, which depends on the text size. A toast starts below it. */
-export const useOfflineBannerHeight = create<number>(() => 0);
-
 export function OfflineBanner(): ReactElement {
   const { t } = useTranslation();
   const lastSyncTime = useLastSyncTime();
@@ -23,7 +19,6 @@ export function OfflineBanner(): ReactElement {
   return (
     <Animated.View
       entering={motion.fadeIn}
-      onLayout={(event) => useOfflineBannerHeight.setState(event.nativeEvent.layout.height)}
       accessible
       role="status"
       aria-live="polite"

@@ -14,6 +14,7 @@ import { OfflineBanner } from './offline-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ScrollIntoViewContext } from './scroll-into-view';
 import { Text } from './text';
+import { useToastClearance } from './toast';
 import { useRefreshControl } from './use-refresh-control';
 
 /** The space kept beside an input that is scrolled into view, for its label or error. */
@@ -50,13 +51,15 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const ownScrollRef = useRef<ScreenScrollView>(null);
   const scrollViewRef = scrollRef ?? ownScrollRef;
   const contentRef = useRef<View>(null);
   const bottomInset = isTab ? 0 : insets.bottom;
   const hasFooter = Boolean(footer);
   const contentBottomInset = hasFooter ? 0 : bottomInset;
+  const footerHeight = hasFooter ? measuredFooterHeight : 0;
+  useToastClearance(footerHeight);
 
   function scrollIntoView(view: View) {
     if (contentRef.current) {
@@ -81,7 +84,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollViewRef}
-          bottomOffset={(hasFooter ? footerHeight : 0) + FIELD_CLEARANCE}
+          bottomOffset={footerHeight + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           // An iOS number pad has no key that closes it.
           keyboardDismissMode="interactive"
@@ -111,7 +114,7 @@ export function Screen({
           >
             <View
               style={styles.footerContent}
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
             >
               {footerHint !== undefined && (
                 <Text variant="caption" color="textSecondary" align="center">

@@ -7,6 +7,7 @@ import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 import { SelectionHighlight } from './selection-highlight';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-font-scale';
 
 type SegmentedTabsProps<Value extends string> = {
   /** A `count` of zero is not shown. */
@@ -20,6 +21,7 @@ export function SegmentedTabs<Value extends string>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
+  const countSeparator = useIsLargeText() ? '\n' : ' ';
   // Labels with counts fit a 320 pt screen only when each tab is as wide as its own label.
   const widthStyle = options.some((option) => 'count' in option)
     ? styles.labelWidth
@@ -45,7 +47,9 @@ export function SegmentedTabs<Value extends string>({
               align="center"
               maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             >
-              {option.count ? `${option.label} ${formatNumber(option.count)}` : option.label}
+              {option.count
+                ? option.label + countSeparator + formatNumber(option.count)
+                : option.label}
             </Text>
           </Touchable>
         );
@@ -68,6 +72,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
   },
-  labelWidth: { paddingHorizontal: spacing.sm },
+  labelWidth: { paddingHorizontal: spacing.xs },
   equalWidth: { flexBasis: 0, paddingHorizontal: 2 },
 });

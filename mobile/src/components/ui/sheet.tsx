@@ -40,7 +40,7 @@ export function Sheet({
     <Overlay
       isOpen={isOpen}
       onClose={onClose}
-      position="flex-end"
+      position="bottom"
       panelStyle={[styles.sheet, { flexGrow: isFullHeight ? 1 : 0, paddingBottom: insets.bottom }]}
     >
       <Row justify="space-between" style={styles.titleRow}>

@@ -27,7 +27,7 @@ export function SwitchField({
     <ListRow
       title={label}
       subtitle={description}
-      trailing={
+      control={
         <Switch
           // Unlike View, the native Switch does not read aria-label.
           accessibilityLabel={label}

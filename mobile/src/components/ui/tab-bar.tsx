@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
 import { SelectionHighlight } from './selection-highlight';
 import { Text } from './text';
+import { useToastClearance } from './toast';
 import { Touchable } from './touchable';
 
 type TabBarProps = BottomTabBarProps & {
@@ -25,9 +26,15 @@ export function TabBar({
   icons,
 }: TabBarProps): ReactElement {
   const { t } = useTranslation();
+  const [height, setHeight] = useState(insets.bottom);
+  useToastClearance(height - insets.bottom);
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const icon = icons[route.name];
         if (!icon) {

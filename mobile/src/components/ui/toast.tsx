@@ -1,16 +1,16 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useServices } from '@/services/services-context';
 import { colors, componentStyles, shadows, spacing } from '@/theme';
 
 import { Icon } from './icon';
 import { motion } from './motion';
-import { useOfflineBannerHeight } from './offline-banner';
 import { Text } from './text';
 
 const TOAST_TYPES = {
@@ -32,6 +32,9 @@ type Toast = { message: string; type: keyof typeof TOAST_TYPES };
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
+/** The total height of the controls that stand above the focused screen's bottom inset. */
+const useClearanceStore = create<number>(() => 0);
+
 function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
@@ -41,13 +44,22 @@ export function showToast(message: string, type: Toast['type'] = 'success'): voi
   useToastStore.setState({ toast: { message, type } });
 }
 
-/** Shows the current toast at the top of the screen, clear of footers and the keyboard. */
-export function ToastHost(): ReactElement | null {
+/** Raise toasts by `height` while the calling screen is focused, to clear a control of it. */
+export function useToastClearance(height: number): void {
+  useFocusEffect(
+    useCallback(() => {
+      useClearanceStore.setState((clearance) => clearance + height);
+      return () => useClearanceStore.setState((clearance) => clearance - height);
+    }, [height]),
+  );
+}
+
+/** Shows the current toast above the keyboard, the tab bar and the screen's main action. */
+export function ToastHost(): ReactElement {
   const toast = useToastStore((state) => state.toast);
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
-  const bannerHeight = useOfflineBannerHeight();
+  const clearance = useClearanceStore();
 
   useEffect(() => hideToast, []);
 
@@ -62,23 +74,25 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timeoutId);
   }, [toast, haptics]);
 
-  if (!toast) {
-    return null;
-  }
-  const { icon, backgroundColor } = TOAST_TYPES[toast.type];
   return (
-    <Animated.View
-      entering={motion.enterFromTop}
-      exiting={motion.fadeOut}
-      style={[styles.host, { top: insets.top + (isOnline ? 0 : bannerHeight) + spacing.sm }]}
+    // The open keyboard covers the bottom inset, so the toast rises by that much less.
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.host, { bottom: insets.bottom + clearance + spacing.md }]}
     >
-      <View style={[styles.toast, { backgroundColor }]}>
-        <Icon name={icon} size={20} color="onInverse" />
-        <Text variant="label" color="onInverse">
-          {toast.message}
-        </Text>
-      </View>
-    </Animated.View>
+      {toast && (
+        <Animated.View
+          entering={motion.enterFromBottom}
+          exiting={motion.fadeOut}
+          style={[styles.toast, { backgroundColor: TOAST_TYPES[toast.type].backgroundColor }]}
+        >
+          <Icon name={TOAST_TYPES[toast.type].icon} size={20} color="onInverse" />
+          <Text variant="label" color="onInverse">
+            {toast.message}
+          </Text>
+        </Animated.View>
+      )}
+    </KeyboardStickyView>
   );
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { pressButton } from '@/dev/testing/interactions';
@@ -12,6 +12,12 @@ async function openFirstAfterImage() {
   });
   await screen.findByText('1 of 2');
   return { job, afterImages, services };
+}
+
+function failFirstPhoto() {
+  fireEvent(screen.getByLabelText('After photo 1 of 2'), 'error', {
+    nativeEvent: { error: 'Timeout' },
+  });
 }
 
 it('names the filter of the photo that a swipe brings in', async () => {
@@ -53,11 +59,28 @@ it('shares the photo as a JPEG', async () => {
 it('offers Retry when the photo does not load', async () => {
   await openFirstAfterImage();
 
-  fireEvent(screen.getByLabelText('After photo 1 of 2'), 'error', {
-    nativeEvent: { error: 'Timeout' },
-  });
+  failFirstPhoto();
 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+it('shows the offline banner', async () => {
+  const { services } = await openFirstAfterImage();
+
+  act(() => services.network.setOnline(false));
+
+  expect(screen.getByText('You are offline')).toBeVisible();
+});
+
+it('loads a photo that failed offline when the connection returns', async () => {
+  const { services } = await openFirstAfterImage();
+  act(() => services.network.setOnline(false));
+  failFirstPhoto();
+  await screen.findByText(/not on your phone yet/);
+
+  act(() => services.network.setOnline(true));
+
+  expect(screen.getByLabelText('After photo 1 of 2')).toBeVisible();
 });
 
 it('says so when the photo is not in the job', async () => {

@@ -6,7 +6,7 @@ import { JobLoader } from '@/components/job-loader';
 import { EmptyState, Screen, useGoBack } from '@/components/ui';
 import { useLoadedCommentImages } from '@/hooks/comment-queries';
 
-import { PhotoViewer } from './photo-viewer';
+import { JobPhotoViewer } from './job-photo-viewer';
 
 export function PhotoViewerScreen(): ReactNode {
   const { t } = useTranslation('photo-viewer');
@@ -20,7 +20,7 @@ export function PhotoViewerScreen(): ReactNode {
         const images = [...job.images, ...commentImages];
         const image = images.find(({ id }) => id === imageId);
         return image ? (
-          <PhotoViewer job={{ ...job, images }} initialImage={image} />
+          <JobPhotoViewer job={{ ...job, images }} initialImage={image} />
         ) : (
           <Screen title={t('title')} subtitle={job.ticket_number} onBack={goBack}>
             <EmptyState icon="image" title={t('missingTitle')} message={t('missingMessage')} />

@@ -28,12 +28,19 @@ export const common = {
     reasonRequired: 'Write a short reason.',
     tooLong: 'Use at most {{maxLength}} characters.',
   },
+  photoSource: { camera: 'Take photo', gallery: 'Choose from gallery' },
   offline: {
     title: 'You are offline',
     lastSync: 'Last synced {{time}}',
     notSavedTitle: 'This list is not on your phone yet',
     notSaved: 'It loads by itself when you are back online.',
     nextPage: 'More will load when you are back online.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you have typed here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
   },
   crash: {
     title: 'Something went wrong',

@@ -10,6 +10,7 @@ export const photoViewer = {
   previous: 'Previous photo',
   next: 'Next photo',
   loadFailed: 'Could not load this photo.',
+  notSaved: 'This photo is not on your phone yet. It loads when you are back online.',
   missingTitle: 'This photo is not available',
   missingMessage: 'It may have been removed from the job.',
 } as const;

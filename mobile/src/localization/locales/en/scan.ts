@@ -1,11 +1,9 @@
 export const scan = {
+  typeInstead: 'Type it instead',
   photo: {
     title: 'Scan serial',
     hint: 'Fill the photo with the serial plate or its barcode. It is read on this phone.',
-    camera: 'Take photo',
-    gallery: 'Choose from gallery',
     again: 'Scan another photo',
-    type: 'Type it instead',
   },
   candidates: {
     hint: 'Check it against the plate, then tap the serial.',

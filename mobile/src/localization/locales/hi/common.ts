@@ -28,12 +28,19 @@ export const common = {
     reasonRequired: 'थोड़े शब्दों में वजह लिखें।',
     tooLong: 'ज़्यादा से ज़्यादा {{maxLength}} अक्षर लिखें।',
   },
+  photoSource: { camera: 'फ़ोटो लें', gallery: 'गैलरी से चुनें' },
   offline: {
     title: 'आप ऑफ़लाइन हैं',
     lastSync: 'पिछला सिंक: {{time}}',
     notSavedTitle: 'यह लिस्ट अभी आपके फ़ोन में नहीं है',
     notSaved: 'इंटरनेट आते ही यह अपने आप लोड हो जाएगी।',
     nextPage: 'बाकी लिस्ट इंटरनेट आने पर लोड होगी।',
+  },
+  discard: {
+    title: 'अपने बदलाव हटाएँ?',
+    message: 'आपने यहाँ जो लिखा है, वह सेव नहीं हुआ है।',
+    confirm: 'हटाएँ',
+    cancel: 'लिखना जारी रखें',
   },
   crash: {
     title: 'कुछ गड़बड़ हो गई',

@@ -10,6 +10,7 @@ export const photoViewer = {
   previous: 'पिछली फ़ोटो',
   next: 'अगली फ़ोटो',
   loadFailed: 'यह फ़ोटो लोड नहीं हुई।',
+  notSaved: 'यह फ़ोटो अभी आपके फ़ोन में नहीं है। इंटरनेट आते ही यह लोड हो जाएगी।',
   missingTitle: 'यह फ़ोटो उपलब्ध नहीं है',
   missingMessage: 'हो सकता है इसे जॉब से हटा दिया गया हो।',
 } as const;

@@ -1,32 +1,33 @@
-import type { JobImage } from '@sootline/api-client';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton, Row, Text } from '@/components/ui';
-import { spacing } from '@/theme';
+import { MAX_FIXED_FONT_SCALE, sizes, spacing } from '@/theme';
 
-import { PhotoPage } from './photo-page';
+import { PhotoPage, type ViewerPhoto } from './photo-page';
 import { ZoomableView } from './zoomable-view';
 
-interface PhotoPagerProps {
-  images: JobImage[];
+export const PAGER_CONTROLS_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
+
+export interface PhotoPagerProps {
+  photos: ViewerPhoto[];
   index: number;
-  onImageChange: (image: JobImage) => void;
+  onPhotoChange: (photoId: string) => void;
 }
 
-export function PhotoPager({ images, index, onImageChange }: PhotoPagerProps): ReactNode {
-  const { t } = useTranslation(['photo-viewer', 'job']);
+export function PhotoPager({ photos, index, onPhotoChange }: PhotoPagerProps): ReactElement {
+  const { t } = useTranslation('photo-viewer');
   const { width } = useWindowDimensions();
-  const listRef = useRef<FlatList<JobImage>>(null);
+  const listRef = useRef<FlatList<ViewerPhoto>>(null);
   const [initialIndex] = useState(index);
   const [height, setHeight] = useState<number>();
   const [isZoomed, setIsZoomed] = useState(false);
-  const count = images.length;
+  const count = photos.length;
 
   function selectPage(pageIndex: number) {
-    const image = images[pageIndex];
-    if (image && pageIndex !== index) onImageChange(image);
+    const photo = photos[pageIndex];
+    if (photo && pageIndex !== index) onPhotoChange(photo.id);
   }
 
   // The buttons serve screen readers and gloved hands, for which swiping does not work.
@@ -41,7 +42,7 @@ export function PhotoPager({ images, index, onImageChange }: PhotoPagerProps): R
         <FlatList
           ref={listRef}
           testID="photo-pager"
-          data={images}
+          data={photos}
           horizontal
           pagingEnabled
           scrollEnabled={!isZoomed}
@@ -56,17 +57,14 @@ export function PhotoPager({ images, index, onImageChange }: PhotoPagerProps): R
             offset: width * itemIndex,
           })}
           onScroll={(event) => selectPage(Math.round(event.nativeEvent.contentOffset.x / width))}
-          renderItem={({ item, index: itemIndex }) => (
+          renderItem={({ item }) => (
             <ZoomableView
               width={width}
               height={height ?? width}
               isZoomed={isZoomed}
               onZoomChange={setIsZoomed}
             >
-              <PhotoPage
-                image={item}
-                label={t(`job:photo.${item.kind}`, { position: itemIndex + 1, count })}
-              />
+              <PhotoPage photo={item} />
             </ZoomableView>
           )}
         />
@@ -80,7 +78,13 @@ export function PhotoPager({ images, index, onImageChange }: PhotoPagerProps): R
           isDisabled={isZoomed || index === 0}
           onPress={() => jumpToPage(index - 1)}
         />
-        <Text variant="label" color="onInverse" isTabular aria-live="polite">
+        <Text
+          variant="label"
+          color="onInverse"
+          isTabular
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          aria-live="polite"
+        >
           {t('position', { position: index + 1, count })}
         </Text>
         <IconButton
@@ -98,5 +102,5 @@ export function PhotoPager({ images, index, onImageChange }: PhotoPagerProps): R
 
 const styles = StyleSheet.create({
   pages: { flex: 1 },
-  controls: { padding: spacing.sm },
+  controls: { height: PAGER_CONTROLS_HEIGHT },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -28,7 +28,7 @@ export function ZoomableView({
   isZoomed,
   onZoomChange,
   children,
-}: ZoomableViewProps): ReactNode {
+}: ZoomableViewProps): ReactElement {
   const scale = useSharedValue(MIN_SCALE);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
