@@ -1,45 +1,27 @@
 from collections.abc import Sequence
-from pathlib import Path
+from math import ceil
 
-from fpdf import Align
-
-from sootline.jobs.models import Job, JobImage
+from sootline.jobs.models import JobImage
 from sootline.reports.pdf import wording
 from sootline.reports.pdf.document import (
-    ACCENT,
-    BODY,
     DETAIL,
-    HEADING,
-    LABEL,
     MARGIN,
     MISSING_GLYPH_MARK,
     STRONG,
     SURFACE,
-    TITLE,
+    Block,
     Document,
-    TextStyle,
 )
-from sootline.reports.pdf.filter_section import PADDING, get_tone, write_filter_section
+from sootline.reports.pdf.filter_section import build_filter_block
+from sootline.reports.pdf.overview import TITLE_TEXT, write_overview
 from sootline.reports.pdf.photos import read_file
-from sootline.reports.selectors import Certificate, CertifiedFilter
+from sootline.reports.selectors import Certificate
 
-LOGO_PATH = Path(__file__).parent / "logo.svg"
-LOGO_SIZE = 9
-TITLE_TEXT = "Filter cleaning certificate"
-COLUMN_GAP = 6
-BANNER_HEIGHT = 11
-SUMMARY_ROW_HEIGHT = 6.2
-SUMMARY_COLUMN_WIDTHS = {
-    "Serial": 66,
-    "Before": 22,
-    "After": 22,
-    "Reduction": 19,
-    "Mass removed": 23,
-    "Result": 20,
-}
 THUMBNAILS_PER_ROW = 5
 THUMBNAIL_HEIGHT = 25.5
 THUMBNAIL_GAP = 2
+THUMBNAILS_HEADING_HEIGHT = 6.5
+DECLARATION_TOP_GAP, DECLARATION_INNER_GAP = 3, 1
 
 
 def render_certificate(certificate: Certificate) -> bytes:
@@ -50,139 +32,65 @@ def render_certificate(certificate: Certificate) -> bytes:
     pdf.set_lang("en-IN")
     pdf.add_page()
 
-    write_heading(pdf, certificate, reference)
-    write_parties(pdf, certificate)
-    write_outcome(pdf, certificate.filters)
-    if len(certificate.filters) > 1:
-        write_summary(pdf, certificate.filters)
-    for number, certified in enumerate(certificate.filters, start=1):
-        write_filter_section(pdf, certified, number)
+    write_overview(pdf, certificate, reference)
+    blocks = [
+        build_filter_block(pdf, certified, number)
+        for number, certified in enumerate(certificate.filters, start=1)
+    ]
     if certificate.shared_images:
-        write_shared_images(pdf, certificate.shared_images)
-    write_declaration(pdf, certificate)
+        blocks.append(build_shared_images_block(pdf, certificate.shared_images))
+    # Built last, because it mentions any missing glyph of the other blocks.
+    declaration = build_declaration_block(pdf, certificate)
+
+    for block in blocks:
+        # The declaration shares its page with the last block, so that it never stands alone.
+        pdf.reserve_height(block.height + (declaration.height if block is blocks[-1] else 0))
+        block.write()
+    declaration.write()
     return bytes(pdf.output())
 
 
-def write_heading(pdf: Document, certificate: Certificate, reference: str) -> None:
-    pdf.set_fill_color(ACCENT)
-    pdf.rect(0, 0, pdf.w, 3, "F")
-    pdf.image(LOGO_PATH, MARGIN, MARGIN, LOGO_SIZE, LOGO_SIZE)
-    pdf.set_x(MARGIN + LOGO_SIZE + 2.5)
-    pdf.set_style(HEADING._replace(size=14))
-    pdf.cell(h=LOGO_SIZE, text="Sootline")
-    pdf.write_text(reference, STRONG, align=Align.R)
-    pdf.write_text(
-        f"Issued {wording.format_time(certificate.issued_at)} IST", DETAIL, align=Align.R
-    )
-    pdf.ln(7)
-    pdf.write_text(TITLE_TEXT, TITLE)
-    pdf.ln(3)
-    pdf.draw_rule()
-    pdf.ln(4)
+def build_shared_images_block(pdf: Document, images: Sequence[JobImage]) -> Block:
+    column_pitch = (pdf.epw + THUMBNAIL_GAP) / THUMBNAILS_PER_ROW
+    row_pitch = THUMBNAIL_HEIGHT + THUMBNAIL_GAP
+    row_count = ceil(len(images) / THUMBNAILS_PER_ROW)
+    height = THUMBNAILS_HEADING_HEIGHT + row_count * row_pitch + THUMBNAIL_GAP
 
-
-def list_vehicle_details(job: Job) -> list[str]:
-    details = [f"{job.make} {job.model}, {job.year}"]
-    if job.odometer_km:
-        details.append(f"Odometer {wording.format_whole_number(job.odometer_km)} km")
-    if job.engine_hours is not None:
-        details.append(f"Engine hours {wording.format_whole_number(job.engine_hours)}")
-    return [*details, f"Submitted {wording.format_time(job.created_at)}"]
-
-
-def write_parties(pdf: Document, certificate: Certificate) -> None:
-    job, centre = certificate.job, certificate.centre
-    centre_gstin = centre.gstin and f"GSTIN {centre.gstin}"
-    centre_phone = centre.phone and wording.format_phone(centre.phone)
-    columns = [
-        (
-            "Cleaning centre",
-            centre.name,
-            [centre_gstin, centre.address or centre.city, centre_phone],
-        ),
-        (
-            "Customer",
-            job.organisation_name,
-            [f"GSTIN {job.organisation_gstin}", job.organisation_address],
-        ),
-        ("Vehicle", job.vehicle_registration, list_vehicle_details(job)),
-    ]
-    width = (pdf.epw + COLUMN_GAP) / len(columns) - COLUMN_GAP
-    top = bottom = pdf.y
-    for index, (label, name, details) in enumerate(columns):
-        left = MARGIN + index * (width + COLUMN_GAP)
-        pdf.set_y(top)
-        pdf.write_text(label, LABEL, left=left, width=width)
-        pdf.ln(0.5)
-        pdf.write_text(name, STRONG, left=left, width=width)
-        pdf.ln(0.5)
-        for detail in filter(None, details):
-            pdf.write_text(detail, DETAIL, left=left, width=width)
-        bottom = max(bottom, pdf.y)
-    pdf.set_y(bottom + 6)
-
-
-def write_outcome(pdf: Document, filters: Sequence[CertifiedFilter]) -> None:
-    passed_count = sum(bool(certified.latest_round.qc_pass) for certified in filters)
-    tone = get_tone(has_passed=passed_count == len(filters))
-    pdf.reserve_height(BANNER_HEIGHT)
-    pdf.draw_panel(tone.background, MARGIN, pdf.y, pdf.epw, BANNER_HEIGHT)
-    pdf.set_x(MARGIN + PADDING)
-    pdf.set_style(HEADING._replace(colour=tone.text))
-    outcome = wording.format_outcome(passed_count=passed_count, filter_count=len(filters))
-    pdf.cell(h=BANNER_HEIGHT, text=outcome)
-    pdf.ln(BANNER_HEIGHT + 4)
-
-
-def write_summary(pdf: Document, filters: Sequence[CertifiedFilter]) -> None:
-    write_summary_row(pdf, [(heading, LABEL) for heading in SUMMARY_COLUMN_WIDTHS])
-    for number, certified in enumerate(filters, start=1):
-        qc_round = certified.latest_round
-        style = BODY._replace(size=8.5)
-        values = [
-            f"{number}.  {certified.filter.serial}",
-            *wording.format_pressures(qc_round),
-            wording.format_reduction(qc_round),
-            wording.format_mass_removed(qc_round),
-        ]
-        colour = get_tone(has_passed=qc_round.qc_pass).text
-        verdict = (wording.format_verdict(qc_round), style._replace(emphasis="B", colour=colour))
-        write_summary_row(pdf, [*((value, style) for value in values), verdict])
-    pdf.ln(6)
-
-
-def write_summary_row(pdf: Document, cells: Sequence[tuple[str, TextStyle]]) -> None:
-    pdf.set_x(MARGIN + PADDING)
-    for (text, style), width in zip(cells, SUMMARY_COLUMN_WIDTHS.values(), strict=True):
-        left = pdf.x
-        pdf.write_line(text, style, height=SUMMARY_ROW_HEIGHT, max_width=width - 2)
-        pdf.set_x(left + width)
-    pdf.ln(SUMMARY_ROW_HEIGHT)
-    pdf.draw_rule()
-
-
-def write_shared_images(pdf: Document, images: Sequence[JobImage]) -> None:
-    width = (pdf.epw + THUMBNAIL_GAP) / THUMBNAILS_PER_ROW - THUMBNAIL_GAP
-    pdf.reserve_height(THUMBNAIL_HEIGHT + 8)
-    pdf.write_text("Other photos as received", STRONG)
-    pdf.ln(2)
-    for start in range(0, len(images), THUMBNAILS_PER_ROW):
-        pdf.reserve_height(THUMBNAIL_HEIGHT)
+    def write_images() -> None:
         top = pdf.y
-        for index, image in enumerate(images[start : start + THUMBNAILS_PER_ROW]):
-            bounds = (MARGIN + index * (width + THUMBNAIL_GAP), top, width, THUMBNAIL_HEIGHT)
+        pdf.write_text("Other photos as received", STRONG)
+        for index, image in enumerate(images):
+            row, column = divmod(index, THUMBNAILS_PER_ROW)
+            bounds = (
+                MARGIN + column * column_pitch,
+                top + THUMBNAILS_HEADING_HEIGHT + row * row_pitch,
+                column_pitch - THUMBNAIL_GAP,
+                THUMBNAIL_HEIGHT,
+            )
             pdf.draw_panel(SURFACE, *bounds)
             pdf.image(read_file(image.thumbnail), *bounds, keep_aspect_ratio=True)
-        pdf.set_y(top + THUMBNAIL_HEIGHT + THUMBNAIL_GAP)
-    pdf.ln(4)
+        pdf.set_y(top + height)
+
+    return Block(height, write_images)
 
 
-def write_declaration(pdf: Document, certificate: Certificate) -> None:
-    pdf.reserve_height(28)
-    pdf.draw_rule()
-    pdf.ln(4)
-    pdf.write_text(f"Issued by {certificate.issuer_name} for {certificate.centre.name}", STRONG)
-    pdf.ln(1)
+def build_declaration_block(pdf: Document, certificate: Certificate) -> Block:
+    issuer = f"Issued by {certificate.issuer_name} for {certificate.centre.name}"
+    issuer_height = pdf.measure_text(issuer, STRONG)
+    statement = format_statement(certificate, has_missing_glyphs=pdf.has_missing_glyphs)
+    text_height = issuer_height + pdf.measure_text(statement, DETAIL)
+
+    def write_declaration() -> None:
+        pdf.draw_rule()
+        pdf.ln(DECLARATION_TOP_GAP)
+        pdf.write_text(issuer, STRONG)
+        pdf.ln(DECLARATION_INNER_GAP)
+        pdf.write_text(statement, DETAIL)
+
+    return Block(DECLARATION_TOP_GAP + DECLARATION_INNER_GAP + text_height, write_declaration)
+
+
+def format_statement(certificate: Certificate, *, has_missing_glyphs: bool) -> str:
     statement = (
         "The centre recorded these measurements and decided each result. Test benches differ, so"
         " compare back-pressure only between readings from the same bench. Times are in India"
@@ -190,9 +98,9 @@ def write_declaration(pdf: Document, certificate: Certificate) -> None:
     )
     if certificate.revision > 1:
         statement += " It replaces every earlier revision."
-    if pdf.has_missing_glyphs:
+    if has_missing_glyphs:
         statement += (
             f" {MISSING_GLYPH_MARK} stands for a character that this certificate cannot print."
             " The job in Sootline shows the full text."
         )
-    pdf.write_text(statement, DETAIL)
+    return statement

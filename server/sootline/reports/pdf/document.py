@@ -1,10 +1,12 @@
 """The page, fonts and colours of a report. Lengths are in millimetres."""
 
 import unicodedata
+from collections.abc import Callable
 from pathlib import Path
-from typing import NamedTuple
+from typing import NamedTuple, cast
 
 from fpdf import FPDF, Align, XPos, YPos
+from fpdf.enums import MethodReturnValue
 from fpdf.fonts import TTFFont
 
 FONT_DIRECTORY = Path(__file__).parent.parent / "fonts"
@@ -34,7 +36,7 @@ MARGIN = 16
 FOOTER_HEIGHT = 20
 CORNER_RADIUS = 2
 LINE_HEIGHT_PER_POINT = 0.5
-# fpdf2 replaces this in all text. `write_text` removes no-break spaces, so no user's text has it.
+# fpdf2 replaces this in all text. `prepare_text` removes no-break spaces, so no user's text has it.
 PAGE_COUNT_ALIAS = "{\u00a0}"
 
 TEXT = "#111827"
@@ -65,6 +67,13 @@ STRONG = TextStyle(9.5, "B")
 BODY = TextStyle(9)
 DETAIL = TextStyle(8.5, colour=SECONDARY_TEXT)
 LABEL = TextStyle(7.5, colour=SECONDARY_TEXT)
+
+
+class Block(NamedTuple):
+    """Content that starts a new page if the current one has no room for all of it."""
+
+    height: float
+    write: Callable[[], None]
 
 
 class Document(FPDF):
@@ -110,6 +119,9 @@ class Document(FPDF):
         self.has_missing_glyphs = True
         return MISSING_GLYPH_MARK
 
+    def prepare_text(self, text: str) -> str:
+        return "".join(map(self.prepare_character, " ".join(text.split())))
+
     def set_style(self, style: TextStyle) -> None:
         self.set_font(MAIN_FAMILY, style.emphasis, style.size)
         self.set_text_color(style.colour)
@@ -129,11 +141,23 @@ class Document(FPDF):
         self.multi_cell(
             width,
             style.size * LINE_HEIGHT_PER_POINT,
-            "".join(map(self.prepare_character, " ".join(text.split()))),
+            self.prepare_text(text),
             align=align,
             new_x=XPos.LMARGIN,
             new_y=YPos.NEXT,
         )
+
+    def measure_text(self, text: str, style: TextStyle, *, left: float = MARGIN) -> float:
+        """Return the height that `write_text` needs for `text`."""
+        self.set_style(style)
+        height = self.multi_cell(
+            MARGIN + self.epw - left,
+            style.size * LINE_HEIGHT_PER_POINT,
+            self.prepare_text(text),
+            dry_run=True,
+            output=MethodReturnValue.HEIGHT,
+        )
+        return cast(float, height)
 
     def write_line(self, text: str, style: TextStyle, *, height: float, max_width: float) -> None:
         """Write `text` without wrapping, in smaller type if it is wider than `max_width`."""

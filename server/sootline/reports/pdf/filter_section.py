@@ -1,10 +1,11 @@
 """One filter's part of the report: its values on the left and its photos on the right."""
 
 from collections.abc import Sequence
+from typing import NamedTuple
 
 from fpdf import Align
 
-from sootline.jobs.models import JobImage, QcRound
+from sootline.jobs.models import JobImage
 from sootline.reports.pdf import wording
 from sootline.reports.pdf.document import (
     BODY,
@@ -16,6 +17,7 @@ from sootline.reports.pdf.document import (
     STRONG,
     SUCCESS,
     SURFACE,
+    Block,
     Document,
     TextStyle,
     Tone,
@@ -25,40 +27,63 @@ from sootline.reports.selectors import CertifiedFilter
 
 BAND_HEIGHT = 10
 PADDING = 3
-# The band, the values and the first line below them.
-MIN_SECTION_HEIGHT = 56
+SECTION_GAP = 4
+ROW_HEIGHT = 6.2
+FACT_GAP, FACT_LINE_HEIGHT = 1, 4.5
+# The table and its two one-line facts, which are taller than the photos beside them.
+VALUES_HEIGHT = 4 * ROW_HEIGHT + FACT_GAP + 2 * (FACT_GAP + FACT_LINE_HEIGHT)
 MAX_TITLE_WIDTH = 102
 VERDICT_WIDTH = 28
 LABEL_WIDTH = 28
+VALUE_LEFT = MARGIN + PADDING + LABEL_WIDTH
 VALUE_WIDTH = 28
 TABLE_WIDTH = LABEL_WIDTH + 2 * VALUE_WIDTH
 PHOTO_WIDTH, PHOTO_HEIGHT = 42, 31.5
+
+
+class Fact(NamedTuple):
+    label: str
+    text: str
+    style: TextStyle = BODY
 
 
 def get_tone(*, has_passed: bool | None) -> Tone:
     return SUCCESS if has_passed else DANGER
 
 
-def write_filter_section(pdf: Document, certified: CertifiedFilter, number: int) -> None:
-    qc_round = certified.latest_round
-    pdf.reserve_height(MIN_SECTION_HEIGHT)
-    write_band(pdf, certified, number)
-    top = pdf.y
-    write_photos(pdf, certified)
-    photos_bottom = pdf.y
-    pdf.set_y(top)
-    write_values(pdf, qc_round)
-    pdf.set_y(max(pdf.y, photos_bottom))
+def build_filter_block(pdf: Document, certified: CertifiedFilter, number: int) -> Block:
+    facts = list_facts(certified)
+    facts_height = sum(
+        FACT_GAP + pdf.measure_text(fact.text, fact.style, left=VALUE_LEFT) for fact in facts
+    )
 
-    write_fact(pdf, "Checked by", wording.get_checker_name(qc_round))
+    def write_section() -> None:
+        write_band(pdf, certified, number)
+        top = pdf.y
+        write_photos(pdf, certified)
+        pdf.set_y(top)
+        write_values(pdf, certified)
+        pdf.set_y(top + VALUES_HEIGHT)
+        for fact in facts:
+            write_fact(pdf, fact)
+        pdf.ln(SECTION_GAP)
+
+    height = BAND_HEIGHT + PADDING + VALUES_HEIGHT + facts_height + SECTION_GAP
+    return Block(height, write_section)
+
+
+def list_facts(certified: CertifiedFilter) -> list[Fact]:
+    """Return the facts of any length, which run the full width below the photos."""
+    qc_round = certified.latest_round
+    facts = [Fact("Checked by", wording.get_checker_name(qc_round))]
     if not qc_round.qc_pass:
         reason_style = STRONG._replace(colour=DANGER.text)
-        write_fact(pdf, "Reason", wording.format_failure_reason(qc_round), reason_style)
+        facts.append(Fact("Reason", wording.format_failure_reason(qc_round), reason_style))
     if qc_round.failure_note:
-        write_fact(pdf, "Note", qc_round.failure_note)
+        facts.append(Fact("Note", qc_round.failure_note))
     for earlier in certified.earlier_rounds:
-        write_fact(pdf, f"Round {earlier.number}", wording.format_earlier_round(earlier))
-    pdf.ln(4)
+        facts.append(Fact(f"Round {earlier.number}", wording.format_earlier_round(earlier)))
+    return facts
 
 
 def write_band(pdf: Document, certified: CertifiedFilter, number: int) -> None:
@@ -83,36 +108,35 @@ def write_band(pdf: Document, certified: CertifiedFilter, number: int) -> None:
     pdf.set_y(top + BAND_HEIGHT + PADDING)
 
 
-def write_values(pdf: Document, qc_round: QcRound) -> None:
-    pressures, weights = wording.format_pressures(qc_round), wording.format_weights(qc_round)
+def write_values(pdf: Document, certified: CertifiedFilter) -> None:
+    qc_round, reduction = certified.latest_round, certified.reduction
+    after_label = f"After round {qc_round.number}" if qc_round.number > 1 else "After"
     write_row(pdf, "", ("Back-pressure", "Weight"), LABEL)
-    write_row(pdf, "Before", (pressures[0], weights[0]), BODY)
-    write_row(pdf, "After", (pressures[1], weights[1]), BODY)
-    changes = (wording.format_reduction(qc_round), wording.format_mass_removed(qc_round))
-    write_row(pdf, "Reduced by", changes, STRONG)
-    pdf.ln(1)
-    write_fact(pdf, "Cleaning method", wording.format_method(qc_round))
-    write_fact(pdf, "Checked on", wording.format_check_time(qc_round))
+    write_row(pdf, "Before", wording.format_before_values(reduction), BODY)
+    write_row(pdf, after_label, wording.format_after_values(qc_round), BODY)
+    write_row(pdf, "Reduced by", wording.format_reductions(reduction), STRONG)
+    pdf.ln(FACT_GAP)
+    write_fact(pdf, Fact("Cleaning method", wording.format_method(qc_round)))
+    write_fact(pdf, Fact("Checked on", wording.format_check_time(qc_round)))
 
 
 def write_row(pdf: Document, label: str, values: Sequence[str], style: TextStyle) -> None:
-    height = 6.2
     pdf.set_x(MARGIN + PADDING)
     pdf.set_style(DETAIL)
-    pdf.cell(LABEL_WIDTH, height, label)
+    pdf.cell(LABEL_WIDTH, ROW_HEIGHT, label)
     pdf.set_style(style)
     for value in values:
-        pdf.cell(VALUE_WIDTH, height, value)
-    pdf.ln(height)
+        pdf.cell(VALUE_WIDTH, ROW_HEIGHT, value)
+    pdf.ln(ROW_HEIGHT)
     pdf.draw_rule(left=MARGIN + PADDING, width=TABLE_WIDTH)
 
 
-def write_fact(pdf: Document, label: str, text: str, style: TextStyle = BODY) -> None:
-    pdf.ln(1)
+def write_fact(pdf: Document, fact: Fact) -> None:
+    pdf.ln(FACT_GAP)
     pdf.set_x(MARGIN + PADDING)
     pdf.set_style(DETAIL)
-    pdf.cell(LABEL_WIDTH, 4.5, label)
-    pdf.write_text(text, style, left=pdf.x)
+    pdf.cell(LABEL_WIDTH, FACT_LINE_HEIGHT, fact.label)
+    pdf.write_text(fact.text, fact.style, left=VALUE_LEFT)
 
 
 def write_photos(pdf: Document, certified: CertifiedFilter) -> None:

@@ -8,6 +8,7 @@ import phonenumbers
 from django.utils import dateformat, timezone
 
 from sootline.jobs.models import QcRound
+from sootline.jobs.reduction import Reduction
 
 NO_VALUE = "\u2013"
 SEPARATOR = " \u00b7 "
@@ -33,25 +34,29 @@ def format_weight(kg: Decimal | None) -> str:
     return NO_VALUE if kg is None else f"{kg} kg"
 
 
-def format_reduction(qc_round: QcRound) -> str:
-    percent = qc_round.back_pressure_reduction_percent
-    return NO_VALUE if percent is None else f"{percent}%".replace("-", MINUS_SIGN)
+def format_reductions(reduction: Reduction) -> tuple[str, str]:
+    """Return the fall in back-pressure and the mass removed."""
+    percent, grams = reduction.back_pressure_percent, reduction.mass_removed_grams
+    return (
+        NO_VALUE if percent is None else f"{percent}%".replace("-", MINUS_SIGN),
+        NO_VALUE if grams is None else f"{format_whole_number(grams)} g",
+    )
 
 
-def format_mass_removed(qc_round: QcRound) -> str:
-    grams = qc_round.mass_removed_grams
-    return NO_VALUE if grams is None else f"{format_whole_number(grams)} g"
+def format_before_values(reduction: Reduction) -> tuple[str, str]:
+    return (
+        format_pressure(reduction.initial_back_pressure_kpa),
+        format_weight(reduction.initial_weight_kg),
+    )
 
 
-def format_pressures(qc_round: QcRound) -> tuple[str, str]:
-    """The after value of a filter that was not cleaned is a copy, and is not printed."""
-    after = None if qc_round.is_not_cleaned else qc_round.back_pressure_after_kpa
-    return format_pressure(qc_round.back_pressure_before_kpa), format_pressure(after)
-
-
-def format_weights(qc_round: QcRound) -> tuple[str, str]:
-    after = None if qc_round.is_not_cleaned else qc_round.weight_after_kg
-    return format_weight(qc_round.weight_before_kg), format_weight(after)
+def format_after_values(qc_round: QcRound) -> tuple[str, str]:
+    """The after values of a filter that was not cleaned are copies, and are not printed."""
+    if qc_round.is_not_cleaned:
+        return NO_VALUE, NO_VALUE
+    return format_pressure(qc_round.back_pressure_after_kpa), format_weight(
+        qc_round.weight_after_kg
+    )
 
 
 def format_verdict(qc_round: QcRound) -> str:
@@ -88,7 +93,11 @@ def format_phone(e164_number: str) -> str:
 def format_earlier_round(qc_round: QcRound) -> str:
     facts = [format_verdict(qc_round), format_failure_reason(qc_round)]
     if not qc_round.is_not_cleaned:
-        facts += [" to ".join(format_pressures(qc_round)), " to ".join(format_weights(qc_round))]
+        after_pressure, after_weight = format_after_values(qc_round)
+        facts += [
+            f"{format_pressure(qc_round.back_pressure_before_kpa)} to {after_pressure}",
+            f"{format_weight(qc_round.weight_before_kg)} to {after_weight}",
+        ]
     return SEPARATOR.join(
         filter(None, [*facts, get_checker_name(qc_round), format_check_time(qc_round)])
     )
@@ -97,6 +106,8 @@ def format_earlier_round(qc_round: QcRound) -> str:
 def format_outcome(*, passed_count: int, filter_count: int) -> str:
     if filter_count == 1:
         return f"The filter {'passed' if passed_count else 'did not pass'} the quality check"
+    if passed_count == filter_count == 2:
+        return "Both filters passed the quality check"
     if passed_count == filter_count:
         return f"All {filter_count} filters passed the quality check"
     return f"{passed_count} of {filter_count} filters passed the quality check"

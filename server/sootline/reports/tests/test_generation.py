@@ -135,16 +135,44 @@ def test_second_round_after_a_dispute_keeps_the_first(create_checked_job, techni
     job.dispute_delivery()
     job.record_values({"AB-1001": build_values(9, 3)})
 
-    phrases = ["Revision 2", "Round 2", "Before 9 kPa", "Round 1 Passed · 20 kPa to 5 kPa"]
+    phrases = ["Revision 2", "Round 2", "After round 2 3 kPa", "Round 1 Passed · 20 kPa to 5 kPa"]
     assert find_missing_phrases(generate_text(technician_client, job), phrases) == []
 
 
-def test_reworked_round_is_left_out(create_checked_job, technician_client):
-    job = create_checked_job({"AB-1001": build_values("19.6", "11.8")})
+@pytest.fixture
+def reworked_job(create_checked_job):
+    job = create_checked_job({"AB-1001": build_values("20", "11.8")})
     job.rework_filters()
     job.record_values({"AB-1001": build_values(9, 3)})
+    return job
 
-    assert "19.6" not in generate_text(technician_client, job)
+
+def test_reworked_round_is_left_out(reworked_job, technician_client):
+    text = generate_text(technician_client, reworked_job)
+
+    assert [phrase for phrase in ("Round 1", "11.8") if phrase in text] == []
+
+
+def test_reduction_after_a_rework_runs_from_the_first_before_value(reworked_job, technician_client):
+    phrases = ["Before 20 kPa", "After round 2 3 kPa", "Reduced by 85.0%"]
+
+    assert find_missing_phrases(generate_text(technician_client, reworked_job), phrases) == []
+
+
+def test_two_filters_and_another_photo_fit_one_page(create_checked_job, technician_client):
+    job = create_checked_job(dict.fromkeys(["AB-1001", "AB-1002"], build_values()))
+
+    assert len(generate_pdf(technician_client, job).pages) == 1
+
+
+@pytest.mark.parametrize("note_length", [100, 400, 2000])
+def test_declaration_never_stands_alone(note_length, create_checked_job, technician_client):
+    failure = build_values(20, 15, "other", failure_note=("Cracked. " * 250)[:note_length].strip())
+    job = create_checked_job({"AB-1001": build_values(), "AB-1002": failure})
+
+    text = generate_pdf(technician_client, job).pages[-1].extract_text()
+
+    assert find_missing_phrases(text, ["Other photos as received", "Issued by"]) == []
 
 
 def test_every_page_of_ten_filters_is_numbered(create_checked_job, technician_client):
@@ -182,11 +210,17 @@ def test_photo_of_one_pixel_across_is_printed(size, create_checked_job, technici
 
 def test_generated_report_allows_delivery(create_checked_job, technician_client):
     job = create_checked_job()
+    post_generation(technician_client, job)
 
-    assert post_generation(technician_client, job).json()["source"] == "generated"
-    assert (
-        post_action(technician_client, job.job, "advance", to_status="Delivery").status_code == 200
-    )
+    response = post_action(technician_client, job.job, "advance", to_status="Delivery")
+
+    assert response.status_code == 200
+
+
+def test_generated_report_names_its_source(create_checked_job, technician_client):
+    response = post_generation(technician_client, create_checked_job())
+
+    assert response.json()["source"] == "generated"
 
 
 def test_incomplete_filter_is_named(create_checked_job, technician_client):
