@@ -10,12 +10,11 @@ import jwt
 
 from sootline.notifications.push.base import (
     PUSH_LIFETIME,
-    REQUEST_TIMEOUT_SECONDS,
     PushMessage,
     TransientPushError,
     UnregisteredTokenError,
-    raise_for_push_status,
 )
+from sootline.notifications.push.http import REQUEST_TIMEOUT_SECONDS, raise_for_push_status
 
 # APNs refuses a provider token older than 60 minutes, and a new one more often than every 20.
 PROVIDER_TOKEN_LIFETIME_SECONDS = 40 * 60

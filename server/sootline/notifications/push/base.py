@@ -2,9 +2,6 @@ from dataclasses import dataclass
 from datetime import timedelta
 from typing import Protocol
 
-import httpx
-
-REQUEST_TIMEOUT_SECONDS = 10
 # A push older than this is dropped, here and by the providers. The notification stays listed.
 PUSH_LIFETIME = timedelta(days=1)
 
@@ -38,15 +35,3 @@ class TransientPushError(PushError):
     def __init__(self, detail: str, retry_after: timedelta = timedelta()) -> None:
         super().__init__(detail)
         self.retry_after = retry_after
-
-
-def raise_for_push_status(response: httpx.Response) -> None:
-    """Raise TransientPushError for 429 and 5xx, and PushError for any other failure status."""
-    if response.is_success:
-        return
-    detail = f"{response.url.host} answered {response.status_code}: {response.text[:300]}"
-    if response.status_code == httpx.codes.TOO_MANY_REQUESTS or response.is_server_error:
-        retry_after = response.headers.get("Retry-After", "")
-        seconds = int(retry_after) if retry_after.isdecimal() else 0
-        raise TransientPushError(detail, retry_after=timedelta(seconds=seconds))
-    raise PushError(detail)

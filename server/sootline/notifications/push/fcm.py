@@ -10,12 +10,11 @@ from google.oauth2.service_account import Credentials
 
 from sootline.notifications.push.base import (
     PUSH_LIFETIME,
-    REQUEST_TIMEOUT_SECONDS,
     PushMessage,
     TransientPushError,
     UnregisteredTokenError,
-    raise_for_push_status,
 )
+from sootline.notifications.push.http import REQUEST_TIMEOUT_SECONDS, raise_for_push_status
 
 OAUTH_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
 # The app creates a notification channel with this id.
