@@ -2,7 +2,8 @@ import { createApprovedOem, createPendingOem, createUniqueEmail } from '@sootlin
 
 import { fillFields, pressButton } from '../support/app';
 import { test } from '../support/fixtures';
-import { captureWhenShown } from './capture';
+import { failRequests, stallRequests } from '../support/network';
+import { captureLoadingState, captureWhenShown } from './capture';
 
 test('Forgot password', async ({ openApp }) => {
   const page = await openApp();
@@ -10,7 +11,12 @@ test('Forgot password', async ({ openApp }) => {
   await pressButton(page, 'Forgot password?');
   await captureWhenShown(page, 'we will e-mail you', 'forgot-password');
 
+  await failRequests(page, '**/api/auth/request-password-reset');
   await pressButton(page, 'Send code');
+  await captureWhenShown(page, 'Could not reach', 'forgot-password-failed');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Retry');
   await captureWhenShown(page, 'Check your e-mail', 'forgot-password-code');
 
   await fillFields(page, { Code: '123456', 'New password': 'soot and ash 42' });
@@ -36,10 +42,29 @@ test('Delete account', async ({ openApp }) => {
   const page = await openApp({ account, path: '/profile/delete' });
   await captureWhenShown(page, 'What stays', 'delete-account');
 
+  await fillFields(page, { Password: 'wrong password' });
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete for good');
+  await captureWhenShown(page, 'not your current password', 'delete-account-refused');
+
   await fillFields(page, { Password: account.credentials.password });
   await pressButton(page, 'Delete my account');
   await captureWhenShown(page, 'cannot be undone', 'delete-account-confirm');
 
   await pressButton(page, 'Delete for good');
   await captureWhenShown(page, 'has been deleted', 'delete-account-done');
+});
+
+test('Delete account before the colleagues are known', async ({ openApp }) => {
+  const usersUrl = '**/api/organisations/*/users';
+  const page = await openApp({
+    account: await createApprovedOem(),
+    path: '/profile/delete',
+    prepare: (page) => failRequests(page, usersUrl),
+  });
+  await captureWhenShown(page, 'This did not load', 'delete-account-failed');
+
+  await stallRequests(page, usersUrl);
+  await pressButton(page, 'Retry');
+  await captureLoadingState(page, 'delete-account-loading');
 });

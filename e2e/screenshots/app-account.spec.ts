@@ -1,7 +1,15 @@
-import { createEmployee, rejectOrganisation, updateOrganisation } from '@sootline/api-client';
+import {
+  createEmployee,
+  rejectOrganisation,
+  revokeOrganisationApproval,
+  updateEmployee,
+  updateOrganisation,
+} from '@sootline/api-client';
 import {
   createApprovedOem,
+  createColleague,
   createPendingOem,
+  createStaffedCentre,
   createSubmittedJob,
   createUniqueEmail,
   createUniqueGstin,
@@ -45,6 +53,16 @@ test('Sign-in after an expired session', async ({ openApp }) => {
   await captureWhenShown(page, 'You are offline', 'sign-in-offline');
 });
 
+test('Sign-in of deactivated staff', async ({ openApp }) => {
+  const admin = await getDemoAccount('admin');
+  const { credentials, user } = (await createStaffedCentre()).technician;
+  await updateEmployee(admin.client, user.id, { is_active: false });
+  const page = await openApp();
+  await fillFields(page, { 'E-mail': credentials.email, Password: credentials.password });
+  await pressButton(page, 'Sign in');
+  await captureWhenShown(page, 'has been deactivated', 'sign-in-deactivated');
+});
+
 test('first sign-in of new staff', async ({ openApp }) => {
   const admin = await getDemoAccount('admin');
   const { user } = await getDemoAccount('technician');
@@ -81,6 +99,10 @@ test('Register', async ({ openApp }) => {
   });
   await pressButton(page, 'Register');
   await captureWhenShown(page, 'You have typed 5.', 'register-invalid-gstin');
+
+  await fillFields(page, { GSTIN: (await getDemoAccount('oem')).user.organisation!.gstin });
+  await pressButton(page, 'Register');
+  await captureWhenShown(page, 'already registered', 'register-gstin-taken');
 
   await fillFields(page, { GSTIN: '27AAPFU0939F1ZW' });
   await captureWhenShown(page, 'may have a typo', 'register-checksum-warning');
@@ -136,9 +158,20 @@ test('Awaiting Approval with existing jobs and notifications denied', async ({ o
   await captureWhenShown(page, 'You are offline', 'awaiting-approval-offline');
 });
 
+test('Awaiting Approval for a colleague after a revocation', async ({ openApp }) => {
+  const admin = await getDemoAccount('admin');
+  const owner = await createApprovedOem();
+  const account = await createColleague(owner);
+  await revokeOrganisationApproval(admin.client, owner.organisation.id, {
+    reason: 'The GST portal shows this registration as cancelled.',
+  });
+  const page = await openApp({ account });
+  await captureWhenShown(page, 'Ask the account owner', 'awaiting-approval-rejected-colleague');
+});
+
 test('Profile of an owner', async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('oem'), path: '/profile' });
-  await captureWhenShown(page, 'Account owner', 'profile-owner', 1100);
+  await captureWhenShown(page, 'Account owner', 'profile-owner', 1150);
 
   await pressButton(page, 'Sign out');
   await captureWhenShown(page, 'Sign out of Sootline?', 'sign-out');
@@ -146,7 +179,11 @@ test('Profile of an owner', async ({ openApp }) => {
 
   await pressButton(page, /Edit contact details/);
   await captureWhenShown(page, 'Your name', 'contact-details');
+  await fillFields(page, { 'Your name': '', Phone: '98220' });
+  await pressButton(page, 'Save');
+  await captureWhenShown(page, 'Enter 10 digits', 'contact-details-invalid');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
 
   await pressButton(page, /Edit company details/);
   await captureWhenShown(page, 'Company name', 'company-details');
@@ -167,4 +204,11 @@ test('sign-out with unsent work', async ({ openApp }) => {
 test('Profile of a technician', async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('technician'), path: '/profile' });
   await captureWhenShown(page, 'Your centre', 'profile-staff');
+
+  await goOffline(page);
+  await captureWhenShown(page, 'You are offline', 'profile-offline');
+
+  await pressButton(page, /Edit contact details/);
+  await pressButton(page, 'Save');
+  await captureWhenShown(page, 'Could not reach', 'contact-details-offline');
 });

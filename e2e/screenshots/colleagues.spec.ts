@@ -1,9 +1,15 @@
-import { inviteColleague, removeColleague } from '@sootline/api-client';
+import {
+  inviteColleague,
+  listInvitations,
+  removeColleague,
+  updateOrganisation,
+} from '@sootline/api-client';
 import {
   createApprovedOem,
   createColleague,
   createPendingOem,
   createUniqueEmail,
+  createUniqueGstin,
   getDemoAccount,
   readMailedCode,
 } from '@sootline/test-support';
@@ -43,6 +49,24 @@ test("an owner's Colleagues", async ({ openApp }) => {
 
   await page.goto('/profile/delete');
   await captureWhenShown(page, 'Hand ownership over first', 'delete-account-owner');
+});
+
+test('an expired invitation, while the company awaits approval again', async ({ openApp }) => {
+  const account = await createApprovedOem();
+  const { client, organisation } = account;
+  await inviteColleague(client, organisation.id, { email: createUniqueEmail() });
+  await updateOrganisation(client, organisation.id, { gstin: createUniqueGstin() });
+  const [invitation] = (await listInvitations(client, organisation.id)).results;
+  const results = [{ ...invitation, is_expired: true, expires_at: new Date().toISOString() }];
+  const page = await openApp({
+    account,
+    path: '/colleagues',
+    prepare: (page) =>
+      page.route('**/api/organisations/*/invitations', async (route) =>
+        route.fulfill({ response: await route.fetch(), json: { results } }),
+      ),
+  });
+  await captureWhenShown(page, 'Expired on', 'colleagues-expired-unapproved');
 });
 
 test('Colleagues before it loads', async ({ openApp }) => {
@@ -87,7 +111,7 @@ test('joining with an invitation', async ({ openApp }) => {
   });
   await pressButton(page, 'Join');
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await captureWhenShown(page, 'Only the account owner', 'profile-colleague-long-text', 1150);
+  await captureWhenShown(page, 'Only the account owner', 'profile-colleague-long-text', 1250);
 
   await pressButton(page, /Colleagues/);
   await captureWhenShown(page, 'can invite or remove', 'colleagues-read-only');
@@ -101,4 +125,7 @@ test('Sign-in of a removed colleague', async ({ openApp }) => {
   await fillFields(page, { 'E-mail': credentials.email, Password: credentials.password });
   await pressButton(page, 'Sign in');
   await captureWhenShown(page, 'You were removed', 'sign-in-removed');
+
+  await pressButton(page, 'Delete my account');
+  await captureWhenShown(page, 'cannot be undone', 'sign-in-removed-delete');
 });

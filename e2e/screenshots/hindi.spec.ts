@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   createApprovedOem,
+  createColleague,
   createJobScenario,
   createPendingOem,
   getDemoAccount,
@@ -49,6 +50,16 @@ test('OEM tabs', async ({ openApp }) => {
   await captureWhenShown(page, 'बार सफ़ाई', 'hindi-filters');
   await page.getByText('बार सफ़ाई').first().click();
   await captureWhenShown(page, 'गाड़ियाँ', 'hindi-filter-history', 1300);
+});
+
+test('Colleagues and Delete account', async ({ openApp }) => {
+  const owner = await createApprovedOem();
+  const colleague = await createColleague(owner, 'किरण देसाई');
+  const ownerPage = await openApp({ account: owner, path: '/colleagues', prepare: selectHindi });
+  await captureWhenShown(ownerPage, 'ओनर बनाएँ', 'hindi-colleagues');
+
+  const page = await openApp({ account: colleague, path: '/profile/delete', prepare: selectHindi });
+  await captureWhenShown(page, 'क्या बना रहेगा', 'hindi-delete-account');
 });
 
 test('New Job with errors', async ({ openApp }) => {
