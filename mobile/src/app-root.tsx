@@ -18,7 +18,7 @@ import { LanguageStoreContext } from '@/stores/language-context';
 import { createLanguageStore } from '@/stores/language-store';
 import { PushProvider } from '@/stores/push-context';
 import { SessionStoreContext } from '@/stores/session-context';
-import { createSessionStore } from '@/stores/session-store';
+import { createSessionStore } from '@/stores/session/session-store';
 import { fontAssets } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();

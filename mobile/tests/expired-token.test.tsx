@@ -5,7 +5,7 @@ import { AxiosError } from 'axios';
 import { createFakeServices } from '@/dev/testing/fake-services';
 import { pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
-import { createSessionStorage } from '@/stores/session-storage';
+import { createSessionStorage } from '@/stores/session/session-storage';
 
 const EXPIRED_TOKEN = 'expired';
 

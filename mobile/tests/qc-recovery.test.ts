@@ -10,8 +10,8 @@ import { endProcessAfterStep, pauseStartedStores, startStores } from '@/dev/test
 import type { FakeServices } from '@/dev/testing/queue-harness';
 import { saveSamplePhotos } from '@/dev/testing/sample-photos';
 import { createQcSchema, toQcInput } from '@/features/qc-entry/qc-form';
-import type { QcDraft } from '@/stores/qc-drafts';
-import type { SubmissionStores } from '@/stores/submission-stores';
+import type { QcDraft } from '@/stores/drafts/qc-drafts';
+import type { SubmissionStores } from '@/stores/submission-queue/submission-stores';
 
 // Every effect of saving values and one photo, in order. The first test keeps this list complete.
 const QC_STEPS = [

@@ -6,7 +6,7 @@ import { act, screen } from '@testing-library/react-native';
 import { signOutFromProfile, submitSignIn } from '@/dev/testing/account-actions';
 import { enterText, findAndPressButton, submitNewJob } from '@/dev/testing/new-job-actions';
 import { renderApp } from '@/dev/testing/render-app';
-import { createSessionStorage } from '@/stores/session-storage';
+import { createSessionStorage } from '@/stores/session/session-storage';
 
 async function listRegistrations({ client }: Account) {
   return (await listJobs(client)).results.map((job) => job.vehicle_registration);

@@ -8,7 +8,7 @@ import { createNetworkFaults, isSubmission, isUpload } from '@/dev/testing/netwo
 import { endProcessAfterStep, pauseStartedStores, startStores } from '@/dev/testing/queue-harness';
 import type { FakeServices } from '@/dev/testing/queue-harness';
 import { createSampleDraft } from '@/dev/testing/sample-draft';
-import type { SubmissionStores } from '@/stores/submission-stores';
+import type { SubmissionStores } from '@/stores/submission-queue/submission-stores';
 
 const PHOTO_COUNT = 2;
 

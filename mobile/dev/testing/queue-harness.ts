@@ -2,8 +2,8 @@ import { createApiClient } from '@sootline/api-client';
 import type { Account } from '@sootline/test-support';
 import { QueryClient } from '@tanstack/react-query';
 
-import { createSubmissionStores } from '@/stores/submission-stores';
-import type { SubmissionStores } from '@/stores/submission-stores';
+import { createSubmissionStores } from '@/stores/submission-queue/submission-stores';
+import type { SubmissionStores } from '@/stores/submission-queue/submission-stores';
 
 import type { createFakeServices } from './fake-services';
 import { isUpload } from './network-faults';

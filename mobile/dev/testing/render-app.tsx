@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import type { AxiosAdapter } from 'axios';
 
 import { AppRoot } from '@/app-root';
-import { createSessionStore } from '@/stores/session-store';
+import { createSessionStore } from '@/stores/session/session-store';
 
 import { createFakeServices } from './fake-services';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { FakeLocalFiles } from '@/dev/fakes/local-files';
-import type { SubmissionStores } from '@/stores/submission-stores';
+import type { SubmissionStores } from '@/stores/submission-queue/submission-stores';
 
 import { saveSamplePhotos } from './sample-photos';
 

@@ -8,7 +8,7 @@ import { useImportedPhotos } from '@/hooks/use-imported-photos';
 import type { LocalPhoto } from '@/services/local-photos';
 import type { PhotoSource } from '@/services/photos';
 import { useServices } from '@/services/services-context';
-import type { PhotoImportError } from '@/stores/photo-imports';
+import type { PhotoImportError } from '@/stores/drafts/photo-imports';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
 import { colors, MAX_FIXED_FONT_SCALE, spacing } from '@/theme';
 

@@ -3,7 +3,7 @@ import type { Comment, JobImage } from '@sootline/api-client';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { useApiClient } from '@/stores/account-context';
-import { jobKeys } from '@/stores/job-keys';
+import { jobKeys } from '@/stores/query-cache/job-keys';
 
 import { usePagedQuery } from './use-paged-query';
 

@@ -16,8 +16,8 @@ import type {
 } from '@tanstack/react-query';
 
 import { useApiClient } from '@/stores/account-context';
-import { storeJob } from '@/stores/job-cache';
-import { jobKeys } from '@/stores/job-keys';
+import { storeJob } from '@/stores/query-cache/job-cache';
+import { jobKeys } from '@/stores/query-cache/job-keys';
 import { usePollInterval } from '@/stores/live-updates-context';
 
 import { usePagedQuery } from './use-paged-query';

@@ -15,7 +15,7 @@ import { useEffect } from 'react';
 
 import { useApiClient } from '@/stores/account-context';
 import { usePollInterval } from '@/stores/live-updates-context';
-import { notificationKeys } from '@/stores/notification-keys';
+import { notificationKeys } from '@/stores/query-cache/notification-keys';
 
 import { usePagedQuery } from './use-paged-query';
 

@@ -1,7 +1,7 @@
 import { notifyManager, QueryClientContext } from '@tanstack/react-query';
 import { use, useCallback, useSyncExternalStore } from 'react';
 
-import { isPersistedQuery } from '@/stores/query-persistence';
+import { isPersistedQuery } from '@/stores/query-cache/query-persistence';
 
 /**
  * Return when the oldest data on the open screens was fetched, so that a job from yesterday's cache

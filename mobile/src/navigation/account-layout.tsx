@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AccountProvider } from '@/stores/account-context';
 import { LiveUpdatesProvider } from '@/stores/live-updates-context';
-import { getCacheScope } from '@/stores/query-persistence';
+import { getCacheScope } from '@/stores/query-cache/query-persistence';
 import { useSession } from '@/stores/session-context';
 import { SubmissionQueueProvider } from '@/stores/submission-queue-context';
 

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useOpenNotification, useUnreadCount } from '@/hooks/notification-queries';
 import type { PushMessage } from '@/notifications/push-adapter';
 import { useServices } from '@/services/services-context';
-import { invalidateForEvent } from '@/stores/live-event-invalidation';
+import { invalidateForEvent } from '@/stores/query-cache/live-event-invalidation';
 import { usePushService } from '@/stores/push-context';
 
 /**

@@ -7,10 +7,10 @@ import { useServices } from '@/services/services-context';
 import { createAccountStorage } from '@/services/storage';
 import type { AccountStorage } from '@/services/storage';
 
-import { createQueryClient } from './query-client';
-import { createPersistOptions, getCacheScope } from './query-persistence';
+import { createQueryClient } from './query-cache/query-client';
+import { createPersistOptions, getCacheScope } from './query-cache/query-persistence';
 import { SessionStoreContext } from './session-context';
-import type { Session } from './session-store';
+import type { Session } from './session/session-store';
 
 interface Account extends Pick<Session, 'user' | 'client' | 'getAccessToken'> {
   storage: AccountStorage;

@@ -8,7 +8,7 @@ import { subscribeToResume } from '@/lib/app-resume';
 import { useServices } from '@/services/services-context';
 
 import { useAccount } from './account-context';
-import { invalidateForEvent } from './live-event-invalidation';
+import { invalidateForEvent } from './query-cache/live-event-invalidation';
 
 const IsConnectedContext = createContext(false);
 

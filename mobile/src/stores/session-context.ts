@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useRequiredContext } from '@/lib/use-required-context';
 
-import type { SessionState, SessionStore } from './session-store';
+import type { SessionState, SessionStore } from './session/session-store';
 
 export const SessionStoreContext = createContext<SessionStore | null>(null);
 SessionStoreContext.displayName = 'SessionStoreContext';

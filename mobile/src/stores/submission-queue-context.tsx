@@ -9,8 +9,8 @@ import { useServices } from '@/services/services-context';
 
 import { useAccount } from './account-context';
 import type { QueueItem } from './submission-queue/queue-item';
-import { createSubmissionStores } from './submission-stores';
-import type { SubmissionStores } from './submission-stores';
+import { createSubmissionStores } from './submission-queue/submission-stores';
+import type { SubmissionStores } from './submission-queue/submission-stores';
 
 const SubmissionQueueContext = createContext<SubmissionStores | null>(null);
 SubmissionQueueContext.displayName = 'SubmissionQueueContext';

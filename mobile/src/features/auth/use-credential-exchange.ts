@@ -2,7 +2,7 @@ import { ApiError } from '@sootline/api-client';
 import type { LoginRequest } from '@sootline/api-client';
 import { useRef } from 'react';
 
-import type { TokenRequest } from '@/stores/session-client';
+import type { TokenRequest } from '@/stores/session/session-client';
 import { useSession } from '@/stores/session-context';
 
 /**

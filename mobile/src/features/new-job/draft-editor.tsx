@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, showToast } from '@/components/ui';
 import { getErrorCodeMessage } from '@/localization';
-import type { JobDraft } from '@/stores/job-drafts';
+import type { JobDraft } from '@/stores/drafts/job-drafts';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
 
 import { CurrentVehicleProvider } from './current-vehicle-context';

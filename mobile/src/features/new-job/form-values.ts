@@ -1,7 +1,7 @@
 import { hasOdometer } from '@sootline/api-client';
 import type { JobDetail, Vehicle } from '@sootline/api-client';
 
-import type { JobFormValues } from '@/stores/job-form-values';
+import type { JobFormValues } from '@/stores/drafts/job-form-values';
 
 type FilterValues = JobFormValues['filters'][number];
 

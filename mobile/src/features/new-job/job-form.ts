@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { formatNumber } from '@/lib/format';
 import { createNoteSchema } from '@/lib/note-schema';
 import { i18n } from '@/localization';
-import type { JobFormValues } from '@/stores/job-form-values';
+import type { JobFormValues } from '@/stores/drafts/job-form-values';
 import type { QueuePayloads } from '@/stores/submission-queue/queue-item';
 
 import { listPhotoIds } from './form-values';

@@ -2,7 +2,7 @@ import type { ErrorItem } from '@sootline/api-client';
 import type { FieldPath } from 'react-hook-form';
 
 import { getErrorCodeMessage } from '@/localization';
-import type { JobFormValues } from '@/stores/job-form-values';
+import type { JobFormValues } from '@/stores/drafts/job-form-values';
 
 import type { JobForm } from './job-form';
 

@@ -1,8 +1,8 @@
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { DraftEdit } from '@/stores/job-drafts';
-import type { JobFormValues } from '@/stores/job-form-values';
+import type { DraftEdit } from '@/stores/drafts/job-drafts';
+import type { JobFormValues } from '@/stores/drafts/job-form-values';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
 
 import type { JobForm } from './job-form';

@@ -9,8 +9,8 @@ import { useJobAction } from '@/hooks/job-queries';
 import { getErrorMessage } from '@/localization';
 import { deleteLocalPhotos, uploadLocalPhoto } from '@/services/local-photos';
 import { useServices } from '@/services/services-context';
-import { areJobFormValuesEqual } from '@/stores/job-form-values';
-import type { JobFormValues } from '@/stores/job-form-values';
+import { areJobFormValuesEqual } from '@/stores/drafts/job-form-values';
+import type { JobFormValues } from '@/stores/drafts/job-form-values';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
 
 import { createEditValues, listPhotoIds } from './form-values';

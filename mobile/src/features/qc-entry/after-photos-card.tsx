@@ -7,7 +7,7 @@ import { PhotoPicker, type PickerPhoto } from '@/components/photo-picker';
 import { Card, Text } from '@/components/ui';
 import { getAfterImages } from '@/lib/job-images';
 import { useServices } from '@/services/services-context';
-import { listKeptPhotos } from '@/stores/qc-drafts';
+import { listKeptPhotos } from '@/stores/drafts/qc-drafts';
 
 import { useIsNotCleaned } from './use-is-not-cleaned';
 import type { QcDraftForm } from './use-qc-draft';

@@ -8,7 +8,7 @@ import { Card, Notice, Screen, useGoBack } from '@/components/ui';
 import type { PendingQc } from '@/hooks/use-pending-qc';
 import { joinDetails } from '@/lib/format';
 import { useServices } from '@/services/services-context';
-import { listKeptPhotos } from '@/stores/qc-drafts';
+import { listKeptPhotos } from '@/stores/drafts/qc-drafts';
 import { colors, radii } from '@/theme';
 
 import { DiscardQcButton } from './discard-qc-button';

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { usePendingQc, type PendingQc } from '@/hooks/use-pending-qc';
 import type { PressureUnit } from '@/lib/pressure-units';
 import { areQcValuesEqual, type QcInput, type QcValues } from '@/lib/qc-values';
-import { listKeptPhotos, type QcDraft } from '@/stores/qc-drafts';
+import { listKeptPhotos, type QcDraft } from '@/stores/drafts/qc-drafts';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
 
 import { createQcSchema, toQcInput, type QcForm } from './qc-form';

@@ -4,7 +4,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { LocalFileService } from '@/services/local-files';
 import { deleteLocalPhotos } from '@/services/local-photos';
 
-import { jobKeys } from '../job-keys';
+import { jobKeys } from '../query-cache/job-keys';
 import { prependCachedRow } from './cached-pages';
 import { ignoreNotFound, requireResponseId, sendWithPhotos } from './handler-steps';
 import type { ItemHandler } from './item-handler';

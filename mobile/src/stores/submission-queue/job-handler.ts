@@ -2,8 +2,8 @@ import { getJob, submitJob } from '@sootline/api-client';
 import type { JobDetail } from '@sootline/api-client';
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { JobDrafts } from '../job-drafts';
-import { jobKeys } from '../job-keys';
+import type { JobDrafts } from '../drafts/job-drafts';
+import { jobKeys } from '../query-cache/job-keys';
 import { prependCachedRow } from './cached-pages';
 import { ignoreNotFound, requireResponseId, sendWithPhotos } from './handler-steps';
 import type { ItemHandler } from './item-handler';

@@ -4,9 +4,9 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { areQcValuesEqual } from '@/lib/qc-values';
 
-import { storeJob } from '../job-cache';
-import { jobKeys } from '../job-keys';
-import type { QcDrafts } from '../qc-drafts';
+import type { QcDrafts } from '../drafts/qc-drafts';
+import { storeJob } from '../query-cache/job-cache';
+import { jobKeys } from '../query-cache/job-keys';
 import { ignoreNotFound, requireResponseId } from './handler-steps';
 import type { ItemHandler, SendContext } from './item-handler';
 import type { QueueItem } from './queue-item';

@@ -11,7 +11,7 @@ import {
 } from '@/dev/testing/network-faults';
 import { createSampleDraft } from '@/dev/testing/sample-draft';
 
-import { createSubmissionStores } from '../submission-stores';
+import { createSubmissionStores } from './submission-stores';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

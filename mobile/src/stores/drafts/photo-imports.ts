@@ -9,8 +9,8 @@ import type { PhotoSource } from '@/services/photos';
 import type { Services } from '@/services/services';
 import type { KeyValueStorage } from '@/services/storage';
 
-import { createPersistedStore } from './persisted-store';
-import type { PersistedStore } from './persisted-store';
+import { createPersistedStore } from '../persisted-store';
+import type { PersistedStore } from '../persisted-store';
 
 export type PhotoImportError =
   | `${PhotoSource}_denied`

@@ -5,24 +5,24 @@ import { deleteLocalPhotos } from '@/services/local-photos';
 import type { Services } from '@/services/services';
 import type { KeyValueStorage } from '@/services/storage';
 
-import { createFormDrafts } from './form-drafts';
-import type { FormDrafts } from './form-drafts';
-import { createJobDrafts } from './job-drafts';
-import type { JobDrafts } from './job-drafts';
-import type { JobFormValues } from './job-form-values';
-import { createPhotoImports } from './photo-imports';
-import type { PhotoImports } from './photo-imports';
-import { createQcDrafts } from './qc-drafts';
-import type { QcDrafts } from './qc-drafts';
+import { createFormDrafts } from '../drafts/form-drafts';
+import type { FormDrafts } from '../drafts/form-drafts';
+import { createJobDrafts } from '../drafts/job-drafts';
+import type { JobDrafts } from '../drafts/job-drafts';
+import type { JobFormValues } from '../drafts/job-form-values';
+import { createPhotoImports } from '../drafts/photo-imports';
+import type { PhotoImports } from '../drafts/photo-imports';
+import { createQcDrafts } from '../drafts/qc-drafts';
+import type { QcDrafts } from '../drafts/qc-drafts';
+import { createCommentHandler } from './comment-handler';
+import { createJobHandler } from './job-handler';
+import { createQcHandler } from './qc-handler';
 import { createQcSubmissions } from './qc-submissions';
 import type { QcSubmissions } from './qc-submissions';
-import { createCommentHandler } from './submission-queue/comment-handler';
-import { createJobHandler } from './submission-queue/job-handler';
-import { createQcHandler } from './submission-queue/qc-handler';
-import { toQueuedPhotos } from './submission-queue/queue-item';
-import type { QueuePayloads } from './submission-queue/queue-item';
-import { createSubmissionQueue } from './submission-queue/submission-queue';
-import type { SubmissionQueue } from './submission-queue/submission-queue';
+import { toQueuedPhotos } from './queue-item';
+import type { QueuePayloads } from './queue-item';
+import { createSubmissionQueue } from './submission-queue';
+import type { SubmissionQueue } from './submission-queue';
 
 /** One account's work that is not yet on the server. */
 export interface SubmissionStores extends QcSubmissions {

@@ -5,8 +5,8 @@ import { deleteLocalPhotos } from '@/services/local-photos';
 import type { LocalPhoto } from '@/services/local-photos';
 import type { KeyValueStorage } from '@/services/storage';
 
-import { createPersistedStore } from './persisted-store';
-import type { PersistedStore } from './persisted-store';
+import { createPersistedStore } from '../persisted-store';
+import type { PersistedStore } from '../persisted-store';
 
 // Change the version with the shape of FormDraft or of a form's values.
 const DRAFTS_KEY = 'form-drafts/v1';

@@ -6,8 +6,8 @@ import { deleteLocalPhotos } from '@/services/local-photos';
 import type { LocalPhoto } from '@/services/local-photos';
 import type { KeyValueStorage } from '@/services/storage';
 
-import { createPersistedStore } from './persisted-store';
-import type { PersistedStore } from './persisted-store';
+import { createPersistedStore } from '../persisted-store';
+import type { PersistedStore } from '../persisted-store';
 
 // Change the version with the shape of QcDraft, and migrate the earlier key.
 const DRAFTS_KEY = 'qc-drafts/v1';

@@ -4,10 +4,10 @@ import type { LocalFileService } from '@/services/local-files';
 import { deleteLocalPhotos } from '@/services/local-photos';
 import type { KeyValueStorage } from '@/services/storage';
 
+import { createPersistedStore } from '../persisted-store';
+import type { PersistedStore } from '../persisted-store';
 import { areJobFormValuesEqual } from './job-form-values';
 import type { JobFormValues } from './job-form-values';
-import { createPersistedStore } from './persisted-store';
-import type { PersistedStore } from './persisted-store';
 
 // Change the version with the shape of JobDraft, and migrate the earlier key.
 const DRAFTS_KEY = 'job-drafts/v1';

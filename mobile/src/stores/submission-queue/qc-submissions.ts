@@ -1,10 +1,10 @@
 import type { QcValues } from '@/lib/qc-values';
 
-import { listKeptPhotos } from './qc-drafts';
-import type { QcDraft, QcDrafts } from './qc-drafts';
-import { toQueuedPhotos } from './submission-queue/queue-item';
-import type { QueueItem } from './submission-queue/queue-item';
-import type { SubmissionQueue } from './submission-queue/submission-queue';
+import { listKeptPhotos } from '../drafts/qc-drafts';
+import type { QcDraft, QcDrafts } from '../drafts/qc-drafts';
+import { toQueuedPhotos } from './queue-item';
+import type { QueueItem } from './queue-item';
+import type { SubmissionQueue } from './submission-queue';
 
 export interface QcSubmissions {
   /**
