@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { countOverdueDays, getIndiaDate, hasOdometer } from './rules';
+import { countOverdueDays, getIndiaDate, hasOdometer, isCleaningOverdue } from './rules';
 
 it.each([
   ['2026-12-31T18:29:59Z', '2026-12-31'],
@@ -19,4 +19,12 @@ it.each([
 
 it('countOverdueDays counts from midnight in India', () => {
   expect(countOverdueDays('2026-12-30', new Date('2026-12-31T18:30:00Z'))).toBe(2);
+});
+
+it.each([
+  ['2026-12-31', true],
+  ['2027-01-01', false],
+  [null, false],
+])('isCleaningOverdue on 1 January with the due date %s is %s', (due_date, expected) => {
+  expect(isCleaningOverdue({ due_date }, new Date('2027-01-01T06:00:00Z'))).toBe(expected);
 });

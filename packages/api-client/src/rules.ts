@@ -1,6 +1,6 @@
 /** The server's rules that both the phone app and the portal apply without a request. */
 
-import type { JobDetail } from './generated';
+import type { JobDetail, NextCleaning } from './generated';
 
 /** For a note, a reason or a comment. */
 export const MAX_NOTE_LENGTH = 2000;
@@ -25,4 +25,11 @@ export function hasOdometer(readings: Pick<JobDetail, 'odometer_km' | 'engine_ho
 /** Return the days from `isoDate` to today in India, which is negative for a date in the future. */
 export function countOverdueDays(isoDate: string, now = new Date()): number {
   return (Date.parse(getIndiaDate(now)) - Date.parse(isoDate)) / MILLISECONDS_PER_DAY;
+}
+
+export function isCleaningOverdue(
+  { due_date }: Pick<NextCleaning, 'due_date'>,
+  now = new Date(),
+): boolean {
+  return due_date !== null && countOverdueDays(due_date, now) > 0;
 }
