@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobUnavailableState } from '@/components/job-unavailable-state';
-import { EmptyState, FailedState, Screen, SkeletonCards, useGoBack } from '@/components/ui';
+import { QueryPlaceholder } from '@/components/query-placeholder';
+import { Screen, useGoBack } from '@/components/ui';
 import { useJob } from '@/hooks/job-queries';
-import { useIsOnline } from '@/hooks/use-is-online';
 
 interface JobLoaderProps {
   /** The header's title until the job has loaded. */
@@ -19,28 +19,21 @@ interface JobLoaderProps {
 export function JobLoader({ title, children }: JobLoaderProps): ReactNode {
   const { t } = useTranslation('job');
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
-  const { data: job, error, refetch } = useJob(jobId);
+  const query = useJob(jobId);
   const goBack = useGoBack();
-  const isOnline = useIsOnline();
 
-  function renderPlaceholder() {
-    if (job === null) return <JobUnavailableState />;
-    if (!isOnline) {
-      return (
-        <EmptyState icon="offline" title={t('offline.title')} message={t('offline.message')} />
-      );
-    }
-    return error ? (
-      <FailedState title={t('loadFailed')} error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonCards />
-    );
-  }
-
-  if (job) return children(job, error);
+  if (query.data) return children(query.data, query.error);
   return (
     <Screen title={title} onBack={goBack}>
-      {renderPlaceholder()}
+      {query.data === null ? (
+        <JobUnavailableState />
+      ) : (
+        <QueryPlaceholder
+          query={query}
+          offlineTitle={t('notCached')}
+          failureTitle={t('loadFailed')}
+        />
+      )}
     </Screen>
   );
 }

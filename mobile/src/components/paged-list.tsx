@@ -4,23 +4,16 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  EmptyState,
-  FailedState,
-  Notice,
-  SkeletonCards,
-  Text,
-  useRefreshControl,
-} from '@/components/ui';
+import { QueryPlaceholder, RefetchWarning } from '@/components/query-placeholder';
+import { SkeletonCards, Text, useRefreshControl } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { getErrorMessage } from '@/localization';
 import { componentStyles, spacing } from '@/theme';
 
 interface PagedListProps<Row> {
   /** Its `data` holds the rows of every loaded page. */
   query: UseInfiniteQueryResult<Row[]>;
-  /** Shown offline in place of the query's rows, such as the result of a local search. */
-  offlineRows?: Row[];
+  /** The result of a search in the cache, which replaces the query's rows, and a note on its scope. */
+  offlineSearch?: { rows: Row[]; caption: string };
   getKey: (row: Row) => string;
   renderRow: (row: Row) => ReactElement;
   onRefresh: () => Promise<unknown>;
@@ -34,7 +27,7 @@ interface PagedListProps<Row> {
 /** A list of cards with paging, pull to refresh, and its loading, empty and failed states. */
 export function PagedList<Row>({
   query,
-  offlineRows,
+  offlineSearch,
   getKey,
   renderRow,
   onRefresh,
@@ -46,42 +39,32 @@ export function PagedList<Row>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
-  const rows = (isOnline ? undefined : offlineRows) ?? query.data;
+  const rows = offlineSearch?.rows ?? query.data;
   const [hasShownRows, setHasShownRows] = useState(false);
   if (rows?.length && !hasShownRows) setHasShownRows(true);
 
   function renderPlaceholder() {
     if (rows) return emptyState;
-    if (!isOnline) {
-      return (
-        <EmptyState
-          icon="offline"
-          title={t('offline.notSavedTitle')}
-          message={t('offline.notSaved')}
-        />
-      );
-    }
-    if (query.isLoadingError) {
-      return <FailedState title={failureTitles.load} error={query.error} onRetry={onRefresh} />;
-    }
-    return <SkeletonCards />;
+    return (
+      <QueryPlaceholder
+        query={query}
+        skeleton={<SkeletonCards />}
+        failureTitle={failureTitles.load}
+        onRetry={onRefresh}
+      />
+    );
   }
 
   function renderFailure(title: string, onRetry: () => void) {
     return (
       <View style={styles.row}>
-        <Notice
-          tone="warning"
-          title={title}
-          message={getErrorMessage(query.error)}
-          action={{ label: t('actions.retry'), isBusy: query.isFetching, onPress: onRetry }}
-        />
+        <RefetchWarning query={query} failureTitle={title} onRetry={onRetry} />
       </View>
     );
   }
 
   function renderFooter() {
-    if (!query.hasNextPage) return null;
+    if (offlineSearch || !query.hasNextPage) return null;
     if (!isOnline) {
       return (
         <Text variant="caption" color="textSecondary" align="center">
@@ -114,8 +97,12 @@ export function PagedList<Row>({
       )}
       ListHeaderComponent={
         <>
-          {/* Offline, the banner already says how old the rows are. */}
           {query.isRefetchError && isOnline && renderFailure(failureTitles.refresh, onRefresh)}
+          {offlineSearch && offlineSearch.rows.length > 0 && (
+            <Text variant="caption" color="textSecondary" align="center" style={styles.row}>
+              {offlineSearch.caption}
+            </Text>
+          )}
           {header}
         </>
       }

@@ -164,6 +164,30 @@ test('the button is disabled offline', async () => {
   expect(getSendButton()).toBeDisabled();
 });
 
+test('going offline replaces the error of an earlier attempt with the reason', async () => {
+  const { services } = await openChooseCentre();
+  await selectCentre();
+  api.stubError('POST /jobs/:id/select-centre', 500, 'error');
+  await userEvent.press(getSendButton());
+  await screen.findByRole('alert');
+
+  await act(async () => services.network.setOnline(false));
+
+  expect(screen.getByText('You need a connection to send this job.')).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('going offline replaces the failed state of the centres', async () => {
+  api.stubError('GET /centres', 500, 'error');
+  const { services } = await openChooseCentre();
+  await screen.findByText('Centres did not load');
+
+  await act(async () => services.network.setOnline(false));
+
+  expect(screen.getByText(/not on your phone/)).toBeOnTheScreen();
+  expect(screen.queryByText('Centres did not load')).toBeNull();
+});
+
 test('Retry loads the centres after a failure', async () => {
   const removeStub = api.stubError('GET /centres', 500, 'error');
   await openChooseCentre();

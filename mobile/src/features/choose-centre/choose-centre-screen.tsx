@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { CentreList } from '@/components/centre-list';
 import { JobLoader } from '@/components/job-loader';
+import { QueryPlaceholder } from '@/components/query-placeholder';
 import {
   Button,
   Card,
   EmptyState,
-  FailedState,
   ListRow,
   Notice,
   Screen,
   showToast,
-  SkeletonCards,
   Text,
   useGoBack,
 } from '@/components/ui';
@@ -90,6 +89,7 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
 
   function renderPickup() {
     if (pickup) return <PickupEditor pickup={pickup} onChange={setEditedPickup} />;
+    if (!isOnline) return null;
     if (!pickupDefaults.isError) {
       return (
         <Card>
@@ -112,11 +112,7 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
 
   function renderCentres() {
     if (centres.data === undefined) {
-      return centres.isError ? (
-        <FailedState title={t('loadFailed')} error={centres.error} onRetry={centres.refetch} />
-      ) : (
-        <SkeletonCards />
-      );
+      return <QueryPlaceholder query={centres} failureTitle={t('loadFailed')} />;
     }
     if (centres.data.length === 0) {
       return (
@@ -164,7 +160,9 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
   }
 
   const disabledReason = getDisabledReason();
-  const hasFooter = Boolean(centres.data?.length) || selection.isError;
+  // Offline, the disabled reason replaces the error of an earlier attempt.
+  const hasSendError = selection.isError && isOnline;
+  const hasFooter = Boolean(centres.data?.length) || hasSendError;
   return (
     <Screen
       {...headerProps}
@@ -173,9 +171,7 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
       footer={
         hasFooter && (
           <>
-            {selection.isError && (
-              <Notice tone="danger" message={getErrorMessage(selection.error)} />
-            )}
+            {hasSendError && <Notice tone="danger" message={getErrorMessage(selection.error)} />}
             <Button
               label={
                 selectedCentre ? t('submitToCentre', { centre: selectedCentre.name }) : t('submit')

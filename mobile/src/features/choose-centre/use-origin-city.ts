@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useDebouncedSearch } from '@/hooks/use-debounced-search';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useApiClient } from '@/stores/account-context';
 
 const MIN_SEARCH_LENGTH = 2;
@@ -26,6 +27,7 @@ export function formatCityName(city: City): string {
 /** `rememberedCity` counts as selected until the user types. */
 export function useOriginCity(rememberedCity: City | undefined): OriginCityState {
   const client = useApiClient();
+  const isOnline = useIsOnline();
   const [typedText, setTypedText] = useState<string>();
   const [pickedCity, selectCity] = useState<City>();
   const selectedCity = typedText === undefined ? rememberedCity : pickedCity;
@@ -51,6 +53,6 @@ export function useOriginCity(rememberedCity: City | undefined): OriginCityState
     suggestions: suggestions ?? [],
     selectCity,
     isUnknown: suggestions?.length === 0,
-    error: isSearching ? query.error : null,
+    error: isSearching && isOnline ? query.error : null,
   };
 }

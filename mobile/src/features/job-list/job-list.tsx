@@ -2,13 +2,11 @@ import type { JobSummary } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { JobCard, type JobCardText } from '@/components/job-card';
 import { PagedList } from '@/components/paged-list';
 import { PendingWriteCards } from '@/components/pending-write-cards';
-import { EmptyState, Text } from '@/components/ui';
-import { spacing } from '@/theme';
+import { EmptyState } from '@/components/ui';
 
 import type { JobListState } from './use-job-list-state';
 
@@ -47,10 +45,11 @@ export function JobList(props: JobListProps): ReactElement {
 
   return (
     <PagedList
-      // Another tab or search starts at its top.
-      key={`${state.tab}:${state.search}`}
+      key={state.listKey}
       query={state.query}
-      offlineRows={state.offlineMatches}
+      offlineSearch={
+        state.offlineMatches && { rows: state.offlineMatches, caption: t('offline.search') }
+      }
       getKey={(job) => job.id}
       renderRow={(job) => (
         <JobCard job={job} {...getCardText(job)} onPress={() => router.push(`/jobs/${job.id}`)} />
@@ -64,11 +63,6 @@ export function JobList(props: JobListProps): ReactElement {
       emptyState={state.search === '' ? emptyState : <NoMatchState state={state} />}
       header={
         <>
-          {Boolean(state.offlineMatches?.length) && (
-            <Text variant="caption" color="textSecondary" align="center" style={styles.caption}>
-              {t('offline.search')}
-            </Text>
-          )}
           <PendingWriteCards />
           {header}
         </>
@@ -77,7 +71,3 @@ export function JobList(props: JobListProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  caption: { paddingBottom: spacing.md },
-});

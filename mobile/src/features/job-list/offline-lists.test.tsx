@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJobDetail, buildJobFilter, createInMemoryApi } from '@/dev/in-memory-api';
-import { findAndPressButton } from '@/dev/testing/new-job-actions';
+import { findAndPressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 import { waitForStoredCache } from '@/dev/testing/stored-cache';
 
@@ -58,7 +58,7 @@ test('a list that was never loaded waits for the connection', async () => {
   const { job, setOnline } = await openJobs();
   await setOnline(false);
   fireEvent.press(screen.getByRole('tab', { name: 'All' }));
-  await screen.findByText('This list is not on your phone yet');
+  await screen.findByText('This is not on your phone');
 
   await setOnline(true);
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListControls } from '@/components/list-controls';
 import { QueuedJobCards } from '@/components/queued-job-cards';
 import { EmptyState, FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui';
 import { useJobCounts } from '@/hooks/job-queries';
@@ -9,7 +10,6 @@ import { useQueuedJobs, useUnsentJobCount } from '@/stores/submission-queue-cont
 
 import { getOemCardText } from './card-text';
 import { JobList } from './job-list';
-import { JobListControls } from './job-list-controls';
 import { useJobListState } from './use-job-list-state';
 
 /** An OEM user's jobs. Without `onNewJob` the list offers no New Job button. */
@@ -30,13 +30,17 @@ export function OrganisationJobs({ onNewJob }: { onNewJob?: () => void }): React
 
   return (
     <>
-      <JobListControls
-        state={state}
+      <ListControls
+        selection={state}
         searchPlaceholder={isFirstUse ? undefined : t('jobs.search')}
         tabs={[
-          { value: 'active', count: (counts?.active ?? 0) + queuedJobCount },
-          { value: 'closed' },
-          { value: 'all' },
+          {
+            value: 'active',
+            label: t('tabs.active'),
+            count: (counts?.active ?? 0) + queuedJobCount,
+          },
+          { value: 'closed', label: t('tabs.closed') },
+          { value: 'all', label: t('tabs.all') },
         ]}
       />
       <JobList

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListControls } from '@/components/list-controls';
 import { EmptyState, Screen } from '@/components/ui';
 import { useJobCounts } from '@/hooks/job-queries';
 import { useCurrentUser } from '@/hooks/use-current-user';
 
 import { getStaffCardText } from './card-text';
 import { JobList } from './job-list';
-import { JobListControls } from './job-list-controls';
 import { useJobListState } from './use-job-list-state';
 
 export function QueueScreen(): ReactElement {
@@ -24,13 +24,13 @@ export function QueueScreen(): ReactElement {
       isTab
       isScrollable={false}
     >
-      <JobListControls
-        state={state}
+      <ListControls
+        selection={state}
         searchPlaceholder={t('queue.search')}
         tabs={[
-          { value: 'incoming', count: counts?.incoming },
-          { value: 'in_progress', count: counts?.in_progress },
-          { value: 'done' },
+          { value: 'incoming', label: t('tabs.incoming'), count: counts?.incoming },
+          { value: 'in_progress', label: t('tabs.in_progress'), count: counts?.in_progress },
+          { value: 'done', label: t('tabs.done') },
         ]}
       />
       <JobList

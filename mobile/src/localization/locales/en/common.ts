@@ -32,8 +32,6 @@ export const common = {
   offline: {
     title: 'You are offline',
     lastSync: 'Last synced {{time}}',
-    notSavedTitle: 'This list is not on your phone yet',
-    notSaved: 'It loads by itself when you are back online.',
     nextPage: 'More will load when you are back online.',
   },
   discard: {

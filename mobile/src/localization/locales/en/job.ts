@@ -1,10 +1,7 @@
 /** Text that several job screens share. */
 export const job = {
   loadFailed: 'Could not load this job',
-  offline: {
-    title: 'This job is not on your phone',
-    message: 'It opens as soon as you are back online.',
-  },
+  notCached: 'This job is not on your phone',
   unavailable: {
     title: 'This job is not available',
     message: 'It may have moved to another centre, or it belongs to another account.',

@@ -32,8 +32,6 @@ export const common = {
   offline: {
     title: 'आप ऑफ़लाइन हैं',
     lastSync: 'पिछला सिंक: {{time}}',
-    notSavedTitle: 'यह लिस्ट अभी आपके फ़ोन में नहीं है',
-    notSaved: 'इंटरनेट आते ही यह अपने आप लोड हो जाएगी।',
     nextPage: 'बाकी लिस्ट इंटरनेट आने पर लोड होगी।',
   },
   discard: {
@@ -73,8 +71,8 @@ export const common = {
   },
   filterType: { DPF: 'DPF', DOC: 'DOC', DOC_DPF: 'DOC + DPF', SCR: 'SCR', OTHER: 'अन्य' },
   capacity: { has_space: 'जगह है', busy: 'व्यस्त' },
-  filterCount_one: '{{count}}\u00A0फ़िल्टर',
-  filterCount_other: '{{count}}\u00A0फ़िल्टर',
+  filterCount_one: '{{count}} फ़िल्टर',
+  filterCount_other: '{{count}} फ़िल्टर',
   photoCount_one: '{{count}} फ़ोटो',
   photoCount_other: '{{count}} फ़ोटो',
   unit: { kilometres: '{{value}} किमी', kilobytes: '{{value}} KB', megabytes: '{{value}} MB' },

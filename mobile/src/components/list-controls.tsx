@@ -1,42 +1,35 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ScanSearchField } from '@/components/scanning/scan-search-field';
 import { Column, SegmentedTabs } from '@/components/ui';
+import type { ListSelection } from '@/hooks/use-list-selection';
 import { componentStyles, spacing } from '@/theme';
 
-import type { JobListState, JobTab } from './use-job-list-state';
-
-type JobListControlsProps = {
-  state: JobListState;
-  tabs: { value: JobTab; count?: number }[];
+interface ListControlsProps<Tab extends string> {
+  selection: ListSelection<Tab>;
+  tabs: { value: Tab; label: string; count?: number }[];
   /** Omit it to hide the search field. */
   searchPlaceholder?: string;
-};
+}
 
-export function JobListControls({
-  state,
+/** A list's search field and tabs. A search covers every tab, so it hides them. */
+export function ListControls<Tab extends string>({
+  selection,
   tabs,
   searchPlaceholder,
-}: JobListControlsProps): ReactElement {
-  const { t } = useTranslation('job-list');
-
+}: ListControlsProps<Tab>): ReactElement {
   return (
     <Column style={styles.controls}>
       {searchPlaceholder !== undefined && (
         <ScanSearchField
-          value={state.searchText}
-          onChangeText={state.setSearchText}
+          value={selection.searchText}
+          onChangeText={selection.setSearchText}
           placeholder={searchPlaceholder}
         />
       )}
-      {state.search === '' && (
-        <SegmentedTabs
-          options={tabs.map((tab) => ({ ...tab, label: t(`tabs.${tab.value}`) }))}
-          value={state.tab}
-          onChange={state.setTab}
-        />
+      {selection.search === '' && (
+        <SegmentedTabs options={tabs} value={selection.tab} onChange={selection.setTab} />
       )}
     </Column>
   );
