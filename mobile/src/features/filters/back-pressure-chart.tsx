@@ -4,48 +4,27 @@ import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Svg, { Rect, Text as SvgText } from 'react-native-svg';
 
 import { Column, Row, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/format';
-import { colors, spacing, typography } from '@/theme';
+import { colors, spacing } from '@/theme';
 
 const BAR_COLORS = { before: 'textSecondary', after: 'primary' } as const;
-const BAR_WIDTH = 30;
-const BAR_RADIUS = 5;
-/** Leaves room for a value such as "120.5" above each bar. */
-const BAR_SLOT_WIDTH = 38;
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_HEIGHT = 76;
-const CHART_HEIGHT = MAX_BAR_HEIGHT + typography.caption.lineHeight;
 
 type Phase = keyof typeof BAR_COLORS;
 
 function Bar({ phase, kpa, maxKpa }: { phase: Phase; kpa: number; maxKpa: number }): ReactElement {
   const height = Math.max(MIN_BAR_HEIGHT, (kpa / maxKpa) * MAX_BAR_HEIGHT);
-  const top = CHART_HEIGHT - height;
 
   return (
-    <Svg width={BAR_SLOT_WIDTH} height={CHART_HEIGHT}>
-      <SvgText
-        x={BAR_SLOT_WIDTH / 2}
-        y={top - spacing.xs}
-        textAnchor="middle"
-        fontFamily={typography.caption.fontFamily}
-        fontSize={typography.caption.fontSize}
-        fill={colors.textSecondary}
-      >
+    <View style={styles.barColumn}>
+      <Text variant="caption" color="textSecondary">
         {formatNumber(kpa, 1)}
-      </SvgText>
-      <Rect
-        x={(BAR_SLOT_WIDTH - BAR_WIDTH) / 2}
-        y={top}
-        width={BAR_WIDTH}
-        height={height}
-        rx={BAR_RADIUS}
-        fill={colors[BAR_COLORS[phase]]}
-      />
-    </Svg>
+      </Text>
+      <View style={[styles.bar, { height, backgroundColor: colors[BAR_COLORS[phase]] }]} />
+    </View>
   );
 }
 
@@ -126,7 +105,9 @@ export function BackPressureChart({ cleanings }: { cleanings: FilterCleaning[] }
 
 const styles = StyleSheet.create({
   cleanings: { flexGrow: 1, justifyContent: 'space-around', gap: spacing.md },
-  cleaning: { alignItems: 'center' },
-  bars: { flexDirection: 'row' },
+  cleaning: { alignItems: 'center', justifyContent: 'flex-end' },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  barColumn: { alignItems: 'center' },
+  bar: { width: 30, borderRadius: 5 },
   swatch: { width: 10, height: 10, borderRadius: 2 },
 });

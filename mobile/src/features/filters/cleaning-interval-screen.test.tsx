@@ -15,14 +15,22 @@ async function saveInterval(textByLabel) {
   return api;
 }
 
-it('saves a grouped number, and clears an emptied field', async () => {
-  const api = await saveInterval({ Distance: '1,20,000', 'Engine hours': ' ' });
+it.each([
+  [
+    'saves a grouped number',
+    { Distance: '1,20,000' },
+    { interval_km: 120_000, interval_hours: 4500 },
+  ],
+  [
+    'clears an emptied field',
+    { 'Engine hours': ' ' },
+    { interval_km: 50_000, interval_hours: null },
+  ],
+])('%s', async (_, textByLabel, expectedBody) => {
+  const api = await saveInterval(textByLabel);
 
   await screen.findByText('Cleaning interval saved');
-  expect(api.listRequests('PATCH /cleaning-interval')[0].body).toEqual({
-    interval_km: 120_000,
-    interval_hours: null,
-  });
+  expect(api.listRequests('PATCH /cleaning-interval')[0].body).toEqual(expectedBody);
 });
 
 it('names the limits when the interval is zero', async () => {

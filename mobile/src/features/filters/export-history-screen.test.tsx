@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createInMemoryApi } from '@/dev/in-memory-api';
 import { pressButton } from '@/dev/testing/interactions';
@@ -13,12 +13,12 @@ async function openExport(rowCount) {
     estimated_csv_bytes: 100,
     estimated_xlsx_bytes: 100,
   }));
-  await renderApp({ api, credentials: api.addUser(), url: '/export-history' });
-  return api;
+  const app = await renderApp({ api, credentials: api.addUser(), url: '/export-history' });
+  return { ...app, api };
 }
 
 it('shows progress until the export is cancelled', async () => {
-  const api = await openExport(120_000);
+  const { api } = await openExport(120_000);
   let sendResponse;
   const response = new Promise((resolve) => (sendResponse = resolve));
   api.stubResponse(EXPORT_ROUTE, () => response);
@@ -33,7 +33,7 @@ it('shows progress until the export is cancelled', async () => {
 });
 
 it('offers no file without rows', async () => {
-  const api = await openExport(0);
+  const { api } = await openExport(0);
   api.stubResponse(EXPORT_ROUTE, () => new ArrayBuffer(1));
 
   pressButton('Export');
@@ -43,10 +43,19 @@ it('offers no file without rows', async () => {
 });
 
 it('suggests CSV when Excel cannot hold the rows', async () => {
-  const api = await openExport(2_000_000);
+  const { api } = await openExport(2_000_000);
   api.stubError(EXPORT_ROUTE, 422, 'unexpected_response');
 
   pressButton('Export');
 
   expect(await screen.findByText(/Export it as CSV/)).toBeOnTheScreen();
+});
+
+it('is disabled offline, with the reason', async () => {
+  const { services } = await openExport(1);
+
+  await act(async () => services.network.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
+  expect(screen.getByText('Connect to the internet to export.')).toBeOnTheScreen();
 });

@@ -4,7 +4,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PeriodTabs } from '@/components/period-tabs';
-import { Button, Card, ChoiceButtons, Notice, Screen, Text, useGoBack } from '@/components/ui';
+import {
+  Button,
+  Card,
+  ChoiceButtons,
+  Column,
+  Notice,
+  Screen,
+  Text,
+  useGoBack,
+} from '@/components/ui';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorCodeMessage, getErrorMessage } from '@/localization';
 
 import { ExportedFileButtons, ExportedFileCard, ExportProgressCard } from './export-status';
@@ -21,6 +31,7 @@ function getExportErrorMessage(error: Error): string {
 export function ExportHistoryScreen(): ReactElement {
   const { t } = useTranslation(['filters', 'common']);
   const goBack = useGoBack();
+  const isOnline = useIsOnline();
   const [options, setOptions] = useState<ExportOptions>({ format: 'xlsx', period: 'all' });
   const { startExport, resetExport, isRunning, progress, result, error } = useHistoryExport();
   const hasRows = result !== undefined && result.rowCount > 0;
@@ -39,26 +50,40 @@ export function ExportHistoryScreen(): ReactElement {
     }
     return (
       <>
-        {error && <Notice tone="danger" message={getExportErrorMessage(error)} />}
+        {error && isOnline && <Notice tone="danger" message={getExportErrorMessage(error)} />}
         {result && <Notice tone="warning" message={t('export.noRows')} />}
-        <Button label={t('export.action')} onPress={() => startExport(options)} />
+        <Button
+          label={t('export.action')}
+          isDisabled={!isOnline}
+          onPress={() => startExport(options)}
+        />
       </>
     );
   }
 
   return (
-    <Screen title={t('export.title')} onBack={goBack} footer={renderFooter()}>
+    <Screen
+      title={t('export.title')}
+      onBack={goBack}
+      footerHint={isOnline || hasRows || isRunning ? undefined : t('export.offline')}
+      footer={renderFooter()}
+    >
       <Card>
         <Text color="textSecondary">{t('export.message')}</Text>
-        <Text variant="label">{t('export.period')}</Text>
-        <PeriodTabs value={options.period} onChange={(period) => changeOptions({ period })} />
-        <Text variant="label">{t('export.format')}</Text>
-        <ChoiceButtons
-          label={t('export.format')}
-          options={FORMATS.map((value) => ({ value, label: t(`export.formats.${value}`) }))}
-          value={options.format}
-          onChange={(format) => changeOptions({ format })}
-        />
+        <Column gap="sm">
+          {' '}
+          <Text variant="label">{t('export.period')}</Text>
+          <PeriodTabs value={options.period} onChange={(period) => changeOptions({ period })} />
+        </Column>
+        <Column gap="sm">
+          <Text variant="label">{t('export.format')}</Text>
+          <ChoiceButtons
+            label={t('export.format')}
+            options={FORMATS.map((value) => ({ value, label: t(`export.formats.${value}`) }))}
+            value={options.format}
+            onChange={(format) => changeOptions({ format })}
+          />
+        </Column>
       </Card>
       {isRunning && <ExportProgressCard progress={progress} />}
       {hasRows && <ExportedFileCard {...result} />}

@@ -1,14 +1,14 @@
-import type { FilterSummary } from '@sootline/api-client';
+import { isCleaningOverdue, type FilterSummary, type NextCleaning } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip, Column, Divider, Icon, Row, Text, Touchable } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
-import { joinDetails } from '@/lib/format';
 import { componentStyles } from '@/theme';
 
-import { describeFilter, formatFullDate, formatReading, isOverdue } from './filter-text';
+import { describeFilter, formatFullDate, formatReading } from './filter-text';
 
 function FilterStatusChip({ filter }: { filter: FilterSummary }): ReactElement | null {
   const { t } = useTranslation(['filters', 'job']);
@@ -16,7 +16,31 @@ function FilterStatusChip({ filter }: { filter: FilterSummary }): ReactElement |
 
   if (!qc_pass) return <Chip tone="danger" label={t('job:verdict.failed')} />;
   if (!next_cleaning?.is_due_soon) return null;
-  return <Chip tone="warning" label={t(isOverdue(next_cleaning) ? 'due.overdue' : 'due.soon')} />;
+  return (
+    <Chip tone="warning" label={t(isCleaningOverdue(next_cleaning) ? 'due.overdue' : 'due.soon')} />
+  );
+}
+
+function NextCleaningRow({ nextCleaning }: { nextCleaning: NextCleaning }): ReactElement {
+  const { t } = useTranslation('filters');
+  const { due_reading, unit, due_date, is_due_soon } = nextCleaning;
+  const color = is_due_soon ? 'warning' : 'info';
+
+  return (
+    <Row>
+      <Icon name="calendarDue" size={20} color={color} />
+      <Row justify="space-between" wrap style={styles.nextCleaning}>
+        <Text variant="label" color={color}>
+          {t('due.short', { reading: formatReading(due_reading, unit) })}
+        </Text>
+        {due_date !== null && (
+          <Text variant="caption" color={color}>
+            {formatFullDate(due_date)}
+          </Text>
+        )}
+      </Row>
+    </Row>
+  );
 }
 
 export function FilterCard({ filter }: { filter: FilterSummary }): ReactElement {
@@ -33,8 +57,13 @@ export function FilterCard({ filter }: { filter: FilterSummary }): ReactElement 
           <FilterStatusChip filter={filter} />
         </Row>
         <Text variant="detail" color="textSecondary">
-          {joinDetails(describeFilter(filter), role !== 'oem' && filter.organisation_name)}
+          {describeFilter(filter)}
         </Text>
+        {role !== 'oem' && (
+          <Text variant="detail" color="textSecondary">
+            {filter.organisation_name}
+          </Text>
+        )}
       </Column>
       <Row justify="space-between" wrap>
         <Text variant="caption" color="textSecondary">
@@ -47,19 +76,13 @@ export function FilterCard({ filter }: { filter: FilterSummary }): ReactElement 
       {next_cleaning && (
         <>
           <Divider />
-          <Row>
-            <Icon name="calendarDue" size={20} color="info" />
-            <Text variant="label" color="info">
-              {joinDetails(
-                t('due.short', {
-                  reading: formatReading(next_cleaning.due_reading, next_cleaning.unit),
-                }),
-                next_cleaning.due_date && formatFullDate(next_cleaning.due_date),
-              )}
-            </Text>
-          </Row>
+          <NextCleaningRow nextCleaning={next_cleaning} />
         </>
       )}
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  nextCleaning: { flex: 1, rowGap: 0 },
+});

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMe, buildStaffMe, createInMemoryApi } from '@/dev/in-memory-api';
+import { buildJobDetail, buildMe, buildStaffMe, createInMemoryApi } from '@/dev/in-memory-api';
+import { pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 import {
   buildFilterCleaning,
@@ -13,6 +14,7 @@ async function openHistory(records, user = buildMe()) {
   api.stubResponse('GET /filters/:id', () => ({ serial: 'AB-1234', records }));
   await renderApp({ api, credentials: api.addUser(user), url: '/filters/AB-1234' });
   await screen.findAllByText('Cleanings');
+  return api;
 }
 
 it.each([
@@ -33,16 +35,50 @@ it('gives no estimate without a basis', async () => {
   expect(screen.getByText('No estimate yet')).toBeOnTheScreen();
 });
 
-it('charts the oldest cleaning first, and no after value for a filter that was not cleaned', async () => {
-  const notCleaned = buildFilterCleaning({
-    delivered_at: '2027-01-09T08:00:00Z',
-    is_not_cleaned: true,
-  });
-  await openHistory([buildFilterRecord({ cleanings: [notCleaned, buildFilterCleaning()] })]);
+describe('the chart', () => {
+  const listBarLabels = () =>
+    screen.getAllByRole('img', { name: /kPa/ }).map(({ props }) => props['aria-label']);
 
-  expect(
-    screen.getAllByRole('img', { name: /kPa/ }).map(({ props }) => props['aria-label']),
-  ).toEqual(['Jun 2026: 18.4 kPa before, 4.2 kPa after', 'Jan 2027: 18.4 kPa, not cleaned']);
+  it('starts with the oldest cleaning', async () => {
+    const latestCleaning = buildFilterCleaning({ delivered_at: '2027-01-09T08:00:00Z' });
+    await openHistory([buildFilterRecord({ cleanings: [latestCleaning, buildFilterCleaning()] })]);
+
+    expect(listBarLabels()).toEqual([
+      'Jun 2026: 18.4\u00a0kPa before, 4.2\u00a0kPa after',
+      'Jan 2027: 18.4\u00a0kPa before, 4.2\u00a0kPa after',
+    ]);
+  });
+
+  it('has no after value for a filter that was not cleaned', async () => {
+    const cleanings = [buildFilterCleaning({ is_not_cleaned: true })];
+    await openHistory([buildFilterRecord({ cleanings })]);
+
+    expect(listBarLabels()).toEqual(['Jun 2026: 18.4\u00a0kPa, not cleaned']);
+  });
+});
+
+describe('Send for cleaning', () => {
+  it("starts a new job with the last job's vehicle", async () => {
+    const job = buildJobDetail({ status: 'Closed' });
+    const cleanings = [buildFilterCleaning({ job_id: job.id })];
+    const api = await openHistory([buildFilterRecord({ cleanings })]);
+    api.jobs.push(job);
+
+    pressButton('Send for cleaning');
+
+    expect(await screen.findByLabelText('Registration')).toHaveDisplayValue(
+      job.vehicle_registration,
+    );
+  });
+
+  it.each([
+    ['for a failed filter', buildFilterRecord({ qc_pass: false }), buildMe()],
+    ['to staff', buildFilterRecord(), buildStaffMe()],
+  ])('is not offered %s', async (_, record, user) => {
+    await openHistory([record], user);
+
+    expect(screen.queryByRole('button', { name: 'Send for cleaning' })).toBeNull();
+  });
 });
 
 it('shows engine hours for a machine without an odometer', async () => {

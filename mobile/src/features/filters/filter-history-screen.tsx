@@ -1,10 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryPlaceholder, RefetchWarning } from '@/components/query-placeholder';
-import { EmptyState, Screen, Text, useGoBack } from '@/components/ui';
+import { Button, EmptyState, Screen, Text, useGoBack } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
 
 import { useFilterRecords } from './filter-queries';
@@ -15,10 +15,13 @@ export function FilterHistoryScreen(): ReactElement {
   const { t } = useTranslation('filters', { keyPrefix: 'history' });
   const { serial } = useLocalSearchParams<{ serial: string }>();
   const goBack = useGoBack();
-  const { role } = useCurrentUser();
+  const router = useRouter();
+  const { role, organisation } = useCurrentUser();
   const query = useFilterRecords(serial);
   const records = query.data;
   const onlyRecord = records?.length === 1 ? records[0] : undefined;
+  const lastJobId = onlyRecord?.cleanings[0]?.job_id;
+  const canSendAgain = organisation?.status === 'Approved' && onlyRecord?.qc_pass;
 
   return (
     <Screen
@@ -26,6 +29,15 @@ export function FilterHistoryScreen(): ReactElement {
       subtitle={onlyRecord && describeFilter(onlyRecord)}
       onBack={goBack}
       onRefresh={query.refetch}
+      footer={
+        canSendAgain && (
+          <Button
+            label={t('sendForCleaning')}
+            icon="repeat"
+            onPress={() => router.push({ pathname: '/jobs/new', params: { jobId: lastJobId } })}
+          />
+        )
+      }
     >
       <RefetchWarning query={query} />
       {!records && <QueryPlaceholder query={query} />}

@@ -1,7 +1,6 @@
 import {
   getCleaningInterval,
-  getFilterHistory,
-  hasErrorStatus,
+  listFilterRecords,
   listFilters,
   updateCleaningInterval,
 } from '@sootline/api-client';
@@ -10,30 +9,49 @@ import type {
   FilterListQuery,
   FilterRecord,
   FilterSummary,
+  PaginatedFilterSummaryList,
 } from '@sootline/api-client';
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
+import { useIsOnline } from '@/hooks/use-is-online';
+import { usePagedQuery } from '@/hooks/use-paged-query';
+import { matchesSearch } from '@/lib/search-key';
 import { useApiClient } from '@/stores/account-context';
-import { jobKeys } from '@/stores/job-keys';
+import { jobKeys } from '@/stores/query-cache/job-keys';
 
 // Histories derive from jobs, so whatever invalidates the job lists invalidates them too.
 const FILTERS_QUERY_KEY = [...jobKeys.lists, 'filters'];
+const ROWS_QUERY_KEY = [...FILTERS_QUERY_KEY, 'rows'];
 const INTERVAL_QUERY_KEY = ['cleaning-interval'];
 
 /** `data` holds the rows of every loaded page. */
 export function useFilterList(query: FilterListQuery): UseInfiniteQueryResult<FilterSummary[]> {
   const client = useApiClient();
-  return useInfiniteQuery({
-    queryKey: [...FILTERS_QUERY_KEY, 'rows', query],
-    queryFn: ({ pageParam }) => listFilters(client, { ...query, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next,
-    select: (data) => data.pages.flatMap((page) => page.results),
+  return usePagedQuery({
+    queryKey: [...ROWS_QUERY_KEY, query],
+    fetchPage: (cursor) => listFilters(client, { ...query, cursor }),
     // Rows stay while a search changes, but never show under another tab.
     placeholderData: (previousData) => (query.search ? previousData : undefined),
     meta: { isPersisted: !query.search },
   });
+}
+
+/** Return the cached filters that match `search`, or undefined unless the user searches offline. */
+export function useOfflineFilterMatches(search: string): FilterSummary[] | undefined {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  if (isOnline || search === '') return undefined;
+
+  const allFilters = queryClient.getQueryData<InfiniteData<PaginatedFilterSummaryList>>([
+    ...ROWS_QUERY_KEY,
+    { is_due_soon: false },
+  ]);
+  return (allFilters?.pages ?? [])
+    .flatMap((page) => page.results)
+    .filter(({ serial, vehicle_registration }) =>
+      [serial, vehicle_registration].some((text) => matchesSearch(text, search)),
+    );
 }
 
 /** `data` has a record for each organisation in the user's scope that had `serial` cleaned. */
@@ -41,14 +59,7 @@ export function useFilterRecords(serial: string): UseQueryResult<FilterRecord[]>
   const client = useApiClient();
   return useQuery({
     queryKey: [...FILTERS_QUERY_KEY, 'records', serial],
-    async queryFn() {
-      try {
-        return (await getFilterHistory(client, serial)).records;
-      } catch (error) {
-        if (hasErrorStatus(error, 404)) return [];
-        throw error;
-      }
-    },
+    queryFn: () => listFilterRecords(client, serial),
   });
 }
 

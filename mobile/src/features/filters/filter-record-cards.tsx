@@ -48,19 +48,19 @@ function CleaningRow({ cleaning }: { cleaning: FilterCleaning }): ReactElement {
   const { t } = useTranslation(['filters', 'job']);
   const router = useRouter();
   const { qc_pass, failure_reason, mass_removed_grams: grams, round_count } = cleaning;
+  const outcome = joinDetails(
+    !qc_pass && getVerdictLabel(cleaning),
+    failure_reason && t(`job:failureReason.${failure_reason}`),
+    grams !== null && grams > 0 && t('history.massRemoved', { grams: formatNumber(grams) }),
+    round_count > 1 && t('history.rounds', { count: round_count }),
+  );
 
   return (
     <ListRow
       icon={qc_pass ? 'checkCircle' : 'rejected'}
       iconColor={qc_pass ? 'primary' : 'danger'}
       title={joinDetails(formatFullDate(cleaning.delivered_at), formatCleaningReading(cleaning))}
-      subtitle={joinDetails(
-        !qc_pass && getVerdictLabel(cleaning),
-        failure_reason && t(`job:failureReason.${failure_reason}`),
-        cleaning.centre_name,
-        grams !== null && grams > 0 && t('history.massRemoved', { grams: formatNumber(grams) }),
-        round_count > 1 && t('history.rounds', { count: round_count }),
-      )}
+      subtitle={outcome ? `${cleaning.centre_name}\n${outcome}` : cleaning.centre_name}
       onPress={() => router.push(`/jobs/${cleaning.job_id}`)}
     />
   );
@@ -70,15 +70,16 @@ function VehicleRow({ vehicle }: { vehicle: FilterVehicle }): ReactElement {
   const { t } = useTranslation('filters');
   const from = formatFullDate(vehicle.first_delivered_at);
   const to = formatFullDate(vehicle.last_delivered_at);
+  const cleanings = joinDetails(
+    t('cleaningCount', { count: vehicle.cleaning_count }),
+    from === to ? from : t('history.dateRange', { from, to }),
+  );
 
   return (
     <ListRow
       icon="vehicle"
-      title={joinDetails(vehicle.vehicle_registration, `${vehicle.make} ${vehicle.model}`)}
-      subtitle={joinDetails(
-        t('cleaningCount', { count: vehicle.cleaning_count }),
-        from === to ? from : t('history.dateRange', { from, to }),
-      )}
+      title={vehicle.vehicle_registration}
+      subtitle={`${vehicle.make} ${vehicle.model}\n${cleanings}`}
     />
   );
 }

@@ -1,9 +1,4 @@
-import {
-  countOverdueDays,
-  type FilterSummary,
-  type NextCleaning,
-  type UsageUnit,
-} from '@sootline/api-client';
+import type { FilterSummary, UsageUnit } from '@sootline/api-client';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -24,8 +19,4 @@ export function describeFilter({ type, vehicle_registration }: FilterSummary): s
     i18n.t(`filterType.${type}`),
     i18n.t('filters:onVehicle', { vehicle: vehicle_registration }),
   );
-}
-
-export function isOverdue({ due_date }: NextCleaning): boolean {
-  return due_date !== null && countOverdueDays(due_date) > 0;
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMe, buildStaffMe, createInMemoryApi } from '@/dev/in-memory-api';
 import { pressButton } from '@/dev/testing/interactions';
@@ -19,8 +19,9 @@ async function openFilters(user = buildMe()) {
       next: null,
     };
   });
-  await renderApp({ api, credentials: api.addUser(user), url: '/filters' });
+  const app = await renderApp({ api, credentials: api.addUser(user), url: '/filters' });
   await screen.findByText('AB-1234');
+  return app;
 }
 
 it('lists only the due filters under Due soon', async () => {
@@ -40,6 +41,28 @@ it('finds a scanned serial that is not under the selected tab', async () => {
   fireEvent(await screen.findByTestId('barcode-camera'), 'scan', 'AB-1234');
 
   expect(await screen.findByText('AB-1234')).toBeOnTheScreen();
+});
+
+describe('an offline search', () => {
+  async function searchOffline(text: string) {
+    const { services } = await openFilters();
+    await act(async () => services.network.setOnline(false));
+    fireEvent.changeText(screen.getByRole('searchbox'), text);
+    await screen.findByText(/saved on this phone/);
+  }
+
+  it('finds a cached filter by its serial', async () => {
+    await searchOffline('cd56');
+
+    expect(screen.getByText('CD-5678')).toBeOnTheScreen();
+    expect(screen.queryByText('AB-1234')).toBeNull();
+  });
+
+  it('says that it covered cached filters only when nothing matches', async () => {
+    await searchOffline('ZZ 99');
+
+    expect(screen.getByText(/Connect to search all filters/)).toBeOnTheScreen();
+  });
 });
 
 it('offers staff neither the export nor the interval', async () => {

@@ -1,18 +1,15 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { ListControls } from '@/components/list-controls';
 import { PagedList } from '@/components/paged-list';
-import { ScanSearchField } from '@/components/scanning/scan-search-field';
-import { Column, EmptyState, IconButton, Row, Screen, SegmentedTabs } from '@/components/ui';
+import { EmptyState, IconButton, Row, Screen } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
-import { useDebouncedSearch } from '@/hooks/use-debounced-search';
-import { componentStyles, spacing } from '@/theme';
+import { useListSelection } from '@/hooks/use-list-selection';
 
 import { FilterCard } from './filter-card';
-import { useFilterList } from './filter-queries';
+import { useFilterList, useOfflineFilterMatches } from './filter-queries';
 
 const TABS = ['all', 'dueSoon'] as const;
 
@@ -39,22 +36,21 @@ function OrganisationActions(): ReactElement {
 export function FiltersScreen(): ReactElement {
   const { t } = useTranslation('filters');
   const { organisation, centre } = useCurrentUser();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('all');
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedSearch(searchText);
-  // A search covers every filter, whichever tab was selected.
+  const selection = useListSelection<(typeof TABS)[number]>('all');
+  const { tab, search } = selection;
   const query = useFilterList(search ? { search } : { is_due_soon: tab === 'dueSoon' });
+  const offlineMatches = useOfflineFilterMatches(search);
 
   function showAllFilters(): void {
-    setSearchText('');
-    setTab('all');
+    selection.setSearchText('');
+    selection.setTab('all');
   }
 
   const emptyState = search ? (
     <EmptyState
       icon="search"
       title={t('noMatch.title')}
-      message={t('noMatch.message', { search })}
+      message={t(offlineMatches ? 'offline.noMatch' : 'noMatch.message', { search })}
       action={{
         label: t('noMatch.action'),
         variant: 'secondary',
@@ -78,24 +74,15 @@ export function FiltersScreen(): ReactElement {
       isTab
       isScrollable={false}
     >
-      <Column style={styles.controls}>
-        <ScanSearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t('search')}
-        />
-        {!search && (
-          <SegmentedTabs
-            options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-            value={tab}
-            onChange={setTab}
-          />
-        )}
-      </Column>
+      <ListControls
+        selection={selection}
+        searchPlaceholder={t('search')}
+        tabs={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+      />
       <PagedList
-        // Another tab or search starts at its top.
-        key={`${tab}:${search}`}
+        key={selection.listKey}
         query={query}
+        offlineSearch={offlineMatches && { rows: offlineMatches, caption: t('offline.search') }}
         getKey={({ organisation_id, serial }) => `${organisation_id}/${serial}`}
         renderRow={(filter) => <FilterCard filter={filter} />}
         onRefresh={query.refetch}
@@ -109,7 +96,3 @@ export function FiltersScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { ...componentStyles.content, paddingTop: spacing.xs, paddingBottom: spacing.md },
-});

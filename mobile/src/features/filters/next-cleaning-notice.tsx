@@ -1,4 +1,4 @@
-import type { FilterSummary } from '@sootline/api-client';
+import { isCleaningOverdue, type FilterSummary } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
 
-import { formatFullDate, formatReading, isOverdue } from './filter-text';
+import { formatFullDate, formatReading } from './filter-text';
 
 /** The next cleaning and what the estimate rests on, or the reason why there is none. */
 export function NextCleaningNotice({ filter }: { filter: FilterSummary }): ReactElement {
@@ -34,7 +34,7 @@ export function NextCleaningNotice({ filter }: { filter: FilterSummary }): React
       : t('organisation', { interval: formatReading(interval, unit) });
   const dateText =
     due_date &&
-    t(isOverdue(next_cleaning) ? 'pastDate' : 'date', { date: formatFullDate(due_date) });
+    t(isCleaningOverdue(next_cleaning) ? 'pastDate' : 'date', { date: formatFullDate(due_date) });
 
   return (
     <Notice

@@ -1,6 +1,5 @@
 import {
-  getFilterHistory,
-  hasErrorStatus,
+  listFilterRecords,
   listSerialWarnings,
   parseSerial,
   parseWholeNumber,
@@ -87,14 +86,8 @@ export function SerialNotes({ form, index, jobId }: SerialNotesProps): ReactElem
   });
   const { data: record } = useQuery({
     queryKey: ['jobs', 'serial-records', serial],
-    queryFn: async () => {
-      try {
-        return (await getFilterHistory(client, serial)).records[0] ?? null;
-      } catch (error) {
-        if (hasErrorStatus(error, 404)) return null;
-        throw error;
-      }
-    },
+    queryFn: () => listFilterRecords(client, serial),
+    select: (records) => records.at(0),
     enabled: result.ok,
     meta: { isPersisted: false },
   });

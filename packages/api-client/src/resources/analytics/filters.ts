@@ -1,7 +1,9 @@
 import type { ApiClient } from '../../client';
+import { hasErrorStatus } from '../../errors';
 import type {
   CleaningInterval,
   FilterHistory,
+  FilterRecord,
   ListFiltersData,
   PaginatedFilterSummaryList,
   PatchedCleaningIntervalRequest,
@@ -20,6 +22,19 @@ export async function listFilters(
 export async function getFilterHistory(client: ApiClient, serial: string): Promise<FilterHistory> {
   const { data } = await client.get<FilterHistory>(`/filters/${encodeURIComponent(serial)}`);
   return data;
+}
+
+/** Return the records of `getFilterHistory`, or none when `serial` has no history (404). */
+export async function listFilterRecords(
+  client: ApiClient,
+  serial: string,
+): Promise<FilterRecord[]> {
+  try {
+    return (await getFilterHistory(client, serial)).records;
+  } catch (error) {
+    if (hasErrorStatus(error, 404)) return [];
+    throw error;
+  }
 }
 
 export async function getCleaningInterval(client: ApiClient): Promise<CleaningInterval> {
