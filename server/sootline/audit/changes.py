@@ -12,7 +12,7 @@ from sootline.core.roles import Role
 
 ROLE_LABELS: dict[str, str] = {
     Role.OEM: "Customer",
-    Role.ADMIN: "Admin",
+    Role.ADMIN: "Administrator",
     Role.CENTRE_MANAGER: "Centre manager",
     Role.TECHNICIAN: "Technician",
 }
@@ -29,13 +29,11 @@ class AuditChange(TypedDict):
 def describe_changes(entry: LogEntry) -> list[AuditChange]:
     changes: list[AuditChange] = []
     for field, label in FIELD_LABELS[entry.content_type.model_class()].items():
+        values = entry.changes.get(field)
         # "Owner: No" says nothing about a new user, least of all an employee.
-        if field not in entry.changes or (field, entry.changes[field]) == (
-            "is_owner",
-            [None, False],
-        ):
+        if values is None or (field == "is_owner" and values == [None, False]):
             continue
-        before, after = (format_value(field, value) for value in entry.changes[field])
+        before, after = (format_value(field, value) for value in values)
         is_password_change = field == PASSWORD_FIELD and entry.action == LogEntry.Action.UPDATE
         if before or after or is_password_change:
             changes.append({"field": field, "field_label": label, "before": before, "after": after})
@@ -52,5 +50,5 @@ def format_value(field: str, value: object) -> str | None:
     if field in DATETIME_FIELDS:
         # django-auditlog stores a datetime as UTC without an offset.
         instant = datetime.fromisoformat(str(value)).replace(tzinfo=UTC)
-        return date_format(timezone.localtime(instant), "j M Y, g:i a")
+        return date_format(timezone.localtime(instant), "j M Y, g:i a").replace(".", "")
     return str(value)

@@ -6,7 +6,12 @@ from rest_framework import serializers
 
 from sootline.accounts.models import User
 from sootline.audit.changes import AuditChange, describe_changes
-from sootline.audit.subjects import ACTIONS_BY_NUMBER, AuditAction, AuditSubjectType
+from sootline.audit.subjects import (
+    ACTIONS_BY_NUMBER,
+    AuditAction,
+    AuditSubjectType,
+    get_subject_name,
+)
 from sootline.core.serializers import SearchQuerySerializer
 
 
@@ -32,12 +37,15 @@ class AuditEntrySerializer(serializers.Serializer[LogEntry]):
     action = serializers.SerializerMethodField()
     subject_type = serializers.ChoiceField(AuditSubjectType.choices)
     subject_id = serializers.UUIDField(source="object_pk")
-    subject_name = serializers.CharField(source="object_repr")
+    subject_name = serializers.SerializerMethodField()
     changes = serializers.SerializerMethodField()
 
     @extend_schema_field(serializers.ChoiceField(AuditAction.choices))
     def get_action(self, entry: LogEntry) -> str:
         return ACTIONS_BY_NUMBER[entry.action]
+
+    def get_subject_name(self, entry: LogEntry) -> str:
+        return get_subject_name(entry)
 
     @extend_schema_field(AuditChangeSerializer(many=True))
     def get_changes(self, entry: LogEntry) -> list[AuditChange]:

@@ -2,6 +2,7 @@ from auditlog.models import LogEntry
 from django.db import models
 from django.db.models import Case, Value, When
 
+from sootline.accounts.models import User
 from sootline.core.roles import Role
 
 
@@ -31,3 +32,9 @@ SUBJECT_TYPE = Case(
     When(additional_data__has_key="role", then=Value(AuditSubjectType.EMPLOYEE)),
     default="content_type__model",
 )
+
+
+def get_subject_name(entry: LogEntry) -> str:
+    """A user's `object_repr` is "name (address)". The address is there for search only."""
+    name: str = entry.object_repr
+    return name.rsplit(" (", 1)[0] if entry.content_type.model_class() is User else name
