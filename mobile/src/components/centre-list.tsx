@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Chip, Column, Icon, Row, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { formatNumber, joinDetails } from '@/lib/format';
-import { colors, componentStyles, radii, spacing } from '@/theme';
+import { colors, componentStyles, radii } from '@/theme';
 
 type CentreListProps = {
   centres: Centre[];
@@ -32,6 +32,7 @@ type CentreOptionProps = { centre: Centre; isSelected: boolean; onPress: () => v
 
 function CentreOption({ centre, isSelected, onPress }: CentreOptionProps): ReactElement {
   const { t } = useTranslation(['common', 'job']);
+  const isLargeText = useIsLargeText();
   const { usual_turnaround_days: turnaroundDays, pass_rate_percent: passRate } = centre;
   const performance = joinDetails(
     turnaroundDays !== null && t('job:centre.turnaround', { count: turnaroundDays }),
@@ -43,44 +44,44 @@ function CentreOption({ centre, isSelected, onPress }: CentreOptionProps): React
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[componentStyles.card, styles.option, isSelected && componentStyles.selectedCard]}
+      style={[componentStyles.card, isSelected && componentStyles.selectedCard]}
     >
-      <View style={[styles.radio, isSelected && styles.selectedRadio]}>
-        {isSelected && <Icon name="check" size={16} color="onPrimary" />}
-      </View>
-      <Column gap="sm" style={styles.details}>
-        <Row justify="space-between" style={styles.titleRow}>
-          <Text variant="heading">{centre.name}</Text>
-          {centre.distance_km !== null && (
-            <Text variant="heading" style={styles.distance}>
-              {t('unit.kilometres', { value: formatNumber(centre.distance_km) })}
-            </Text>
-          )}
-        </Row>
-        <Text variant="detail" color="textSecondary" style={styles.city}>
-          {centre.city}
-        </Text>
-        <Row wrap>
-          <Chip
-            label={t(`capacity.${centre.capacity_status}`)}
-            tone={centre.capacity_status === 'busy' ? 'warning' : 'success'}
-          />
-          {performance !== '' && (
-            <Text variant="caption" color="textSecondary">
-              {performance}
-            </Text>
-          )}
-        </Row>
-      </Column>
+      <Row gap="md" style={styles.topAligned}>
+        <View style={[styles.radio, isSelected && styles.selectedRadio]}>
+          {isSelected && <Icon name="check" size={16} color="onPrimary" />}
+        </View>
+        <View style={styles.titles}>
+          <Row justify="space-between" wrap={isLargeText} style={styles.topAligned}>
+            <Text variant="heading">{centre.name}</Text>
+            {centre.distance_km !== null && (
+              <Text variant="heading" style={styles.distance}>
+                {t('unit.kilometres', { value: formatNumber(centre.distance_km) })}
+              </Text>
+            )}
+          </Row>
+          <Text variant="detail" color="textSecondary">
+            {centre.city}
+          </Text>
+        </View>
+      </Row>
+      <Row wrap>
+        <Chip
+          label={t(`capacity.${centre.capacity_status}`)}
+          tone={centre.capacity_status === 'busy' ? 'warning' : 'success'}
+        />
+        {performance !== '' && (
+          <Text variant="caption" color="textSecondary">
+            {performance}
+          </Text>
+        )}
+      </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row' },
-  details: { flex: 1 },
-  titleRow: { alignItems: 'flex-start' },
-  city: { marginTop: -spacing.sm },
+  topAligned: { alignItems: 'flex-start' },
+  titles: { flex: 1 },
   distance: { flexShrink: 0 },
   radio: {
     width: 22,

@@ -1,38 +1,91 @@
 import { countOverdueDays, type JobSummary } from '@sootline/api-client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Chip, Divider, Icon, RemoteImage, Row, Text, Touchable } from '@/components/ui';
+import {
+  Chip,
+  Column,
+  Divider,
+  Icon,
+  RemoteImage,
+  Row,
+  Text,
+  Touchable,
+  useFontScale,
+  useIsLargeText,
+} from '@/components/ui';
 import { joinDetails } from '@/lib/format';
 import { colors, componentStyles, radii, spacing } from '@/theme';
 
 import { JobStatusChip } from './job-status-chip';
 import { StageProgress } from './stage-progress';
 
+/** The window width from which a registration and a status fit one line beside the thumbnail. */
+const MIN_WIDE_LAYOUT_WIDTH = 375;
+
 /** The parts of a card that depend on who reads it. */
-export type JobCardText = {
+export interface JobCardText {
   description: string;
   time: string;
   /** Set when `time` is something else. */
   timeInStage?: string;
   /** Set when the job waits for the reader. */
   nextAction?: string;
-};
+}
 
-type JobCardProps = JobCardText & { job: JobSummary; onPress: () => void };
+function JobCardHeader(props: { job: JobSummary; description: string }): ReactElement {
+  const { job, description } = props;
+  const { t } = useTranslation();
+  const isWide = useWindowDimensions().width / useFontScale() >= MIN_WIDE_LAYOUT_WIDTH;
+  const isLargeText = useIsLargeText();
+  const thumbnail = (
+    <RemoteImage imageId={job.cover_image_id} url={job.thumbnail_url} style={styles.thumbnail} />
+  );
+  const registration = <Text variant="heading">{job.vehicle_registration}</Text>;
+  const status = <JobStatusChip status={job.status} />;
+  const details = (
+    <Text variant="detail" color="textSecondary">
+      {joinDetails(description, t('filterCount', { count: job.filter_count }))}
+    </Text>
+  );
 
-export function JobCard({
-  job,
-  description,
-  time,
-  timeInStage,
-  nextAction,
-  onPress,
-}: JobCardProps): ReactElement {
-  const { t } = useTranslation(['common', 'job-list']);
-  // No-break spaces keep the number with its noun when the line wraps.
-  const filterCount = t('filterCount', { count: job.filter_count }).replaceAll(' ', '\u00A0');
+  if (isWide) {
+    return (
+      <Row gap="md" style={styles.header}>
+        {thumbnail}
+        <Column style={styles.titles}>
+          <Row gap="xs" justify="space-between" wrap>
+            {registration}
+            {status}
+          </Row>
+          {details}
+        </Column>
+      </Row>
+    );
+  }
+  return (
+    <Column gap="sm">
+      <Row gap="md" style={styles.header}>
+        {!isLargeText && thumbnail}
+        <Column style={[styles.titles, styles.stackedTitles]}>
+          {registration}
+          {status}
+        </Column>
+      </Row>
+      {details}
+    </Column>
+  );
+}
+
+interface JobCardProps extends JobCardText {
+  job: JobSummary;
+  onPress: () => void;
+}
+
+export function JobCard(props: JobCardProps): ReactElement {
+  const { job, description, time, timeInStage, nextAction, onPress } = props;
+  const { t } = useTranslation('job-list');
 
   return (
     <Touchable
@@ -43,28 +96,11 @@ export function JobCard({
         <Row>
           <Icon name="offRoad" size={20} color="danger" />
           <Text variant="label" color="danger">
-            {t('job-list:card.offRoad')}
+            {t('card.offRoad')}
           </Text>
         </Row>
       )}
-      <Row gap="md" style={styles.summary}>
-        {job.cover_image_id !== null && job.thumbnail_url !== null && (
-          <RemoteImage
-            imageId={job.cover_image_id}
-            url={job.thumbnail_url}
-            style={styles.thumbnail}
-          />
-        )}
-        <View style={styles.titles}>
-          <Row gap="xs" justify="space-between" wrap>
-            <Text variant="heading">{job.vehicle_registration}</Text>
-            <JobStatusChip status={job.status} />
-          </Row>
-          <Text variant="detail" color="textSecondary">
-            {joinDetails(description, filterCount)}
-          </Text>
-        </View>
-      </Row>
+      <JobCardHeader job={job} description={description} />
       <StageProgress status={job.status} />
       <Row justify="space-between" wrap>
         <Text variant="caption" color="textSecondary">
@@ -79,7 +115,7 @@ export function JobCard({
           {job.is_overdue && job.promised_date && (
             <Chip
               tone="danger"
-              label={t('job-list:card.overdue', { count: countOverdueDays(job.promised_date) })}
+              label={t('card.overdue', { count: countOverdueDays(job.promised_date) })}
             />
           )}
           {timeInStage !== undefined && <Chip label={timeInStage} />}
@@ -102,7 +138,8 @@ export function JobCard({
 
 const styles = StyleSheet.create({
   offRoadCard: { borderColor: colors.danger },
-  summary: { alignItems: 'flex-start' },
+  header: { alignItems: 'flex-start' },
   thumbnail: { width: 50, height: 50, borderRadius: radii.md },
   titles: { flex: 1, gap: spacing.xs / 2 },
+  stackedTitles: { alignItems: 'flex-start' },
 });

@@ -67,7 +67,8 @@ export function QueuedJobCard({ item, canEdit }: QueuedJobCardProps): ReactEleme
         />
       ) : (
         <Text variant="caption" color="textSecondary" aria-live="polite">
-          {t('queue.photoCount', { sentCount, count: item.photos.length })} {getStateText()}
+          {sentCount > 0 && `${t('queue.photoCount', { sentCount, count: item.photos.length })} `}
+          {getStateText()}
         </Text>
       )}
       <Row gap="xxl" wrap style={styles.actions}>

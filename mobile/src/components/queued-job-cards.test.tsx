@@ -3,18 +3,15 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createInMemoryApi } from '@/dev/in-memory-api';
 import { createFakeServices } from '@/dev/testing/fake-services';
+import { enterText, findAndPressButton } from '@/dev/testing/interactions';
 import {
   createNetworkFaults,
   isSubmission,
   isUpload,
   matchUploadOfPhoto,
 } from '@/dev/testing/network-faults';
-import {
-  enterText,
-  findAndPressButton,
-  submitNewJob,
-  takePhotos,
-} from '@/dev/testing/new-job-actions';
+import { submitNewJob } from '@/dev/testing/new-job-actions';
+import { takePhotos } from '@/dev/testing/photo-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function openJobs() {
@@ -110,7 +107,7 @@ describe('a refused job', () => {
     const app = await openJobs();
     const removeStub = app.api.stubError(route, 400, code, attr);
     await submitNewJob();
-    await screen.findByText('This job was not accepted');
+    await screen.findByText('This job could not be sent');
     removeStub();
     await findAndPressButton('Edit job MH 12 RT 2204');
     await screen.findByRole('button', { name: 'Submit' });

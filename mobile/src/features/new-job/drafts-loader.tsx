@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Screen, SkeletonCards, useGoBack } from '@/components/ui';
+import { Screen, SkeletonTextCards, useGoBack } from '@/components/ui';
 import { useEditableDraftIds } from '@/stores/submission-queue-context';
 
 interface DraftsLoaderProps {
@@ -17,7 +17,7 @@ export function DraftsLoader({ title, children }: DraftsLoaderProps): ReactNode 
   if (editableDraftIds) return children(editableDraftIds);
   return (
     <Screen title={title} onBack={goBack}>
-      <SkeletonCards />
+      <SkeletonTextCards />
     </Screen>
   );
 }

@@ -2,12 +2,8 @@ import type { JobDetail } from '@sootline/api-client';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobDetail, buildStageEvent, createInMemoryApi } from '@/dev/in-memory-api';
-import {
-  endAppInCamera,
-  enterText,
-  findAndPressButton,
-  takePhotos,
-} from '@/dev/testing/new-job-actions';
+import { enterText, findAndPressButton } from '@/dev/testing/interactions';
+import { endAppInCamera, takePhotos } from '@/dev/testing/photo-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 const NOTES_LABEL = 'Notes (optional)';

@@ -9,7 +9,7 @@ import { Button, ConfirmDialog, Screen, useGoBack } from '@/components/ui';
 import type { ScreenScrollView } from '@/components/ui';
 import { formatNumber } from '@/lib/format';
 import { useServices } from '@/services/services-context';
-import type { JobFormValues } from '@/stores/job-form-values';
+import type { JobFormValues } from '@/stores/drafts/job-form-values';
 import { useIsImportingPhotos } from '@/stores/submission-queue-context';
 
 import { useCurrentVehicle } from './current-vehicle-context';
@@ -50,7 +50,9 @@ export function JobFormScreen(props: JobFormScreenProps): ReactElement {
   const isImportingPhotos = useIsImportingPhotos();
   const { haptics } = useServices();
   const vehicle = useCurrentVehicle();
-  const [unconfirmed, setUnconfirmed] = useState<LowReading & { payload: JobPayload }>();
+  const [unconfirmedReading, setUnconfirmedReading] = useState<
+    LowReading & { payload: JobPayload }
+  >();
   // With `compute`, a keystroke renders this component only when the result changes.
   const duplicateOfIndexes = useWatch({
     control: form.control,
@@ -66,17 +68,17 @@ export function JobFormScreen(props: JobFormScreenProps): ReactElement {
 
   function submitUnlessReadingIsLow(payload: JobPayload): void {
     const lowReading = vehicle && findLowReading(payload, form.getValues('hasNoOdometer'), vehicle);
-    if (lowReading) setUnconfirmed({ ...lowReading, payload });
+    if (lowReading) setUnconfirmedReading({ ...lowReading, payload });
     else onSubmit(payload);
   }
 
   function confirmReading(payload: JobPayload): void {
-    setUnconfirmed(undefined);
+    setUnconfirmedReading(undefined);
     onSubmit(payload);
   }
 
   function correctReading({ field }: LowReading): void {
-    setUnconfirmed(undefined);
+    setUnconfirmedReading(undefined);
     form.setError(field, { message: t('lowReading.fieldError') }, { shouldFocus: true });
     scrollRef.current?.scrollTo({ y: 0 });
   }
@@ -115,18 +117,18 @@ export function JobFormScreen(props: JobFormScreenProps): ReactElement {
         failedPhotoIds={props.failedPhotoIds}
       />
       <NotesSection form={form} />
-      {unconfirmed && (
+      {unconfirmedReading && (
         <ConfirmDialog
           isOpen
           title={t('lowReading.title')}
-          message={t(`lowReading.${unconfirmed.field}`, {
-            value: formatNumber(unconfirmed.value),
-            lastValue: formatNumber(unconfirmed.lastValue),
+          message={t(`lowReading.${unconfirmedReading.field}`, {
+            value: formatNumber(unconfirmedReading.value),
+            lastValue: formatNumber(unconfirmedReading.lastValue),
           })}
           confirmLabel={t('lowReading.confirm')}
           cancelLabel={t('lowReading.correct')}
-          onConfirm={() => confirmReading(unconfirmed.payload)}
-          onCancel={() => correctReading(unconfirmed)}
+          onConfirm={() => confirmReading(unconfirmedReading.payload)}
+          onCancel={() => correctReading(unconfirmedReading)}
         />
       )}
     </Screen>

@@ -2,14 +2,9 @@ import type { PaginatedVehicleList, Vehicle } from '@sootline/api-client';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobDetail, buildJobFilter, createInMemoryApi } from '@/dev/in-memory-api';
-import {
-  enterText,
-  fillJob,
-  fillSerials,
-  fillVehicle,
-  findAndPressButton,
-  takePhotos,
-} from '@/dev/testing/new-job-actions';
+import { enterText, findAndPressButton } from '@/dev/testing/interactions';
+import { fillJob, fillSerials, fillVehicle } from '@/dev/testing/new-job-actions';
+import { takePhotos } from '@/dev/testing/photo-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 const closedJob = buildJobDetail({
@@ -49,12 +44,19 @@ describe('a suggestion', () => {
     expect(screen.queryByLabelText('Odometer')).toBeNull();
   });
 
+  it('is hidden when the typed registration differs', async () => {
+    await openNewJob();
+    await screen.findByText('MH 12 QW 4821');
+
+    await enterText('Registration', 'KA');
+
+    expect(screen.queryByText('MH 12 QW 4821')).toBeNull();
+  });
+
   it('matches the typed registration offline', async () => {
     const { services } = await openNewJob();
     await screen.findByText('MH 12 QW 4821');
     await act(async () => services.network.setOnline(false));
-    await enterText('Registration', 'KA');
-    expect(screen.queryByText('MH 12 QW 4821')).toBeNull();
 
     await enterText('Registration', 'mh12-qw');
 

@@ -1,14 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createInMemoryApi } from '@/dev/in-memory-api';
-import {
-  enterText,
-  fillJob,
-  fillSerials,
-  fillVehicle,
-  findAndPressButton,
-  takePhotos,
-} from '@/dev/testing/new-job-actions';
+import { enterText, findAndPressButton } from '@/dev/testing/interactions';
+import { fillJob, fillSerials, fillVehicle } from '@/dev/testing/new-job-actions';
+import { takePhotos } from '@/dev/testing/photo-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function openNewJob() {

@@ -2,14 +2,9 @@ import { MAX_PHOTO_BYTES } from '@sootline/api-client';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobDetail, createInMemoryApi } from '@/dev/in-memory-api';
-import {
-  endAppInCamera,
-  enterText,
-  fillVehicle,
-  findAndPressButton,
-  selectPhotoSource,
-  takePhotos,
-} from '@/dev/testing/new-job-actions';
+import { enterText, findAndPressButton } from '@/dev/testing/interactions';
+import { fillVehicle } from '@/dev/testing/new-job-actions';
+import { endAppInCamera, selectPhotoSource, takePhotos } from '@/dev/testing/photo-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 function openNewJob() {

@@ -28,7 +28,11 @@ export function ScanSerialButton({ form, index }: { form: JobForm; index: number
         label={t('filters.scan', { number: index + 1 })}
         onPress={() => setIsScanning(true)}
       />
-      {isScanning && <PhotoScanSheet onSelect={fillSerial} onClose={() => setIsScanning(false)} />}
+      <PhotoScanSheet
+        isOpen={isScanning}
+        onSelect={fillSerial}
+        onClose={() => setIsScanning(false)}
+      />
     </>
   );
 }

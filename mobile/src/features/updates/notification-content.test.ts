@@ -17,7 +17,9 @@ it('shows a promised date as that calendar day', () => {
     { promised_date: '2020-01-14' },
   );
 
-  expect(getNotificationContent(notification).message).toBe('Now expected back by 14 Jan 2020.');
+  expect(getNotificationContent(notification).message).toBe(
+    'Now expected back by 14\u00a0Jan\u00a02020.',
+  );
 });
 
 it('says that a comment without text is a photo', () => {

@@ -6,19 +6,19 @@ import { formatDate } from '@/lib/format';
 import { i18n } from '@/localization';
 import type { Tone } from '@/theme';
 
-interface NotificationLook {
+interface NotificationStyle {
   icon: IconName;
   tone: Tone;
 }
 
-interface NotificationContent extends NotificationLook {
+interface NotificationContent extends NotificationStyle {
   title: string;
   message: string;
   /** What a person wrote: a reason or a comment. Empty when there is none. */
   quote: string;
 }
 
-const LOOKS: Record<NotificationKind, NotificationLook> = {
+const STYLES_BY_KIND: Record<NotificationKind, NotificationStyle> = {
   job_approved: { icon: 'checkCircle', tone: 'warning' },
   job_rejected: { icon: 'rejected', tone: 'danger' },
   job_resubmitted: { icon: 'send', tone: 'info' },
@@ -51,8 +51,8 @@ export function getNotificationContent({ kind, parameters }: Notification): Noti
   const title = parameters.vehicle_registration || parameters.organisation_name;
   const quote = parameters.comment_text || parameters.reason;
 
-  // An installed app outlives the server's list of kinds.
-  if (!(kind in LOOKS)) {
+  // A newer server can send a kind that this build does not know.
+  if (!(kind in STYLES_BY_KIND)) {
     return { icon: 'info', tone: 'neutral', title, message: i18n.t('updates:unknownKind'), quote };
   }
   const isPhotoComment = kind === 'job_commented' && quote === '';
@@ -61,5 +61,5 @@ export function getNotificationContent({ kind, parameters }: Notification): Noti
     promised_date:
       parameters.promised_date && formatDate(parseISO(parameters.promised_date).toISOString()),
   });
-  return { ...LOOKS[kind], title, message, quote };
+  return { ...STYLES_BY_KIND[kind], title, message, quote };
 }

@@ -37,12 +37,17 @@ it('shows the reason under a rejection', async () => {
   );
 });
 
-it("shows the unread count on the tab and on the app's icon", async () => {
+it('shows the unread count on the tab', async () => {
+  await openUpdates(createApiWithNotifications([buildNotification(), buildNotification()]));
+
+  expect(await screen.findByRole('tab', { name: 'Updates, 2 unread' })).toBeVisible();
+});
+
+it("shows the unread count on the app's icon", async () => {
   const api = createApiWithNotifications([buildNotification(), buildNotification()]);
   const { services } = await openUpdates(api);
 
-  expect(await screen.findByRole('tab', { name: 'Updates, 2 unread' })).toBeVisible();
-  expect(services.push.badgeCount).toBe(2);
+  await waitFor(() => expect(services.push.badgeCount).toBe(2));
 });
 
 it("shows 99+ at the server's limit", async () => {
@@ -62,6 +67,17 @@ it('clears the unread marks on Mark all as read', async () => {
   await screen.findByText('All marked as read');
   expect(await screen.findByText('Nothing unread')).toBeVisible();
   expect(screen.queryByLabelText('Unread')).toBeNull();
+});
+
+it('does not offer Mark all as read for updates that did not load', async () => {
+  const api = createApiWithNotifications([buildNotification()]);
+  api.stubError('GET /notifications', 500, 'error');
+
+  await openUpdates(api);
+
+  await screen.findByText('1 unread');
+  await screen.findByText('Updates did not load');
+  expect(screen.queryByRole('button', { name: 'Mark all as read' })).toBeNull();
 });
 
 it('loads on Retry after a failure', async () => {

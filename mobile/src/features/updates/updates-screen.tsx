@@ -15,7 +15,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsPushDenied } from '@/hooks/use-push-permission';
 import { formatBadgeCount } from '@/lib/format';
 import { getErrorMessage } from '@/localization';
-import { notificationKeys } from '@/stores/notification-keys';
+import { notificationKeys } from '@/stores/query-cache/notification-keys';
 import { spacing } from '@/theme';
 
 import { NotificationCard } from './notification-card';
@@ -39,7 +39,7 @@ export function UpdatesScreen(): ReactElement {
     <Screen
       title={t('title')}
       subtitle={getSubtitle()}
-      headerAccessory={Boolean(unreadCount) && <MarkAllReadButton />}
+      headerAccessory={Boolean(unreadCount) && query.data && <MarkAllReadButton />}
       hasLargeTitle
       isTab
       isScrollable={false}

@@ -128,8 +128,6 @@ export const newJob = {
     add: 'Add',
     addPhoto: 'Add a photo',
     adding: 'Adding a photo',
-    camera: 'Take photo',
-    gallery: 'Choose from gallery',
     notSent: 'Not sent',
     errors: {
       camera_denied:
@@ -161,7 +159,7 @@ export const newJob = {
     retry: 'Retry now',
     retryJob: 'Retry job {{registration}}',
     editJob: 'Edit job {{registration}}',
-    refusedTitle: 'This job was not accepted',
+    refusedTitle: 'This job could not be sent',
     alreadyArrived: 'This job has already arrived, so it is in your list.',
     cannotConfirm: 'This job may already have arrived. Connect to check before you edit it.',
   },

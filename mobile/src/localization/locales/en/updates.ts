@@ -5,7 +5,7 @@ const kinds = {
   job_rejected: 'Not approved. Correct it and submit it again.',
   job_resubmitted: 'Sent for approval again.',
   job_centre_selected: '{{organisation_name}} sent this job to {{centre_name}}.',
-  job_transferred: 'Transferred to {{centre_name}}.',
+  job_transferred: 'Transferred from {{former_centre_name}} to {{centre_name}}.',
   job_returned: 'The centre cannot take this job. Choose another centre.',
   job_accepted: 'Accepted by {{centre_name}}.',
   job_logistics: 'On the way to {{centre_name}}.',
@@ -62,7 +62,7 @@ export const updates = {
       oem: 'Approvals, deliveries, comments and reminders',
       staff: 'New jobs, issues, comments and reminders',
     },
-    progress: { label: 'Job progress', description: 'Every other change of stage or date' },
+    progress: { label: 'Job progress', description: 'All other changes of stage or date' },
     account: { label: 'My company', description: 'Decisions on your company’s registration' },
   },
 } as const;

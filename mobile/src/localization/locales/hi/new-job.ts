@@ -128,8 +128,6 @@ export const newJob = {
     add: 'जोड़ें',
     addPhoto: 'फ़ोटो जोड़ें',
     adding: 'फ़ोटो जुड़ रही है',
-    camera: 'फ़ोटो लें',
-    gallery: 'गैलरी से चुनें',
     notSent: 'नहीं गई',
     errors: {
       camera_denied: 'Sootline को कैमरे की इजाज़त नहीं है। सेटिंग में इजाज़त दें, या गैलरी से फ़ोटो चुनें।',
