@@ -21,16 +21,19 @@ from sootline.jobs.selectors.criteria import build_date_range_condition, filter_
 
 MAX_VEHICLE_MODELS = 20
 
+SUMMED_FIELDS = (
+    "turnaround_days",
+    "dispute_count",
+    "filter_count",
+    "passed_count",
+    "first_round_passed_count",
+    "cleaned_count",
+    "reduction_percent_sum",
+)
 # Sums, unlike means, can be added up across groups.
 SUMS = {
-    "jobs": Count("*"),
-    "turnaround": Sum("turnaround_days"),
-    "disputes": Sum("dispute_count"),
-    "filters": Sum("filter_count"),
-    "passed": Sum("passed_count"),
-    "first_round_passed": Sum("first_round_passed_count"),
-    "cleaned": Sum("cleaned_count"),
-    "reduction": Sum("reduction_percent_sum"),
+    "job_count": Count("*"),
+    **{f"{field}_sum": Sum(field, default=0) for field in SUMMED_FIELDS},
 }
 STAGE_SUMS = {
     **{f"{field}_sum": Sum(field, default=0) for field in STAGE_FIELDS.values()},
@@ -59,7 +62,7 @@ def get_analytics(
         "current_month_job_count": next(
             (month["job_count"] for month in months if month["is_current"]), None
         ),
-        "totals": describe_figures([sums] if sums["jobs"] else []),
+        "totals": describe_figures([sums]),
         "jobs_per_month": months,
         "stages": describe_stages(sums),
         "failure_reasons": describe_failure_reasons(figures),
@@ -85,27 +88,27 @@ def filter_figures(
     return figures.filter(centre_id=centre_id) if centre_id else figures
 
 
-def add_up(rows: list[Row], column: str) -> Any:
-    return sum(row[column] for row in rows)
-
-
 def compute_mean(total: float, count: int, digits: int) -> float | None:
     return round(total / count, digits) if count else None
 
 
 def describe_figures(rows: list[Row]) -> Row:
-    sums = {column: add_up(rows, column) for column in SUMS}
+    """Combine `rows`, each of which holds the SUMS of one group of jobs."""
+    sums = {field: sum(row[f"{field}_sum"] for row in rows) for field in SUMMED_FIELDS}
+    job_count, filter_count = sum(row["job_count"] for row in rows), sums["filter_count"]
     return {
-        "delivered_job_count": sums["jobs"],
-        "turnaround_days": compute_mean(sums["turnaround"], sums["jobs"], 3),
-        "dispute_count": sums["disputes"],
-        "filter_count": sums["filters"],
-        "passed_count": sums["passed"],
-        "pass_rate_percent": compute_mean(100 * sums["passed"], sums["filters"], 1),
+        "delivered_job_count": job_count,
+        "turnaround_days": compute_mean(sums["turnaround_days"], job_count, 3),
+        "dispute_count": sums["dispute_count"],
+        "filter_count": filter_count,
+        "passed_count": sums["passed_count"],
+        "pass_rate_percent": compute_mean(100 * sums["passed_count"], filter_count, 1),
         "first_round_pass_rate_percent": compute_mean(
-            100 * sums["first_round_passed"], sums["filters"], 1
+            100 * sums["first_round_passed_count"], filter_count, 1
         ),
-        "back_pressure_reduction_percent": compute_mean(sums["reduction"], sums["cleaned"], 1),
+        "back_pressure_reduction_percent": compute_mean(
+            sums["reduction_percent_sum"], sums["cleaned_count"], 1
+        ),
     }
 
 
@@ -156,7 +159,7 @@ def describe_failure_reasons(figures: QuerySet[JobFigures]) -> list[Row]:
 def describe_vehicle_models(figures: QuerySet[JobFigures]) -> list[Row]:
     """Count "Tata Signa 4825" and "TATA signa-4825" as one, under the commonest spelling."""
     spellings: Any = figures.values("make", "model").annotate(**SUMS)
-    rows = spellings.order_by("-jobs", "make", "model")
+    rows = spellings.order_by("-job_count", "make", "model")
     groups = group_items(rows, lambda row: build_search_key(row["make"], row["model"]))
     descriptions = [
         {"make": group[0]["make"], "model": group[0]["model"], **describe_figures(group)}

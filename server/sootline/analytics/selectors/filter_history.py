@@ -1,13 +1,10 @@
-from collections.abc import Mapping
 from typing import Any
-from uuid import UUID
 
 from django.db.models import Q
 
 from sootline.accounts.models import User
 from sootline.analytics.estimates import get_due_soon_cutoff
 from sootline.analytics.grouping import group_items
-from sootline.analytics.models import CleaningInterval
 from sootline.analytics.selectors.cleanings import Cleaning, iterate_cleanings
 from sootline.analytics.selectors.filter_list import (
     describe_summary,
@@ -16,14 +13,7 @@ from sootline.analytics.selectors.filter_list import (
 )
 from sootline.analytics.selectors.rounds import get_result_condition
 from sootline.core.errors import NotFoundError
-from sootline.jobs.models import Job
-from sootline.jobs.selectors.scope import is_job_visible
-
-
-def get_cleaning_interval(*, organisation_id: UUID | None) -> Mapping[str, object]:
-    intervals = CleaningInterval.objects.filter(pk=organisation_id)
-    row = intervals.values("interval_km", "interval_hours").first()
-    return row or {"interval_km": None, "interval_hours": None}
+from sootline.jobs.selectors.scope import is_in_scope
 
 
 def get_filter_history(*, serial: str, actor: User) -> dict[str, Any]:
@@ -34,9 +24,8 @@ def get_filter_history(*, serial: str, actor: User) -> dict[str, Any]:
         for cleaning in iterate_cleanings(
             Q(filter__serial=serial), result_condition=result_condition
         )
-        if is_job_visible(
-            job=Job(organisation_id=cleaning.organisation_id, centre_id=cleaning.centre_id),
-            actor=actor,
+        if is_in_scope(
+            organisation_id=cleaning.organisation_id, centre_id=cleaning.centre_id, actor=actor
         )
     ]
     rows = select_summary_rows(get_visible_summaries(actor=actor).filter(serial=serial))

@@ -5,13 +5,11 @@ from uuid import UUID
 from django.db import transaction
 
 from sootline.analytics.models import StaleJob
-from sootline.analytics.services.filter_summaries import (
-    store_summary_batches,
-)
+from sootline.analytics.services.centre_performance import store_centre_performance
+from sootline.analytics.services.filter_summaries import store_summary_batches
 from sootline.analytics.services.job_figures import store_job_figures
 from sootline.centres.models import Centre
 from sootline.jobs.models import Filter, Job
-from sootline.jobs.services.performance import refresh_performance
 
 
 def store_stale_figures() -> None:
@@ -36,7 +34,7 @@ def store_derived_figures(job: Job) -> None:
         job__organisation_id=job.organisation_id, job__vehicle_key=job.vehicle_key
     )
     store_summary_batches(organisation_id=job.organisation_id, rows=filters)
-    refresh_performance(centre_id=job.centre_id)
+    store_centre_performance(centre_id=job.centre_id)
 
 
 def rebuild_job_figures() -> None:
@@ -46,7 +44,7 @@ def rebuild_job_figures() -> None:
         with transaction.atomic():
             store_job_figures(job=lock_job(job_id))
     for centre_id in Centre.objects.values_list("id", flat=True):
-        refresh_performance(centre_id=centre_id)
+        store_centre_performance(centre_id=centre_id)
 
 
 def rebuild_filter_summaries(organisation_id: UUID) -> None:

@@ -117,10 +117,13 @@ def test_oem_gets_no_values_of_an_unreleased_round(submit_job, oem_client, admin
     assert read_csv(admin_client)[0]["Back-pressure before (kPa)"] == "20.000"
 
 
+def test_csv_starts_with_a_byte_order_mark(admin_client):
+    assert download_history(admin_client, "csv").startswith(BOM_UTF8)
+
+
 def test_hindi_survives_in_both_formats(submit_job, admin_client):
     submit_job("2026-06-01", oem_user=OemUserFactory(organisation__name=HINDI_NAME))
 
-    assert download_history(admin_client, "csv").startswith(BOM_UTF8)
     assert read_csv(admin_client)[0]["Company"] == HINDI_NAME
     assert read_xlsx(admin_client)[0]["Company"].value == HINDI_NAME
 

@@ -1,76 +1,14 @@
-"""Expected values are worked out from this table, and never by the code under test.
-
-job          submitted    delivered  centre  model   turnaround  filters (kPa, reduction)
-plain        5 Oct        10 Oct     first   Tata    4 days      20>5 75%; 10>4 60%
-transferred  28 Nov       4 Dec      first   Tata    4 days      16>4 75%
-reworked     10 Dec       16 Dec     second  Eicher  5.5 days    20>12, 12>2 90%; 10>7, 7>5 50%
-disputed     15 Dec       20 Dec     second  Tata    4 days      20>8 passed, 10>9 failed 55%
-not cleaned  1 Jan 00:30  6 Jan      first   Eicher  4 days      cracked; 10>2 80%
-open         15 Jan
-"""
-
 import pytest
 from django.core.management import call_command
 
-from sootline.analytics.models import JobFigures
 from sootline.analytics.serializers.figures import AnalyticsSerializer
-from sootline.analytics.tests.scenarios import NOT_CLEANED, build_values
+from sootline.analytics.tests.api import get_analytics, list_centre_figures, select_fields
+from sootline.analytics.tests.scenarios import build_values
 from sootline.core.tests.assertions import assert_error
-from sootline.jobs.models import CentrePerformance, JobAction
-from sootline.jobs.selectors.performance import MIN_JOB_COUNT
-from sootline.jobs.tests.test_response_schema import assert_matches_serializer
-
-SERIALS = ["AB-1001", "AB-1002"]
-TATA = {"make": "Tata", "model": "Signa 4825"}
+from sootline.jobs.tests.assertions import assert_matches_serializer
 
 
-@pytest.fixture
-def history(submit_job, oem_user, other_technician):
-    plain = submit_job("2026-10-05 10:00", serials=SERIALS, **TATA)
-    plain.start_quality_check()
-    plain.deliver_results({"AB-1001": build_values(20, 5), "AB-1002": build_values(10, 4)})
-    plain.apply_action(JobAction.CLOSE, 48, oem_user)
-
-    transferred = submit_job("2026-11-28 10:00", make="TATA", model="signa-4825")
-    transferred.start_quality_check(transferring_user=other_technician)
-    transferred.deliver_results({"AB-1001": build_values(16, 4)})
-
-    reworked = submit_job("2026-12-10 10:00", serials=SERIALS, staff_user=other_technician)
-    reworked.start_quality_check()
-    reworked.record_values(
-        {"AB-1001": build_values(20, 12), "AB-1002": build_values(10, 7, "oil_or_coolant")}
-    )
-    reworked.rework_filters()
-    reworked.deliver_results({"AB-1001": build_values(12, 2), "AB-1002": build_values(7, 5)})
-
-    disputed = submit_job("2026-12-15 10:00", staff_user=other_technician, **TATA)
-    disputed.start_quality_check()
-    disputed.deliver_results({"AB-1001": build_values(20, 8)})
-    disputed.dispute_delivery()
-    disputed.deliver_results({"AB-1001": build_values(10, 9, "still_restricted")})
-
-    not_cleaned = submit_job("2027-01-01 00:30", serials=SERIALS)
-    not_cleaned.start_quality_check()
-    not_cleaned.deliver_results({"AB-1001": NOT_CLEANED, "AB-1002": build_values(10, 2)})
-
-    submit_job("2027-01-15 10:00")
-
-
-def get_analytics(client, **query):
-    response = client.get("/api/analytics", query)
-    assert response.status_code == 200, response.content
-    return response.json()
-
-
-def list_centre_figures(client, **query):
-    return client.get("/api/analytics/centres", query).json()["results"]
-
-
-def select_fields(rows, *fields):
-    return [tuple(row[field] for field in fields) for row in rows]
-
-
-def test_totals(history, admin_client):
+def test_totals_cover_every_delivered_job(history, admin_client):
     assert get_analytics(admin_client)["totals"] == {
         "delivered_job_count": 5,
         "turnaround_days": 4.3,  # (4 + 4 + 5.5 + 4 + 4) / 5
@@ -113,24 +51,6 @@ def test_stage_times_add_up_each_jobs_visits(history, admin_client):
     ]
 
 
-def test_a_transferred_job_counts_for_the_centre_that_cleaned_it(
-    history, admin_client, centre, other_centre
-):
-    assert select_fields(
-        list_centre_figures(admin_client),
-        "id",
-        "job_count",
-        "turnaround_days",
-        "pass_rate_percent",
-        "first_round_pass_rate_percent",
-        "back_pressure_reduction_percent",
-        "dispute_count",
-    ) == [
-        (str(centre.id), 3, 4, 80, 80, 72.5, 0),
-        (str(other_centre.id), 2, 4.75, 66.7, 33.3, 65, 1),
-    ]
-
-
 def test_failure_reasons_are_those_of_the_latest_rounds(history, admin_client):
     assert get_analytics(admin_client)["failure_reasons"] == [
         {"reason": "cracked", "filter_count": 1},
@@ -151,9 +71,16 @@ def test_range_selects_counts_by_submission_and_results_by_delivery(history, adm
     analytics = get_analytics(admin_client, date_from="2026-12-01", date_to="2026-12-31")
 
     assert analytics["job_count"] == 2
-    assert analytics["current_month_job_count"] is None
     assert analytics["totals"]["delivered_job_count"] == 3
     assert analytics["totals"]["turnaround_days"] == 4.5
+
+
+def test_past_range_has_no_count_for_the_current_month(submit_job, admin_client):
+    submit_job("2027-01-15")
+
+    analytics = get_analytics(admin_client, date_from="2026-12-01", date_to="2026-12-31")
+
+    assert analytics["current_month_job_count"] is None
 
 
 def test_range_includes_the_whole_of_its_last_day(deliver_filter, admin_client):
@@ -171,28 +98,6 @@ def test_centre_manager_gets_the_admins_figures_for_their_centre(
 
     assert analytics == get_analytics(admin_client, centre_id=centre.id)
     assert (analytics["job_count"], analytics["totals"]["filter_count"]) == (3, 5)
-
-
-def test_centre_manager_lists_only_their_centre(history, centre_manager_client, centre):
-    assert select_fields(list_centre_figures(centre_manager_client), "name") == [(centre.name,)]
-
-
-def test_centre_figures_continue_on_the_next_page(history, admin_client, other_centre):
-    first_page = admin_client.get("/api/analytics/centres", {"page_size": 1}).json()
-
-    rows = list_centre_figures(admin_client, cursor=first_page["next"])
-
-    assert select_fields(rows, "id", "job_count") == [(str(other_centre.id), 2)]
-
-
-@pytest.mark.parametrize(("date_to", "row_count"), [("2026-11-30", 1), ("2026-12-31", 2)])
-def test_deactivated_centre_is_listed_only_where_it_has_data(
-    history, admin_client, other_centre, date_to, row_count
-):
-    other_centre.is_active = False
-    other_centre.save()
-
-    assert len(list_centre_figures(admin_client, date_to=date_to)) == row_count
 
 
 def test_centre_manager_cannot_ask_for_another_centre(centre_manager_client, other_centre):
@@ -239,25 +144,6 @@ def test_a_round_reworked_before_it_had_values_is_a_first_round_failure(submit_j
 )
 def test_invalid_range_is_refused(query, code, attr, admin_client):
     assert_error(admin_client.get("/api/analytics", query), 400, code, attr)
-
-
-def test_rebuild_restores_the_figures(history, admin_client):
-    expected = get_analytics(admin_client)
-    JobFigures.objects.all().delete()
-
-    call_command("rebuild_figures")
-
-    assert get_analytics(admin_client) == expected
-
-
-def test_rebuild_restores_the_centres_performance(deliver_filter, centre):
-    for _ in range(MIN_JOB_COUNT):
-        deliver_filter()
-    CentrePerformance.objects.all().delete()
-
-    call_command("rebuild_figures")
-
-    assert CentrePerformance.objects.get(centre=centre).usual_turnaround_days == 4
 
 
 def test_analytics_matches_its_serializer(history, admin_client):

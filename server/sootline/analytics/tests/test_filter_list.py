@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from sootline.analytics.models import FilterSummary
+from sootline.analytics.tests.api import set_interval
 from sootline.analytics.tests.scenarios import build_values
 from sootline.core.tests.concurrency import run_concurrently
 from sootline.jobs.models import JobAction, JobStatus
@@ -39,7 +40,7 @@ def test_row_agrees_with_the_filters_history(deliver_twice, oem_client):
 
 def test_row_uses_the_organisations_current_interval(deliver_filter, oem_client):
     deliver_filter(odometer_km=50_000)
-    oem_client.patch("/api/cleaning-interval", {"interval_km": 70_000})
+    set_interval(oem_client, interval_km=70_000)
 
     assert list_filters(oem_client)[0]["next_cleaning"]["due_reading"] == 120_000
 
@@ -152,7 +153,7 @@ def get_due_date(client):
 
 
 def test_later_reading_of_the_vehicle_puts_a_filter_in_due_soon(deliver_on_one_vehicle, oem_client):
-    oem_client.patch("/api/cleaning-interval", {"interval_km": 80_000})
+    set_interval(oem_client, interval_km=80_000)
     deliver_on_one_vehicle()
 
     [row] = list_filters(oem_client, is_due_soon="true")
@@ -163,22 +164,22 @@ def test_later_reading_of_the_vehicle_puts_a_filter_in_due_soon(deliver_on_one_v
 def test_new_organisation_interval_moves_the_due_date(deliver_on_one_vehicle, oem_client):
     deliver_on_one_vehicle()
 
-    oem_client.patch("/api/cleaning-interval", {"interval_km": 20_000})
+    set_interval(oem_client, interval_km=20_000)
 
     assert get_due_date(oem_client) == "2026-08-20"
 
 
 def test_cleared_organisation_interval_empties_due_soon(deliver_on_one_vehicle, oem_client):
-    oem_client.patch("/api/cleaning-interval", {"interval_km": 20_000})
+    set_interval(oem_client, interval_km=20_000)
     deliver_on_one_vehicle()
 
-    oem_client.patch("/api/cleaning-interval", {"interval_km": None})
+    set_interval(oem_client, interval_km=None)
 
     assert list_serials(oem_client, is_due_soon="true") == []
 
 
 def test_later_reading_that_fell_gives_no_due_date(deliver_on_one_vehicle, oem_client):
-    oem_client.patch("/api/cleaning-interval", {"interval_km": 80_000})
+    set_interval(oem_client, interval_km=80_000)
     deliver_on_one_vehicle(odometer_km=9000)
 
     assert get_due_date(oem_client) is None
@@ -187,7 +188,7 @@ def test_later_reading_that_fell_gives_no_due_date(deliver_on_one_vehicle, oem_c
 def test_staff_get_no_due_date_from_another_centres_reading(
     deliver_on_one_vehicle, oem_client, technician_client, other_technician
 ):
-    oem_client.patch("/api/cleaning-interval", {"interval_km": 80_000})
+    set_interval(oem_client, interval_km=80_000)
     deliver_on_one_vehicle(staff_user=other_technician)
 
     assert get_due_date(technician_client) is None

@@ -10,7 +10,8 @@ from rest_framework.views import APIView
 
 from sootline.accounts.authentication import get_actor
 from sootline.analytics.estimates import get_due_soon_cutoff
-from sootline.analytics.selectors.filter_history import get_cleaning_interval, get_filter_history
+from sootline.analytics.selectors.cleaning_interval import get_cleaning_interval
+from sootline.analytics.selectors.filter_history import get_filter_history
 from sootline.analytics.selectors.filter_list import describe_summary, list_summary_rows
 from sootline.analytics.serializers.filters import (
     CleaningIntervalSerializer,

@@ -7,8 +7,8 @@ from django.db import migrations, models
 
 class Migration(migrations.Migration):
     dependencies = [
-        ("accounts", "0004_add_approval_reminder_email"),
-        ("centres", "0002_centre_gstin"),
+        ("accounts", "0001_initial"),
+        ("centres", "0001_initial"),
         ("jobs", "0004_remove_unused_column_and_index"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]

@@ -115,17 +115,3 @@ class QcRound(models.Model):
     @property
     def has_all_values(self) -> bool:
         return all(getattr(self, field) is not None for field in (*MEASUREMENT_FIELDS, "qc_pass"))
-
-    @property
-    def back_pressure_reduction_percent(self) -> float | None:
-        before, after = self.back_pressure_before_kpa, self.back_pressure_after_kpa
-        if before is None or after is None or self.is_not_cleaned:
-            return None
-        return float(round((before - after) / before * 100, 1))
-
-    @property
-    def mass_removed_grams(self) -> int | None:
-        before, after = self.weight_before_kg, self.weight_after_kg
-        if before is None or after is None or self.is_not_cleaned:
-            return None
-        return int((before - after) * 1000)

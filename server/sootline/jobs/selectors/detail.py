@@ -20,7 +20,7 @@ from sootline.jobs.selectors.files import (
 from sootline.jobs.selectors.filters import can_edit_qc, describe_filters, list_rounds
 from sootline.jobs.selectors.lists import SUMMARY_COLUMNS, describe_job_rows
 from sootline.jobs.selectors.parties import describe_parties
-from sootline.jobs.selectors.performance import suggest_promised_date
+from sootline.jobs.selectors.promised_dates import suggest_promised_date
 from sootline.jobs.selectors.scope import get_visible_jobs, is_job_visible, is_result_visible
 from sootline.jobs.selectors.timeline import describe_timeline
 from sootline.jobs.transition_table import get_transitions

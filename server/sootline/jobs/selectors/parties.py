@@ -1,4 +1,4 @@
-"""The two sides of a job: how to reach each, and where the filters are collected."""
+"""A job's organisation, contact, centre and pickup address."""
 
 from typing import Any, NotRequired, TypedDict
 

@@ -18,13 +18,17 @@ def get_visible_jobs(*, actor: User) -> QuerySet[Job]:
     return Job.objects.filter(centre=actor.centre)
 
 
-def is_job_visible(*, job: Job, actor: User) -> bool:
-    """The rule of `get_visible_jobs`, for a job that is already loaded."""
+def is_in_scope(*, organisation_id: UUID, centre_id: UUID | None, actor: User) -> bool:
+    """The rule of `get_visible_jobs`, for the columns of a job that is already loaded."""
     if actor.role == Role.ADMIN:
         return True
     if actor.role == Role.OEM:
-        return job.organisation_id == actor.organisation_id
-    return job.centre_id == actor.centre_id
+        return organisation_id == actor.organisation_id
+    return centre_id == actor.centre_id
+
+
+def is_job_visible(*, job: Job, actor: User) -> bool:
+    return is_in_scope(organisation_id=job.organisation_id, centre_id=job.centre_id, actor=actor)
 
 
 def is_result_visible(*, result: QcRound | Report, actor: User) -> bool:

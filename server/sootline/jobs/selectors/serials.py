@@ -1,4 +1,4 @@
-"""What other jobs say about a serial."""
+"""The open and delivered jobs that share a serial."""
 
 from collections.abc import Collection
 from dataclasses import dataclass, field
@@ -7,8 +7,8 @@ from typing import Any
 from uuid import UUID
 
 from sootline.accounts.models import User
-from sootline.jobs.models import OPEN_STATUSES, Filter, Job
-from sootline.jobs.selectors.scope import is_job_visible
+from sootline.jobs.models import OPEN_STATUSES, Filter
+from sootline.jobs.selectors.scope import is_in_scope
 
 # The existence of an open job is the one fact that crosses organisations.
 HIDDEN_JOB: dict[str, str | None] = {"ticket_number": None, "centre_name": None}
@@ -40,9 +40,10 @@ def get_serial_usages(
         if row.job_id == excluded_job_id:
             continue
         usage = usages[row.serial]
-        job = Job(organisation_id=row.job__organisation_id, centre_id=row.job__centre_id)
         is_open = row.job__status in OPEN_STATUSES
-        if is_job_visible(job=job, actor=actor):
+        if is_in_scope(
+            organisation_id=row.job__organisation_id, centre_id=row.job__centre_id, actor=actor
+        ):
             if is_open:
                 usage.open_job = {
                     "ticket_number": row.job__ticket_number,

@@ -28,11 +28,12 @@ def list_vehicle_rows(*, actor: User, search: str = "") -> QuerySet[Job, Any]:
     latest_jobs = get_visible_jobs(actor=actor).filter(IS_NOT_ABANDONED, HAS_NO_NEWER_JOB)
     if search:
         latest_jobs = latest_jobs.filter(build_registration_condition(build_search_key(search)))
+    vehicles = latest_jobs.annotate(last_job_id=F("id"), last_submitted_at=F("created_at"))
     # The index `job_vehicle_list` must include each of these columns.
-    rows: QuerySet[Job, Any] = latest_jobs.values(
-        *VEHICLE_FIELDS, last_job_id=F("id"), last_submitted_at=F("created_at")
+    rows: QuerySet[Job, Any] = vehicles.order_by("-last_submitted_at").values(
+        *VEHICLE_FIELDS, "last_job_id", "last_submitted_at"
     )
-    return rows.order_by("-last_submitted_at")
+    return rows
 
 
 def build_registration_condition(key: str) -> Q:

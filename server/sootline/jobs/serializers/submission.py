@@ -59,16 +59,16 @@ class JobContentSerializer(serializers.Serializer[Any]):
         return filters
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        untied_image_ids = set(attrs["image_ids"])
+        unassigned_image_ids = set(attrs["image_ids"])
         for index, row in enumerate(attrs["filters"]):
             image_ids = set(row.get("image_ids", ()))
-            if not image_ids <= untied_image_ids:
+            if not image_ids <= unassigned_image_ids:
                 raise InvalidFieldError(
                     field=f"filters.{index}.image_ids",
                     code="invalid_filter_image",
                     detail="Each id must be in the job's image_ids and belong to only one filter.",
                 )
-            untied_image_ids -= image_ids
+            unassigned_image_ids -= image_ids
         return attrs
 
 

@@ -13,7 +13,7 @@ from sootline.jobs.models import MEASUREMENT_FIELDS, MEASUREMENT_PAIRS, Job
 from sootline.jobs.selectors.quality_check import count_pending_filters
 from sootline.jobs.services.access import get_round, lock_job_for_staff, require_editable_round
 from sootline.jobs.services.changes import save_job_changes
-from sootline.jobs.services.rounds import mark_report_outdated
+from sootline.jobs.services.reports import mark_report_outdated
 
 VALUE_FIELDS = (
     *MEASUREMENT_FIELDS,

@@ -24,18 +24,24 @@ OVERDUE_FLAG = "is_overdue_reminder_sent"
 
 
 def send_due_reminders() -> None:
-    send_once(build_waiting_condition(JobStatus.SUBMITTED, days=1), STAGE_FLAG, remind_admins)
-    send_once(build_waiting_condition(JobStatus.CENTRE_SELECTED, days=1), STAGE_FLAG, remind_staff)
-    send_once(build_waiting_condition(JobStatus.DELIVERED, days=3), STAGE_FLAG, remind_oem)
-    send_once(build_overdue_condition(), OVERDUE_FLAG, remind_both_sides)
+    reminders = (
+        (build_waiting_condition(JobStatus.SUBMITTED, days=1), STAGE_FLAG, remind_admins),
+        (build_waiting_condition(JobStatus.CENTRE_SELECTED, days=1), STAGE_FLAG, remind_staff),
+        (build_waiting_condition(JobStatus.DELIVERED, days=3), STAGE_FLAG, remind_oem),
+        (build_overdue_condition(), OVERDUE_FLAG, remind_oem_and_staff),
+    )
+    for condition, flag, notify_recipients in reminders:
+        send_reminders_once(condition, flag, notify_recipients)
 
 
 def build_waiting_condition(status: JobStatus, *, days: int) -> Q:
     return Q(status=status, status_changed_at__lte=timezone.now() - timedelta(days=days))
 
 
-def send_once(condition: Q, flag: str, remind: Callable[[list[Job]], None]) -> None:
-    """Call `remind` with batches of the matching jobs whose `flag` is false, and set it."""
+def send_reminders_once(
+    condition: Q, flag: str, notify_recipients: Callable[[list[Job]], None]
+) -> None:
+    """Set `flag` on the matching jobs that lack it, and pass each batch to `notify_recipients`."""
     due_jobs = Job.objects.filter(condition, **{flag: False}).order_by("created_at")
     while True:
         with transaction.atomic():
@@ -44,7 +50,7 @@ def send_once(condition: Q, flag: str, remind: Callable[[list[Job]], None]) -> N
             if not jobs:
                 return
             Job.objects.filter(id__in=[job.id for job in jobs]).update(**{flag: True})
-            remind(jobs)
+            notify_recipients(jobs)
 
 
 def remind_admins(jobs: list[Job]) -> None:
@@ -73,7 +79,7 @@ def remind_oem(jobs: list[Job]) -> None:
         notify_job_update(job=job, kind=NotificationKind.CLOSURE_REMINDER, recipient_ids=oem_ids)
 
 
-def remind_both_sides(jobs: list[Job]) -> None:
+def remind_oem_and_staff(jobs: list[Job]) -> None:
     for job in jobs:
         notify_job_update(
             job=job,

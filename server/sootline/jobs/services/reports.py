@@ -28,9 +28,13 @@ def get_next_revision(*, job: Job) -> int:
     return job.reports.count() + 1
 
 
+def mark_report_outdated(*, job: Job) -> None:
+    job.reports.filter(is_outdated=False).update(is_outdated=True)
+
+
 def store_report(*, job: Job, file: "File[bytes]", source: ReportSource, actor: User) -> Report:
     """Store the PDF `file` as the locked job's next revision."""
-    job.reports.filter(is_outdated=False).update(is_outdated=True)
+    mark_report_outdated(job=job)
     report = Report(
         job=job,
         revision=get_next_revision(job=job),

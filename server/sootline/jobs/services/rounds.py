@@ -10,6 +10,7 @@ from sootline.jobs.models import Filter, Job, QcRound
 from sootline.jobs.requirements import find_missing_requirements
 from sootline.jobs.selectors.filters import list_rounds
 from sootline.jobs.selectors.quality_check import count_pending_filters
+from sootline.jobs.services.reports import mark_report_outdated
 
 
 def start_rounds(*, job: Job, filters: Collection[Filter], now: datetime) -> None:
@@ -50,7 +51,3 @@ def release_rounds(*, job: Job, now: datetime) -> list[str]:
     job.reports.filter(is_outdated=False).update(released_at=now)
     latest_verdicts = {qc_round.filter.serial: qc_round.qc_pass for qc_round in rounds}
     return sorted(serial for serial, qc_pass in latest_verdicts.items() if not qc_pass)
-
-
-def mark_report_outdated(*, job: Job) -> None:
-    job.reports.filter(is_outdated=False).update(is_outdated=True)

@@ -72,10 +72,10 @@ class TestEdit:
 
     def test_moves_a_photo_to_another_filter(self, job, oem_client):
         first, second = build_edit(job)["filters"]
-        tie = {"image_ids": [job.cover_image_id]}
-        put_edit(oem_client, job, filters=[first | tie, second])
+        photo_fields = {"image_ids": [job.cover_image_id]}
+        put_edit(oem_client, job, filters=[first | photo_fields, second])
 
-        body = put_edit(oem_client, job, version=2, filters=[first, second | tie]).json()
+        body = put_edit(oem_client, job, version=2, filters=[first, second | photo_fields]).json()
 
         assert body["images"][0]["filter_id"] == str(second["id"])
 

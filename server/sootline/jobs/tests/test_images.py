@@ -2,10 +2,12 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from django.core.files.storage import default_storage
 
 from sootline.accounts.models import Organisation
 from sootline.core.tests.assertions import assert_error
 from sootline.jobs.models import JobImage
+from sootline.jobs.tasks import delete_expired_images
 from sootline.jobs.tests.api import get_detail, post_action, post_after_image, post_image
 from sootline.jobs.tests.factories import add_after_image, list_filters
 from sootline.jobs.tests.files import encode_image
@@ -125,3 +127,30 @@ class TestSignedUrl:
 
     def test_serves_a_client_that_accepts_only_images(self, url, anonymous_client):
         assert anonymous_client.get(url, HTTP_ACCEPT="image/*")["Content-Type"] == "image/jpeg"
+
+
+class TestHeldImageCleanUp:
+    def test_keeps_an_image_of_29_days(self, submission, time_machine):
+        time_machine.move_to(timedelta(days=29))
+
+        delete_expired_images()
+
+        assert JobImage.objects.count() == 1
+
+    def test_keeps_an_attached_image(self, create_job, time_machine):
+        create_job()
+        time_machine.move_to(timedelta(days=31))
+
+        delete_expired_images()
+
+        assert JobImage.objects.count() == 1
+
+    @pytest.mark.django_db(transaction=True)
+    def test_deletes_an_image_of_31_days_and_its_files(self, submission, time_machine):
+        file_names = JobImage.objects.values_list("file", "thumbnail").get()
+        time_machine.move_to(timedelta(days=31))
+
+        delete_expired_images()
+
+        assert not JobImage.objects.exists()
+        assert not any(map(default_storage.exists, file_names))

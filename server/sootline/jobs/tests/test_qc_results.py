@@ -39,7 +39,7 @@ def test_delivery_notification_names_the_failed_filter(ready_job, technician_cli
     assert notification.parameters["failed_serials"] == failed_filter.serial
 
 
-def test_delivery_notification_omits_a_failure_that_rework_mended(
+def test_delivery_notification_omits_a_failure_that_rework_corrected(
     qc_job, job_filter, technician, technician_client, oem_user
 ):
     patch_filter(technician_client, job_filter, qc_pass=False, failure_reason="still_restricted")

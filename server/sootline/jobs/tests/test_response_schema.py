@@ -1,9 +1,6 @@
 """Responses are built without their serializers, so these tests compare the two."""
 
-from datetime import UTC
-
 import pytest
-from django.utils import timezone
 
 from sootline.jobs.serializers.comments import CommentSerializer
 from sootline.jobs.serializers.detail import JobDetailSerializer
@@ -17,15 +14,8 @@ from sootline.jobs.tests.api import (
     put_promised_date,
     upload_image,
 )
+from sootline.jobs.tests.assertions import assert_matches_serializer
 from sootline.jobs.tests.factories import complete_qc
-
-
-def assert_matches_serializer(body, serializer_class):
-    """A round trip drops undeclared fields, refuses missing ones and converts wrong types."""
-    serializer = serializer_class(data=body)
-    assert serializer.is_valid(), serializer.errors
-    with timezone.override(UTC):
-        assert serializer.data == body
 
 
 @pytest.mark.parametrize("status", ["Submitted", "QualityCheck", "Closed"])

@@ -76,3 +76,27 @@ class TestEarlierCleanings:
         cleanings = get_earlier_cleanings(oem_client, create_job())
 
         assert cleanings == {"count": 0, "last_delivered_at": None}
+
+
+class TestOpenJobWarning:
+    def get_warning(self, client, job):
+        return get_detail(client, job)["filters"][0]["other_open_job"]
+
+    def test_names_a_job_that_the_user_may_see(self, create_job, oem_client, centre):
+        other_job = create_job("Processing")
+
+        warning = self.get_warning(oem_client, create_job())
+
+        assert warning == {"ticket_number": other_job.ticket_number, "centre_name": centre.name}
+
+    def test_is_bare_for_another_organisations_job(self, create_job, oem_client, other_oem_user):
+        create_job("Processing", oem_user=other_oem_user)
+
+        warning = self.get_warning(oem_client, create_job())
+
+        assert warning == {"ticket_number": None, "centre_name": None}
+
+    def test_ignores_a_closed_job(self, create_job, oem_client):
+        create_job("Closed")
+
+        assert self.get_warning(oem_client, create_job()) is None

@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from sootline.analytics.services import centre_performance
 from sootline.analytics.services.stored_figures import store_stale_figures
 from sootline.jobs.models import CentrePerformance
-from sootline.jobs.selectors import performance
 from sootline.jobs.tests.api import advance_job, get_detail, patch_filter, post_action, post_report
 from sootline.jobs.tests.factories import complete_qc, get_future_date, update_job
 
@@ -35,7 +35,7 @@ def test_usual_turnaround_is_the_median_rounded_up(deliver_jobs):
 
 
 def test_only_the_latest_jobs_count(deliver_jobs, monkeypatch):
-    monkeypatch.setattr(performance, "MAX_JOB_COUNT", 5)
+    monkeypatch.setattr(centre_performance, "MAX_JOB_COUNT", 5)
 
     deliver_jobs(9.5, 9.5, 9.5, 9.5, 1.5, 1.5, 1.5)
 
