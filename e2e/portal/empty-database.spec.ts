@@ -1,7 +1,6 @@
 import { getDemoAccount, startTestServer, type RunningServer } from '@sootline/test-support';
 
 import {
-  blockLiveUpdates,
   chooseOption,
   expect,
   FAILED_REQUEST,
@@ -10,6 +9,9 @@ import {
   submitSignIn,
   test,
 } from './fixtures';
+import { blockLiveUpdates } from './network';
+
+const SERVER_START_TIMEOUT_MS = 240_000;
 
 let server: RunningServer;
 
@@ -17,35 +19,33 @@ let server: RunningServer;
 test.describe.configure({ mode: 'default' });
 
 test.beforeAll(async () => {
+  // Migrating a database competes with the other worker's browser for the processor.
+  test.setTimeout(SERVER_START_TIMEOUT_MS);
   server = await startTestServer();
 });
 
 test.afterAll(() => server.stop());
 
 test.beforeEach(async ({ page, baseURL }) => {
-  await page.route(`${baseURL}/api/**`, async (route) => {
-    const url = route.request().url().replace(baseURL!, server.url);
-    await route.fulfill({ response: await route.fetch({ url }) });
-  });
+  await page.route(`${baseURL}/api/**`, (route) =>
+    route.continue({ url: route.request().url().replace(baseURL!, server.url) }),
+  );
   await blockLiveUpdates(page);
   await page.goto('/');
   await submitSignIn(page, (await getDemoAccount('admin')).credentials);
 });
 
-test.afterEach(({ page }) => page.unrouteAll({ behavior: 'wait' }));
-
-test('the first admin adds a centre and its technician', async ({ page }) => {
+test('the checklist leads the first admin to a centre and its staff', async ({ page }) => {
   const dialog = page.getByRole('dialog');
+  const checklist = page.getByRole('region', { name: 'Set up Sootline' });
 
-  await page.getByRole('link', { name: 'Centres' }).click();
+  await checklist.getByRole('link', { name: 'Add a centre' }).click();
   await expect(page.getByText('No centres yet')).toBeVisible();
-  await getButton(page, 'Add centre').click();
   await dialog.getByLabel('Name').fill('Hosur Filter Works');
   await chooseOption(page, 'City', 'Tamil Nadu', 'hosur');
   await getButton(dialog, 'Add centre').click();
 
-  await page.getByRole('link', { name: 'Employees' }).click();
-  await getButton(page, 'Add employee').click();
+  await checklist.getByRole('link', { name: 'Add staff' }).click();
   await dialog.getByLabel('Name').fill('Asha Jadhav');
   await dialog.getByLabel('E-mail').fill('asha@sootline.example');
   await chooseOption(page, 'Centre', 'Hosur Filter Works');
@@ -53,6 +53,7 @@ test('the first admin adds a centre and its technician', async ({ page }) => {
   await getButton(dialog, 'Done').click();
 
   await expect(getRow(page, 'Asha Jadhav')).toContainText('Hosur Filter Works');
+  await expect(checklist).toBeHidden();
 });
 
 test('the last admin cannot be deactivated', FAILED_REQUEST, async ({ page }) => {

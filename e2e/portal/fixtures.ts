@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
-import { getDemoAccount, type Account } from '@sootline/test-support';
+import type { SessionTokens } from '@sootline/api-client';
+import { createAnonymousClient, getDemoAccount, type Account } from '@sootline/test-support';
+import { readFile } from 'node:fs/promises';
 
 import { test as base, expect } from '../support/fixtures';
 import { findSeriousViolations } from './accessibility';
@@ -16,6 +18,13 @@ interface Fixtures {
   openPortal(path: string, account?: Account): Promise<void>;
   /** Open the table at `path` searched for `term`, which leaves out the rows of parallel tests. */
   openSearch(path: string, term: string): Promise<Locator>;
+}
+
+/** A worker can outlive the cached admin's access token, and a 401 is a console error. */
+async function renewAdminTokens(): Promise<SessionTokens> {
+  const { refresh } = (await getDemoAccount('admin')).tokens;
+  const { data } = await createAnonymousClient().post('/auth/refresh', { refresh });
+  return { access: data.access, refresh };
 }
 
 export const test = base.extend<Fixtures>({
@@ -40,7 +49,7 @@ export const test = base.extend<Fixtures>({
 
   openPortal: async ({ page }, use) => {
     await use(async (path, account) => {
-      const { tokens } = account ?? (await getDemoAccount('admin'));
+      const tokens = account?.tokens ?? (await renewAdminTokens());
       const session = JSON.stringify({ state: { tokens }, version: 0 });
       // The script runs once, so that a reload after sign-out does not restore the session.
       const script = await page.addInitScript(
@@ -93,25 +102,18 @@ export async function waitUntilLoaded(page: Page) {
   await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 }
 
-/** Limit the download rate, so that a small export shows its progress. */
-export async function throttleDownloads(page: Page, bytesPerSecond: number) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Network.enable');
-  await session.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 0,
-    downloadThroughput: bytesPerSecond,
-    uploadThroughput: -1,
-  });
-}
-
-/** Leave the socket unanswered, so that the page learns of changes only by polling. */
-export async function blockLiveUpdates(page: Page) {
-  await page.routeWebSocket('**/ws', () => undefined);
-}
-
 export async function submitSignIn(page: Page, { email, password }: Account['credentials']) {
   await page.getByLabel('E-mail').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await getButton(page, 'Sign in').click();
+}
+
+export async function downloadFile(page: Page, buttonName: string) {
+  const downloadEvent = page.waitForEvent('download');
+  await page.getByRole('button', { name: buttonName }).first().click();
+  const download = await downloadEvent;
+  return {
+    name: download.suggestedFilename(),
+    text: await readFile(await download.path(), 'utf8'),
+  };
 }

@@ -2,7 +2,6 @@ import { approveJob, getJob } from '@sootline/api-client';
 import type { JobDetail } from '@sootline/api-client';
 import { createApprovedOem, createSubmittedJob, getDemoAccount } from '@sootline/test-support';
 
-import { stallRequests } from '../support/network';
 import {
   test as base,
   expect,
@@ -13,6 +12,7 @@ import {
   waitUntilLoaded,
 } from './fixtures';
 import { changeOdometer, createWaitingJobs } from './scenarios';
+import { TABLET_VIEWPORT } from './viewports';
 
 /** `job` is a new Submitted job, open in the review panel. */
 const test = base.extend<{ job: JobDetail }>({
@@ -66,9 +66,9 @@ test(
   async ({ page, openPortal }) => {
     const oem = await createApprovedOem();
     const job = await createSubmittedJob(oem);
+    const uneditedJob = await reloadJob(job);
+    await page.route(`**/api/jobs/${job.id}`, (route) => route.fulfill({ json: uneditedJob }));
     await openPortal(`/job-approvals?search=${job.ticket_number}`);
-    await expect(getButton(page, 'Approve')).toBeVisible();
-    await stallRequests(page, `**/api/jobs/${job.id}`);
     await changeOdometer(oem, job);
 
     await getButton(page, 'Approve').click();
@@ -137,6 +137,12 @@ for (const width of [1280, 768]) {
   });
 }
 
+test('a click anywhere on the selected row enables the shortcuts', async ({ page, job }) => {
+  await page.keyboard.press('r');
+
+  await expect(page.getByRole('dialog')).toContainText(`Reject ${job.ticket_number}?`);
+});
+
 test('the right arrow key opens the next photo at full size', async ({ page, job }) => {
   await getButton(page, 'Photo 1 of 2').click();
   await expect(getButton(page, 'Close')).toBeFocused();
@@ -157,7 +163,7 @@ test('a serial on another open job names that ticket', async ({ page, job }) => 
 });
 
 test.describe('at 768 px', () => {
-  test.use({ viewport: { width: 768, height: 1024 } });
+  test.use({ viewport: TABLET_VIEWPORT });
 
   test('the drawer closes after the last approval', async ({ page, job }) => {
     await getButton(page.getByRole('dialog', { name: 'Review job' }), 'Approve').click();

@@ -2,7 +2,8 @@ import { getJobCounts } from '@sootline/api-client';
 import { createApprovedOem, createSubmittedJob, getDemoAccount } from '@sootline/test-support';
 import { randomUUID } from 'node:crypto';
 
-import { blockLiveUpdates, expect, getRow, test } from './fixtures';
+import { expect, getRow, test } from './fixtures';
+import { blockLiveUpdates } from './network';
 
 test('a submission reaches the list and the count without polling', async ({
   page,

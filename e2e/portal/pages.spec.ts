@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { findSeriousViolations } from './accessibility';
 import { expect, test, waitUntilLoaded } from './fixtures';
+import { TABLET_VIEWPORT, ZOOMED_VIEWPORT } from './viewports';
 
 // The searches select demo rows, which parallel tests neither change nor push off the first page.
 const PAGES = [
@@ -22,27 +23,31 @@ const ROW_PAGES = [
   { listPath: '/filters?search=KA 51 AF 7710', text: 'Back-pressure at each cleaning' },
 ];
 
-/** The `page` fixture runs axe again on the final state, which is the narrow one. */
-async function checkBothWidths(page: Page, text: string) {
+/** The `page` fixture runs axe again on the final state, which is the tablet's. */
+async function checkAllWidths(page: Page, text: string) {
   await expect(page.getByRole('main')).toContainText(text);
   await waitUntilLoaded(page);
   expect(await findSeriousViolations(page)).toEqual([]);
 
-  await page.setViewportSize({ width: 768, height: 1024 });
-
-  await expect(page.locator('html')).toHaveJSProperty('scrollWidth', 768);
+  for (const viewport of [ZOOMED_VIEWPORT, TABLET_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    await expect(page.locator('html')).toHaveJSProperty('scrollWidth', viewport.width);
+  }
 }
 
 for (const { path, text } of PAGES) {
-  test(`${path} is accessible at 1280 and 768 px`, async ({ page, openPortal }) => {
+  test(`${path} is accessible at 1280 and 768 px, and fits 200% zoom`, async ({
+    page,
+    openPortal,
+  }) => {
     await openPortal(path);
 
-    await checkBothWidths(page, text);
+    await checkAllWidths(page, text);
   });
 }
 
 for (const { listPath, text } of ROW_PAGES) {
-  test(`a row's page from ${listPath} is accessible at both widths`, async ({
+  test(`a row's page from ${listPath} is accessible and fits each width`, async ({
     page,
     openPortal,
   }) => {
@@ -50,6 +55,6 @@ for (const { listPath, text } of ROW_PAGES) {
 
     await page.getByRole('table').getByRole('link').first().click();
 
-    await checkBothWidths(page, text);
+    await checkAllWidths(page, text);
   });
 }

@@ -5,9 +5,18 @@ import {
   createUniqueEmail,
 } from '@sootline/test-support';
 
-import { chooseOption, expect, FAILED_REQUEST, getButton, getRow, test } from '../portal/fixtures';
+import {
+  chooseOption,
+  expect,
+  FAILED_REQUEST,
+  getButton,
+  getRow,
+  test,
+  waitUntilLoaded,
+} from '../portal/fixtures';
 import { changeOdometer, createWaitingJobs } from '../portal/scenarios';
-import { failRequests } from '../support/network';
+import { TABLET_VIEWPORT } from '../portal/viewports';
+import { failRequests, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
 test('portal job review', async ({ page, openPortal }) => {
@@ -20,7 +29,7 @@ test('portal job review', async ({ page, openPortal }) => {
   await saveScreenshot(page, 'portal/job-photo');
   await getButton(page, 'Close').click();
 
-  await page.setViewportSize({ width: 768, height: 1024 });
+  await page.setViewportSize(TABLET_VIEWPORT);
   await saveScreenshot(page, 'portal/job-review-768');
 
   await getButton(page, 'Reject').click();
@@ -32,10 +41,14 @@ test('portal job review', async ({ page, openPortal }) => {
 });
 
 test('portal job review that fails to load', FAILED_REQUEST, async ({ page, openPortal }) => {
-  await failRequests(page, /\/api\/jobs\/[\da-f-]{36}$/);
+  const jobUrl = /\/api\/jobs\/[\da-f-]{36}$/;
+  await stallRequests(page, jobUrl);
   await openPortal('/job-approvals');
   await expect(page.getByRole('region').locator('[aria-busy]')).toBeVisible();
   await saveScreenshot(page, 'portal/job-review-loading');
+
+  await failRequests(page, jobUrl);
+  await page.reload();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await saveScreenshot(page, 'portal/job-review-failed');
 });
@@ -47,6 +60,7 @@ test('portal account review', async ({ page, openPortal }) => {
   await createPendingOem({ gstin: organisation.gstin });
   await openPortal('/accounts');
   await getRow(page, 'Aravalli').click();
+  await waitUntilLoaded(page);
   await saveScreenshot(page, 'portal/account-review-typo');
 
   await page.getByRole('searchbox').fill(organisation.gstin);
@@ -55,7 +69,16 @@ test('portal account review', async ({ page, openPortal }) => {
 
   await getButton(page, 'Approve').click();
   await expect(page.getByText(`${companyName} approved`)).toBeVisible();
+  await waitUntilLoaded(page);
   await saveScreenshot(page, 'portal/account-review-gstin-taken');
+});
+
+test('portal account whose people fail to load', FAILED_REQUEST, async ({ page, openSearch }) => {
+  await failRequests(page, '**/api/organisations/*/users*');
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await (await openSearch('/accounts', 'Aravalli')).click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await saveScreenshot(page, 'portal/account-people-failed-768');
 });
 
 test('portal centre dialogs', async ({ page, openPortal }) => {
@@ -66,6 +89,7 @@ test('portal centre dialogs', async ({ page, openPortal }) => {
   await getButton(page, 'Cancel').click();
 
   await page.getByRole('button', { name: /^Edit Chakan/ }).click();
+  await expect(page.getByRole('dialog', { name: 'Edit centre' })).toBeVisible();
   await saveScreenshot(page, 'portal/centre-edit');
   await getButton(page, 'Cancel').click();
 

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   acceptJob,
   advanceJob,
@@ -19,33 +18,13 @@ import {
 } from '@sootline/test-support';
 import { randomUUID } from 'node:crypto';
 
-import {
-  expect,
-  FAILED_REQUEST,
-  getButton,
-  test,
-  throttleDownloads,
-  waitUntilLoaded,
-} from '../portal/fixtures';
+import { expect, FAILED_REQUEST, getButton, test } from '../portal/fixtures';
 import { findDemoJob } from '../portal/scenarios';
-import { failRequests } from '../support/network';
+import { saveBothWidths, saveWholePage } from '../portal/screenshots';
+import { failRequests, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
 const DAY_MS = 86_400_000;
-
-async function saveWholePage(page: Page, name: string) {
-  await waitUntilLoaded(page);
-  const height = await page.locator('html').evaluate((element) => element.scrollHeight);
-  await saveScreenshot(page, `portal/${name}`, { height });
-}
-
-async function saveBothWidths(page: Page, name: string) {
-  const viewport = page.viewportSize()!;
-  await saveWholePage(page, name);
-  await page.setViewportSize({ width: 768, height: 1024 });
-  await saveWholePage(page, `${name}-768`);
-  await page.setViewportSize(viewport);
-}
 
 /** A disputed job with a transfer, a shipment, a changed promise, a failed filter and a comment. */
 async function createEventfulJob() {
@@ -114,8 +93,15 @@ test('portal disputed job', async ({ page, openPortal }) => {
   await saveScreenshot(page, 'portal/job-cancel');
   await getButton(page, 'Keep job').click();
 
+  await moveJobToStatus(scenario, 'QualityCheck');
+  const { filters } = await getJob(scenario.technician.client, scenario.job.id);
+  await completeFilterQc(scenario, filters[1], {
+    back_pressure_before_kpa: '15.1',
+    weight_before_kg: '14.550',
+    weight_after_kg: '14.410',
+  });
   await moveJobToStatus(scenario, 'Delivered');
-  await expect(page.getByText('Revision 2')).toBeVisible();
+  await expect(page.getByText('Waiting for the customer to check')).toBeVisible();
   await saveWholePage(page, 'job-two-rounds');
 });
 
@@ -155,36 +141,19 @@ test('portal submitted job and filter history', FAILED_REQUEST, async ({ page, o
   await saveWholePage(page, 'job-quality-check');
 });
 
-test('portal analytics and export', FAILED_REQUEST, async ({ page, openPortal }) => {
-  await openPortal('/analytics');
-  await saveBothWidths(page, 'analytics');
+for (const status of ['Closed', 'Cancelled', 'Rejected'] as const) {
+  test(`portal ${status} job`, async ({ page, openPortal }) => {
+    await openPortal(`/jobs/${(await createJobScenario(status)).job.id}`);
+    await expect(page.getByText('No comments yet.')).toBeVisible();
+    await saveScreenshot(page, `portal/job-${status.toLowerCase()}`);
+  });
+}
 
-  await getButton(page, 'Export').click();
-  await saveWholePage(page, 'export');
-  await failRequests(page, '**/history.xlsx*');
-  await getButton(page, 'Download Excel').click();
-  await expect(page.getByRole('alert')).toBeVisible();
-  await saveScreenshot(page, 'portal/export-failed');
-  await throttleDownloads(page, 4000);
-  await getButton(page, 'Download CSV').click();
-  await expect(page.getByText(/[1-9]\d% downloaded/)).toBeVisible();
-  await saveScreenshot(page, 'portal/export-progress');
-  await getButton(page, 'Cancel export').click();
-});
-
-test('portal analytics without results', async ({ page, openPortal }) => {
-  await openPortal('/analytics');
-  await page.getByLabel('Period').selectOption('Choose dates…');
-  await page.getByLabel('Last day').fill('2015-03-31');
-  await getButton(page, 'Apply').click();
-  await saveScreenshot(page, 'portal/period-dialog');
-  await page.getByLabel('First day').fill('2015-01-01');
-  await getButton(page, 'Apply').click();
-  await saveWholePage(page, 'analytics-empty');
-
-  const { centre } = await createJobScenario('Accepted');
-  await page.goto(`/analytics?centre_id=${centre.id}`);
-  await saveWholePage(page, 'analytics-no-deliveries');
+test('portal comments that fail to load', FAILED_REQUEST, async ({ page, openPortal }) => {
+  await failRequests(page, '**/api/jobs/*/comments*');
+  await openPortal(`/jobs/${(await findDemoJob({ status: ['Submitted'] })).id}`);
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await saveScreenshot(page, 'portal/job-comments-failed');
 });
 
 test('portal roles', async ({ page, openPortal }) => {
@@ -199,10 +168,14 @@ for (const { name, path, url } of [
   { name: 'filter-history', path: '/filters/AB-1001', url: '**/api/filters/*' },
 ]) {
   test(`portal ${name} page: loading and failed`, FAILED_REQUEST, async ({ page, openPortal }) => {
-    await failRequests(page, url);
+    await stallRequests(page, url);
     await openPortal(path);
     await expect(page.locator('[aria-busy=true]').first()).toBeVisible();
     await saveScreenshot(page, `portal/${name}-loading`);
+
+    await failRequests(page, url);
+    await page.reload();
+    await expect(getButton(page, 'Retry').first()).toBeVisible();
     await saveWholePage(page, `${name}-failed`);
   });
 }

@@ -1,8 +1,7 @@
 import { createEmployee } from '@sootline/api-client';
-import { createUniqueEmail, getDemoAccount } from '@sootline/test-support';
+import { createEmployeeAccount, createUniqueEmail, getDemoAccount } from '@sootline/test-support';
 
 import {
-  blockLiveUpdates,
   expect,
   EXPECTED_CRASH,
   FAILED_REQUEST,
@@ -10,6 +9,7 @@ import {
   submitSignIn,
   test,
 } from '../portal/fixtures';
+import { blockLiveUpdates } from '../portal/network';
 import { failRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
 
@@ -82,9 +82,15 @@ test('portal password reset and change', FAILED_REQUEST, async ({ page, openPort
   await saveScreenshot(page, 'portal/password-change-reconnecting');
 });
 
-test('portal crash page', EXPECTED_CRASH, async ({ page, openPortal }) => {
-  await failRequests(page, /roles-page/);
-  await openPortal('/roles');
+test('portal pages that fail to load', EXPECTED_CRASH, async ({ page, openPortal }) => {
+  await failRequests(page, /(roles|sign-in)-page/);
+  await openPortal('/roles', await createEmployeeAccount({ role: 'admin' }));
   await expect(page.getByText('This page did not load')).toBeVisible();
+  await saveScreenshot(page, 'portal/page-not-loaded');
+
+  await getButton(page, 'Sign out').click();
+  await expect(
+    page.getByRole('heading', { name: 'This page did not load', level: 1 }),
+  ).toBeVisible();
   await saveScreenshot(page, 'portal/crash');
 });

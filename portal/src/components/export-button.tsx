@@ -37,21 +37,24 @@ export function ExportButton({ criteria }: { criteria: HistoryCriteria }): React
       </Button>
       {isOpen && (
         <Dialog title="Export history" closeOnClickOutside={false} onClose={close}>
-          <QueryContent
-            query={size}
-            subject="the export"
-            skeleton={<Skeleton h={140} radius="md" />}
-          >
-            {({ row_count: rowCount }) =>
-              rowCount === 0 ? (
-                <Notice tone="neutral" title="There is nothing to export">
-                  No job matches what you have chosen on this page.
-                </Notice>
-              ) : (
-                <ExportOptions criteria={criteria} rowCount={rowCount} onClose={close} />
-              )
-            }
-          </QueryContent>
+          <Stack>
+            <QueryContent
+              isInline
+              query={size}
+              subject="the export"
+              skeleton={<Skeleton h={140} radius="md" />}
+            >
+              {({ row_count: rowCount }) =>
+                rowCount === 0 ? (
+                  <Notice tone="neutral" title="There is nothing to export">
+                    No job matches what you have chosen on this page.
+                  </Notice>
+                ) : (
+                  <ExportOptions criteria={criteria} rowCount={rowCount} onClose={close} />
+                )
+              }
+            </QueryContent>
+          </Stack>
         </Dialog>
       )}
     </>
@@ -112,7 +115,7 @@ function ExportOptions({ criteria, rowCount, onClose }: ExportOptionsProps) {
           )}
           <Group justify="space-between">
             <Text size="sm" fw={600}>
-              {percent === 0 ? 'Preparing the file…' : `${percent}% downloaded`}
+              {percent === 0 ? 'Preparing the file…' : `${percent}% done`}
             </Text>
             <Button variant="default" autoFocus onClick={onClose}>
               Cancel export

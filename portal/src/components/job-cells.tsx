@@ -7,7 +7,7 @@ import { CaptionedText } from '@/components/ui/captioned-text';
 
 export function TicketCell({ job }: { job: JobSummary }): ReactNode {
   return (
-    <CaptionedText isSingleLine caption={job.organisation_name}>
+    <CaptionedText isSingleLine lineClamp={2} caption={job.organisation_name}>
       {job.ticket_number}
     </CaptionedText>
   );
@@ -16,7 +16,9 @@ export function TicketCell({ job }: { job: JobSummary }): ReactNode {
 export function VehicleCell({ job }: { job: JobSummary }): ReactNode {
   return (
     <Stack gap={4} align="flex-start">
-      <CaptionedText caption={`${job.make} ${job.model}`}>{job.vehicle_registration}</CaptionedText>
+      <CaptionedText lineClamp={2} caption={`${job.make} ${job.model}`}>
+        {job.vehicle_registration}
+      </CaptionedText>
       <OffRoadChip job={job} />
     </Stack>
   );

@@ -1,5 +1,5 @@
 import { Box, Drawer, Group, Kbd } from '@mantine/core';
-import { Fragment, useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
+import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 
 import { Caption } from '@/components/ui/caption';
 import { Card } from '@/components/ui/card';
@@ -65,7 +65,9 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
       style={{ outline: 'none' }}
       onKeyDown={handleShortcut}
     >
-      <Fragment key={selectedRow.id}>{renderPanel(selectedRow)}</Fragment>
+      <div key={selectedRow.id} className="fade-in">
+        {renderPanel(selectedRow)}
+      </div>
     </div>
   );
 
@@ -109,7 +111,6 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
           size={PANEL_WIDTH}
           padding="lg"
           styles={{ body: { paddingBottom: 0 } }}
-          closeButtonProps={{ 'aria-label': 'Close', size: 'lg' }}
         >
           {panel}
         </Drawer>

@@ -2,7 +2,6 @@ import { Box, Group, Stack, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import { Caption } from '@/components/ui/caption';
-import { colors } from '@/theme/tokens';
 
 interface ReviewPanelProps {
   title: string;
@@ -23,7 +22,7 @@ export function ReviewPanel({
   return (
     <>
       <Stack style={{ overflowWrap: 'anywhere' }}>
-        <Group justify="space-between" wrap="nowrap" gap="sm">
+        <Group justify="space-between" align="flex-start" wrap="nowrap" gap="sm">
           <Box miw={0}>
             <Title order={2}>{title}</Title>
             <Caption>{caption}</Caption>
@@ -32,7 +31,7 @@ export function ReviewPanel({
         </Group>
         {children}
       </Stack>
-      <Box pos="sticky" bottom={0} pt="md" pb="lg" bg={colors.card}>
+      <Box className="sticky-footer" pt={footer ? 'md' : 0} pb="lg">
         {footer}
       </Box>
     </>

@@ -5,13 +5,16 @@ import { useSearchParamSetter } from './use-search-param-setter';
 
 type FilterSchemas<Values> = { [Name in keyof Values]: ZodType<Values[Name]> };
 
-interface UrlFilters<Values> {
-  values: Partial<Values>;
-  /** An empty `value` removes the filter. */
-  setValue: (name: keyof Values & string, value: string) => void;
+export interface FilterState {
   isActive: boolean;
   /** Removes the search term as well. */
   clear: () => void;
+}
+
+interface UrlFilters<Values> extends FilterState {
+  values: Partial<Values>;
+  /** An empty `value` removes the filter. */
+  setValue: (name: keyof Values & string, value: string) => void;
 }
 
 /** Keep a page's filters in its query string. A value that its schema refuses is ignored. */

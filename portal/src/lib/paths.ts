@@ -1,3 +1,10 @@
+/** The query parameter that opens a page's Add dialog. */
+export const ADD_PARAM = 'add';
+
+export function buildAddPath(pathname: string): string {
+  return `${pathname}?${ADD_PARAM}=1`;
+}
+
 export function buildSearchPath(
   pathname: string,
   search: string,

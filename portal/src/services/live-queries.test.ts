@@ -5,11 +5,13 @@ import { createLiveRefresher } from './live-queries';
 
 const REQUEST_DURATION_MS = 100;
 
-function observeQuery(queryRoot: string) {
+function fetchRows() {
+  return new Promise((resolve) => setTimeout(resolve, REQUEST_DURATION_MS, 'rows'));
+}
+
+function observeQuery(queryRoot: string, fetchData = fetchRows) {
   const queryClient = new QueryClient();
-  const queryFn = vi.fn(
-    () => new Promise((resolve) => setTimeout(resolve, REQUEST_DURATION_MS, 'rows')),
-  );
+  const queryFn = vi.fn(fetchData);
   new QueryObserver(queryClient, { queryKey: [queryRoot], queryFn }).subscribe(vi.fn());
   return { queryFn, refresh: createLiveRefresher(queryClient) };
 }
@@ -39,6 +41,16 @@ it('merges a burst of events into one further refetch', async () => {
 
 it('does not recompute analytics', async () => {
   const { queryFn, refresh } = observeQuery('analytics');
+
+  void refresh();
+  await vi.advanceTimersByTimeAsync(5000);
+
+  expect(queryFn).toHaveBeenCalledOnce();
+});
+
+it('does not refetch a query that failed to load', async () => {
+  const { queryFn, refresh } = observeQuery('jobs', () => Promise.reject(new Error('Not found')));
+  await vi.advanceTimersByTimeAsync(REQUEST_DURATION_MS);
 
   void refresh();
   await vi.advanceTimersByTimeAsync(5000);

@@ -3,12 +3,18 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 const LIVE_QUERY_ROOTS: unknown[] = ['me', 'jobs', 'organisations', 'centres', 'filters'];
 const MIN_REFRESH_INTERVAL_MS = 1_000;
 
+function isLiveQuery({ queryKey, state }: Query): boolean {
+  // A refetch clears the error of a query without data, so each event would replace its failed or
+  // not-found state with the skeleton.
+  const hasFailedToLoad = state.status === 'error' && state.data === undefined;
+  return LIVE_QUERY_ROOTS.includes(queryKey[0]) && !hasFailedToLoad;
+}
+
 /**
  * Return a function that refetches the live queries on screen. An admin receives every job's
  * events, so calls made during a refresh are merged into one more refresh after it.
  */
 export function createLiveRefresher(queryClient: QueryClient): () => Promise<void> {
-  const predicate = (query: Query) => LIVE_QUERY_ROOTS.includes(query.queryKey[0]);
   let isRefreshing = false;
   let isRequested = false;
 
@@ -20,10 +26,10 @@ export function createLiveRefresher(queryClient: QueryClient): () => Promise<voi
       isRequested = false;
       // A request in flight may predate the change, and cancelling it could drop a next page.
       await queryClient.refetchQueries(
-        { predicate, fetchStatus: 'fetching' },
+        { predicate: isLiveQuery, fetchStatus: 'fetching' },
         { cancelRefetch: false },
       );
-      await queryClient.invalidateQueries({ predicate });
+      await queryClient.invalidateQueries({ predicate: isLiveQuery });
       await new Promise((resolve) => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS));
     }
     isRefreshing = false;

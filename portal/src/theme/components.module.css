@@ -43,3 +43,14 @@
 .dialogContent {
   scroll-padding-block: 120px;
 }
+
+.dataListItem {
+  border-color: var(--color-card-border);
+}
+
+/* Mantine's `respectReducedMotion` does not cover the skeleton's pulse. */
+@media (prefers-reduced-motion: reduce) {
+  .skeleton::after {
+    animation: none;
+  }
+}

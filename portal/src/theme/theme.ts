@@ -4,6 +4,10 @@ import classes from './components.module.css';
 import { colors, tones } from './tokens';
 
 const FONT_FAMILY = '"Inter Variable", "Noto Sans Devanagari Variable", system-ui, sans-serif';
+const OVERLAY_DEFAULTS = {
+  overlayProps: { color: colors.text, backgroundOpacity: 0.45 },
+  closeButtonProps: { 'aria-label': 'Close', size: 'lg' },
+};
 const FIELD_DEFAULTS = {
   defaultProps: { size: 'md', inputWrapperOrder: ['label', 'input', 'error', 'description'] },
 };
@@ -42,14 +46,16 @@ export const theme = createTheme({
     Textarea: FIELD_DEFAULTS,
     Select: { defaultProps: { ...FIELD_DEFAULTS.defaultProps, comboboxProps: { shadow: 'md' } } },
     Modal: {
-      defaultProps: {
-        centered: true,
-        radius: 'lg',
-        padding: 24,
-        closeButtonProps: { 'aria-label': 'Close', size: 'lg' },
+      defaultProps: { ...OVERLAY_DEFAULTS, centered: true, radius: 'lg', padding: 24 },
+      classNames: {
+        title: classes.dialogTitle,
+        content: `${classes.dialogContent} fade-in`,
+        overlay: 'fade-in',
       },
-      classNames: { title: classes.dialogTitle, content: classes.dialogContent },
     },
+    Drawer: { defaultProps: OVERLAY_DEFAULTS },
+    DataList: { classNames: { item: classes.dataListItem } },
+    Skeleton: { classNames: { root: classes.skeleton } },
   },
 });
 

@@ -5,6 +5,7 @@
   gap: 6px;
   padding: 4px 10px;
   border-radius: var(--mantine-radius-xl);
+  box-shadow: inset 0 0 0 1px color-mix(in srgb, currentColor 12%, transparent);
   font-size: var(--mantine-font-size-xs);
   font-weight: 600;
   line-height: var(--mantine-line-height-xs);

@@ -1,21 +1,22 @@
 import { Button, Center, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 
 import type { PagedRows } from '@/hooks/use-paged-rows';
 import type { Search } from '@/hooks/use-search';
+import type { FilterState } from '@/hooks/use-url-filters';
 
 import { Card } from './card';
 import { ErrorState } from './error-state';
+import { LinkButton } from './link-button';
 import { MessageState, type MessageStateProps } from './message-state';
-import { OutdatedNotice } from './outdated-notice';
+import { OutdatedNotice } from './retry-notice';
 import { Table, type TableProps } from './table';
 import classes from './table.module.css';
 
 interface DataTableProps<Row> extends Omit<TableProps<Row>, 'rows' | 'isBusy'> {
   pagedRows: PagedRows<Row>;
   search?: Search;
-  filters?: { isActive: boolean; clear: () => void };
+  filters?: FilterState;
   /** Where to repeat a search that finds nothing, if this table lists only some of the records. */
   widerSearch?: { label: string; path: string };
   emptyState: MessageStateProps;
@@ -31,7 +32,12 @@ export function DataTable<Row extends { id: string | number }>(
   return (
     <Card p="xs">
       {rows && error && (
-        <OutdatedNotice subject={`These ${rowsLabel}`} error={error} onRetry={retry} />
+        <OutdatedNotice
+          subject={`These ${rowsLabel}`}
+          updatedAt={pagedRows.updatedAt}
+          error={error}
+          onRetry={retry}
+        />
       )}
       <TableContent {...props} />
       {hasNextPage && (
@@ -66,9 +72,7 @@ function TableContent<Row extends { id: string | number }>(props: DataTableProps
             {clearLabel}
           </Button>
           {widerSearch && search?.term && (
-            <Button component={Link} to={widerSearch.path}>
-              {widerSearch.label}
-            </Button>
+            <LinkButton to={widerSearch.path}>{widerSearch.label}</LinkButton>
           )}
         </Group>
       }

@@ -20,7 +20,10 @@ export function Form({ submission, actions, hasStickyFooter, children }: FormPro
     <form noValidate onSubmit={submission.handleSubmit}>
       <Stack>
         {children}
-        <Stack className={classes.footer} data-sticky={hasStickyFooter} gap="sm">
+        <Stack
+          className={hasStickyFooter ? `${classes.dialogFooter} sticky-footer` : classes.footer}
+          gap="sm"
+        >
           {submission.errorMessage && <Notice tone="danger" title={submission.errorMessage} />}
           {actions}
         </Stack>

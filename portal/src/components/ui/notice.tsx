@@ -1,4 +1,4 @@
-import { Box, Group, Text } from '@mantine/core';
+import { alpha, Box, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import { tones, type Tone } from '@/theme/tokens';
@@ -24,26 +24,27 @@ export function Notice({ tone, title, children, action }: NoticeProps): ReactNod
   return (
     <Group
       role={tone === 'danger' ? 'alert' : 'note'}
-      wrap="nowrap"
-      align={action ? 'center' : 'flex-start'}
       gap={10}
       px={14}
       py="sm"
+      bd={`1px solid ${alpha(tones[tone].text, 0.14)}`}
       bdrs="md"
       bg={tones[tone].background}
       c={tones[tone].text}
     >
-      <Icon name={TONE_ICONS[tone]} />
-      <Box flex={1} miw={0}>
-        <Text size="sm" fw={600}>
-          {title}
-        </Text>
-        {children && (
-          <Text size="sm" c="bright">
-            {children}
+      <Group flex="1 1 180px" miw={0} gap={10} align="flex-start" wrap="nowrap">
+        <Icon name={TONE_ICONS[tone]} />
+        <Box miw={0} style={{ overflowWrap: 'anywhere' }}>
+          <Text size="sm" fw={600}>
+            {title}
           </Text>
-        )}
-      </Box>
+          {children && (
+            <Text size="sm" c="bright">
+              {children}
+            </Text>
+          )}
+        </Box>
+      </Group>
       {action}
     </Group>
   );

@@ -6,7 +6,6 @@
 .table {
   width: 100%;
   border-collapse: collapse;
-  font-variant-numeric: tabular-nums;
   font-size: var(--mantine-font-size-sm);
 }
 
@@ -22,6 +21,7 @@
 .table td {
   height: 61px;
   padding: 8px 12px;
+  font-variant-numeric: tabular-nums;
 }
 
 .table td,
@@ -29,29 +29,59 @@
   border-top: 1px solid var(--color-card-border);
 }
 
-.table tr[data-selectable] {
-  cursor: pointer;
+.table[data-compact] td {
+  height: 43px;
 }
 
-.table tr[data-selectable]:hover {
+/* The rows of the previous search stay until the next ones arrive. */
+.table[aria-busy='true'] thead {
+  box-shadow: inset 0 -2px var(--color-accent);
+}
+
+.table tbody tr {
+  position: relative;
+}
+
+.table tr:has(.rowControl):hover {
   background: var(--color-inset);
 }
 
-.table tr[data-selectable][aria-current] {
+.table tr:has(.rowControl)[aria-current] {
   background: var(--color-selected-row);
   box-shadow: inset 3px 0 var(--color-accent);
 }
 
-.rowButton {
+.rowControl {
   display: block;
   padding: 0;
   border: 0;
-  border-radius: 4px;
+  outline: 0;
   background: none;
   color: inherit;
   font: inherit;
   text-align: left;
-  cursor: inherit;
+  text-decoration: none;
+  cursor: pointer;
+}
+
+/* Extends the link or button over its row. */
+.rowControl::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  border-radius: var(--mantine-radius-xs);
+}
+
+.rowControl:focus-visible::after {
+  outline: 2px solid var(--mantine-primary-color-filled);
+  outline-offset: -2px;
+}
+
+/* Above the row's button, so that a click beside the checkbox does not open the row. */
+.table :is(th, td):has([type='checkbox']) {
+  position: relative;
+  z-index: 1;
+  padding-right: 0;
 }
 
 @media (width < 1100px) {
@@ -62,37 +92,4 @@
   .table [data-wide-only] {
     display: none;
   }
-}
-
-.rowButton:focus-visible {
-  outline: 2px solid var(--mantine-primary-color-filled);
-  outline-offset: 4px;
-}
-
-.table :is(th, td):has([type='checkbox']) {
-  padding-right: 0;
-}
-
-.table[data-compact] td {
-  height: 43px;
-}
-
-.table tbody tr {
-  position: relative;
-}
-
-.rowLink {
-  text-decoration: none;
-}
-
-/* Extends the link over its row. */
-.rowLink::after {
-  content: '';
-  position: absolute;
-  inset: 0;
-}
-
-/* The rows of the previous search stay until the next ones arrive. */
-.table[aria-busy='true'] thead {
-  box-shadow: inset 0 -2px var(--color-accent);
 }

@@ -39,18 +39,13 @@ export function Table<Row extends { id: string | number }>(props: TableProps<Row
   function renderMainCell(row: Row, content: ReactNode) {
     if (getRowPath) {
       return (
-        <Link
-          to={getRowPath(row)}
-          state={{ pathname, search }}
-          className={`${classes.rowButton} ${classes.rowLink}`}
-        >
+        <Link to={getRowPath(row)} state={{ pathname, search }} className={classes.rowControl}>
           {content}
         </Link>
       );
     }
-    // The button gives the keyboard a target; its click bubbles to the row.
     return onSelect ? (
-      <button type="button" className={classes.rowButton}>
+      <button type="button" className={classes.rowControl} onClick={() => onSelect(String(row.id))}>
         {content}
       </button>
     ) : (
@@ -79,12 +74,7 @@ export function Table<Row extends { id: string | number }>(props: TableProps<Row
         <tbody>
           {!rows && <SkeletonRows columns={columns} />}
           {rows?.map((row) => (
-            <tr
-              key={row.id}
-              aria-current={row.id === selectedId || undefined}
-              data-selectable={onSelect || getRowPath ? true : undefined}
-              onClick={() => onSelect?.(String(row.id))}
-            >
+            <tr key={row.id} aria-current={row.id === selectedId || undefined}>
               {columns.map((column) => (
                 <td key={column.header} data-wide-only={column.isWideOnly}>
                   {column === mainColumn
@@ -103,9 +93,9 @@ export function Table<Row extends { id: string | number }>(props: TableProps<Row
 function SkeletonRows<Row>({ columns }: { columns: Column<Row>[] }) {
   return Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
     <tr key={rowIndex}>
-      {columns.map(({ header, isWideOnly }) => (
+      {columns.map(({ header, isWideOnly, isHeaderHidden, headerControl }) => (
         <td key={header} data-wide-only={isWideOnly}>
-          <Skeleton h={14} w="70%" />
+          {!isHeaderHidden && !headerControl && <Skeleton h={14} w="70%" />}
         </td>
       ))}
     </tr>

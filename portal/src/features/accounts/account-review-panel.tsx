@@ -10,7 +10,7 @@ import { useState, type ReactNode } from 'react';
 
 import { DecisionButtons } from '@/components/decision-buttons';
 import { ReviewPanel } from '@/components/review-panel';
-import { Details, EmailLink, PhoneLink, TextLink } from '@/components/ui/details';
+import { Details, TextLink } from '@/components/ui/details';
 import { Figure } from '@/components/ui/figure';
 import { Notice } from '@/components/ui/notice';
 import { ReasonDialog } from '@/components/ui/reason-dialog';
@@ -27,19 +27,19 @@ interface OrganisationProps {
 }
 
 export function AccountReviewPanel({ organisation }: OrganisationProps): ReactNode {
-  const { id, name, gstin, state_code: stateCode, status, owner } = organisation;
+  const { id, name, gstin, state_code: stateCode, status } = organisation;
+
+  function renderFooter() {
+    if (status === 'Pending') return <AccountDecision organisation={organisation} />;
+    return status === 'Approved' && <RevokeButton organisation={organisation} />;
+  }
 
   return (
     <ReviewPanel
       title={name}
       caption={`Registered ${formatTimestamp(organisation.created_at)}`}
       status={<AccountStatusChip status={status} />}
-      footer={
-        <>
-          {status === 'Pending' && <AccountDecision organisation={organisation} />}
-          {status === 'Approved' && <RevokeButton organisation={organisation} />}
-        </>
-      }
+      footer={renderFooter()}
     >
       {status === 'Rejected' && (
         <Notice tone="neutral" title="Reason given to the company">
@@ -52,14 +52,7 @@ export function AccountReviewPanel({ organisation }: OrganisationProps): ReactNo
           {status === 'Pending' && description}
         </Notice>
       ))}
-      <Details
-        items={{
-          'Billing address': organisation.address,
-          Contact: owner?.name,
-          'E-mail': owner && <EmailLink email={owner.email} />,
-          Phone: owner?.phone && <PhoneLink phone={owner.phone} />,
-        }}
-      />
+      <Details items={{ 'Billing address': organisation.address }} />
       <OrganisationUsers organisation={organisation} />
       {status === 'Approved' && <OrganisationInvitations organisationId={id} />}
       <Group fz="sm" fw={500}>

@@ -11,5 +11,5 @@ const STATUS_TONES: Record<OrganisationStatus, Tone> = {
 };
 
 export function AccountStatusChip({ status }: { status: OrganisationStatus }): ReactNode {
-  return <Chip tone={STATUS_TONES[status]}>{status}</Chip>;
+  return <Chip tone={STATUS_TONES[status]}>{status === 'Pending' ? 'Waiting' : status}</Chip>;
 }

@@ -22,7 +22,7 @@ export function OrganisationInvitations({ organisationId }: { organisationId: st
 
   return (
     <>
-      <QueryContent query={query} subject="the invitations" skeleton={null}>
+      <QueryContent isInline query={query} subject="the invitations" skeleton={null}>
         {({ results: invitations }) =>
           invitations.map((invitation) => (
             <Group key={invitation.id} justify="space-between" wrap="nowrap" gap="sm">

@@ -1,5 +1,5 @@
 import { Button, Group, Skeleton, Stack, Title } from '@mantine/core';
-import { formatPhone, listOrganisationUsers, transferOwnership } from '@sootline/api-client';
+import { listOrganisationUsers, transferOwnership } from '@sootline/api-client';
 import type { OrganisationReview, OrganisationUser } from '@sootline/api-client';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { Chip } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { EmailLink, PhoneLink } from '@/components/ui/details';
 import { QueryContent } from '@/components/ui/query-content';
 import { showSuccessToast } from '@/components/ui/toast';
 import { useApiClient } from '@/stores/api-context';
@@ -47,16 +48,16 @@ export function OrganisationUsers({
         <Title order={3}>People</Title>
         {organisation.status === 'Approved' && <InviteButton organisation={organisation} />}
       </Group>
-      <QueryContent query={query} subject="the people" skeleton={<Skeleton h={38} />}>
+      <QueryContent isInline query={query} subject="the people" skeleton={<Skeleton h={56} />}>
         {({ results: users }) =>
           users.map((user) => (
             <Group key={user.id} justify="space-between" wrap="nowrap" gap="sm">
               <CaptionedText
                 caption={
                   <>
-                    {user.email}
+                    <EmailLink email={user.email} />
                     <br />
-                    {formatPhone(user.phone)}
+                    {user.phone && <PhoneLink phone={user.phone} />}
                   </>
                 }
               >

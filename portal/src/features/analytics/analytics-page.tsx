@@ -1,4 +1,4 @@
-import { SimpleGrid, Skeleton, Stack } from '@mantine/core';
+import { SimpleGrid, Stack } from '@mantine/core';
 import { getAnalytics, type Analytics, type AnalyticsQuery } from '@sootline/api-client';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -8,7 +8,9 @@ import { CentreFilter } from '@/components/centre-filter';
 import { ExportButton } from '@/components/export-button';
 import { PeriodFilter } from '@/components/period-filter';
 import { Card } from '@/components/ui/card';
-import { ColumnLayout } from '@/components/ui/column-layout';
+import { CardSkeleton } from '@/components/ui/card-skeleton';
+import { ColumnLayout, ColumnLayoutSkeleton } from '@/components/ui/column-layout';
+import { LinkButton } from '@/components/ui/link-button';
 import { MessageState } from '@/components/ui/message-state';
 import { Page } from '@/components/ui/page';
 import { QueryContent } from '@/components/ui/query-content';
@@ -62,7 +64,11 @@ export default function AnalyticsPage(): ReactNode {
             aria-busy={query.isPlaceholderData}
             opacity={query.isPlaceholderData ? 0.5 : 1}
           >
-            <AnalyticsSections analytics={analytics} criteria={criteria} />
+            {analytics.job_count === 0 && analytics.totals.delivered_job_count === 0 ? (
+              <NoJobsCard isFiltered={values.period !== 'all' || values.centre_id !== undefined} />
+            ) : (
+              <AnalyticsSections analytics={analytics} criteria={criteria} />
+            )}
           </Stack>
         )}
       </QueryContent>
@@ -77,17 +83,6 @@ function AnalyticsSections({
   analytics: Analytics;
   criteria: AnalyticsQuery;
 }) {
-  if (analytics.job_count === 0 && analytics.totals.delivered_job_count === 0) {
-    return (
-      <Card>
-        <MessageState
-          icon="monitoring"
-          title="No jobs in this period"
-          description="Nothing was submitted or delivered. Choose a longer period, or another centre."
-        />
-      </Card>
-    );
-  }
   return (
     <>
       <HeadlineFigures analytics={analytics} />
@@ -109,18 +104,36 @@ function AnalyticsSections({
   );
 }
 
+function NoJobsCard({ isFiltered }: { isFiltered: boolean }) {
+  return (
+    <Card>
+      {isFiltered ? (
+        <MessageState
+          icon="monitoring"
+          title="No jobs in this period"
+          description="Nothing was submitted or delivered. Choose a longer period, or another centre."
+          action={<LinkButton to="?period=all">Show all time and all centres</LinkButton>}
+        />
+      ) : (
+        <MessageState
+          icon="monitoring"
+          title="No jobs yet"
+          description="The figures start with the first job that a customer submits in the app."
+        />
+      )}
+    </Card>
+  );
+}
+
 function AnalyticsSkeleton() {
   return (
     <Stack gap="section">
       <SimpleGrid cols={{ base: 2, md: 4 }} spacing="section">
         {Array.from({ length: 4 }, (_, index) => (
-          <Skeleton key={index} h={118} radius="lg" />
+          <CardSkeleton key={index} lineCount={2} />
         ))}
       </SimpleGrid>
-      <ColumnLayout>
-        <Skeleton h={300} radius="lg" />
-        <Skeleton h={300} radius="lg" />
-      </ColumnLayout>
+      <ColumnLayoutSkeleton />
     </Stack>
   );
 }

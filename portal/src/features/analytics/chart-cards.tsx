@@ -1,8 +1,9 @@
-import { Skeleton, Text } from '@mantine/core';
+import { Skeleton } from '@mantine/core';
 import type { FailureCount, JobStatus, MonthJobCount, StageTime } from '@sootline/api-client';
 import { lazy, Suspense, type ReactNode } from 'react';
 
 import { Caption } from '@/components/ui/caption';
+import { EmptyText } from '@/components/ui/empty-text';
 import { SectionCard } from '@/components/ui/section-card';
 import { formatDays, formatNumber } from '@/lib/format';
 import { FAILURE_REASON_LABELS, STATUS_LABELS } from '@/lib/labels';
@@ -15,14 +16,6 @@ const MonthlyJobsChart = lazy(() => import('./monthly-jobs-chart'));
 const CHART_HEIGHT = 256;
 // These follow the first delivery, where turnaround ends.
 const LATE_STAGES: JobStatus[] = ['Delivered', 'Disputed'];
-
-export function EmptyNote({ children }: { children: string }): ReactNode {
-  return (
-    <Text size="sm" c="dimmed" ta="center" m="auto" py="xl">
-      {children}
-    </Text>
-  );
-}
 
 export function MonthlyJobsCard({ months }: { months: MonthJobCount[] }): ReactNode {
   return (
@@ -39,7 +32,7 @@ export function MonthlyJobsCard({ months }: { months: MonthJobCount[] }): ReactN
           <MonthlyJobsChart months={months} height={CHART_HEIGHT} />
         </Suspense>
       ) : (
-        <EmptyNote>No job was submitted in this period.</EmptyNote>
+        <EmptyText>No job was submitted in this period.</EmptyText>
       )}
     </SectionCard>
   );
@@ -58,7 +51,7 @@ export function StageTimesCard({ stages }: { stages: StageTime[] }): ReactNode {
       {items.some(({ value }) => value !== null) ? (
         <BarList items={items} color={tones.progress.text} />
       ) : (
-        <EmptyNote>No job was delivered in this period.</EmptyNote>
+        <EmptyText>No job was delivered in this period.</EmptyText>
       )}
     </SectionCard>
   );
@@ -80,9 +73,9 @@ export function FailureReasonsCard({ failures, filterCount }: FailureReasonsCard
       {items.length > 0 ? (
         <BarList items={items} color={tones.danger.text} />
       ) : (
-        <EmptyNote>
+        <EmptyText>
           {filterCount > 0 ? 'No filter failed.' : 'No filter was checked in this period.'}
-        </EmptyNote>
+        </EmptyText>
       )}
     </SectionCard>
   );

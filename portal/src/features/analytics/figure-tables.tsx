@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { Caption } from '@/components/ui/caption';
 import { DataTable } from '@/components/ui/data-table';
+import { EmptyText } from '@/components/ui/empty-text';
 import { SectionCard } from '@/components/ui/section-card';
 import { Table, type Column } from '@/components/ui/table';
 import { usePagedRows } from '@/hooks/use-paged-rows';
@@ -13,7 +14,6 @@ import { useApiClient } from '@/stores/api-context';
 import { colors } from '@/theme/tokens';
 
 import { Bar } from './bars';
-import { EmptyNote } from './chart-cards';
 
 const CENTRE_PAGE_SIZE = 10;
 
@@ -26,9 +26,7 @@ const CENTRE_COLUMNS: Column<CentreFigures>[] = [
     width: '26%',
     renderCell: ({ pass_rate_percent: percent }) =>
       percent === null ? (
-        <Text size="sm" c="dimmed">
-          No results yet
-        </Text>
+        <EmptyText>No results yet</EmptyText>
       ) : (
         <Group gap={10} wrap="nowrap">
           <Bar fraction={percent / 100} color={colors.primary} />
@@ -96,7 +94,7 @@ export function VehicleModelTable({ models }: { models: VehicleModelFigures[] })
           />
         </Box>
       ) : (
-        <EmptyNote>No job was delivered in this period.</EmptyNote>
+        <EmptyText>No job was delivered in this period.</EmptyText>
       )}
     </SectionCard>
   );

@@ -1,10 +1,8 @@
-import '@mantine/charts/styles.layer.css';
-
-import { BarChart } from '@mantine/charts';
 import type { MonthJobCount } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
-import { formatDateParts, formatNumber } from '@/lib/format';
+import { ColumnChart } from '@/components/ui/column-chart';
+import { formatDateParts } from '@/lib/format';
 import { colors } from '@/theme/tokens';
 
 const MONTHS_PER_YEAR = 12;
@@ -25,23 +23,17 @@ export default function MonthlyJobsChart({ months, height }: MonthlyJobsChartPro
   }));
 
   return (
-    <BarChart
+    <ColumnChart
       h={height}
       data={data}
       dataKey="month"
       series={[{ name: 'Jobs', color: colors.primary }]}
-      role="figure"
       aria-label={data.map(({ month, Jobs }) => `${month}: ${Jobs}`).join(', ')}
       withBarValueLabel={months.length <= MAX_LABELLED_BAR_COUNT}
-      valueFormatter={formatNumber}
       maxBarWidth={30}
       barProps={{ radius: 6 }}
       barChartProps={{ margin: { top: 20 } }}
       yAxisProps={{ allowDecimals: false, width: 48 }}
-      tickLine="none"
-      strokeDasharray="0"
-      gridColor={colors.cardBorder}
-      textColor={colors.secondaryText}
     />
   );
 }

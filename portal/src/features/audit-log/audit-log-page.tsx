@@ -1,4 +1,4 @@
-import { Group, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { listAuditEntries } from '@sootline/api-client';
 import type { AuditAction, AuditEntry, AuditSubjectType } from '@sootline/api-client';
 import type { ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { PeriodFilter } from '@/components/period-filter';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { DataTable } from '@/components/ui/data-table';
+import { FilterBar } from '@/components/ui/filter-bar';
 import { FilterSelect } from '@/components/ui/filter-select';
 import { Page } from '@/components/ui/page';
 import { RecordFilter } from '@/components/ui/record-filter';
@@ -90,7 +91,7 @@ export default function AuditLogPage(): ReactNode {
       subtitle="Who changed what, newest first"
       actions={<SearchInput placeholder="Person, company or centre" search={search} />}
     >
-      <Group gap="xs">
+      <FilterBar filters={filters}>
         <FilterSelect
           label="Kind of record"
           options={{ '': 'All records', ...SUBJECT_LABELS }}
@@ -114,7 +115,7 @@ export default function AuditLogPage(): ReactNode {
             onRemove={() => filters.setValue('subject_id', '')}
           />
         )}
-      </Group>
+      </FilterBar>
       <DataTable
         rowsLabel="changes"
         columns={COLUMNS}

@@ -30,6 +30,7 @@ export function CentreActivationDialog({
     <Stack gap="sm">
       <Text>Customers will no longer see this centre. This is what happens to its open jobs:</Text>
       <QueryContent
+        isInline
         query={preview}
         subject="its open jobs"
         skeleton={<Skeleton h={83} radius="md" />}

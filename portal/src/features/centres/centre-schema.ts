@@ -65,7 +65,7 @@ export const centreSchema: ZodType<CentreInputRequest> = z
     commonSchema.extend({ has_typed_location: z.literal(false), city: citySchema }),
     commonSchema.extend({
       has_typed_location: z.literal(true),
-      town: createTextSchema('Enter the town’s name.', 120),
+      town: createTextSchema('Enter the town’s name.', 100),
       coordinates: z
         .string()
         .transform(toZodTransform(parseCoordinates, (code) => COORDINATES_MESSAGES[code])),

@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { SearchInput } from '@/components/ui/search-input';
 import type { Column } from '@/components/ui/table';
+import { useAddDialog } from '@/hooks/use-add-dialog';
 import { usePagedRows } from '@/hooks/use-paged-rows';
 import { useSearch } from '@/hooks/use-search';
 import { formatNumber } from '@/lib/format';
@@ -20,7 +21,10 @@ import { CentreActivationDialog } from './centre-activation-dialog';
 
 const CentreDialog = lazy(() => import('./centre-dialog'));
 
-type OpenDialog = { type: 'form'; centre?: Centre } | { type: 'activation'; centre: Centre };
+interface OpenDialog {
+  type: 'edit' | 'activation';
+  centre: Centre;
+}
 
 const COLUMNS: Column<Centre>[] = [
   {
@@ -49,6 +53,7 @@ const COLUMNS: Column<Centre>[] = [
 export default function CentresPage(): ReactNode {
   const client = useApiClient();
   const search = useSearch();
+  const addDialog = useAddDialog();
   const [dialog, setDialog] = useState<OpenDialog>();
   const closeDialog = () => setDialog(undefined);
   const pagedRows = usePagedRows(['centres', 'table', search.term], (cursor) =>
@@ -62,7 +67,7 @@ export default function CentresPage(): ReactNode {
     renderCell: (centre) => (
       <RecordActions
         record={centre}
-        onEdit={() => setDialog({ type: 'form', centre })}
+        onEdit={() => setDialog({ type: 'edit', centre })}
         onToggleActive={() => setDialog({ type: 'activation', centre })}
       />
     ),
@@ -75,7 +80,7 @@ export default function CentresPage(): ReactNode {
       actions={
         <>
           <SearchInput placeholder="Name or city" search={search} />
-          <Button leftSection={<Icon name="add" />} onClick={() => setDialog({ type: 'form' })}>
+          <Button leftSection={<Icon name="add" />} onClick={addDialog.open}>
             Add centre
           </Button>
         </>
@@ -89,20 +94,13 @@ export default function CentresPage(): ReactNode {
         emptyState={{
           icon: 'warehouse',
           title: 'No centres yet',
-          description:
-            'Add your first centre so that customers can send jobs to it. Then add its staff under Employees.',
-          action: (
-            <Button variant="default" onClick={() => setDialog({ type: 'form' })}>
-              Add the first centre
-            </Button>
-          ),
+          description: 'Customers can send jobs once there is a centre to choose.',
         }}
       />
-      {dialog?.type === 'form' && (
-        <Suspense>
-          <CentreDialog centre={dialog.centre} onClose={closeDialog} />
-        </Suspense>
-      )}
+      <Suspense>
+        {addDialog.isOpen && <CentreDialog onClose={addDialog.close} />}
+        {dialog?.type === 'edit' && <CentreDialog centre={dialog.centre} onClose={closeDialog} />}
+      </Suspense>
       {dialog?.type === 'activation' && (
         <CentreActivationDialog centre={dialog.centre} onClose={closeDialog} />
       )}

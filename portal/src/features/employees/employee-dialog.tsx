@@ -25,7 +25,7 @@ const ROLE_DESCRIPTIONS: Record<EmployeeRole, string> = {
 interface EmployeeDialogProps {
   /** Omit to add an employee. */
   employee?: Employee;
-  onCreated: (employee: CreatedEmployee) => void;
+  onCreated?: (employee: CreatedEmployee) => void;
   onClose: () => void;
 }
 
@@ -49,8 +49,8 @@ export default function EmployeeDialog({
         ? updateEmployee(client, employee.id, pickChangedFields(body, employee))
         : createEmployee(client, body),
     onSuccess: (savedEmployee) => {
-      if ('temporary_password' in savedEmployee) return onCreated(savedEmployee);
-      showSuccessToast(`${savedEmployee.name} saved`);
+      if ('temporary_password' in savedEmployee) onCreated?.(savedEmployee);
+      else showSuccessToast(`${savedEmployee.name} saved`);
       onClose();
     },
   });

@@ -1,4 +1,4 @@
-import { Button, Group } from '@mantine/core';
+import { Button } from '@mantine/core';
 import {
   listEmployees,
   resetEmployeePassword,
@@ -18,11 +18,13 @@ import { Chip } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { DataTable } from '@/components/ui/data-table';
 import { PhoneLink } from '@/components/ui/details';
+import { FilterBar } from '@/components/ui/filter-bar';
 import { FilterSelect } from '@/components/ui/filter-select';
 import { Icon } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { SearchInput } from '@/components/ui/search-input';
 import type { Column } from '@/components/ui/table';
+import { useAddDialog } from '@/hooks/use-add-dialog';
 import { usePagedRows } from '@/hooks/use-paged-rows';
 import { useSearch } from '@/hooks/use-search';
 import { useUrlFilters } from '@/hooks/use-url-filters';
@@ -35,8 +37,7 @@ import { TemporaryPasswordDialog } from './temporary-password-dialog';
 const EmployeeDialog = lazy(() => import('./employee-dialog'));
 
 type OpenDialog =
-  | { type: 'form'; employee?: Employee }
-  | { type: 'activation' | 'reset'; employee: Employee }
+  | { type: 'edit' | 'activation' | 'reset'; employee: Employee }
   | { type: 'password'; employee: CreatedEmployee };
 
 const FILTER_SCHEMAS = {
@@ -75,6 +76,7 @@ const COLUMNS: Column<Employee>[] = [
 export default function EmployeesPage(): ReactNode {
   const client = useApiClient();
   const search = useSearch();
+  const addDialog = useAddDialog();
   const [dialog, setDialog] = useState<OpenDialog>();
   const closeDialog = () => setDialog(undefined);
   const showPassword = (employee: CreatedEmployee) => setDialog({ type: 'password', employee });
@@ -91,7 +93,7 @@ export default function EmployeesPage(): ReactNode {
     renderCell: (employee) => (
       <RecordActions
         record={employee}
-        onEdit={() => setDialog({ type: 'form', employee })}
+        onEdit={() => setDialog({ type: 'edit', employee })}
         otherActions={[
           {
             label: 'Reset password',
@@ -111,13 +113,13 @@ export default function EmployeesPage(): ReactNode {
       actions={
         <>
           <SearchInput placeholder="Name, e-mail, phone, centre" search={search} />
-          <Button leftSection={<Icon name="add" />} onClick={() => setDialog({ type: 'form' })}>
+          <Button leftSection={<Icon name="add" />} onClick={addDialog.open}>
             Add employee
           </Button>
         </>
       }
     >
-      <Group gap="xs">
+      <FilterBar filters={filters}>
         <FilterSelect
           label="Show role"
           options={{ '': 'All roles', ...ROLE_OPTIONS }}
@@ -134,7 +136,7 @@ export default function EmployeesPage(): ReactNode {
           value={query.is_active?.toString()}
           onChange={(value) => filters.setValue('is_active', value)}
         />
-      </Group>
+      </FilterBar>
       <DataTable
         rowsLabel="employees"
         columns={[...COLUMNS, actionsColumn]}
@@ -148,15 +150,12 @@ export default function EmployeesPage(): ReactNode {
             'Add the people who work at your centres, so that they can sign in to the app.',
         }}
       />
-      {dialog?.type === 'form' && (
-        <Suspense>
-          <EmployeeDialog
-            employee={dialog.employee}
-            onCreated={showPassword}
-            onClose={closeDialog}
-          />
-        </Suspense>
-      )}
+      <Suspense>
+        {addDialog.isOpen && <EmployeeDialog onCreated={showPassword} onClose={addDialog.close} />}
+        {dialog?.type === 'edit' && (
+          <EmployeeDialog employee={dialog.employee} onClose={closeDialog} />
+        )}
+      </Suspense>
       {dialog?.type === 'reset' && (
         <ConfirmDialog
           title={`Reset the password of ${dialog.employee.name}?`}

@@ -13,9 +13,10 @@ import { useParams } from 'react-router';
 import { VerdictChip } from '@/components/job-chips';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { Card } from '@/components/ui/card';
-import { ColumnLayout } from '@/components/ui/column-layout';
+import { ColumnLayout, ColumnLayoutSkeleton } from '@/components/ui/column-layout';
 import { TextLink } from '@/components/ui/details';
 import { Figure } from '@/components/ui/figure';
+import { LinkButton } from '@/components/ui/link-button';
 import { Page } from '@/components/ui/page';
 import { QueryContent } from '@/components/ui/query-content';
 import { SectionCard } from '@/components/ui/section-card';
@@ -88,13 +89,15 @@ export default function FilterHistoryPage(): ReactNode {
       <QueryContent
         query={query}
         subject="this filter"
-        skeleton={<Skeleton h={420} radius="lg" />}
+        skeleton={<ColumnLayoutSkeleton />}
         notFoundState={{
           icon: 'filterAlt',
           title: 'No cleanings on record',
           description: 'A filter’s history starts when its first cleaning is delivered.',
           action: (
-            <TextLink to={buildSearchPath('/jobs', serial)}>Find jobs with this serial</TextLink>
+            <LinkButton to={buildSearchPath('/jobs', serial)}>
+              Find jobs with this serial
+            </LinkButton>
           ),
         }}
       >

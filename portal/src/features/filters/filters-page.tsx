@@ -1,5 +1,5 @@
 import { Group } from '@mantine/core';
-import { listFilters, type FilterSummary } from '@sootline/api-client';
+import { isCleaningOverdue, listFilters, type FilterSummary } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
@@ -7,6 +7,7 @@ import { VerdictChip } from '@/components/job-chips';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { Chip } from '@/components/ui/chip';
 import { DataTable } from '@/components/ui/data-table';
+import { EmptyText } from '@/components/ui/empty-text';
 import { Page } from '@/components/ui/page';
 import { SearchInput } from '@/components/ui/search-input';
 import { SegmentedFilter } from '@/components/ui/segmented-filter';
@@ -34,7 +35,7 @@ const COLUMNS: Column<FilterSummary & { id: string }>[] = [
   {
     header: 'Company',
     renderCell: (filter) => (
-      <CaptionedText caption={filter.vehicle_registration}>
+      <CaptionedText lineClamp={2} caption={filter.vehicle_registration}>
         {filter.organisation_name}
       </CaptionedText>
     ),
@@ -53,6 +54,7 @@ const COLUMNS: Column<FilterSummary & { id: string }>[] = [
     width: '20%',
     renderCell: (filter) => {
       const { title, caption } = describeNextCleaning(filter);
+      if (!filter.next_cleaning) return <EmptyText>{title}</EmptyText>;
       return <CaptionedText caption={caption}>{title}</CaptionedText>;
     },
   },
@@ -62,7 +64,11 @@ const COLUMNS: Column<FilterSummary & { id: string }>[] = [
     renderCell: (filter) => (
       <Group gap={4}>
         <VerdictChip verdict={filter} />
-        {filter.next_cleaning?.is_due_soon && <Chip tone="warning">Due soon</Chip>}
+        {filter.next_cleaning?.is_due_soon && (
+          <Chip tone="warning">
+            {isCleaningOverdue(filter.next_cleaning) ? 'Overdue' : 'Due soon'}
+          </Chip>
+        )}
       </Group>
     ),
   },

@@ -1,10 +1,8 @@
-import '@mantine/charts/styles.layer.css';
-
-import { BarChart } from '@mantine/charts';
 import type { FilterCleaning } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
-import { formatDate, formatNumber } from '@/lib/format';
+import { ColumnChart } from '@/components/ui/column-chart';
+import { formatChange, formatDate } from '@/lib/format';
 import { colors } from '@/theme/tokens';
 
 interface PressureChartProps {
@@ -21,7 +19,7 @@ export default function PressureChart({ cleanings, height }: PressureChartProps)
   }));
 
   return (
-    <BarChart
+    <ColumnChart
       h={height}
       data={data}
       dataKey="date"
@@ -29,16 +27,13 @@ export default function PressureChart({ cleanings, height }: PressureChartProps)
         { name: 'Before', color: colors.inputBorder },
         { name: 'After', color: colors.primary },
       ]}
+      aria-label={data
+        .map(({ date, Before, After }) => `${date}: ${formatChange(Before, After, 'kPa')}`)
+        .join(', ')}
       withLegend
       legendProps={{ itemSorter: null }}
-      withBarValueLabel
-      valueFormatter={formatNumber}
       barProps={{ radius: 6, barSize: 28 }}
       yAxisProps={{ width: 36 }}
-      tickLine="none"
-      strokeDasharray="0"
-      gridColor={colors.cardBorder}
-      textColor={colors.secondaryText}
     />
   );
 }

@@ -32,8 +32,6 @@ export function createCheckboxColumn(
         checked={checked.jobs.includes(job)}
         disabled={checked.isFull && !checked.jobs.includes(job)}
         onChange={() => checked.toggleJob(job)}
-        // A click on the row would open the drawer over the list.
-        onClick={(event) => event.stopPropagation()}
       />
     ),
   };

@@ -69,6 +69,11 @@ export function CommentForm({ jobId, userId }: { jobId: string; userId: string }
     resetFileInput.current?.();
   }
 
+  function removePhoto(photoId: string) {
+    setPhotos(photos.filter(({ id }) => id !== photoId));
+    setErrorMessage(undefined);
+  }
+
   return (
     <form onSubmit={handleSubmit}>
       <Stack gap="xs">
@@ -92,7 +97,7 @@ export function CommentForm({ jobId, userId }: { jobId: string; userId: string }
               size="lg"
               aria-label={`Remove ${photo.file.name}`}
               disabled={submission.isPending}
-              onClick={() => setPhotos(photos.filter((item) => item !== photo))}
+              onClick={() => removePhoto(photo.id)}
             />
           </Group>
         ))}

@@ -3,9 +3,9 @@ import { listComments, type Comment } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
 import { Caption } from '@/components/ui/caption';
-import { ErrorState } from '@/components/ui/error-state';
-import { OutdatedNotice } from '@/components/ui/outdated-notice';
+import { EmptyText } from '@/components/ui/empty-text';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
+import { OutdatedNotice, RetryNotice } from '@/components/ui/retry-notice';
 import { SectionCard } from '@/components/ui/section-card';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { usePagedRows } from '@/hooks/use-paged-rows';
@@ -19,23 +19,24 @@ import { CommentForm } from './comment-form';
 export function Comments({ jobId }: { jobId: string }): ReactNode {
   const client = useApiClient();
   const user = useCurrentUser();
-  const { rows, error, retry, hasNextPage, isFetchingNextPage, fetchNextPage } = usePagedRows(
-    ['jobs', 'comments', jobId],
-    (cursor) => listComments(client, jobId, { cursor }),
-  );
+  const { rows, error, updatedAt, retry, hasNextPage, isFetchingNextPage, fetchNextPage } =
+    usePagedRows(['jobs', 'comments', jobId], (cursor) => listComments(client, jobId, { cursor }));
 
   return (
     <SectionCard title="Comments">
       {!rows && !error && <Skeleton aria-busy h={64} radius="md" />}
       {!rows && error && (
-        <ErrorState title="Could not load the comments" error={error} onRetry={retry} />
+        <RetryNotice title="Could not load the comments" error={error} onRetry={retry} />
       )}
-      {rows && error && <OutdatedNotice subject="These comments" error={error} onRetry={retry} />}
-      {rows?.length === 0 && (
-        <Text size="sm" c="dimmed">
-          No comments yet.
-        </Text>
+      {rows && error && (
+        <OutdatedNotice
+          subject="These comments"
+          updatedAt={updatedAt}
+          error={error}
+          onRetry={retry}
+        />
       )}
+      {rows?.length === 0 && <EmptyText>No comments yet.</EmptyText>}
       {hasNextPage && (
         <Button variant="default" loading={isFetchingNextPage} onClick={fetchNextPage}>
           Show earlier comments

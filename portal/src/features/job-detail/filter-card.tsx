@@ -6,6 +6,7 @@ import { VerdictChip } from '@/components/job-chips';
 import { OpenJobWarning } from '@/components/job-intake';
 import { Caption } from '@/components/ui/caption';
 import { TextLink } from '@/components/ui/details';
+import { EmptyText } from '@/components/ui/empty-text';
 import { Figure } from '@/components/ui/figure';
 import { Notice } from '@/components/ui/notice';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
@@ -61,11 +62,7 @@ function OverallFigures({ filter }: { filter: JobFilter }) {
   const weights = [filter.initial_weight_kg, filter.weight_after_kg] as const;
 
   if ([...pressures, ...weights].every((value) => value === null)) {
-    return (
-      <Text size="sm" c="dimmed">
-        No measurements have been recorded.
-      </Text>
-    );
+    return <EmptyText>No measurements have been recorded.</EmptyText>;
   }
   return (
     <SimpleGrid cols={2} spacing="xs">

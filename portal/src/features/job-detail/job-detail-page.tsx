@@ -1,4 +1,4 @@
-import { Group, Skeleton, Stack } from '@mantine/core';
+import { Group, Stack } from '@mantine/core';
 import type { JobDetail } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
@@ -6,8 +6,8 @@ import { useParams } from 'react-router';
 import { JobStatusChip, OffRoadChip, OverdueChip } from '@/components/job-chips';
 import { JobDecision } from '@/components/job-decision';
 import { JobNotes, VehicleFigures } from '@/components/job-intake';
-import { ColumnLayout } from '@/components/ui/column-layout';
-import { TextLink } from '@/components/ui/details';
+import { ColumnLayout, ColumnLayoutSkeleton } from '@/components/ui/column-layout';
+import { LinkButton } from '@/components/ui/link-button';
 import { Notice } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
@@ -47,17 +47,12 @@ export default function JobDetailPage(): ReactNode {
       <QueryContent
         query={query}
         subject="this job"
-        skeleton={
-          <ColumnLayout>
-            <Skeleton h={480} radius="lg" />
-            <Skeleton h={320} radius="lg" />
-          </ColumnLayout>
-        }
+        skeleton={<ColumnLayoutSkeleton />}
         notFoundState={{
           icon: 'searchOff',
           title: 'There is no such job',
           description: 'The link may be mistyped.',
-          action: <TextLink to="/jobs">Search for its ticket</TextLink>,
+          action: <LinkButton to="/jobs">Search for its ticket</LinkButton>,
         }}
       >
         {(loadedJob) => <JobSections job={loadedJob} />}

@@ -1,10 +1,11 @@
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { downloadReport, type JobDetail, type JobReport } from '@sootline/api-client';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { Chip } from '@/components/ui/chip';
+import { EmptyText } from '@/components/ui/empty-text';
 import { Icon } from '@/components/ui/icon';
 import { SectionCard } from '@/components/ui/section-card';
 import { showErrorToast } from '@/components/ui/toast';
@@ -20,9 +21,7 @@ export function Reports({ job }: { job: JobDetail }): ReactNode {
   return (
     <SectionCard title="Report">
       {reports.length === 0 && (
-        <Text size="sm" c="dimmed">
-          There is no report. The centre adds one during the quality check.
-        </Text>
+        <EmptyText>There is no report. The centre adds one during the quality check.</EmptyText>
       )}
       {reports.map((report) => (
         <ReportRow key={report.id} jobId={job.id} report={report} />

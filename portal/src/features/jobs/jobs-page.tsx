@@ -1,4 +1,4 @@
-import { Button, Group } from '@mantine/core';
+import { Group } from '@mantine/core';
 import { listJobs, type JobStatus, type JobSummary } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
@@ -9,6 +9,8 @@ import { JobStatusChip, OverdueChip } from '@/components/job-chips';
 import { PeriodFilter } from '@/components/period-filter';
 import { CaptionedText } from '@/components/ui/captioned-text';
 import { DataTable } from '@/components/ui/data-table';
+import { EmptyText } from '@/components/ui/empty-text';
+import { FilterBar } from '@/components/ui/filter-bar';
 import { FilterSelect } from '@/components/ui/filter-select';
 import { Page } from '@/components/ui/page';
 import { RecordFilter } from '@/components/ui/record-filter';
@@ -49,21 +51,27 @@ const EMPTY_STATES = {
 const COLUMNS: Column<JobSummary>[] = [
   {
     header: 'Ticket',
-    width: '23%',
+    width: '22%',
     renderCell: (job) => <TicketCell job={job} />,
   },
   {
     header: 'Vehicle',
-    width: '21%',
+    width: '20%',
     renderCell: (job) => <VehicleCell job={job} />,
   },
   {
     header: 'Centre',
-    renderCell: (job) => (
-      <CaptionedText caption={job.promised_date && `Promised ${formatDate(job.promised_date)}`}>
-        {job.centre_name ?? NO_VALUE}
-      </CaptionedText>
-    ),
+    renderCell: (job) =>
+      job.centre_name ? (
+        <CaptionedText
+          lineClamp={2}
+          caption={job.promised_date && `Promised ${formatDate(job.promised_date)}`}
+        >
+          {job.centre_name}
+        </CaptionedText>
+      ) : (
+        <EmptyText>None chosen</EmptyText>
+      ),
   },
   {
     header: 'Status',
@@ -77,7 +85,7 @@ const COLUMNS: Column<JobSummary>[] = [
   },
   {
     header: 'In stage',
-    width: 88,
+    width: 96,
     renderCell: ({ status, status_changed_at }) =>
       FINAL_STATUSES.includes(status) ? NO_VALUE : formatElapsedTime(status_changed_at, new Date()),
   },
@@ -113,7 +121,7 @@ export default function JobsPage(): ReactNode {
         </>
       }
     >
-      <Group gap="xs">
+      <FilterBar filters={filters}>
         <SegmentedFilter
           label="View"
           segments={[
@@ -151,12 +159,7 @@ export default function JobsPage(): ReactNode {
             onRemove={() => setValue('organisation_id', '')}
           />
         )}
-        {filters.isActive && (
-          <Button variant="transparent" px="xs" onClick={filters.clear}>
-            Reset
-          </Button>
-        )}
-      </Group>
+      </FilterBar>
       <DataTable
         rowsLabel="jobs"
         columns={COLUMNS}

@@ -39,7 +39,7 @@ export default function RolesPage(): ReactNode {
   );
 
   return (
-    <Page title="Roles" subtitle="A change of role applies on that person’s next request">
+    <Page title="Roles" subtitle="A change of role applies at once, without signing in again">
       <QueryContent query={rolesQuery} subject="the roles" skeleton={<CapabilityTable />}>
         {({ results }) => <CapabilityTable roles={results} />}
       </QueryContent>
