@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
-import { colors, radii, spacing } from '@/theme';
+import { Icon, Text, useFontScale } from '@/components/ui';
+import { colors, radii, spacing, typography } from '@/theme';
 
 export type StepState = 'done' | 'current' | 'stopped' | 'upcoming';
 
@@ -29,10 +29,12 @@ export function TimelineStep({
 }: TimelineStepProps): ReactNode {
   const { t } = useTranslation('job');
   const label = [title, t(`stepState.${state}`), caption, details].filter(Boolean).join(', ');
+  // Keeps the marker level with the title's first line as the text grows.
+  const railOffset = ((useFontScale() - 1) * typography.label.lineHeight) / 2;
 
   return (
     <View style={styles.step}>
-      <View style={styles.rail}>
+      <View style={[styles.rail, { top: railOffset }]}>
         <View style={[styles.marker, markerStyles[state]]}>
           {state === 'done' && <Icon name="check" size={14} color="onPrimary" />}
           {state === 'stopped' && <Icon name="close" size={14} color="onPrimary" />}

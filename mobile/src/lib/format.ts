@@ -34,19 +34,19 @@ export function formatDate(timestamp: string, now = new Date()): string {
 }
 
 /** Returns "10:02 am". */
-export function formatTime(timestamp: string): string {
+export function formatTimeOfDay(timestamp: string): string {
   return format(timestamp, 'h:mm\u00a0aaa');
 }
 
 /** Returns "8 Jan, 10:02 am" or "Today, 7:40 am", in the device's time zone. */
 export function formatTimestamp(timestamp: string, now = new Date()): string {
   const day = isSameDay(timestamp, now) ? i18n.t('time.today') : formatDate(timestamp, now);
-  return `${day}, ${formatTime(timestamp)}`;
+  return `${day}, ${formatTimeOfDay(timestamp)}`;
 }
 
 /** Returns "9:12 am" for a time today, and "8 Jan, 9:12 am" for another day. */
 export function formatRecentTime(timestamp: string, now = new Date()): string {
-  return isSameDay(timestamp, now) ? formatTime(timestamp) : formatTimestamp(timestamp, now);
+  return isSameDay(timestamp, now) ? formatTimeOfDay(timestamp) : formatTimestamp(timestamp, now);
 }
 
 /** Returns the time since `timestamp` in its largest whole unit, and at least "1 min". */

@@ -23,13 +23,20 @@ interface CommentListProps {
   comments: Comment[];
   /** In sending order. */
   queuedComments: QueueItem<'comment'>[];
+  isJobUnavailable: boolean;
   isLoadingEarlier: boolean;
   onEarliestReached: () => void;
 }
 
 /** The list is inverted: its first row and its header stand at the bottom, above the composer. */
-export function CommentList(props: CommentListProps): ReactNode {
-  const { jobId, comments, queuedComments, isLoadingEarlier, onEarliestReached } = props;
+export function CommentList({
+  jobId,
+  comments,
+  queuedComments,
+  isJobUnavailable,
+  isLoadingEarlier,
+  onEarliestReached,
+}: CommentListProps): ReactNode {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<Comment>>(null);
   const bottomInset = useSafeAreaInsets().bottom;
@@ -82,7 +89,7 @@ export function CommentList(props: CommentListProps): ReactNode {
         ListHeaderComponent={
           <Column gap="sm" style={styles.row}>
             {queuedComments.map((item) => (
-              <QueuedComment key={item.id} item={item} />
+              <QueuedComment key={item.id} item={item} isJobUnavailable={isJobUnavailable} />
             ))}
           </Column>
         }

@@ -3,12 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobImage, createInMemoryApi, createSampleId } from '@/dev/in-memory-api';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
-import {
-  buildCentreJob,
-  openCameraWithoutResult,
-  renderJob,
-  takePhoto,
-} from '@/dev/testing/job-screens';
+import { buildCentreJob, renderJob } from '@/dev/testing/job-screens';
+import { openCameraWithoutResult, takePhotos } from '@/dev/testing/photo-actions';
 
 const LIST_ROUTE = 'GET /jobs/:id/comments';
 const CREATE_ROUTE = 'POST /jobs/:id/comments';
@@ -85,7 +81,7 @@ describe('the list', () => {
 
     pressButton('Comments');
 
-    expect(await screen.findByText('These comments are not on your phone')).toBeVisible();
+    expect(await screen.findByText('This conversation is not on your phone')).toBeVisible();
   });
 
   it('opens a photo in the viewer', async () => {
@@ -172,7 +168,7 @@ describe('the composer', () => {
   it('keeps text and photos when Android ends the app while the camera is open', async () => {
     const { services, restartApp, job } = await openComments();
     fillFields({ Comment: 'Both faces' });
-    await takePhoto();
+    await takePhotos(1);
     await openCameraWithoutResult(services);
 
     await restartApp(`/jobs/${job.id}/comments`);
@@ -222,7 +218,7 @@ describe('a queued comment', () => {
   it('can be discarded offline, with its photo', async () => {
     const { services } = await openComments();
     act(() => services.network.setOnline(false));
-    await takePhoto();
+    await takePhotos(1);
     await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
     pressButton('Send');
     fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { JobUnavailableState } from '@/components/job-unavailable-state';
-import { EmptyState, FailedState, Notice, Screen, useGoBack } from '@/components/ui';
+import { QueryPlaceholder, RefetchWarning } from '@/components/query-placeholder';
+import { EmptyState, Notice, Screen, useGoBack } from '@/components/ui';
 import { useComments } from '@/hooks/comment-queries';
 import { useJob } from '@/hooks/job-queries';
 import { useMarkCommentsRead } from '@/hooks/notification-queries';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getJobSubtitle } from '@/lib/job-text';
-import { getErrorMessage } from '@/localization';
 import { useQueuedComments } from '@/stores/submission-queue-context';
 import { componentStyles } from '@/theme';
 
@@ -19,7 +19,7 @@ import { CommentList } from './comment-list';
 import { CommentSkeleton } from './comment-skeleton';
 
 export function CommentsScreen(): ReactNode {
-  const { t } = useTranslation(['comments', 'common']);
+  const { t } = useTranslation('comments');
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const goBack = useGoBack();
   const isOnline = useIsOnline();
@@ -41,34 +41,32 @@ export function CommentsScreen(): ReactNode {
 
   function renderPlaceholder() {
     if (isJobUnavailable) return <JobUnavailableState />;
-    if (!query.data && !isOnline) {
+    if (query.isPending && isOnline) return <CommentSkeleton />;
+    if (!query.data) {
       return (
-        <EmptyState icon="offline" title={t('offline.title')} message={t('offline.message')} />
+        <QueryPlaceholder
+          query={query}
+          offlineTitle={t('notCached')}
+          failureTitle={t('loadFailed')}
+          onRetry={refetchAll}
+        />
       );
     }
-    if (query.isLoadingError) {
-      return <FailedState title={t('loadFailed')} error={query.error} onRetry={refetchAll} />;
-    }
-    if (query.isPending) return <CommentSkeleton />;
     return <EmptyState icon="message" title={t('empty.title')} message={t('empty.message')} />;
   }
 
   function renderNotice() {
     if (isJobUnavailable) return <Notice tone="warning" message={t('jobUnavailable')} />;
-    // Offline, the banner already says that the comments may be out of date.
-    if (!query.isError || !isOnline) return null;
-    const { isFetchNextPageError } = query;
-    return (
-      <Notice
-        tone="warning"
-        title={t(isFetchNextPageError ? 'earlierFailed' : 'refreshFailed')}
-        message={getErrorMessage(query.error)}
-        action={{
-          label: t('common:actions.retry'),
-          isBusy: query.isFetching,
-          onPress: isFetchNextPageError ? query.fetchNextPage : refetchAll,
-        }}
+    // The list then holds only queued comments.
+    if (query.isLoadingError) return <Notice tone="warning" message={t('loadFailed')} />;
+    return query.isFetchNextPageError ? (
+      <RefetchWarning
+        query={query}
+        failureTitle={t('earlierFailed')}
+        onRetry={query.fetchNextPage}
       />
+    ) : (
+      <RefetchWarning query={query} failureTitle={t('refreshFailed')} onRetry={refetchAll} />
     );
   }
 
@@ -95,6 +93,7 @@ export function CommentsScreen(): ReactNode {
             jobId={jobId}
             comments={comments}
             queuedComments={queuedComments}
+            isJobUnavailable={isJobUnavailable}
             isLoadingEarlier={query.isFetchingNextPage}
             onEarliestReached={loadEarlierComments}
           />

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 
 import { QueuedPhotoTiles } from '@/components/queued-photo-tiles';
 import { Button, ConfirmDialog, Row, showToast, Text } from '@/components/ui';
-import { useJob } from '@/hooks/job-queries';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getErrorCodeMessage } from '@/localization';
 import { useSubmissionStores } from '@/stores/submission-queue-context';
@@ -15,7 +14,12 @@ import { spacing } from '@/theme';
 
 import { CommentBubble } from './comment-bubble';
 
-export function QueuedComment({ item }: { item: QueueItem<'comment'> }): ReactNode {
+interface QueuedCommentProps {
+  item: QueueItem<'comment'>;
+  isJobUnavailable: boolean;
+}
+
+export function QueuedComment({ item, isJobUnavailable }: QueuedCommentProps): ReactNode {
   const { t } = useTranslation(['comments', 'common']);
   const isOnline = useIsOnline();
   const { queue, discardComment } = useSubmissionStores();
@@ -24,7 +28,6 @@ export function QueuedComment({ item }: { item: QueueItem<'comment'> }): ReactNo
   const [isConfirming, setIsConfirming] = useState(false);
   const refusalCode = item.refusal?.[0]?.code;
   const hasFailed = hasQueueFailed || refusalCode !== undefined;
-  const isJobUnavailable = useJob(item.jobId).data === null;
   const canRetry = isOnline && hasFailed && !isJobUnavailable;
 
   const discard = useMutation({

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Chip, RemoteImage, Row, Text, Touchable } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/use-current-user';
-import { formatTime } from '@/lib/format';
+import { formatTimeOfDay } from '@/lib/format';
 import { getPhotoViewerHref } from '@/lib/job-images';
 import { radii, spacing, type Tone } from '@/theme';
 
@@ -36,7 +36,7 @@ export function SentComment({ jobId, comment, hasAuthorLine }: SentCommentProps)
   const isOwn = useCurrentUser().id === comment.author_id;
   const party = PARTIES[comment.author_role];
   const { images } = comment;
-  const time = formatTime(comment.created_at);
+  const time = formatTimeOfDay(comment.created_at);
 
   const header = (
     <>

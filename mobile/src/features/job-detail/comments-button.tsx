@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
 import { useUnreadCommentCount } from '@/hooks/notification-queries';
 import { formatBadgeCount } from '@/lib/format';
-import { colors, radii, spacing } from '@/theme';
+import { colors, radii, sizes, spacing } from '@/theme';
 
 /** Its badge counts the unread comments or, when there are none, all comments. */
 export function CommentsButton({ job }: { job: JobDetail }): ReactNode {
@@ -27,15 +27,16 @@ export function CommentsButton({ job }: { job: JobDetail }): ReactNode {
         onPress={() => router.push(`/jobs/${job.id}/comments`)}
       />
       {count > 0 && (
-        <View aria-hidden style={[styles.badge, hasUnread && styles.unreadBadge]}>
-          <Text
-            variant="badge"
-            color={hasUnread ? 'onPrimary' : 'text'}
-            allowFontScaling={false}
-            numberOfLines={1}
-          >
-            {hasUnread ? t('unreadBadge', { unreadCount: countText }) : countText}
-          </Text>
+        <View aria-hidden style={styles.badgeArea}>
+          <View style={[styles.badge, hasUnread && styles.unreadBadge]}>
+            <Text
+              variant="badge"
+              color={hasUnread ? 'onPrimary' : 'text'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {hasUnread ? t('unreadBadge', { unreadCount: countText }) : countText}
+            </Text>
+          </View>
         </View>
       )}
     </View>
@@ -43,10 +44,16 @@ export function CommentsButton({ job }: { job: JobDetail }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: {
+  // Wider than the button, whose width would otherwise make a long badge wrap.
+  badgeArea: {
     position: 'absolute',
     top: -spacing.sm,
+    left: -sizes.touchTarget,
     right: -spacing.xs,
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
+  },
+  badge: {
     minWidth: spacing.xl,
     minHeight: spacing.xl,
     alignItems: 'center',
@@ -54,7 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
     backgroundColor: colors.disabled,
-    pointerEvents: 'none',
   },
   unreadBadge: { backgroundColor: colors.danger },
 });

@@ -1,6 +1,6 @@
 import type { JobDetail, PromisedDateChange, StageEvent } from '@sootline/api-client';
 
-import { formatTimestamp, joinDetails } from '@/lib/format';
+import { formatTimestamp } from '@/lib/format';
 import { formatDay } from '@/lib/promised-date';
 import { i18n } from '@/localization';
 
@@ -55,7 +55,7 @@ function describeDateChange(change: PromisedDateChange): string {
         previousDay: formatDay(change.previous_date),
       })
     : i18n.t('job-detail:promisedDate.timelineSet', { day });
-  return joinDetails(summary, change.reason);
+  return change.reason ? `${summary}\n${change.reason}` : summary;
 }
 
 /** Return the event's details, its shipment, and the date changes made until the next event. */

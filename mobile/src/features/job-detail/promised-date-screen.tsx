@@ -31,7 +31,10 @@ function PromisedDateForm({ job }: { job: JobDetail }) {
   const schema = z.object({
     promised_date: z
       .string()
-      .refine((date) => date !== '' && date !== currentDate, t('promisedDate.required')),
+      .refine(
+        (date) => date !== '' && date !== currentDate,
+        t(currentDate ? 'promisedDate.newDateRequired' : 'promisedDate.required'),
+      ),
     reason: createNoteSchema().min(currentDate ? 1 : 0, t('common:field.reasonRequired')),
   });
   const form = useForm({

@@ -1,12 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '@/dev/testing/interactions';
-import {
-  buildDeliveredJob,
-  openCameraWithoutResult,
-  renderJob,
-  takePhoto,
-} from '@/dev/testing/job-screens';
+import { buildDeliveredJob, renderJob } from '@/dev/testing/job-screens';
+import { openCameraWithoutResult, takePhotos } from '@/dev/testing/photo-actions';
 
 const DISPUTE_ROUTE = 'POST /jobs/:id/dispute';
 
@@ -67,7 +63,7 @@ it('uploads a photo once when sending is repeated', async () => {
   const { api } = await openRaiseIssue();
   const removeStub = api.stubError(DISPUTE_ROUTE, 500, 'error');
   fillFields({ 'What is wrong?': 'The lamp is on again.' });
-  await takePhoto();
+  await takePhotos(1);
   pressButton('Send Issue');
   await screen.findByRole('alert');
 
@@ -82,7 +78,7 @@ describe('the draft', () => {
   async function leaveWithDraft() {
     const app = await openRaiseIssue();
     fillFields({ 'What is wrong?': 'The lamp is on again.' });
-    await takePhoto();
+    await takePhotos(1);
     pressButton('Back');
     fireEvent.press(await screen.findByRole('button', { name: 'Raise Issue' }));
     await screen.findByText('You entered this earlier. It has not been sent yet.');
@@ -120,7 +116,7 @@ describe('the draft', () => {
     const { services, restartApp, job } = await openRaiseIssue();
     fillFields({ 'What is wrong?': 'The lamp is on again.' });
     fireEvent.press(screen.getAllByRole('checkbox')[0]!);
-    await takePhoto();
+    await takePhotos(1);
     await openCameraWithoutResult(services);
 
     await restartApp(`/jobs/${job.id}/raise-issue`);

@@ -41,7 +41,7 @@ export function ShipmentFields({ kind, shipmentForm }: ShipmentFieldsProps): Rea
         name="shipment.carrier"
         nextField="shipment.docket_number"
         label={t('carrier')}
-        placeholder={t('carrierPlaceholder')}
+        hint={t('carrierHint')}
         autoCapitalize="words"
         autoCorrect={false}
       />

@@ -3,12 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobFilter, buildJobReport, buildStageEvent } from '@/dev/in-memory-api';
 import { fillFields, pressButton } from '@/dev/testing/interactions';
-import {
-  buildCentreJob,
-  buildPassedFilter,
-  openCameraWithoutResult,
-  renderJob,
-} from '@/dev/testing/job-screens';
+import { buildCentreJob, buildPassedFilter, renderJob } from '@/dev/testing/job-screens';
+import { openCameraWithoutResult } from '@/dev/testing/photo-actions';
 import { openFilter } from '@/dev/testing/qc-actions';
 
 async function openJob(overrides: Partial<JobDetail>) {

@@ -47,7 +47,8 @@ function TransferForm({ job }: { job: JobDetail }) {
   }
 
   function renderCentres() {
-    if (!otherCentres) return <QueryPlaceholder query={centresQuery} />;
+    if (!otherCentres)
+      return <QueryPlaceholder query={centresQuery} failureTitle={t('transfer.loadFailed')} />;
     if (otherCentres.length === 0) {
       return (
         <EmptyState

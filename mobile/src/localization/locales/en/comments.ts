@@ -1,15 +1,12 @@
 export const comments = {
   title: 'Comments',
   loadFailed: 'Could not load the comments',
+  notCached: 'This conversation is not on your phone',
   refreshFailed: 'New comments may be missing',
   earlierFailed: 'Could not load earlier comments',
   empty: {
     title: 'No comments yet',
     message: 'Ask a question or share a photo. The customer, the centre and Sootline all see it.',
-  },
-  offline: {
-    title: 'These comments are not on your phone',
-    message: 'They load as soon as you are back online.',
   },
   party: { oem: 'Customer', centre: 'Centre', admin: 'Admin' },
   ownTime: 'Sent by you, {{time}}',

@@ -46,7 +46,7 @@ export const jobDetail = {
       message: 'They take the job back into processing next.',
     },
     Closed: { title: 'Closed', message: 'This ticket is closed. Its results stay here.' },
-    Cancelled: { title: 'This job was cancelled', message: 'Nothing more will happen to it.' },
+    Cancelled: { title: 'This job was cancelled', message: 'You can send it again as a new job.' },
   },
   staffStatus: {
     Submitted: 'An admin has to approve this job.',
@@ -148,7 +148,7 @@ export const jobDetail = {
   },
   cancel: {
     action: 'Cancel job',
-    subtitle: 'Possible until a centre accepts it',
+    subtitle: 'Until a centre accepts it',
     title: 'Cancel this job?',
     description: 'It cannot be reopened. Your reason stays in its timeline.',
     submit: 'Yes, cancel it',
@@ -191,6 +191,7 @@ export const jobDetail = {
     continue: 'Continue',
     centreRequired: 'Select the centre that should take this job.',
     unavailable: 'This job can no longer be transferred.',
+    loadFailed: 'Centres did not load',
     emptyTitle: 'No other centre is taking jobs',
     emptyMessage: 'Go back to accept this job, or reject it so that the customer can choose again.',
     sheetTitle: 'Transfer to {{centreName}}',
@@ -224,8 +225,8 @@ export const jobDetail = {
     needsValuesAndPhoto: 'Needs QC values and an after photo',
     needsValues: 'Needs QC values',
     needsPhoto: 'Needs an after photo',
-    afterPhotoCount_one: '{{count}} after photo',
-    afterPhotoCount_other: '{{count}} after photos',
+    afterPhotoCount_one: '{{count}}\u00a0after photo',
+    afterPhotoCount_other: '{{count}}\u00a0after photos',
   },
   blocked: {
     filters_one: 'Filter {{serials}} still needs QC.',

@@ -6,7 +6,7 @@ export const qcEntry = {
   empty: 'Empty',
   before: 'Before',
   after: 'After',
-  initialReading: 'The change counts from {{value}}\u00a0{{unit}}, on first arrival.',
+  initialReading: 'Compared with {{value}}\u00a0{{unit}} on first arrival.',
   unit: { kpa: 'kPa', mbar: 'mbar', inches_of_water: 'inH₂O', kg: 'kg' },
   backPressure: {
     title: 'Back-pressure',

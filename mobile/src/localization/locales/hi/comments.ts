@@ -1,15 +1,12 @@
 export const comments = {
   title: 'कमेंट',
   loadFailed: 'कमेंट लोड नहीं हुए',
+  notCached: 'यह बातचीत आपके फ़ोन में नहीं है',
   refreshFailed: 'हो सकता है नए कमेंट न दिख रहे हों',
   earlierFailed: 'पुराने कमेंट लोड नहीं हुए',
   empty: {
     title: 'अभी कोई कमेंट नहीं',
     message: 'सवाल पूछें या फ़ोटो भेजें। इसे ग्राहक, सेंटर और Sootline, तीनों देख सकते हैं।',
-  },
-  offline: {
-    title: 'ये कमेंट आपके फ़ोन में नहीं हैं',
-    message: 'इंटरनेट आते ही ये लोड हो जाएँगे।',
   },
   party: { oem: 'ग्राहक', centre: 'सेंटर', admin: 'एडमिन' },
   ownTime: 'आपने भेजा, {{time}}',

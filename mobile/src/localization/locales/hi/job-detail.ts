@@ -46,7 +46,7 @@ export const jobDetail = {
       message: 'अब वे जॉब को फिर प्रोसेसिंग में लेंगे।',
     },
     Closed: { title: 'बंद', message: 'यह टिकट बंद है। इसके नतीजे यहीं रहेंगे।' },
-    Cancelled: { title: 'यह जॉब रद्द हो गया', message: 'इस पर अब आगे कुछ नहीं होगा।' },
+    Cancelled: { title: 'यह जॉब रद्द हो गया', message: 'आप इसे नए जॉब के रूप में फिर भेज सकते हैं।' },
   },
   staffStatus: {
     Submitted: 'इस जॉब को एडमिन की मंज़ूरी चाहिए।',
@@ -191,6 +191,7 @@ export const jobDetail = {
     continue: 'आगे बढ़ें',
     centreRequired: 'वह सेंटर चुनें जिसे यह जॉब देना है।',
     unavailable: 'यह जॉब अब ट्रांसफ़र नहीं हो सकता।',
+    loadFailed: 'सेंटर लोड नहीं हुए',
     emptyTitle: 'कोई दूसरा सेंटर जॉब नहीं ले रहा',
     emptyMessage: 'वापस जाकर यह जॉब स्वीकार करें, या मना करें ताकि ग्राहक फिर से सेंटर चुन सकें।',
     sheetTitle: '{{centreName}} को ट्रांसफ़र करें',
