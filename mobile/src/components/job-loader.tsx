@@ -1,4 +1,5 @@
 import type { JobDetail } from '@sootline/api-client';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +12,8 @@ import { useJob } from '@/hooks/job-queries';
 interface JobLoaderProps {
   /** The header's title until the job has loaded. */
   title: string;
-  /** `refreshError` is the failure of the latest refetch; `job` is then the cached one. */
-  children: (job: JobDetail, refreshError: Error | null) => ReactNode;
+  /** After a failed refetch, `query` has the error and `job` is the cached one. */
+  children: (job: JobDetail, query: UseQueryResult) => ReactNode;
 }
 
 /** Load the route's job, and render its loading, offline, failed and not-found screens. */
@@ -22,7 +23,7 @@ export function JobLoader({ title, children }: JobLoaderProps): ReactNode {
   const query = useJob(jobId);
   const goBack = useGoBack();
 
-  if (query.data) return children(query.data, query.error);
+  if (query.data) return children(query.data, query);
   return (
     <Screen title={title} onBack={goBack}>
       {query.data === null ? (

@@ -9,7 +9,6 @@ import { EmptyState, Notice, Screen, useGoBack } from '@/components/ui';
 import { useComments } from '@/hooks/comment-queries';
 import { useJob } from '@/hooks/job-queries';
 import { useMarkCommentsRead } from '@/hooks/notification-queries';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { getJobSubtitle } from '@/lib/job-text';
 import { useQueuedComments } from '@/stores/submission-queue-context';
 import { componentStyles } from '@/theme';
@@ -22,7 +21,6 @@ export function CommentsScreen(): ReactNode {
   const { t } = useTranslation('comments');
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const goBack = useGoBack();
-  const isOnline = useIsOnline();
   const { data: job, refetch: refetchJob } = useJob(jobId);
   const query = useComments(jobId);
   const isJobUnavailable = job === null;
@@ -41,13 +39,13 @@ export function CommentsScreen(): ReactNode {
 
   function renderPlaceholder() {
     if (isJobUnavailable) return <JobUnavailableState />;
-    if (query.isPending && isOnline) return <CommentSkeleton />;
     if (!query.data) {
       return (
         <QueryPlaceholder
           query={query}
           offlineTitle={t('notCached')}
           failureTitle={t('loadFailed')}
+          skeleton={<CommentSkeleton />}
           onRetry={refetchAll}
         />
       );

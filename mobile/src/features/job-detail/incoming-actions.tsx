@@ -82,5 +82,5 @@ export function IncomingActions({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flex: 1, alignSelf: 'stretch' },
 });

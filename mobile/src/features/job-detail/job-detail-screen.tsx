@@ -21,12 +21,12 @@ export function JobDetailScreen(): ReactNode {
   const { t } = useTranslation('job-detail');
   return (
     <JobLoader title={t('title')}>
-      {(job, refreshError) => <OemJobDetail job={job} refreshError={refreshError} />}
+      {(job, query) => <OemJobDetail job={job} query={query} />}
     </JobLoader>
   );
 }
 
-function OemJobDetail({ job, refreshError }: LoadedJobProps) {
+function OemJobDetail({ job, query }: LoadedJobProps) {
   const { t } = useTranslation('job-detail');
   const router = useRouter();
   const canSubmitJobs = useCurrentUser().organisation?.status === 'Approved';
@@ -77,7 +77,7 @@ function OemJobDetail({ job, refreshError }: LoadedJobProps) {
   return (
     <JobScreen
       job={job}
-      refreshError={refreshError}
+      query={query}
       footer={renderFooter()}
       // Send again starts a draft, which needs no connection.
       footerHint={hasEnded ? undefined : offlineReason}

@@ -1,19 +1,18 @@
 import type { JobDetail } from '@sootline/api-client';
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobStatusChip } from '@/components/job-status-chip';
 import { PendingWriteCards } from '@/components/pending-write-cards';
-import { Notice, Screen, useGoBack } from '@/components/ui';
+import { RefetchWarning } from '@/components/query-placeholder';
+import { Screen, useGoBack } from '@/components/ui';
 import { refreshJob } from '@/hooks/job-queries';
 import { useMarkJobNotificationsRead } from '@/hooks/notification-queries';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { getErrorMessage } from '@/localization';
 
 export interface LoadedJobProps {
   job: JobDetail;
-  refreshError: Error | null;
+  query: UseQueryResult;
 }
 
 interface JobScreenProps extends LoadedJobProps {
@@ -23,16 +22,10 @@ interface JobScreenProps extends LoadedJobProps {
 }
 
 /** The header, pull to refresh and refresh failure that both roles' job screens share. */
-export function JobScreen({
-  job,
-  refreshError,
-  children,
-  ...footerProps
-}: JobScreenProps): ReactNode {
-  const { t } = useTranslation(['job-detail', 'common']);
+export function JobScreen({ job, query, children, ...footerProps }: JobScreenProps): ReactNode {
+  const { t } = useTranslation('job-detail');
   const queryClient = useQueryClient();
   const goBack = useGoBack();
-  const isOnline = useIsOnline();
   const refetchJob = () => refreshJob(queryClient, job.id);
   useMarkJobNotificationsRead(job.id);
 
@@ -45,15 +38,7 @@ export function JobScreen({
       onRefresh={refetchJob}
       {...footerProps}
     >
-      {/* Offline, the banner already says that the job may be out of date. */}
-      {refreshError && isOnline && (
-        <Notice
-          tone="warning"
-          title={t('refreshFailed')}
-          message={getErrorMessage(refreshError)}
-          action={{ label: t('common:actions.retry'), onPress: refetchJob }}
-        />
-      )}
+      <RefetchWarning query={query} failureTitle={t('refreshFailed')} onRetry={refetchJob} />
       <PendingWriteCards jobId={job.id} />
       {children}
     </Screen>

@@ -35,12 +35,12 @@ export function StaffJobDetailScreen(): ReactNode {
   const { t } = useTranslation('job-detail');
   return (
     <JobLoader title={t('title')}>
-      {(job, refreshError) => <StaffJobDetail job={job} refreshError={refreshError} />}
+      {(job, query) => <StaffJobDetail job={job} query={query} />}
     </JobLoader>
   );
 }
 
-function StaffJobDetail({ job, refreshError }: LoadedJobProps) {
+function StaffJobDetail({ job, query }: LoadedJobProps) {
   const { t } = useTranslation('job-detail');
   const offlineReason = useOfflineReason();
   const requirement = useAdvanceRequirement(job);
@@ -80,12 +80,7 @@ function StaffJobDetail({ job, refreshError }: LoadedJobProps) {
   }
 
   return (
-    <JobScreen
-      job={job}
-      refreshError={refreshError}
-      footer={renderFooter()}
-      footerHint={blockedReason}
-    >
+    <JobScreen job={job} query={query} footer={renderFooter()} footerHint={blockedReason}>
       {job.is_vehicle_off_road && (
         <Notice
           tone="danger"
