@@ -1,6 +1,10 @@
+import socket
+
 import pytest
 from rest_framework.test import APIClient
 
+from dev.processes import HOST
+from dev.stand_ins import SELF_CONTAINED_SETTINGS
 from sootline.accounts.tests.clients import create_api_client
 from sootline.accounts.tests.factories import (
     AdminFactory,
@@ -15,10 +19,16 @@ from sootline.centres.tests.factories import CentreFactory
 @pytest.fixture(autouse=True)
 def isolate_settings(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path / "media"
-    settings.PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
-    settings.REDIS_URL = ""
-    settings.CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
-    settings.CELERY_TASK_ALWAYS_EAGER = True
+    for name, value in SELF_CONTAINED_SETTINGS.items():
+        setattr(settings, name, value)
+
+
+@pytest.fixture
+def refusing_socket():
+    """Holds a loopback port without listening, so that every connection to it is refused."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind((HOST, 0))
+        yield bound_socket
 
 
 @pytest.fixture

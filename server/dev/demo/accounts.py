@@ -14,7 +14,7 @@ from sootline.accounts.services.organisations import (
     register_organisation,
     reject_organisation,
 )
-from sootline.accounts.services.sessions import change_password
+from sootline.accounts.services.passwords import change_password
 from sootline.centres.models import Centre
 from sootline.centres.services import create_centre, update_centre
 from sootline.core.roles import Role

@@ -1,6 +1,5 @@
 import os
 import signal
-import socket
 import subprocess
 import sys
 from types import SimpleNamespace
@@ -12,7 +11,6 @@ from django.conf import settings
 from django.db import connection
 
 from dev.logins import load_logins
-from dev.processes import HOST
 
 
 def start_command(name, **environment):
@@ -78,12 +76,11 @@ def test_test_server_removes_its_database_and_files(server, stop_signal):
     assert list(server.temporary_directory.iterdir()) == []
 
 
-def test_prepare_database_names_database_url_when_postgresql_does_not_answer():
-    # A port that is bound but not listening refuses every connection.
-    with socket.socket() as closed_socket:
-        closed_socket.bind((HOST, 0))
-        url = f"postgres://{HOST}:{closed_socket.getsockname()[1]}/sootline"
-        output, _ = start_command("prepare_database", DATABASE_URL=url).communicate()
+def test_prepare_database_names_database_url_when_postgresql_does_not_answer(refusing_socket):
+    host, port = refusing_socket.getsockname()
+    url = f"postgres://{host}:{port}/sootline"
+
+    output, _ = start_command("prepare_database", DATABASE_URL=url).communicate()
 
     [line] = output.splitlines()
     assert "DATABASE_URL" in line

@@ -33,8 +33,8 @@ def get_visible_organisations(*, actor: User) -> QuerySet[Organisation]:
     return Organisation.objects.filter(id=actor.organisation_id)
 
 
-def require_manager(*, organisation: Organisation, actor: User) -> None:
-    """Allow an admin or the owner. Ownership is read again, in case it was just transferred."""
+def require_owner_or_admin(*, organisation: Organisation, actor: User) -> None:
+    """Ownership is read again, in case it was just transferred."""
     if (
         actor.role != Role.ADMIN
         and not organisation.users.filter(id=actor.id, is_owner=True).exists()
@@ -92,7 +92,7 @@ def list_organisation_users(*, organisation_id: UUID, actor: User) -> QuerySet[U
 
 def list_invitations(*, organisation_id: UUID, actor: User) -> QuerySet[Invitation]:
     organisation = get_object_or_404(get_visible_organisations(actor=actor), id=organisation_id)
-    require_manager(organisation=organisation, actor=actor)
+    require_owner_or_admin(organisation=organisation, actor=actor)
     return organisation.invitations.select_related("invited_by").order_by("-created_at")
 
 

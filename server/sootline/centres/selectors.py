@@ -32,7 +32,7 @@ def get_managed_centres(*, actor: User) -> QuerySet[Centre]:
     """Return every centre for an admin, and their own for a centre manager."""
     if actor.role == Role.ADMIN:
         return Centre.objects.all()
-    return Centre.objects.filter(staff=actor)
+    return Centre.objects.filter(staff=actor, staff__role=Role.CENTRE_MANAGER)
 
 
 def filter_centres(

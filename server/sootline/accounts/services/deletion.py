@@ -12,8 +12,9 @@ from sootline.accounts.models import (
     PasswordResetCode,
     User,
 )
-from sootline.accounts.services.sessions import revoke_sessions, verify_password
-from sootline.accounts.services.users import confirm_password, lock_user
+from sootline.accounts.services.credentials import confirm_password, verify_password
+from sootline.accounts.services.sessions import revoke_sessions
+from sootline.accounts.services.users import lock_user
 from sootline.audit.services import anonymise_user_entries
 from sootline.core.models import apply_changes
 from sootline.core.roles import Role

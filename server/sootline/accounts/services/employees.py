@@ -9,7 +9,8 @@ from django.utils import timezone
 from sootline.accounts.codes import generate_temporary_password
 from sootline.accounts.errors import LastAdminError, OwnPasswordResetError
 from sootline.accounts.models import User
-from sootline.accounts.services.sessions import revoke_sessions, store_password
+from sootline.accounts.services.credentials import store_password
+from sootline.accounts.services.sessions import revoke_sessions
 from sootline.accounts.services.users import require_unique_email
 from sootline.centres.models import Centre
 from sootline.core.errors import InvalidFieldError

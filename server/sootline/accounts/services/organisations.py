@@ -16,7 +16,7 @@ from sootline.accounts.models import EmailKind, Organisation, OrganisationStatus
 from sootline.accounts.selectors import (
     get_visible_organisations,
     is_gstin_approved,
-    require_manager,
+    require_owner_or_admin,
 )
 from sootline.accounts.services.mail import queue_email
 from sootline.accounts.services.users import require_unique_email
@@ -156,7 +156,7 @@ def lock_pending_organisation(organisation_id: UUID, actor: User) -> Organisatio
 
 def lock_managed_organisation(organisation_id: UUID, actor: User) -> Organisation:
     organisation = lock_organisation(organisation_id, actor)
-    require_manager(organisation=organisation, actor=actor)
+    require_owner_or_admin(organisation=organisation, actor=actor)
     return organisation
 
 

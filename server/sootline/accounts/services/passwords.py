@@ -1,3 +1,5 @@
+"""The ways in which a user replaces a password."""
+
 from uuid import UUID
 
 from auditlog.context import set_actor
@@ -9,9 +11,14 @@ from sootline.accounts.codes import MAX_RESET_ATTEMPTS, hash_code
 from sootline.accounts.errors import AccountRemovedError, InvalidCodeError, PasswordUnchangedError
 from sootline.accounts.models import EmailKind, PasswordResetCode, Session, User
 from sootline.accounts.selectors import filter_resettable_users
+from sootline.accounts.services.credentials import (
+    confirm_password,
+    store_password,
+    verify_credentials,
+)
 from sootline.accounts.services.mail import queue_email
-from sootline.accounts.services.sessions import change_password, store_password
-from sootline.accounts.services.users import confirm_password, lock_user
+from sootline.accounts.services.sessions import revoke_sessions
+from sootline.accounts.services.users import lock_user
 from sootline.accounts.tokens import TokenPair, create_session, encode_token_pair
 from sootline.notifications.events import publish_account_change
 from sootline.notifications.models import PushDevice
@@ -33,6 +40,19 @@ def change_own_password(
     publish_account_change(user_id=user.id)
     queue_email(kind=EmailKind.PASSWORD_CHANGED, recipient=user.email)
     return encode_token_pair(user=user, session_id=session.id)
+
+
+@transaction.atomic
+def replace_temporary_password(
+    *, email: str, temporary_password: str, new_password: str
+) -> TokenPair:
+    users = User.objects.filter(email=email, temporary_password_expires_at__isnull=False)
+    user = verify_credentials(users.select_for_update(no_key=True).first(), temporary_password)
+    if new_password.strip() == temporary_password.strip():
+        raise PasswordUnchangedError
+    with set_actor(user):
+        change_password(user=user, new_password=new_password)
+    return create_session(user)
 
 
 def request_password_reset(*, email: str) -> None:
@@ -63,3 +83,8 @@ def reset_password(*, email: str, code: str, new_password: str) -> TokenPair:
         if user.is_active:
             return create_session(user)
     raise AccountRemovedError
+
+
+def change_password(*, user: User, new_password: str) -> None:
+    store_password(user=user, password=new_password)
+    revoke_sessions(user=user)

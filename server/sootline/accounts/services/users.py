@@ -3,7 +3,7 @@ from typing import Any
 
 from django.db import transaction
 
-from sootline.accounts.errors import EmailTakenError, IncorrectPasswordError, InvalidTokenError
+from sootline.accounts.errors import EmailTakenError, InvalidTokenError
 from sootline.accounts.models import User
 from sootline.core.constraints import convert_unique_violation
 from sootline.core.models import apply_changes
@@ -26,8 +26,3 @@ def lock_user(actor: User) -> User:
     if user is None:
         raise InvalidTokenError
     return user
-
-
-def confirm_password(*, user: User, password: str, field: str) -> None:
-    if not user.check_password(password):
-        raise IncorrectPasswordError(field)

@@ -22,6 +22,16 @@ ADMIN_ONLY = build_statuses(default=403, admin=200)
 OWNER_ONLY = build_statuses(default=403, oem=200, other_oem=404)
 
 
+def build_row(method, route, statuses, data=None):
+    """A route that needs no further records. An id in its path is the organisation's."""
+
+    def build_request(records):
+        organisation_id = records.organisation.id
+        return RouteRequest(route.format(id=organisation_id, organisation_id=organisation_id), data)
+
+    return PermissionRow(method, route, build_request, statuses)
+
+
 def build_first_password_request(records):
     email = TechnicianFactory(with_temporary_password=True).email
     body = {"email": email, "temporary_password": PASSWORD, "new_password": NEW_PASSWORD}
@@ -86,11 +96,11 @@ def build_ownership_request(records):
 
 
 ROWS = [
-    PermissionRow(
+    build_row(
         "POST",
         "/api/auth/register",
-        lambda records: RouteRequest("/api/auth/register", build_registration()),
         build_statuses(default=201, anonymous=201),
+        build_registration(),
     ),
     PermissionRow(
         "POST",
@@ -116,42 +126,22 @@ ROWS = [
         lambda records: RouteRequest("/api/auth/logout", create_session(records.oem_user)),
         build_statuses(default=204, anonymous=204),
     ),
-    PermissionRow("GET", "/api/me", lambda records: RouteRequest("/api/me"), SIGNED_IN),
-    PermissionRow(
-        "PATCH", "/api/me", lambda records: RouteRequest("/api/me", {"name": "Asha"}), SIGNED_IN
-    ),
-    PermissionRow(
-        "GET", "/api/organisations", lambda records: RouteRequest("/api/organisations"), ADMIN_ONLY
-    ),
-    PermissionRow(
-        "GET",
-        "/api/organisations/counts",
-        lambda records: RouteRequest("/api/organisations/counts"),
-        ADMIN_ONLY,
-    ),
+    build_row("GET", "/api/me", SIGNED_IN),
+    build_row("PATCH", "/api/me", SIGNED_IN, {"name": "Asha"}),
+    build_row("GET", "/api/organisations", ADMIN_ONLY),
+    build_row("GET", "/api/organisations/counts", ADMIN_ONLY),
     PermissionRow("POST", "/api/organisations/{id}/approve", build_approval_request, ADMIN_ONLY),
     PermissionRow("POST", "/api/organisations/{id}/reject", build_rejection_request, ADMIN_ONLY),
     PermissionRow(
         "POST", "/api/organisations/{id}/resubmit", build_resubmission_request, OWNER_ONLY
     ),
-    PermissionRow(
-        "PATCH",
-        "/api/organisations/{id}",
-        lambda records: RouteRequest(
-            f"/api/organisations/{records.organisation.id}", {"name": "Deccan Earthmovers"}
-        ),
-        OWNER_ONLY,
-    ),
-    PermissionRow(
-        "GET", "/api/employees", lambda records: RouteRequest("/api/employees"), ADMIN_ONLY
-    ),
-    PermissionRow(
+    build_row("PATCH", "/api/organisations/{id}", OWNER_ONLY, {"name": "Deccan Earthmovers"}),
+    build_row("GET", "/api/employees", ADMIN_ONLY),
+    build_row(
         "POST",
         "/api/employees",
-        lambda records: RouteRequest(
-            "/api/employees", {"name": "Ravi", "email": "ravi@example.com", "role": "admin"}
-        ),
         build_statuses(default=403, admin=201),
+        {"name": "Ravi", "email": "ravi@example.com", "role": "admin"},
     ),
     PermissionRow(
         "PATCH",
@@ -161,11 +151,11 @@ ROWS = [
         ),
         ADMIN_ONLY,
     ),
-    PermissionRow(
+    build_row(
         "POST",
         "/api/auth/request-password-reset",
-        lambda records: RouteRequest("/api/auth/request-password-reset", {"email": INVITEE_EMAIL}),
         build_statuses(default=204, anonymous=204),
+        {"email": INVITEE_EMAIL},
     ),
     PermissionRow("POST", "/api/auth/reset-password", build_reset_request, PUBLIC),
     PermissionRow(
@@ -180,45 +170,28 @@ ROWS = [
         lambda records: build_invitation_code_request(records, "/api/auth/accept-invitation"),
         PUBLIC,
     ),
-    PermissionRow(
+    build_row(
         "POST",
         "/api/me/change-password",
-        lambda records: RouteRequest(
-            "/api/me/change-password", {"current_password": PASSWORD, "new_password": NEW_PASSWORD}
-        ),
         SIGNED_IN,
+        {"current_password": PASSWORD, "new_password": NEW_PASSWORD},
     ),
-    PermissionRow(
+    build_row(
         "POST",
         "/api/me/delete",
-        lambda records: RouteRequest("/api/me/delete", {"password": PASSWORD}),
         build_statuses(default=403, oem=204, other_oem=204),
+        {"password": PASSWORD},
     ),
-    PermissionRow(
-        "GET",
-        "/api/organisations/{id}",
-        lambda records: RouteRequest(f"/api/organisations/{records.organisation.id}"),
-        ADMIN_ONLY,
-    ),
-    PermissionRow(
-        "POST",
-        "/api/organisations/{id}/revoke",
-        lambda records: RouteRequest(
-            f"/api/organisations/{records.organisation.id}/revoke", {"reason": "Impostor"}
-        ),
-        ADMIN_ONLY,
-    ),
+    build_row("GET", "/api/organisations/{id}", ADMIN_ONLY),
+    build_row("POST", "/api/organisations/{id}/revoke", ADMIN_ONLY, {"reason": "Impostor"}),
     PermissionRow(
         "POST",
         "/api/organisations/{id}/transfer-ownership",
         build_ownership_request,
         build_owner_or_admin_statuses(200),
     ),
-    PermissionRow(
-        "GET",
-        "/api/organisations/{organisation_id}/users",
-        lambda records: RouteRequest(f"/api/organisations/{records.organisation.id}/users"),
-        build_owner_or_admin_statuses(200),
+    build_row(
+        "GET", "/api/organisations/{organisation_id}/users", build_owner_or_admin_statuses(200)
     ),
     PermissionRow(
         "DELETE",
@@ -226,19 +199,16 @@ ROWS = [
         build_removal_request,
         build_owner_or_admin_statuses(204),
     ),
-    PermissionRow(
+    build_row(
         "GET",
         "/api/organisations/{organisation_id}/invitations",
-        lambda records: RouteRequest(f"/api/organisations/{records.organisation.id}/invitations"),
         build_owner_or_admin_statuses(200),
     ),
-    PermissionRow(
+    build_row(
         "POST",
         "/api/organisations/{organisation_id}/invitations",
-        lambda records: RouteRequest(
-            f"/api/organisations/{records.organisation.id}/invitations", {"email": INVITEE_EMAIL}
-        ),
         build_owner_or_admin_statuses(201),
+        {"email": INVITEE_EMAIL},
     ),
     PermissionRow(
         "DELETE",
@@ -252,5 +222,5 @@ ROWS = [
         lambda records: RouteRequest(f"/api/employees/{records.technician.id}/reset-password"),
         ADMIN_ONLY,
     ),
-    PermissionRow("GET", "/api/roles", lambda records: RouteRequest("/api/roles"), ADMIN_ONLY),
+    build_row("GET", "/api/roles", ADMIN_ONLY),
 ]

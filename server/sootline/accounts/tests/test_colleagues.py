@@ -98,11 +98,19 @@ class TestOwnership:
 
         assert_error(post_transfer(oem_client, organisation, oem_user), 403, "owner_required")
 
-    def test_removed_user_and_outsider_are_refused(self, oem_client, organisation, other_oem_user):
-        for user in (other_oem_user, OemUserFactory(organisation=organisation, is_active=False)):
-            assert_error(
-                post_transfer(oem_client, organisation, user), 400, "not_a_colleague", "user_id"
-            )
+    def test_removed_user_is_refused(self, oem_client, organisation):
+        removed_user = OemUserFactory(organisation=organisation, is_active=False)
+
+        response = post_transfer(oem_client, organisation, removed_user)
+
+        assert_error(response, 400, "not_a_colleague", "user_id")
+
+    def test_user_of_another_organisation_is_refused(
+        self, oem_client, organisation, other_oem_user
+    ):
+        response = post_transfer(oem_client, organisation, other_oem_user)
+
+        assert_error(response, 400, "not_a_colleague", "user_id")
 
     @pytest.mark.django_db(transaction=True)
     def test_simultaneous_transfer_and_removal_leave_an_active_owner(

@@ -51,6 +51,13 @@ class TestInviting:
     ):
         assert f"{oem_user.name} has invited you to join {organisation.name}" in outbox[0].body
 
+    def test_mail_gives_the_expiry_in_india_time(self, oem_user, outbox, time_machine):
+        time_machine.move_to("2027-01-11T10:00Z")
+
+        post_invitation(oem_user, EMAIL)
+
+        assert "until 18 January 2027, 3:30 pm India time" in outbox[0].body
+
     def test_list_shows_the_open_invitation(self, oem_client, invitations_path, code):
         rows = oem_client.get(invitations_path).json()["results"]
 
@@ -158,12 +165,16 @@ class TestExistingAccount:
 
         assert list(Organisation.objects.all()) == [organisation]
 
-    def test_registrants_session_and_password_are_revoked(self, registrant, code):
+    def test_registrants_session_is_revoked(self, registrant, code):
         client = create_api_client(registrant)
 
         post_acceptance(EMAIL, code)
 
         assert client.get("/api/me").status_code == 401
+
+    def test_registrants_password_stops_working(self, registrant, code):
+        post_acceptance(EMAIL, code)
+
         assert post_login(EMAIL, PASSWORD).status_code == 401
 
     def test_organisation_that_was_once_approved_is_not_replaced(

@@ -14,6 +14,9 @@ from sootline.accounts.tests.clients import get_mailed_code, post_reset, post_re
 from sootline.accounts.tests.factories import OemUserFactory
 from sootline.core.tests.concurrency import run_concurrently
 
+NAME_WITH_MARKUP = "R&D <b>मालवा</b>\nBcc: x@example.com"
+REASON_WITH_MARKUP = '{{ code }} "quoted"'
+
 
 def fail_smtp(error):
     return patch("django.core.mail.backends.locmem.EmailBackend.send_messages", side_effect=error)
@@ -49,16 +52,22 @@ def test_decision_is_mailed_to_active_users(
     ]
 
 
-def test_users_text_arrives_verbatim_as_plain_text(admin_client, outbox):
-    name, reason = "R&D <b>मालवा</b>\nBcc: x@example.com", '{{ code }} "quoted"'
-    owner = OemUserFactory(organisation__pending=True, organisation__name=name)
+@pytest.fixture
+def rejection_with_markup(admin_client, outbox):
+    owner = OemUserFactory(organisation__pending=True, organisation__name=NAME_WITH_MARKUP)
+    post_decision(admin_client, owner.organisation, "reject", REASON_WITH_MARKUP)
+    return outbox[0]
 
-    post_decision(admin_client, owner.organisation, "reject", reason)
 
-    message = outbox[0].message()
+def test_users_text_arrives_verbatim(rejection_with_markup):
+    assert NAME_WITH_MARKUP in rejection_with_markup.body
+    assert REASON_WITH_MARKUP in rejection_with_markup.body
+
+
+def test_users_text_changes_no_header(rejection_with_markup):
+    message = rejection_with_markup.message()
+
     assert (message.get_content_type(), message["Bcc"]) == ("text/plain", None)
-    assert name in outbox[0].body
-    assert reason in outbox[0].body
 
 
 def test_sent_mail_leaves_no_row(oem_user, outbox):

@@ -1,6 +1,5 @@
 """The production settings, with real uvicorn, Redis, a Celery worker and beat, and SMTP."""
 
-import socket
 from email import message_from_bytes, policy
 from types import SimpleNamespace
 
@@ -41,14 +40,6 @@ class RecordingHandler(Message):
 def user(settings):
     settings.PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
     return OemUserFactory()
-
-
-@pytest.fixture
-def refusing_socket():
-    """Holds Redis's port without listening, so that every connection is refused."""
-    with socket.socket() as bound_socket:
-        bound_socket.bind((HOST, 0))
-        yield bound_socket
 
 
 @pytest.fixture

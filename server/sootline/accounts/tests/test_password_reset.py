@@ -6,7 +6,7 @@ from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from sootline.accounts.models import PasswordResetCode
-from sootline.accounts.services.sessions import change_password
+from sootline.accounts.services.passwords import change_password
 from sootline.accounts.tests.clients import (
     create_bearer_client,
     get_mailed_code,

@@ -17,8 +17,8 @@ def revoke_approval(admin_client):
 def test_users_see_the_rejection_and_its_reason(revoke_approval, organisation, oem_client):
     revoke_approval(organisation)
 
-    seen = oem_client.get("/api/me").json()["organisation"]
-    assert (seen["status"], seen["reject_reason"]) == ("Rejected", "GSTIN cancelled")
+    revoked = oem_client.get("/api/me").json()["organisation"]
+    assert (revoked["status"], revoked["reject_reason"]) == ("Rejected", "GSTIN cancelled")
 
 
 def test_gstin_can_be_registered_again(revoke_approval, organisation):

@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken
 
-from sootline.accounts.services.sessions import change_password
+from sootline.accounts.services.passwords import change_password
 from sootline.accounts.tests.clients import create_bearer_client, post_login, post_refresh
 from sootline.accounts.tests.factories import PASSWORD
 from sootline.accounts.tokens import create_session

@@ -14,7 +14,7 @@ from sootline.accounts.serializers.auth import (
     RegistrationSerializer,
     TokenPairSerializer,
 )
-from sootline.accounts.services import deletion, organisations, sessions
+from sootline.accounts.services import deletion, organisations, passwords, sessions
 from sootline.accounts.throttles import SIGN_IN_THROTTLES, RegistrationThrottle, ThrottledView
 from sootline.accounts.tokens import create_session
 from sootline.core.serializers import validate_input
@@ -55,8 +55,8 @@ class AuthViewSet(ThrottledView, ViewSet):
     )
     def set_first_password(self, request: Request) -> Response:
         """Replace a temporary password and sign in."""
-        passwords = validate_input(FirstPasswordSerializer, request.data)
-        return Response(sessions.replace_temporary_password(**passwords))
+        credentials = validate_input(FirstPasswordSerializer, request.data)
+        return Response(passwords.replace_temporary_password(**credentials))
 
     @extend_schema(
         operation_id="deleteRemovedAccount",

@@ -66,11 +66,16 @@ def test_capacity_status_compares_open_jobs_with_capacity(
     assert list_centres(oem_client)[0]["capacity_status"] == expected
 
 
-def test_open_job_count_is_shown_only_to_admins(admin_client, oem_client, technician):
+def test_admin_sees_the_open_job_count(admin_client, technician):
     for _ in range(2):
         create_job(JobStatus.ACCEPTED, staff_user=technician)
 
     assert list_centres(admin_client)[0]["open_job_count"] == 2
+
+
+def test_open_job_count_is_hidden_from_an_oem(oem_client, technician):
+    create_job(JobStatus.ACCEPTED, staff_user=technician)
+
     assert list_centres(oem_client)[0]["open_job_count"] is None
 
 

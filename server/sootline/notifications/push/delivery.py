@@ -36,11 +36,13 @@ def attempt_push(notification_id: UUID) -> None:
     if notification is None:
         return
     retry_after = _send_to_devices(notification) if _is_deliverable(notification) else None
-    if retry_after is None:
-        notification.push_due_at = None
-    else:
-        notification.push_due_at = timezone.now() + max(retry_after, _get_backoff(notification))
-    notification.save(update_fields=["push_due_at", "pushed_device_ids"])
+    due_at = None
+    if retry_after is not None:
+        due_at = timezone.now() + max(retry_after, _get_backoff(notification))
+    # `save` would raise if an account deletion has removed the row meanwhile.
+    Notification.objects.filter(id=notification_id).update(
+        push_due_at=due_at, pushed_device_ids=notification.pushed_device_ids
+    )
 
 
 @transaction.atomic

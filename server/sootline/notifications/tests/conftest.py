@@ -6,11 +6,11 @@ from cryptography.hazmat.primitives.asymmetric import ec, rsa
 
 from sootline.jobs.tests import factories as job_factories
 from sootline.notifications.push.registry import get_push_backend
-from sootline.notifications.tests.mock_providers import (
+from sootline.notifications.tests.fake_providers import (
     ApnsHandler,
     FcmHandler,
     encode_private_key,
-    run_mock_provider,
+    run_fake_provider,
 )
 
 
@@ -40,8 +40,8 @@ def apns_key():
 
 @pytest.fixture
 def fcm(settings, tmp_path, fcm_key):
-    """A mock FCM server, to which the real backend sends Android pushes."""
-    with run_mock_provider(FcmHandler) as server:
+    """A fake FCM server, to which the real backend sends Android pushes."""
+    with run_fake_provider(FcmHandler) as server:
         service_account = {
             "type": "service_account",
             "project_id": "sootline-test",
@@ -60,10 +60,10 @@ def fcm(settings, tmp_path, fcm_key):
 
 @pytest.fixture
 def apns(settings, tmp_path, apns_key):
-    """A mock APNs server, to which the real backend sends iOS pushes."""
+    """A fake APNs server, to which the real backend sends iOS pushes."""
     key_file = tmp_path / "apns.p8"
     key_file.write_text(encode_private_key(apns_key))
-    with run_mock_provider(ApnsHandler) as server:
+    with run_fake_provider(ApnsHandler) as server:
         settings.PUSH_BACKENDS["ios"] = {
             "BACKEND": "sootline.notifications.push.apns.ApnsBackend",
             "OPTIONS": {

@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from sootline.accounts.services.sessions import change_password
+from sootline.accounts.services.passwords import change_password
 from sootline.accounts.tests.clients import create_api_client, create_bearer_client
 from sootline.accounts.tokens import create_session
 from sootline.core.tests.assertions import assert_error

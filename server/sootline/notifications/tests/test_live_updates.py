@@ -3,8 +3,8 @@
 To show that an event was not sent, a test causes a later one and checks that it arrives first.
 """
 
-import socket as sockets
 from datetime import timedelta
+from socket import create_server
 from threading import Thread
 
 import pytest
@@ -31,7 +31,7 @@ from sootline.notifications.tests.live_client import (
 def live_client(transactional_db):
     config = uvicorn.Config("config.asgi:application", lifespan="off", log_config=None)
     server = uvicorn.Server(config)
-    with sockets.create_server((HOST, 0)) as listener:
+    with create_server((HOST, 0)) as listener:
         thread = Thread(target=server.run, args=[[listener]])
         thread.start()
         with LiveClient(listener.getsockname()[1]) as client:

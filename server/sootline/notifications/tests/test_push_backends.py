@@ -11,9 +11,9 @@ from sootline.notifications.push.base import (
     UnregisteredTokenError,
 )
 from sootline.notifications.push.registry import get_push_backend
-from sootline.notifications.tests.mock_providers import (
+from sootline.notifications.tests.fake_providers import (
     FCM_ACCESS_TOKEN,
-    MockResponse,
+    FakeResponse,
     build_apns_error,
     build_fcm_error,
 )
@@ -62,7 +62,7 @@ def test_fcm_access_token_is_reused(fcm):
 
 
 def test_fcm_token_failure_is_transient(fcm):
-    fcm.token_response = MockResponse(400, {"error": "invalid_grant"})
+    fcm.token_response = FakeResponse(400, {"error": "invalid_grant"})
 
     assert type(get_raised_error("android")) is TransientPushError
 
@@ -74,8 +74,8 @@ def test_fcm_token_failure_is_transient(fcm):
         (build_fcm_error(429, "QUOTA_EXCEEDED"), TransientPushError),
         (build_fcm_error(500, "INTERNAL"), TransientPushError),
         (build_fcm_error(503, "UNAVAILABLE"), TransientPushError),
-        (MockResponse(502, "<html>Server Error</html>"), TransientPushError),
-        (MockResponse(404, "<html>Not Found</html>"), PushError),
+        (FakeResponse(502, "<html>Server Error</html>"), TransientPushError),
+        (FakeResponse(404, "<html>Not Found</html>"), PushError),
         (build_fcm_error(400, "INVALID_ARGUMENT"), PushError),
         (build_fcm_error(403, "SENDER_ID_MISMATCH"), PushError),
     ],
@@ -149,10 +149,10 @@ def test_apns_failure_is_classified(apns, response, expected_error):
     assert type(get_raised_error("ios")) is expected_error
 
 
-@pytest.mark.parametrize(("platform", "fixture_name"), [("android", "fcm"), ("ios", "apns")])
-def test_unreachable_provider_is_transient(request, platform, fixture_name):
-    provider = request.getfixturevalue(fixture_name)
-    provider.shutdown()
-    provider.server_close()
+@pytest.mark.usefixtures("fcm", "apns")
+@pytest.mark.parametrize("platform", ["android", "ios"])
+def test_unreachable_provider_is_transient(platform, settings, refusing_socket):
+    host, port = refusing_socket.getsockname()
+    settings.PUSH_BACKENDS[platform]["OPTIONS"]["base_url"] = f"http://{host}:{port}"
 
     assert type(get_raised_error(platform)) is TransientPushError

@@ -1,4 +1,3 @@
-import json
 from datetime import timedelta
 
 import pytest
@@ -12,9 +11,10 @@ from sootline.notifications.models import (
     NotificationPreferences,
     PushDevice,
 )
+from sootline.notifications.push.registry import get_push_backend
 from sootline.notifications.tasks import send_due_pushes
 from sootline.notifications.tests.factories import create_account_notification, create_device
-from sootline.notifications.tests.mock_providers import build_fcm_error
+from sootline.notifications.tests.fake_providers import build_fcm_error, list_pushed_kinds
 
 
 @pytest.fixture
@@ -36,10 +36,6 @@ def send_after(time_machine):
         send_due_pushes()
 
     return run_task
-
-
-def list_pushed_kinds(fcm):
-    return [json.loads(push.body["message"]["data"]["body"])["kind"] for push in fcm.requests]
 
 
 def test_transition_is_pushed_to_each_device_after_commit(
@@ -161,6 +157,24 @@ def test_former_centre_gets_no_pending_push(create_job, technician, other_centre
     send_due_pushes()
 
     assert fcm.requests == []
+
+
+def test_notification_deleted_during_its_push_does_not_stop_the_run(
+    notification, oem_user, fcm, monkeypatch
+):
+    create_account_notification(oem_user, push_due_at=timezone.now())
+    backend = get_push_backend("android")
+    send_message = backend.send_message
+
+    def delete_and_send(**arguments):
+        Notification.objects.filter(id=notification.id).delete()
+        send_message(**arguments)
+
+    monkeypatch.setattr(backend, "send_message", delete_and_send)
+
+    send_due_pushes()
+
+    assert len(fcm.requests) == 2
 
 
 def test_platform_without_credentials_is_skipped(notification):

@@ -1,6 +1,5 @@
 """The production settings, with real Redis, uvicorn, and a Celery worker and beat."""
 
-import json
 import signal
 import time
 from contextlib import contextmanager
@@ -23,6 +22,7 @@ from dev.processes import (
 from sootline.jobs.models import JobStatus
 from sootline.notifications.models import Notification
 from sootline.notifications.tests.factories import create_device
+from sootline.notifications.tests.fake_providers import list_pushed_kinds
 from sootline.notifications.tests.live_client import LiveClient, receive_event, receive_job_id
 
 pytestmark = [pytest.mark.integration, pytest.mark.django_db(transaction=True)]
@@ -70,7 +70,7 @@ def advance_job(client, job, technician):
 def wait_for_pushed_kinds(fcm):
     pending_pushes = Notification.objects.filter(push_due_at__isnull=False)
     wait_until(lambda: not pending_pushes.exists(), timeout_seconds=PUSH_TIMEOUT_SECONDS)
-    return [json.loads(push.body["message"]["data"]["body"])["kind"] for push in fcm.requests]
+    return list_pushed_kinds(fcm)
 
 
 def test_worker_pushes_a_stage_change(shared_environment, job, technician, fcm):

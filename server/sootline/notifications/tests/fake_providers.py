@@ -12,18 +12,18 @@ from h2.config import H2Configuration
 from h2.connection import H2Connection
 from h2.events import DataReceived, RequestReceived, StreamEnded
 
-FCM_ACCESS_TOKEN = "mock-oauth-access-token"
+FCM_ACCESS_TOKEN = "fake-oauth-access-token"
 
 
 @dataclass
-class MockRequest:
+class FakeRequest:
     path: str
     headers: dict
     body: dict
 
 
 @dataclass
-class MockResponse:
+class FakeResponse:
     status: int = 200
     body: dict | str = ""
     headers: dict = field(default_factory=dict)
@@ -38,18 +38,22 @@ def build_fcm_error(status, error_code, headers=None):
         "@type": "type.googleapis.com/google.firebase.fcm.v1.FcmError",
         "errorCode": error_code,
     }
-    return MockResponse(status, {"error": {"code": status, "details": [detail]}}, headers or {})
+    return FakeResponse(status, {"error": {"code": status, "details": [detail]}}, headers or {})
 
 
 def build_apns_error(status, reason):
-    return MockResponse(status, {"reason": reason})
+    return FakeResponse(status, {"reason": reason})
+
+
+def list_pushed_kinds(fcm):
+    return [json.loads(push.body["message"]["data"]["body"])["kind"] for push in fcm.requests]
 
 
 def encode_private_key(key):
     return key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
 
 
-class MockProvider(ThreadingTCPServer):
+class FakeProvider(ThreadingTCPServer):
     """Records each push, and answers with the next of `responses`, or else with success."""
 
     daemon_threads = True
@@ -60,13 +64,13 @@ class MockProvider(ThreadingTCPServer):
         self.requests = []
         self.responses = []
         self.token_request_count = 0
-        self.token_response = MockResponse(
+        self.token_response = FakeResponse(
             body={"access_token": FCM_ACCESS_TOKEN, "expires_in": 3599, "token_type": "Bearer"}
         )
 
     def record_push(self, path, headers, content):
-        self.requests.append(MockRequest(path, headers, json.loads(content)))
-        return self.responses.pop(0) if self.responses else MockResponse()
+        self.requests.append(FakeRequest(path, headers, json.loads(content)))
+        return self.responses.pop(0) if self.responses else FakeResponse()
 
 
 class FcmHandler(BaseHTTPRequestHandler):
@@ -111,8 +115,8 @@ class ApnsHandler(BaseRequestHandler):
 
 
 @contextmanager
-def run_mock_provider(handler_class):
-    with MockProvider(handler_class) as server:
+def run_fake_provider(handler_class):
+    with FakeProvider(handler_class) as server:
         Thread(target=server.serve_forever, args=[0.01], daemon=True).start()
         yield server
         server.shutdown()
