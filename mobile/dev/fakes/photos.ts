@@ -17,8 +17,6 @@ export type FakePhotos = PhotoService & {
   galleryPhotoCount: number;
   /** Make the next selection a pending result that never resolves, as when Android ends the app. */
   interruptNextSelection(): void;
-  /** Resolve that selection as cancelled. A mutation that stays pending keeps Jest from exiting. */
-  cancelInterruptedSelection(): void;
 };
 
 export function createFakePhotos(localFiles: FakeLocalFiles): FakePhotos {
@@ -31,7 +29,6 @@ export function createFakePhotos(localFiles: FakeLocalFiles): FakePhotos {
     interruptNextSelection() {
       shouldInterrupt = true;
     },
-    cancelInterruptedSelection() {},
     async selectPhotos(source) {
       if (photos.deniedSources.includes(source)) return { status: 'denied' };
       const uris = Array.from({ length: source === 'camera' ? 1 : photos.galleryPhotoCount }, () =>
@@ -40,9 +37,7 @@ export function createFakePhotos(localFiles: FakeLocalFiles): FakePhotos {
       if (!shouldInterrupt) return { status: 'selected', uris };
       shouldInterrupt = false;
       pendingUris = uris;
-      return new Promise((resolve) => {
-        photos.cancelInterruptedSelection = () => resolve({ status: 'selected', uris: [] });
-      });
+      return new Promise(() => {});
     },
     takePendingPhotoUris: async () => pendingUris.splice(0),
     async resizePhoto(uri) {

@@ -1,11 +1,14 @@
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
+import { clearQueryTimeoutsAfterAll } from './query-timers';
+
 // With an empty transform cache, a file's first test also compiles React Native's lazy modules.
 jest.setTimeout(240_000);
 configure({ asyncUtilTimeout: 10_000 });
 // React captures a stack for each element that it creates, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
+clearQueryTimeoutsAfterAll();
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJobDetail, createInMemoryApi } from '@/dev/in-memory-api';
-import { findAndPressButton } from '@/dev/testing/new-job-actions';
+import { findAndPressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function openApp(url: string) {
@@ -77,7 +77,6 @@ describe('scanning a photo', () => {
     await restartApp('/jobs/new');
 
     expect(await screen.findAllByLabelText(/^View or remove photo/)).toHaveLength(1);
-    services.photos.cancelInterruptedSelection();
   });
 });
 
