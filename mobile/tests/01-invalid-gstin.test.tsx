@@ -7,7 +7,7 @@ import { pressButton } from '@/dev/testing/interactions';
 import { fillRegistration } from '@/dev/testing/registration';
 import { renderApp } from '@/dev/testing/render-app';
 
-test('check 1: an invalid GSTIN shows an inline format error and creates no account', async () => {
+test('acceptance check 1: an invalid GSTIN shows an inline format error and creates no account', async () => {
   const companyName = `Company ${randomUUID()}`;
   await renderApp();
   pressButton('Register your company');

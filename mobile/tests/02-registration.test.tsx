@@ -6,7 +6,7 @@ import { pressButton } from '@/dev/testing/interactions';
 import { fillRegistration } from '@/dev/testing/registration';
 import { renderApp } from '@/dev/testing/render-app';
 
-test('check 2: a registration awaits approval, then the app reopens on an empty Jobs list', async () => {
+test('acceptance check 2: a registration awaits approval, then the app reopens on an empty Jobs list', async () => {
   const gstin = createUniqueGstin();
   const { restartApp } = await renderApp({ url: '/register' });
 

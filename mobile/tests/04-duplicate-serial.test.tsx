@@ -2,7 +2,8 @@ import { listJobs } from '@sootline/api-client';
 import { createApprovedOem } from '@sootline/test-support';
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { fillJob, findAndPressButton } from '@/dev/testing/new-job-actions';
+import { findAndPressButton } from '@/dev/testing/interactions';
+import { fillJob } from '@/dev/testing/new-job-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 test('acceptance check 4: a duplicate serial is highlighted and blocks Submit', async () => {

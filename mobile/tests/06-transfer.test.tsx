@@ -2,7 +2,7 @@ import { getJob } from '@sootline/api-client';
 import { createJobScenario, createStaffedCentre } from '@sootline/test-support';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { fillFields, findAndPressButton, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
 describe('acceptance check 6: a job in CentreSelected', () => {
@@ -20,7 +20,7 @@ describe('acceptance check 6: a job in CentreSelected', () => {
     const target = await createStaffedCentre();
     await renderApp({ credentials: technician.credentials });
     fireEvent.press(await screen.findByText(job.ticket_number));
-    fireEvent.press(await screen.findByRole('button', { name: 'Transfer' }));
+    await findAndPressButton('Transfer');
     fireEvent.press(await screen.findByText(target.centre.name));
     pressButton('Continue');
     fillFields({ Reason: 'Our oven is down.' });

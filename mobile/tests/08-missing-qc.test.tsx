@@ -1,8 +1,10 @@
 import { getJob, updateQcValues, uploadReport } from '@sootline/api-client';
 import { completeFilterQc, createJobScenario, readFixture } from '@sootline/test-support';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { createServicesWithoutLiveUpdates } from '@/dev/testing/fake-services';
+import { fillFields, findAndPressButton, pressButton } from '@/dev/testing/interactions';
+import { addAfterPhoto, openFilter } from '@/dev/testing/qc-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function createJobWithOneIncompleteFilter() {
@@ -28,8 +30,12 @@ describe('acceptance check 8: a QualityCheck job with one filter lacking QC valu
     const { job, technician, filter } = scenario;
     await completeFilterQc(scenario, filter);
     await uploadReport(technician.client, job.id, readFixture('report.pdf'));
-    await renderApp({ credentials: technician.credentials, url: `/jobs/${job.id}` });
-    fireEvent.press(await screen.findByRole('button', { name: 'Advance to Delivery' }));
+    await renderApp({
+      services: createServicesWithoutLiveUpdates(),
+      credentials: technician.credentials,
+      url: `/jobs/${job.id}`,
+    });
+    await findAndPressButton('Advance to Delivery');
     await updateQcValues(technician.client, job.id, filter.id, {
       version: filter.version + 1,
       weight_after_kg: null,
@@ -51,8 +57,7 @@ describe('acceptance check 8: a QualityCheck job with one filter lacking QC valu
       url: `/jobs/${job.id}`,
     });
     services.documents.pickedBytes = new Uint8Array(await readFixture('report.pdf').arrayBuffer());
-    fireEvent.press(await screen.findByText(filter.serial));
-    await screen.findByLabelText('Weight before');
+    await openFilter(filter);
     fillFields({
       'Back-pressure before': '16.2',
       'Back-pressure after': '4,2',
@@ -60,10 +65,7 @@ describe('acceptance check 8: a QualityCheck job with one filter lacking QC valu
       'Weight after': '14.55',
     });
     fireEvent.press(screen.getByRole('radio', { name: 'Pass' }));
-    pressButton('Add a photo');
-    pressButton('Take photo');
-    await screen.findByRole('button', { name: 'View or remove photo 1' });
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Save QC' })).toBeEnabled());
+    await addAfterPhoto();
     pressButton('Save QC');
     await screen.findByText('2 of 3 done');
     pressButton(/Upload the PDF/);

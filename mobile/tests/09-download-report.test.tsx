@@ -1,6 +1,7 @@
 import { createJobScenario, readFixture } from '@sootline/test-support';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { findAndPressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function openDeliveredJob() {
@@ -13,7 +14,7 @@ describe('acceptance check 9: a Delivered job', () => {
   it('saves the PDF and opens the share sheet on Download Report', async () => {
     const { services } = await openDeliveredJob();
 
-    fireEvent.press(await screen.findByRole('button', { name: /Download Report/ }));
+    await findAndPressButton(/Download Report/);
 
     await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
     const savedBytes = services.documents.contentByUri.get(services.sharing.sharedFiles[0]!.uri);
@@ -23,7 +24,7 @@ describe('acceptance check 9: a Delivered job', () => {
   it('shows the after images on View After Images', async () => {
     const { job } = await openDeliveredJob();
 
-    fireEvent.press(await screen.findByRole('button', { name: /View After Images/ }));
+    await findAndPressButton(/View After Images/);
 
     expect(await screen.findByLabelText('After photo 1 of 2')).toBeVisible();
     expect(screen.getByRole('heading', { name: job.filters[0]!.serial })).toBeVisible();

@@ -1,15 +1,15 @@
 import { getJob } from '@sootline/api-client';
 import { createJobScenario } from '@sootline/test-support';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/dev/testing/interactions';
+import { findAndPressButton, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
 describe('acceptance check 10: closing a ticket', () => {
   it('moves a Delivered job to Closed on Close Ticket', async () => {
     const { oem, job } = await createJobScenario('Delivered');
     await renderApp({ credentials: oem.credentials, url: `/jobs/${job.id}` });
-    fireEvent.press(await screen.findByRole('button', { name: 'Close Ticket' }));
+    await findAndPressButton('Close Ticket');
 
     pressButton('Yes, close it');
 

@@ -2,12 +2,9 @@ import { listJobs } from '@sootline/api-client';
 import { createApprovedOem, createUniqueSerial } from '@sootline/test-support';
 import { screen } from '@testing-library/react-native';
 
-import {
-  fillSerials,
-  fillVehicle,
-  findAndPressButton,
-  selectPhotoSource,
-} from '@/dev/testing/new-job-actions';
+import { findAndPressButton } from '@/dev/testing/interactions';
+import { fillSerials, fillVehicle } from '@/dev/testing/new-job-actions';
+import { selectPhotoSource } from '@/dev/testing/photo-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 test('acceptance check 11: with the camera denied, Scan serial shows the settings prompt and typing works', async () => {

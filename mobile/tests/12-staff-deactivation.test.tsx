@@ -2,13 +2,18 @@ import { getJob, updateEmployee } from '@sootline/api-client';
 import { createJobScenario, getDemoAccount } from '@sootline/test-support';
 import { screen } from '@testing-library/react-native';
 
+import { createServicesWithoutLiveUpdates } from '@/dev/testing/fake-services';
 import { pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
-test("check 12: a deactivated staff member's next action returns to Sign-in", async () => {
+test("acceptance check 12: a deactivated staff member's next action returns to Sign-in", async () => {
   const { job, technician } = await createJobScenario('CentreSelected');
   const admin = await getDemoAccount('admin');
-  await renderApp({ credentials: technician.credentials, url: `/jobs/${job.id}` });
+  await renderApp({
+    services: createServicesWithoutLiveUpdates(),
+    credentials: technician.credentials,
+    url: `/jobs/${job.id}`,
+  });
   await screen.findByRole('button', { name: /^Accept/ });
 
   await updateEmployee(admin.client, technician.user.id, { is_active: false });

@@ -6,9 +6,9 @@ import {
   createUniqueGstin,
   getDemoAccount,
 } from '@sootline/test-support';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { enterText, fillFields, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
 test('new staff replace the temporary password and reach Queue', async () => {
@@ -25,7 +25,7 @@ test('new staff replace the temporary password and reach Queue', async () => {
 
   fillFields({ 'E-mail': email, Password: temporary_password });
   pressButton('Sign in');
-  fireEvent.changeText(await screen.findByLabelText('New password'), 'soot and ash 42');
+  await enterText('New password', 'soot and ash 42');
   pressButton('Save and sign in');
 
   expect(await screen.findByRole('tab', { name: 'Queue' })).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test('a rejected owner corrects the GSTIN and resubmits', async () => {
   await renderApp({ credentials: oem.credentials });
 
   pressButton('Edit and resubmit');
-  fireEvent.changeText(await screen.findByLabelText('GSTIN'), gstin);
+  await enterText('GSTIN', gstin);
   pressButton('Save and resubmit');
 
   expect(await screen.findByText('We are checking your details')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { createApprovedOem, readMailedCode, signIn } from '@sootline/test-support';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { enterText, fillFields, findAndPressButton, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
 const NEW_PASSWORD = 'soot and ash 42';
@@ -36,7 +36,7 @@ test('a mailed code replaces a forgotten password and signs in', async () => {
 test('deletion removes the account from the server and its draft from the phone', async () => {
   const { credentials, user } = await createApprovedOem();
   const { services } = await renderApp({ credentials, url: '/jobs/new' });
-  fireEvent.changeText(await screen.findByLabelText('Registration'), 'MH 12 AB 1234');
+  await enterText('Registration', 'MH 12 AB 1234');
   pressButton('Back');
   fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
   pressButton('Delete account');
@@ -44,7 +44,7 @@ test('deletion removes the account from the server and its draft from the phone'
 
   fillFields({ Password: credentials.password });
   pressButton('Delete my account');
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete for good' }));
+  await findAndPressButton('Delete for good');
 
   await screen.findByText('Your account has been deleted');
   await expect(signIn(credentials)).rejects.toMatchObject({ code: 'invalid_credentials' });

@@ -1,12 +1,13 @@
 import { listCentres } from '@sootline/api-client';
 import { createEmployeeAccount, createJobScenario } from '@sootline/test-support';
+import type { Account, JobScenario } from '@sootline/test-support';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
-let scenario;
-let manager;
+let scenario: JobScenario;
+let manager: Account;
 
 beforeAll(async () => {
   scenario = await createJobScenario('Delivered');

@@ -10,7 +10,8 @@ import {
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { submitSignIn } from '@/dev/testing/account-actions';
-import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { createServicesWithoutLiveUpdates } from '@/dev/testing/fake-services';
+import { fillFields, findAndPressButton, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function openColleagues() {
@@ -47,7 +48,7 @@ test('the code of a withdrawn invitation no longer works', async () => {
   fillFields({ 'Their e-mail': email });
   pressButton('Send invitation');
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Withdraw the invitation/ }));
+  await findAndPressButton(/^Withdraw the invitation/);
   pressButton('Withdraw invitation');
 
   await screen.findByText('Invitation withdrawn');
@@ -80,7 +81,10 @@ test('a colleague whom the owner removes loses access', async () => {
 test("a removed colleague's next request returns to Sign-in", async () => {
   const owner = await createApprovedOem();
   const colleague = await createColleague(owner);
-  await renderApp({ credentials: colleague.credentials });
+  await renderApp({
+    services: createServicesWithoutLiveUpdates(),
+    credentials: colleague.credentials,
+  });
   const filtersTab = await screen.findByRole('tab', { name: 'Filters' });
 
   await removeColleague(owner.client, owner.organisation.id, colleague.user.id);
@@ -97,7 +101,7 @@ test("a removed colleague deletes the account, and the phone's copies, from Sign
   await services.storage.setItem(`account/${user.id}/drafts`, '[]');
 
   await submitSignIn(credentials);
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete my account' }));
+  await findAndPressButton('Delete my account');
   pressButton('Delete for good');
 
   await screen.findByText('Your account has been deleted');

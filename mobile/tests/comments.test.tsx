@@ -4,7 +4,8 @@ import type { JobScenario } from '@sootline/test-support';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/testing/fake-services';
-import { fillFields, pressButton } from '@/dev/testing/interactions';
+import type { FakeServices } from '@/dev/testing/fake-services';
+import { fillFields, findAndPressButton, pressButton } from '@/dev/testing/interactions';
 import { createNetworkFaults } from '@/dev/testing/network-faults';
 import { renderApp } from '@/dev/testing/render-app';
 
@@ -25,7 +26,7 @@ async function writeComment() {
     credentials: scenario.technician.credentials,
     url: `/jobs/${scenario.job.id}/comments`,
   });
-  fireEvent.press(await screen.findByRole('button', { name: 'Add a photo' }));
+  await findAndPressButton('Add a photo');
   pressButton('Take photo');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
   fillFields({ Comment: TEXT });
@@ -33,7 +34,7 @@ async function writeComment() {
   return { ...app, faults, setOnline };
 }
 
-async function expectCommentStoredOnce({ localFiles }: ReturnType<typeof createFakeServices>) {
+async function expectCommentStoredOnce({ localFiles }: FakeServices) {
   await waitFor(() => expect(localFiles.listSavedPaths()).toEqual([]));
   const { results } = await listComments(scenario.oem.client, scenario.job.id);
   expect(results).toMatchObject([{ text: TEXT, images: [{ kind: 'comment' }] }]);

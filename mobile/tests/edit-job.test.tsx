@@ -4,7 +4,8 @@ import { createJobScenario, getDemoAccount } from '@sootline/test-support';
 import type { Account } from '@sootline/test-support';
 import { act, screen } from '@testing-library/react-native';
 
-import { enterText, findAndPressButton, takePhotos } from '@/dev/testing/new-job-actions';
+import { enterText, findAndPressButton } from '@/dev/testing/interactions';
+import { takePhotos } from '@/dev/testing/photo-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 const NOTES_LABEL = 'Notes (optional)';

@@ -1,12 +1,13 @@
+import type { LoginRequest } from '@sootline/api-client';
 import { createApprovedOem, createJobScenario, createUniqueSerial } from '@sootline/test-support';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { fillFields, findAndPressButton, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
 const repeatSerial = createUniqueSerial();
 const newSerial = createUniqueSerial();
-let credentials;
+let credentials: LoginRequest;
 
 beforeAll(async () => {
   const { oem, centre, technician } = await createJobScenario('Closed', {
@@ -32,7 +33,7 @@ test('a filter with two cleanings is due after its own interval', async () => {
 
 test("the organisation's interval gives a new filter its first estimate", async () => {
   await renderApp({ credentials, url: `/filters/${newSerial}` });
-  fireEvent.press(await screen.findByRole('button', { name: 'Set a cleaning interval' }));
+  await findAndPressButton('Set a cleaning interval');
   await screen.findByLabelText('Distance');
 
   fillFields({ Distance: '80,000' });

@@ -7,8 +7,8 @@ import {
 } from '@sootline/test-support';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '@/dev/testing/interactions';
-import { takePhoto } from '@/dev/testing/job-screens';
+import { fillFields, findAndPressButton, pressButton } from '@/dev/testing/interactions';
+import { takePhotos } from '@/dev/testing/photo-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 test('one tap creates the next report revision, and the earlier one stays readable', async () => {
@@ -18,7 +18,7 @@ test('one tap creates the next report revision, and the earlier one stays readab
   await uploadReport(technician.client, job.id, readFixture('report.pdf'));
   await renderApp({ credentials: technician.credentials, url: `/jobs/${job.id}` });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Create a new report' }));
+  await findAndPressButton('Create a new report');
 
   await screen.findByText(/^Revision 2/);
   expect((await getJob(technician.client, job.id)).report?.source).toBe('generated');
@@ -31,10 +31,10 @@ test('one tap creates the next report revision, and the earlier one stays readab
 test('staff see the photo that the OEM sent with an issue', async () => {
   const { job, oem, technician } = await createJobScenario('Delivered');
   await renderApp({ credentials: oem.credentials, url: `/jobs/${job.id}` });
-  fireEvent.press(await screen.findByRole('button', { name: 'Raise Issue' }));
+  await findAndPressButton('Raise Issue');
   await screen.findByLabelText('What is wrong?');
   fillFields({ 'What is wrong?': 'The housing is dented.' });
-  await takePhoto();
+  await takePhotos(1);
 
   pressButton('Send Issue');
 
@@ -52,7 +52,7 @@ test("a result card opens the filter's history", async () => {
   });
   await renderApp({ credentials: oem.credentials, url: `/jobs/${job.id}` });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Filter history' }));
+  await findAndPressButton('Filter history');
 
   expect(await screen.findByText(new RegExp(`^${centre.name} · 310 g`))).toBeVisible();
 });

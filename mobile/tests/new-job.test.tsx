@@ -8,13 +8,9 @@ import {
 import type { Account } from '@sootline/test-support';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  enterText,
-  fillJob,
-  fillSerials,
-  findAndPressButton,
-  takePhotos,
-} from '@/dev/testing/new-job-actions';
+import { enterText, findAndPressButton } from '@/dev/testing/interactions';
+import { fillJob, fillSerials } from '@/dev/testing/new-job-actions';
+import { takePhotos } from '@/dev/testing/photo-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function submitAndGetJob(oem: Account) {

@@ -8,7 +8,7 @@ import {
 } from '@sootline/test-support';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { fillFields, findAndPressButton, pressButton } from '@/dev/testing/interactions';
 import { addAfterPhoto, openFilter } from '@/dev/testing/qc-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
@@ -79,7 +79,7 @@ test('values of an earlier round reach a new round only when the technician says
   await screen.findByText(/· Round 2$/);
   pressButton('Compare values');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Save my values' }));
+  await findAndPressButton('Save my values');
 
   await waitFor(async () =>
     expect((await getJob(client, scenario.job.id)).filters[0]).toMatchObject({
@@ -94,7 +94,7 @@ test('sign-out warns about unsent QC', async () => {
   await saveQcOffline();
   fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await findAndPressButton('Sign out');
 
   expect(await screen.findByText(/^1 .* has not been sent/)).toBeVisible();
 });

@@ -5,9 +5,9 @@ import type { JobScenario } from '@sootline/test-support';
 import { waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/testing/fake-services';
+import type { FakeServices } from '@/dev/testing/fake-services';
 import { createNetworkFaults, isUpload, matchUploadOfPhoto } from '@/dev/testing/network-faults';
 import { endProcessAfterStep, pauseStartedStores, startStores } from '@/dev/testing/queue-harness';
-import type { FakeServices } from '@/dev/testing/queue-harness';
 import { saveSamplePhotos } from '@/dev/testing/sample-photos';
 import { createQcSchema, toQcInput } from '@/features/qc-entry/qc-form';
 import type { QcDraft } from '@/stores/drafts/qc-drafts';

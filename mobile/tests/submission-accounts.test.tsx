@@ -4,7 +4,8 @@ import type { Account } from '@sootline/test-support';
 import { act, screen } from '@testing-library/react-native';
 
 import { signOutFromProfile, submitSignIn } from '@/dev/testing/account-actions';
-import { enterText, findAndPressButton, submitNewJob } from '@/dev/testing/new-job-actions';
+import { enterText, findAndPressButton } from '@/dev/testing/interactions';
+import { submitNewJob } from '@/dev/testing/new-job-actions';
 import { renderApp } from '@/dev/testing/render-app';
 import { createSessionStorage } from '@/stores/session/session-storage';
 

@@ -4,9 +4,9 @@ import type { OemAccount } from '@sootline/test-support';
 import { waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/testing/fake-services';
+import type { FakeServices } from '@/dev/testing/fake-services';
 import { createNetworkFaults, isSubmission, isUpload } from '@/dev/testing/network-faults';
 import { endProcessAfterStep, pauseStartedStores, startStores } from '@/dev/testing/queue-harness';
-import type { FakeServices } from '@/dev/testing/queue-harness';
 import { createSampleDraft } from '@/dev/testing/sample-draft';
 import type { SubmissionStores } from '@/stores/submission-queue/submission-stores';
 

@@ -4,7 +4,7 @@ import type { PhotoService } from '@/services/photos';
 import { readBlob } from './local-files';
 
 /** Set this localStorage key to `camera` or `gallery` to preview a denied permission. */
-const DENIED_SOURCE_KEY = 'deniedPhotoSource';
+export const DENIED_SOURCE_KEY = 'deniedPhotoSource';
 
 function openFileChooser(isMultiple: boolean): Promise<File[]> {
   return new Promise((resolve) => {

@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { BarcodeCameraProps, ScannerService } from '@/services/scanner';
 
+import { DENIED_SOURCE_KEY } from './photos';
+
 /** Set this localStorage key to the lines that every scanned photo is to contain. */
 const SCANNED_TEXT_KEY = 'scannedText';
 
@@ -22,7 +24,7 @@ function BarcodeCamera({ onScan }: BarcodeCameraProps): null {
 export const browserScanner: ScannerService = {
   readBarcodes: async () => [],
   readText: async () => [localStorage.getItem(SCANNED_TEXT_KEY) ?? ''],
-  hasCameraPermission: async () => localStorage.getItem('deniedPhotoSource') !== 'camera',
+  hasCameraPermission: async () => localStorage.getItem(DENIED_SOURCE_KEY) !== 'camera',
   requestCameraPermission: () => browserScanner.hasCameraPermission(),
   BarcodeCamera,
 };

@@ -35,7 +35,11 @@ function isInTab({ status }: JobDetail, tab: unknown): boolean {
 }
 
 function isSearchResult(job: JobDetail, search: unknown = ''): boolean {
-  const texts = [job.ticket_number, job.vehicle_registration, ...job.filters.map((f) => f.serial)];
+  const texts = [
+    job.ticket_number,
+    job.vehicle_registration,
+    ...job.filters.map(({ serial }) => serial),
+  ];
   return texts.some((text) => matchesSearch(text, String(search)));
 }
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields, pressButton } from './interactions';
+import { fillFields, findAndPressButton, pressButton } from './interactions';
 
 export async function submitSignIn({ email, password }: { email: string; password: string }) {
   await screen.findByLabelText('Password');
@@ -10,7 +10,7 @@ export async function submitSignIn({ email, password }: { email: string; passwor
 
 export async function signOutFromProfile(confirmLabel = 'Yes, sign out') {
   fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await findAndPressButton('Sign out');
   pressButton(confirmLabel);
   await screen.findByLabelText('Password');
 }

@@ -18,6 +18,8 @@ import { createFakeStorage } from '../fakes/storage';
 import { createFakeLinking } from './fake-linking';
 import { createNodeSocketClass } from './node-socket';
 
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
 /** Create one phone's fakes. Without `api`, requests go to the acceptance tests' real server. */
 export function createFakeServices(api?: { adapter: AxiosAdapter }) {
   const network = createFakeNetwork();
@@ -38,9 +40,15 @@ export function createFakeServices(api?: { adapter: AxiosAdapter }) {
     localFiles,
     photos,
     scanner: createFakeScanner(photos),
-    documents: createFakeDocuments(localFiles),
+    documents: createFakeDocuments(),
     sharing: createFakeSharing(),
     PdfView: FakePdfView,
   } satisfies Services;
   return { ...services, socketServer };
+}
+
+/** For the real server, with a socket that never connects, so that no event updates the screen. */
+export function createServicesWithoutLiveUpdates(): FakeServices {
+  const services = createFakeServices();
+  return { ...services, WebSocket: services.socketServer.WebSocket };
 }

@@ -10,3 +10,13 @@ export function fillFields(textByLabel: Record<string, string>) {
 export function pressButton(name: string | RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
+
+/** Wait until the button is shown and enabled, then press it. */
+export async function findAndPressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+/** Wait until the input is shown, then replace its text. */
+export async function enterText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

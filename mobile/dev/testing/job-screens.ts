@@ -1,5 +1,4 @@
 import type { JobDetail, JobFilter } from '@sootline/api-client';
-import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCentre,
@@ -11,8 +10,6 @@ import {
   buildStaffMe,
   createInMemoryApi,
 } from '../in-memory-api';
-import type { FakePhotos } from '../fakes/photos';
-import { pressButton } from './interactions';
 import { renderApp } from './render-app';
 
 export function buildPassedFilter(overrides: Partial<JobFilter> = {}) {
@@ -62,21 +59,4 @@ export async function renderJob(
   const credentials = api.addUser(role === 'oem' ? buildMe() : buildStaffMe());
   const app = await renderApp({ api, credentials, url: `/jobs/${job.id}${path}` });
   return { ...app, api };
-}
-
-/** Take the first photo of the open form, and resolve when the form can be sent. */
-export async function takePhoto() {
-  pressButton('Add a photo');
-  pressButton('Take photo');
-  await screen.findByRole('button', { name: 'View or remove photo 1' });
-  await waitFor(() => expect(screen.queryByRole('button', { busy: true })).toBeNull());
-}
-
-/** Open the camera as when Android then ends the app: the photo arrives only after a restart. */
-export async function openCameraWithoutResult({ photos }: { photos: FakePhotos }) {
-  const selectSpy = jest.spyOn(photos, 'selectPhotos');
-  photos.interruptNextSelection();
-  pressButton('Add a photo');
-  pressButton('Take photo');
-  await waitFor(() => expect(selectSpy).toHaveBeenCalled());
 }

@@ -1,14 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import type { renderApp } from './render-app';
-
-export async function findAndPressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { enterText, findAndPressButton } from './interactions';
+import { takePhotos } from './photo-actions';
 
 export async function fillVehicle(registration = 'MH 12 RT 2204') {
   await enterText('Registration', registration);
@@ -23,28 +16,6 @@ export async function fillSerials(serials: string[]) {
     if (index > 0) await findAndPressButton('Add a filter');
     await enterText(`Filter ${index + 1} serial`, serial);
   }
-}
-
-export async function selectPhotoSource(name: 'Take photo' | 'Choose from gallery') {
-  await findAndPressButton('Add a photo');
-  await findAndPressButton(name);
-}
-
-export async function takePhotos(photoCount: number) {
-  const initialCount = screen.queryAllByLabelText(/^View or remove photo/).length;
-  for (let number = initialCount + 1; number <= initialCount + photoCount; number += 1) {
-    await selectPhotoSource('Take photo');
-    await screen.findByLabelText(`View or remove photo ${number}`);
-  }
-}
-
-/** Open the camera, and restart the app before the photo is returned, as Android can. */
-export async function endAppInCamera(app: Awaited<ReturnType<typeof renderApp>>) {
-  const selectSpy = jest.spyOn(app.services.photos, 'selectPhotos');
-  app.services.photos.interruptNextSelection();
-  await selectPhotoSource('Take photo');
-  await waitFor(() => expect(selectSpy).toHaveBeenCalled());
-  await app.restartApp();
 }
 
 interface JobInput {

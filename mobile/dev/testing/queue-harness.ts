@@ -5,10 +5,8 @@ import { QueryClient } from '@tanstack/react-query';
 import { createSubmissionStores } from '@/stores/submission-queue/submission-stores';
 import type { SubmissionStores } from '@/stores/submission-queue/submission-stores';
 
-import type { createFakeServices } from './fake-services';
+import type { FakeServices } from './fake-services';
 import { isUpload } from './network-faults';
-
-export type FakeServices = ReturnType<typeof createFakeServices>;
 
 const startedStores: SubmissionStores[] = [];
 

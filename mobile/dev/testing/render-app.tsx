@@ -5,6 +5,7 @@ import { AppRoot } from '@/app-root';
 import { createSessionStore } from '@/stores/session/session-store';
 
 import { createFakeServices } from './fake-services';
+import type { FakeServices } from './fake-services';
 
 interface RenderAppOptions {
   /** The in-memory API. Omit it in an acceptance test, which talks to the real server. */
@@ -13,7 +14,7 @@ interface RenderAppOptions {
   credentials?: { email: string; password: string };
   url?: string;
   /** From `createFakeServices`, for a test that prepares a fake before the app starts. */
-  services?: ReturnType<typeof createFakeServices>;
+  services?: FakeServices;
 }
 
 /** Render the real routes through AppRoot, and resolve when the first screen is shown. */

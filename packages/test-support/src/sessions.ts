@@ -12,7 +12,7 @@ export interface Account {
 }
 
 /** The global set-up of Jest or Playwright starts the server and sets TEST_SERVER_URL. */
-export function getTestServerUrl(): string {
+function getTestServerUrl(): string {
   const url = process.env.TEST_SERVER_URL;
   if (!url) throw new Error('TEST_SERVER_URL is not set.');
   return url;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createInMemoryApi } from '@/dev/in-memory-api';
 import { pressButton } from '@/dev/testing/interactions';
-import { takePhotos } from '@/dev/testing/new-job-actions';
+import { takePhotos } from '@/dev/testing/photo-actions';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function openSecondOfTwoPhotos() {
