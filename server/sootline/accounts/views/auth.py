@@ -35,6 +35,7 @@ class AuthViewSet(ThrottledView, ViewSet):
     )
     @action(methods=["post"], detail=False, throttle_classes=[RegistrationThrottle])
     def register(self, request: Request) -> Response:
+        """Create a Pending organisation, and sign in as its owner."""
         registration = validate_input(RegistrationSerializer, request.data)
         owner = organisations.register_organisation(**registration)
         return Response(create_session(owner), status.HTTP_201_CREATED)
@@ -79,6 +80,7 @@ class AuthViewSet(ThrottledView, ViewSet):
     )
     @action(methods=["post"], detail=False, url_path="refresh")
     def refresh_token(self, request: Request) -> Response:
+        """Return a new access token. The refresh token stays valid."""
         token = validate_input(RefreshTokenSerializer, request.data)
         return Response({"access": sessions.refresh_access_token(**token)})
 

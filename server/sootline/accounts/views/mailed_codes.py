@@ -75,5 +75,6 @@ class MailedCodeViewSet(ThrottledView, ViewSet):
     )
     @action(methods=["post"], detail=False, url_path="accept-invitation")
     def accept_invitation(self, request: Request) -> Response:
+        """Join the inviting organisation, and sign in."""
         acceptance = validate_input(InvitationAcceptanceSerializer, request.data)
         return Response(invitations.accept_invitation(**acceptance))
