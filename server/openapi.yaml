@@ -161,8 +161,7 @@ paths:
   /api/auth/accept-invitation:
     post:
       operationId: acceptInvitation
-      description: Counts failures and not successes, so that a whole workshop can
-        sign in from one address.
+      description: Join the inviting organisation, and sign in.
       tags:
       - auth
       requestBody:
@@ -265,8 +264,7 @@ paths:
   /api/auth/refresh:
     post:
       operationId: refreshToken
-      description: Counts failures and not successes, so that a whole workshop can
-        sign in from one address.
+      description: Return a new access token. The refresh token stays valid.
       tags:
       - auth
       requestBody:
@@ -287,8 +285,7 @@ paths:
   /api/auth/register:
     post:
       operationId: register
-      description: Counts failures and not successes, so that a whole workshop can
-        sign in from one address.
+      description: Create a Pending organisation, and sign in as its owner.
       tags:
       - auth
       requestBody:
