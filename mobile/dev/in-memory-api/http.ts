@@ -1,6 +1,6 @@
 import type { ErrorResponse } from '@sootline/api-client';
 import { AxiosError } from 'axios';
-import type { AxiosAdapter } from 'axios';
+import type { AxiosAdapter, ResponseType } from 'axios';
 
 /** A method and a path under `/api`. `:id` matches one segment: `POST /jobs/:id/close`. */
 export type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
@@ -48,6 +48,13 @@ function parseBody(data: unknown): unknown {
   return typeof data === 'string' ? JSON.parse(data) : {};
 }
 
+/** Serialised, so that the app never shares an object with the database. */
+function serializeBody(body: unknown, responseType?: ResponseType): ArrayBuffer | string {
+  if (body instanceof ArrayBuffer) return body;
+  const json = JSON.stringify(body);
+  return responseType === 'arraybuffer' ? new TextEncoder().encode(json).buffer : json;
+}
+
 export function createAdapter(
   handleRequest: (request: ApiRequest) => Promise<ApiResponse>,
 ): AxiosAdapter {
@@ -62,8 +69,7 @@ export function createAdapter(
       if (error instanceof HttpError) return error.response;
       throw error;
     });
-    // Serialised, so that the app never shares an object with the database.
-    const data = body instanceof ArrayBuffer ? body : JSON.stringify(body);
+    const data = serializeBody(body, config.responseType);
     const response = { config, data, status, statusText: '', headers: {} };
     if (status >= 400) throw new AxiosError(`HTTP ${status}`, undefined, config, null, response);
     return response;

@@ -47,6 +47,15 @@ describe.each(BACKENDS)('%s', (_, backend) => {
     expect((await downloadReport(technician.client, job.id)).byteLength).toBe(report.size);
   });
 
+  it('answers the download of a missing report with 404', async () => {
+    const { job, technician } = await backend.createJob('Accepted');
+
+    await expect(downloadReport(technician.client, job.id)).rejects.toMatchObject({
+      status: 404,
+      code: 'not_found',
+    });
+  });
+
   it('selects a centre', async () => {
     const { job, oem, centre } = await backend.createJob('Approved');
 

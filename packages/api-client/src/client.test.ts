@@ -98,6 +98,20 @@ describe('errors', () => {
     await expect(request).rejects.toMatchObject({ code: 'unexpected_response', isTransient: true });
   });
 
+  it.each([
+    ['{"errors": [{"code": "too_many_rows"}]}', 'too_many_rows'],
+    ['<h1>Sign in to the Wi-Fi</h1>', 'unexpected_response'],
+  ])('reads the refusal %s of a download as %s', async (body, code) => {
+    const { buffer } = new TextEncoder().encode(body);
+    const adapter = async (config) => createResponse(config, 422, buffer);
+
+    const request = createApiClient({ baseUrl: '', adapter }).get('/exports/history.xlsx', {
+      responseType: 'arraybuffer',
+    });
+
+    await expect(request).rejects.toMatchObject({ status: 422, code });
+  });
+
   it('reports a missing response as a network error', async () => {
     const request = requestJobs(async (config) => {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);

@@ -1,4 +1,5 @@
 import { AxiosError } from 'axios';
+import type { AxiosResponse } from 'axios';
 
 import type { ErrorItem, ErrorResponse } from './generated';
 
@@ -32,7 +33,17 @@ export function hasErrorStatus(error: unknown, status: number): error is ApiErro
   return error instanceof ApiError && error.status === status;
 }
 
-export function convertAxiosError(error: AxiosError<Partial<ErrorResponse> | null>): ApiError {
+/** A download's response arrives as bytes, also when it is the API's JSON error. */
+function readErrorBody({ config, data }: AxiosResponse): Partial<ErrorResponse> | null {
+  if (config.responseType !== 'arraybuffer') return data;
+  try {
+    return JSON.parse(new TextDecoder().decode(new Uint8Array(data)));
+  } catch {
+    return null;
+  }
+}
+
+export function convertAxiosError(error: AxiosError): ApiError {
   const { response, message: detail } = error;
   if (!response) {
     const isTimeout = error.code === AxiosError.ETIMEDOUT || error.code === AxiosError.ECONNABORTED;
@@ -42,6 +53,6 @@ export function convertAxiosError(error: AxiosError<Partial<ErrorResponse> | nul
   }
   // A proxy or a captive portal answers without the API's error body.
   const [firstItem = { code: 'unexpected_response', detail, attr: null }, ...otherItems] =
-    response.data?.errors ?? [];
+    readErrorBody(response)?.errors ?? [];
   return new ApiError(response.status, [firstItem, ...otherItems]);
 }
