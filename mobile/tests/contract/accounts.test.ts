@@ -1,7 +1,12 @@
-import { getMe, obtainTokens, revokeRefreshToken, register } from '@sootline/api-client';
+import {
+  getMe,
+  obtainTokens,
+  registerOrganisation,
+  revokeRefreshToken,
+} from '@sootline/api-client';
 
 import { BACKENDS } from './backends';
-import { buildRegistration, withToken } from './requests';
+import { buildRegistration, buildTokenConfig } from './requests';
 
 describe.each(BACKENDS)('%s', (_, backend) => {
   const { anonymousClient } = backend;
@@ -9,7 +14,7 @@ describe.each(BACKENDS)('%s', (_, backend) => {
   it('registers a Pending organisation with 201', async () => {
     const { status, data } = await anonymousClient.post('/auth/register', buildRegistration());
 
-    const me = await anonymousClient.get('/me', withToken(data.access));
+    const me = await anonymousClient.get('/me', buildTokenConfig(data.access));
     expect([status, me.data.organisation.status]).toEqual([201, 'Pending']);
   });
 
@@ -17,14 +22,14 @@ describe.each(BACKENDS)('%s', (_, backend) => {
     [{ gstin: '12ABC' }, 'gstin_invalid_format'],
     [{ state_code: '29' }, 'gstin_state_mismatch'],
   ])('refuses a registration with %j', async (overrides, code) => {
-    const request = register(anonymousClient, { ...buildRegistration(), ...overrides });
+    const request = registerOrganisation(anonymousClient, { ...buildRegistration(), ...overrides });
 
     await expect(request).rejects.toMatchObject({ status: 400, code });
   });
 
   it('answers a wrong password with 401', async () => {
     const registration = buildRegistration();
-    await register(anonymousClient, registration);
+    await registerOrganisation(anonymousClient, registration);
 
     const request = obtainTokens(anonymousClient, { email: registration.email, password: 'wrong' });
 
@@ -32,15 +37,15 @@ describe.each(BACKENDS)('%s', (_, backend) => {
   });
 
   it('issues a working access token for a refresh token', async () => {
-    const { refresh } = await register(anonymousClient, buildRegistration());
+    const { refresh } = await registerOrganisation(anonymousClient, buildRegistration());
 
     const { data } = await anonymousClient.post('/auth/refresh', { refresh });
 
-    expect((await anonymousClient.get('/me', withToken(data.access))).status).toBe(200);
+    expect((await anonymousClient.get('/me', buildTokenConfig(data.access))).status).toBe(200);
   });
 
   it('refuses a refresh token after logout', async () => {
-    const { refresh } = await register(anonymousClient, buildRegistration());
+    const { refresh } = await registerOrganisation(anonymousClient, buildRegistration());
     await revokeRefreshToken(anonymousClient, refresh);
 
     await expect(anonymousClient.post('/auth/refresh', { refresh })).rejects.toMatchObject({

@@ -14,6 +14,6 @@ export function buildRegistration() {
   };
 }
 
-export function withToken(accessToken: string) {
+export function buildTokenConfig(accessToken: string) {
   return { headers: { Authorization: `Bearer ${accessToken}` } };
 }

@@ -1,10 +1,15 @@
-import { getJobCounts, register, submitJob, uploadJobImage } from '@sootline/api-client';
+import {
+  getJobCounts,
+  registerOrganisation,
+  submitJob,
+  uploadJobImage,
+} from '@sootline/api-client';
 import type { ApiClient, JobSubmissionRequest } from '@sootline/api-client';
 import { readFixture } from '@sootline/test-support';
 import { randomUUID } from 'node:crypto';
 
 import { BACKENDS, SERIAL } from './backends';
-import { buildRegistration, withToken } from './requests';
+import { buildRegistration, buildTokenConfig } from './requests';
 
 async function prepareSubmission(client: ApiClient): Promise<JobSubmissionRequest> {
   const id = randomUUID();
@@ -78,10 +83,10 @@ describe.each(BACKENDS)('%s', (_, backend) => {
 
   it('answers an unapproved organisation with 403', async () => {
     const submission = await prepareSubmission((await backend.createOem()).client);
-    const { access } = await register(anonymousClient, buildRegistration());
+    const { access } = await registerOrganisation(anonymousClient, buildRegistration());
 
     await expect(
-      anonymousClient.post('/jobs', submission, withToken(access)),
+      anonymousClient.post('/jobs', submission, buildTokenConfig(access)),
     ).rejects.toMatchObject({ status: 403, code: 'organisation_not_approved' });
   });
 });

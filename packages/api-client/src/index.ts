@@ -9,7 +9,6 @@ export * from './resources/analytics';
 export * from './resources/centres';
 export * from './resources/jobs';
 export * from './resources/notifications';
-export * from './resources/reports';
 export * from './rules';
 export * from './text';
 export type { UploadFile, UploadOptions } from './upload';

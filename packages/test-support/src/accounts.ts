@@ -2,7 +2,7 @@ import {
   approveOrganisation,
   createCentre,
   createEmployee,
-  register,
+  registerOrganisation,
   setFirstPassword,
 } from '@sootline/api-client';
 import type {
@@ -45,7 +45,7 @@ export async function createPendingOem(
   const { email, password } = registration;
   const account = await loadAccount(
     { email, password },
-    await register(createAnonymousClient(), registration),
+    await registerOrganisation(createAnonymousClient(), registration),
   );
   return { ...account, organisation: account.user.organisation! };
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { register } from '@sootline/api-client';
+import { registerOrganisation } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -44,7 +44,7 @@ export function RegisterScreen(): ReactElement {
   const form = useForm({ resolver: zodResolver(registrationSchema), defaultValues: EMPTY_VALUES });
   const submit = useFormSubmit(form, (values) =>
     exchangeCredentials({ email: values.email, password: values.password }, (client) =>
-      register(client, values),
+      registerOrganisation(client, values),
     ),
   );
 

@@ -7,7 +7,10 @@ import type {
   TokenPair,
 } from '../../generated';
 
-export async function register(client: ApiClient, body: RegistrationRequest): Promise<TokenPair> {
+export async function registerOrganisation(
+  client: ApiClient,
+  body: RegistrationRequest,
+): Promise<TokenPair> {
   const { data } = await client.post<TokenPair>('/auth/register', body);
   return data;
 }

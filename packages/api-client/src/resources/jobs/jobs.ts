@@ -12,7 +12,7 @@ export type JobListQuery = NonNullable<ListJobsData['query']>;
 
 export async function listJobs(
   client: ApiClient,
-  query: JobListQuery = {},
+  query?: JobListQuery,
 ): Promise<PaginatedJobSummaryList> {
   const { data } = await client.get<PaginatedJobSummaryList>('/jobs', { params: query });
   return data;

@@ -11,7 +11,7 @@ export type NotificationListQuery = NonNullable<ListNotificationsData['query']>;
 
 export async function listNotifications(
   client: ApiClient,
-  query: NotificationListQuery = {},
+  query?: NotificationListQuery,
 ): Promise<PaginatedNotificationList> {
   const { data } = await client.get<PaginatedNotificationList>('/notifications', { params: query });
   return data;
