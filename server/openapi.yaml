@@ -86,8 +86,6 @@ paths:
   /api/audit-entries:
     get:
       operationId: listAuditEntries
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       parameters:
       - in: query
         name: actor_id
@@ -557,8 +555,6 @@ paths:
   /api/cities:
     get:
       operationId: listCities
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       parameters:
       - in: query
         name: search
@@ -1341,8 +1337,6 @@ paths:
   /api/jobs/{job_id}:
     get:
       operationId: getJob
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       parameters:
       - in: path
         name: job_id
@@ -2168,8 +2162,6 @@ paths:
   /api/jobs/counts:
     get:
       operationId: getJobCounts
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       tags:
       - jobs
       security:
@@ -2348,8 +2340,6 @@ paths:
   /api/notifications:
     get:
       operationId: listNotifications
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       parameters:
       - name: cursor
         required: false
@@ -2379,8 +2369,6 @@ paths:
   /api/notifications/{id}/read:
     post:
       operationId: markNotificationRead
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       parameters:
       - in: path
         name: id
@@ -2400,8 +2388,6 @@ paths:
   /api/notifications/comment-counts:
     get:
       operationId: getCommentNotificationCounts
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       parameters:
       - in: query
         name: job_id
@@ -2425,8 +2411,6 @@ paths:
   /api/notifications/counts:
     get:
       operationId: getNotificationCounts
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       tags:
       - notifications
       security:
@@ -2443,8 +2427,6 @@ paths:
   /api/notifications/read-all:
     post:
       operationId: markAllNotificationsRead
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       tags:
       - notifications
       security:
@@ -2457,8 +2439,6 @@ paths:
   /api/notifications/read-comments:
     post:
       operationId: markCommentNotificationsRead
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       tags:
       - notifications
       requestBody:
@@ -2975,8 +2955,6 @@ paths:
   /api/roles:
     get:
       operationId: listRoles
-      description: A viewset whose records have UUIDs. `serializer_class` is its response
-        serializer.
       tags:
       - roles
       security:
