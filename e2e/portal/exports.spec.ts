@@ -42,6 +42,16 @@ test('a slow CSV download shows its progress', async ({ page, openPortal }) => {
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
 });
 
+test('a double click on Download does not cancel the export', async ({ page, openPortal }) => {
+  await stallWorkbookHalfway(page);
+  await openPortal('/jobs');
+  await getButton(page, 'Export').click();
+
+  await getButton(page, 'Download Excel').dblclick({ delay: 100 });
+
+  await expect(page.getByRole('progressbar')).toBeVisible();
+});
+
 test('a workbook shows its progress while the server writes it', async ({ page, openPortal }) => {
   await stallWorkbookHalfway(page);
   await openPortal('/jobs');

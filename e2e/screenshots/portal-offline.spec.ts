@@ -12,7 +12,7 @@ async function saveOfflineScreenshot(page: Page, name: string) {
   await failRequests(page, '**/api/**');
   // Returning to the tab refreshes its queries.
   await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
-  await expect(page.getByText('may be out of date').first()).toBeVisible();
+  await expect(page.getByText('may be out of date')).toBeVisible();
   await saveScreenshot(page, `portal/${name}-offline`);
 }
 

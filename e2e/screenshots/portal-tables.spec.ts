@@ -1,4 +1,4 @@
-import { expect, FAILED_REQUEST, test, waitUntilLoaded } from '../portal/fixtures';
+import { expect, FAILED_REQUEST, getButton, test, waitUntilLoaded } from '../portal/fixtures';
 import { TABLET_VIEWPORT } from '../portal/viewports';
 import { failRequests, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
@@ -66,4 +66,12 @@ test('portal server error', FAILED_REQUEST, async ({ page, openPortal }) => {
   await openPortal('/jobs');
   await expect(page.getByText('Retry')).toBeVisible();
   await saveScreenshot(page, 'portal/jobs-server-error');
+});
+
+test('portal next page that fails to load', FAILED_REQUEST, async ({ page, openPortal }) => {
+  await failRequests(page, /\/api\/audit-entries.*cursor=/);
+  await openPortal('/audit-log');
+  await getButton(page, 'Show more').click();
+  await page.getByText('Could not load more').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'portal/audit-log-next-page-failed');
 });

@@ -16,3 +16,13 @@
     padding: 20px;
   }
 }
+
+@media (width < 768px) {
+  .layout {
+    display: block;
+  }
+
+  .main {
+    padding: 16px 12px;
+  }
+}

@@ -69,8 +69,14 @@
   border-top: 1px solid var(--color-card-border);
 }
 
-/* A navigation rail leaves a narrow window's width to the tables. */
 @media (width < 1100px) {
+  .wideOnly {
+    display: none;
+  }
+}
+
+/* A navigation rail leaves a narrow window's width to the tables. */
+@media (768px <= width < 1100px) {
   .sidebar {
     width: 92px;
     padding-inline: 8px;
@@ -85,10 +91,6 @@
     padding-inline: 0;
     font-size: 11px;
     text-align: center;
-  }
-
-  .wideOnly {
-    display: none;
   }
 
   .sidebar .item {
@@ -106,5 +108,42 @@
     right: 4px;
     min-width: 20px;
     padding: 0 5px;
+  }
+}
+
+/* On a phone, or at 200% zoom, the menu wraps above the page. */
+@media (width < 768px) {
+  .sidebar {
+    position: static;
+    flex-flow: row wrap;
+    width: auto;
+    height: auto;
+    padding: 8px;
+    border-right: 0;
+    border-bottom: 1px solid var(--color-card-border);
+  }
+
+  .brand {
+    padding: 0 8px 0 4px;
+  }
+
+  .links,
+  .account {
+    display: contents;
+  }
+
+  .item {
+    gap: 6px;
+    width: auto;
+    padding-inline: 10px;
+  }
+
+  .item > [aria-hidden] {
+    display: none;
+  }
+
+  .connection {
+    align-self: center;
+    margin-bottom: 0;
   }
 }

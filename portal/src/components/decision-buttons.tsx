@@ -1,12 +1,13 @@
 import { Button, Group, Stack } from '@mantine/core';
 import { hasErrorStatus } from '@sootline/api-client';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState, type MouseEvent, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { ReasonDialog } from '@/components/ui/reason-dialog';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
 import { getErrorMessage } from '@/lib/error-messages';
+import { ignoreDoubleClick } from '@/lib/ignore-double-click';
 
 interface DecisionButtonsProps {
   /** Names the item in dialogs and messages: a ticket number or a company name. */
@@ -38,11 +39,6 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
     },
   });
 
-  function handleApprove(event: MouseEvent) {
-    // The second click of a double click could land on the next item's button.
-    if (event.detail <= 1) approval.mutate();
-  }
-
   return (
     <Stack gap="sm">
       {hasChanged && (
@@ -69,7 +65,7 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
           aria-keyshortcuts="A"
           disabled={isApprovalBlocked || hasChanged}
           loading={approval.isPending}
-          onClick={handleApprove}
+          onClick={ignoreDoubleClick(approval.mutate)}
         >
           Approve
         </Button>

@@ -1,5 +1,5 @@
 import { Button, Group, Progress, Skeleton, Stack, Text } from '@mantine/core';
-import { downloadHistory, getHistoryExportSize, hasErrorStatus } from '@sootline/api-client';
+import { downloadHistory, getHistoryExportSize } from '@sootline/api-client';
 import type { HistoryCriteria, HistoryFormat } from '@sootline/api-client';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -11,10 +11,9 @@ import { QueryContent } from '@/components/ui/query-content';
 import { showSuccessToast } from '@/components/ui/toast';
 import { getErrorMessage } from '@/lib/error-messages';
 import { formatCount } from '@/lib/format';
+import { ignoreDoubleClick } from '@/lib/ignore-double-click';
 import { saveFile } from '@/lib/save-file';
 import { useApiClient } from '@/stores/api-context';
-
-const TOO_MANY_ROWS_MESSAGE = 'Excel cannot hold this many rows. Choose CSV, or a shorter period.';
 
 export function ExportButton({ criteria }: { criteria: HistoryCriteria }): ReactNode {
   const client = useApiClient();
@@ -96,16 +95,7 @@ function ExportOptions({ criteria, rowCount, onClose }: ExportOptionsProps) {
         <b>{formatCount(rowCount, 'row')}</b>: one for each filter on the jobs that match what you
         have chosen on this page.
       </Text>
-      {download.error && (
-        <Notice
-          tone="danger"
-          title={
-            hasErrorStatus(download.error, 422)
-              ? TOO_MANY_ROWS_MESSAGE
-              : getErrorMessage(download.error)
-          }
-        />
-      )}
+      {download.error && <Notice tone="danger" title={getErrorMessage(download.error)} />}
       {download.isPending ? (
         <>
           {percent === 0 ? (
@@ -117,7 +107,7 @@ function ExportOptions({ criteria, rowCount, onClose }: ExportOptionsProps) {
             <Text size="sm" fw={600}>
               {percent === 0 ? 'Preparing the file…' : `${percent}% done`}
             </Text>
-            <Button variant="default" autoFocus onClick={onClose}>
+            <Button variant="default" autoFocus onClick={ignoreDoubleClick(onClose)}>
               Cancel export
             </Button>
           </Group>

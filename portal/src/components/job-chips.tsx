@@ -46,6 +46,6 @@ type Verdict = Pick<QcRound, 'qc_pass'> & Partial<Pick<QcRound, 'is_not_cleaned'
 
 export function VerdictChip({ verdict }: { verdict: Verdict }): ReactNode {
   if (verdict.is_not_cleaned) return <Chip tone="danger">Not cleaned</Chip>;
-  if (verdict.qc_pass === null) return <Chip tone="neutral">Not checked yet</Chip>;
+  if (verdict.qc_pass === null) return <Chip tone="neutral">Not checked</Chip>;
   return verdict.qc_pass ? <Chip tone="success">Passed</Chip> : <Chip tone="danger">Failed</Chip>;
 }

@@ -9,12 +9,11 @@ export interface PagedRows<Row> {
   /** Undefined until the first page arrives. Rows stay when a later request fails. */
   rows: Row[] | undefined;
   error: Error | null;
-  /** When `rows` last loaded, in milliseconds since the epoch. */
-  updatedAt: number;
   /** True while `rows` still belong to the previous `queryKey`. */
   isStale: boolean;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
+  hasNextPageFailed: boolean;
   fetchNextPage: () => void;
   retry: () => void;
 }
@@ -36,11 +35,11 @@ export function usePagedRows<Row>(
     // The previous query's lack of rows must not show as this query's empty state.
     rows: query.isPlaceholderData && rows?.length === 0 ? undefined : rows,
     error: query.error,
-    updatedAt: query.dataUpdatedAt,
     isStale: query.isPlaceholderData,
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
+    hasNextPageFailed: query.isFetchNextPageError,
     fetchNextPage: () => query.fetchNextPage(),
-    retry: () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+    retry: () => query.refetch(),
   };
 }

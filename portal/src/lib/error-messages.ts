@@ -35,6 +35,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   too_many_pixels: 'A photo has more than 50 megapixels. Make it smaller first.',
   unsupported_image_format: 'A file is not a JPEG, PNG or WebP photo.',
   invalid_image: 'A photo is damaged and cannot be read.',
+  too_many_rows: 'Excel cannot hold this many rows. Choose CSV, or a shorter period.',
 
   email_taken: 'Someone already has an account with this e-mail address.',
   invalid_phone: 'This is not a valid phone number. Check the digits.',

@@ -1,4 +1,4 @@
-import { Button, Center, Group } from '@mantine/core';
+import { Box, Button, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import type { PagedRows } from '@/hooks/use-paged-rows';
@@ -9,7 +9,7 @@ import { Card } from './card';
 import { ErrorState } from './error-state';
 import { LinkButton } from './link-button';
 import { MessageState, type MessageStateProps } from './message-state';
-import { OutdatedNotice } from './retry-notice';
+import { NextPageButton } from './next-page-button';
 import { Table, type TableProps } from './table';
 import classes from './table.module.css';
 
@@ -26,26 +26,13 @@ interface DataTableProps<Row> extends Omit<TableProps<Row>, 'rows' | 'isBusy'> {
 export function DataTable<Row extends { id: string | number }>(
   props: DataTableProps<Row>,
 ): ReactNode {
-  const { rowsLabel, pagedRows } = props;
-  const { rows, error, hasNextPage, isFetchingNextPage, fetchNextPage, retry } = pagedRows;
-
   return (
     <Card p="xs">
-      {rows && error && (
-        <OutdatedNotice
-          subject={`These ${rowsLabel}`}
-          updatedAt={pagedRows.updatedAt}
-          error={error}
-          onRetry={retry}
-        />
-      )}
       <TableContent {...props} />
-      {hasNextPage && (
-        <Center p="sm" className={classes.footer}>
-          <Button variant="default" loading={isFetchingNextPage} onClick={fetchNextPage}>
-            Show more
-          </Button>
-        </Center>
+      {props.pagedRows.hasNextPage && (
+        <Box p="sm" className={classes.footer}>
+          <NextPageButton label="Show more" pagedRows={props.pagedRows} />
+        </Box>
       )}
     </Card>
   );

@@ -12,6 +12,7 @@
 
 .segments {
   display: flex;
+  flex-wrap: wrap;
   align-self: flex-start;
   gap: 2px;
   padding: 3px;

@@ -32,7 +32,7 @@ export function Notice({ tone, title, children, action }: NoticeProps): ReactNod
       bg={tones[tone].background}
       c={tones[tone].text}
     >
-      <Group flex="1 1 180px" miw={0} gap={10} align="flex-start" wrap="nowrap">
+      <Group flex="1 1 220px" miw={0} gap={10} align="flex-start" wrap="nowrap">
         <Icon name={TONE_ICONS[tone]} />
         <Box miw={0} style={{ overflowWrap: 'anywhere' }}>
           <Text size="sm" fw={600}>

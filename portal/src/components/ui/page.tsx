@@ -2,6 +2,7 @@ import { Group, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import { BackLink } from './back-link';
+import { OutdatedNotice } from './outdated-notice';
 
 interface PageProps {
   title: string;
@@ -26,6 +27,7 @@ export function Page({ title, subtitle, parent, actions, children }: PageProps):
         </div>
         <Group gap="xs">{actions}</Group>
       </Group>
+      <OutdatedNotice />
       {children}
     </Stack>
   );

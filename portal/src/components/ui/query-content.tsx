@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Card } from './card';
 import { ErrorState } from './error-state';
 import { MessageState, type MessageStateProps } from './message-state';
-import { OutdatedNotice, RetryNotice } from './retry-notice';
+import { RetryNotice } from './retry-notice';
 
 interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;
@@ -18,26 +18,12 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A query's data, with its loading, failed and out-of-date states. */
+/** A query's data, with its loading and failed states. */
 export function QueryContent<Data>(props: QueryContentProps<Data>): ReactNode {
   const { query, subject, skeleton, isInline, notFoundState, children } = props;
-  const { data, dataUpdatedAt, error, refetch } = query;
+  const { data, error, refetch } = query;
 
-  if (data !== undefined) {
-    return (
-      <>
-        {error && (
-          <OutdatedNotice
-            subject="What you see"
-            updatedAt={dataUpdatedAt}
-            error={error}
-            onRetry={refetch}
-          />
-        )}
-        {children(data)}
-      </>
-    );
-  }
+  if (data !== undefined) return children(data);
   if (!error) return skeleton && <div aria-busy>{skeleton}</div>;
   const errorProps = { title: `Could not load ${subject}`, error, onRetry: refetch };
   if (isInline) return <RetryNotice {...errorProps} />;

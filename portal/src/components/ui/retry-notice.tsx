@@ -2,7 +2,6 @@ import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '@/lib/error-messages';
-import { formatTimestamp } from '@/lib/format';
 
 import { Notice } from './notice';
 
@@ -12,7 +11,7 @@ interface RetryNoticeProps {
   onRetry: () => void;
 }
 
-/** A failed request in a small space: a dialog, a panel or one card of a page. */
+/** A failed request, where ErrorState would take too much space. */
 export function RetryNotice({ title, error, onRetry }: RetryNoticeProps): ReactNode {
   return (
     <Notice
@@ -26,24 +25,5 @@ export function RetryNotice({ title, error, onRetry }: RetryNoticeProps): ReactN
     >
       {getErrorMessage(error)}
     </Notice>
-  );
-}
-
-interface OutdatedNoticeProps extends Omit<RetryNoticeProps, 'title'> {
-  /** "These centres", "What you see". */
-  subject: string;
-  /** When the data last loaded, in milliseconds since the epoch. */
-  updatedAt: number;
-}
-
-/** Stands above data whose refresh failed. */
-export function OutdatedNotice({
-  subject,
-  updatedAt,
-  ...noticeProps
-}: OutdatedNoticeProps): ReactNode {
-  const time = formatTimestamp(new Date(updatedAt).toISOString());
-  return (
-    <RetryNotice {...noticeProps} title={`${subject} may be out of date · Last updated ${time}`} />
   );
 }

@@ -93,3 +93,10 @@
     display: none;
   }
 }
+
+/* A narrower table would break words, so it scrolls instead. */
+@media (width < 640px) {
+  .table {
+    min-width: 590px;
+  }
+}

@@ -55,7 +55,7 @@ function Headline({ label, value, caption }: Record<'label' | 'value' | 'caption
         <Text fz={28} lh="38px" fw={700} lts="-0.02em">
           {value}
         </Text>
-        <Caption>{caption}</Caption>
+        <Caption style={{ textWrap: 'balance' }}>{caption}</Caption>
       </div>
     </Card>
   );

@@ -1,11 +1,12 @@
-import { Button, Skeleton, Stack, Text } from '@mantine/core';
+import { Skeleton, Stack, Text } from '@mantine/core';
 import { listComments, type Comment } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
 import { Caption } from '@/components/ui/caption';
 import { EmptyText } from '@/components/ui/empty-text';
+import { NextPageButton } from '@/components/ui/next-page-button';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
-import { OutdatedNotice, RetryNotice } from '@/components/ui/retry-notice';
+import { RetryNotice } from '@/components/ui/retry-notice';
 import { SectionCard } from '@/components/ui/section-card';
 import { useCurrentUser } from '@/hooks/use-current-user';
 import { usePagedRows } from '@/hooks/use-paged-rows';
@@ -19,8 +20,10 @@ import { CommentForm } from './comment-form';
 export function Comments({ jobId }: { jobId: string }): ReactNode {
   const client = useApiClient();
   const user = useCurrentUser();
-  const { rows, error, updatedAt, retry, hasNextPage, isFetchingNextPage, fetchNextPage } =
-    usePagedRows(['jobs', 'comments', jobId], (cursor) => listComments(client, jobId, { cursor }));
+  const pagedRows = usePagedRows(['jobs', 'comments', jobId], (cursor) =>
+    listComments(client, jobId, { cursor }),
+  );
+  const { rows, error, retry, hasNextPage } = pagedRows;
 
   return (
     <SectionCard title="Comments">
@@ -28,20 +31,8 @@ export function Comments({ jobId }: { jobId: string }): ReactNode {
       {!rows && error && (
         <RetryNotice title="Could not load the comments" error={error} onRetry={retry} />
       )}
-      {rows && error && (
-        <OutdatedNotice
-          subject="These comments"
-          updatedAt={updatedAt}
-          error={error}
-          onRetry={retry}
-        />
-      )}
       {rows?.length === 0 && <EmptyText>No comments yet.</EmptyText>}
-      {hasNextPage && (
-        <Button variant="default" loading={isFetchingNextPage} onClick={fetchNextPage}>
-          Show earlier comments
-        </Button>
-      )}
+      {hasNextPage && <NextPageButton label="Show earlier comments" pagedRows={pagedRows} />}
       {rows?.toReversed().map((comment) => (
         <CommentBubble key={comment.id} comment={comment} isOwn={comment.author_id === user.id} />
       ))}

@@ -12,6 +12,7 @@ import { CaptionedText } from '@/components/ui/captioned-text';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
 import { SectionCard } from '@/components/ui/section-card';
 import { formatDate, formatTimestamp } from '@/lib/format';
+import { isOpenStatus } from '@/lib/job-status';
 import { formatActor } from '@/lib/labels';
 
 import { getEventTitle } from './describe-job';
@@ -32,6 +33,7 @@ export function Timeline({ job }: { job: JobDetail }): ReactNode {
     ...job.events.map((event) => convertEvent(event, job)),
     ...job.promised_date_changes.map(convertDateChange),
   ].sort((a, b) => Date.parse(a.occurredAt) - Date.parse(b.occurredAt));
+  const currentId = isOpenStatus(job.status) ? job.events.at(-1)?.id : undefined;
 
   return (
     <SectionCard title="Timeline">
@@ -40,7 +42,7 @@ export function Timeline({ job }: { job: JobDetail }): ReactNode {
           <li
             key={id}
             className={classes.item}
-            aria-current={id === job.events.at(-1)?.id ? 'step' : undefined}
+            aria-current={id === currentId ? 'step' : undefined}
           >
             <CaptionedText caption={`${formatTimestamp(occurredAt)} · ${actor}`}>
               {title}

@@ -1,5 +1,5 @@
 import { Group } from '@mantine/core';
-import { listJobs, type JobStatus, type JobSummary } from '@sootline/api-client';
+import { listJobs, type JobSummary } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
 import { CentreFilter } from '@/components/centre-filter';
@@ -21,6 +21,7 @@ import { usePagedRows } from '@/hooks/use-paged-rows';
 import { useSearch } from '@/hooks/use-search';
 import { useUrlFilters } from '@/hooks/use-url-filters';
 import { formatDate, formatElapsedTime, NO_VALUE } from '@/lib/format';
+import { isOpenStatus } from '@/lib/job-status';
 import { buildSearchPath } from '@/lib/paths';
 import { useApiClient } from '@/stores/api-context';
 
@@ -30,8 +31,6 @@ import {
   STATUS_OPTIONS,
   toJobCriteria,
 } from './job-filters';
-
-const FINAL_STATUSES: JobStatus[] = ['Closed', 'Cancelled', 'Rejected'];
 
 const EMPTY_STATES = {
   all: {
@@ -87,7 +86,7 @@ const COLUMNS: Column<JobSummary>[] = [
     header: 'In stage',
     width: 96,
     renderCell: ({ status, status_changed_at }) =>
-      FINAL_STATUSES.includes(status) ? NO_VALUE : formatElapsedTime(status_changed_at, new Date()),
+      isOpenStatus(status) ? formatElapsedTime(status_changed_at, new Date()) : NO_VALUE,
   },
   {
     header: 'Submitted',

@@ -1,0 +1,26 @@
+import { notifyManager, useQueryClient, type Query, type QueryState } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
+
+/** Matches the queries on screen that show earlier data because their last request failed. */
+export const OUTDATED_QUERIES = {
+  type: 'active',
+  predicate: ({ state }: Query) => state.status === 'error' && state.data !== undefined,
+} as const;
+
+/** Return the state of the least recently loaded outdated query, if there is one. */
+export function useOutdatedState(): QueryState | undefined {
+  const queryCache = useQueryClient().getQueryCache();
+  // The cache also notifies while another component renders, so the update is deferred.
+  const subscribe = useCallback(
+    (onChange: () => void) => queryCache.subscribe(notifyManager.batchCalls(onChange)),
+    [queryCache],
+  );
+  return useSyncExternalStore(
+    subscribe,
+    () =>
+      queryCache
+        .findAll(OUTDATED_QUERIES)
+        .map(({ state }) => state)
+        .sort((a, b) => a.dataUpdatedAt - b.dataUpdatedAt)[0],
+  );
+}
