@@ -10,9 +10,9 @@ def create_router() -> SimpleRouter:
     return SimpleRouter(trailing_slash=False, use_regex_path=False)
 
 
+# `serializer_class` is the response's serializer. This is no docstring, since drf-spectacular
+# would publish one as the description of each route that has none.
 class ApiViewSet(GenericViewSet[Any]):
-    """A viewset whose records have UUIDs. `serializer_class` is its response serializer."""
-
     lookup_value_converter = "uuid"
 
     def build_page_response(self, rows: QuerySet[Any] | list[Any]) -> Response:
