@@ -20,3 +20,15 @@ it('accepts an HTTPS server in a release build', () => {
 it('accepts a cleartext server in a development build', () => {
   expect(buildConfig('development', 'http://192.168.1.20:8000').name).toBe('Sootline');
 });
+
+it('blocks cleartext traffic to local addresses on iOS for an HTTPS server', () => {
+  const { infoPlist } = buildConfig('development', 'https://sootline.example.com').ios;
+
+  expect(infoPlist.NSAppTransportSecurity.NSAllowsLocalNetworking).toBe(false);
+});
+
+it("keeps the template's access to Metro on iOS for a cleartext server", () => {
+  const { infoPlist } = buildConfig('development', 'http://192.168.1.20:8000').ios;
+
+  expect(infoPlist.NSAppTransportSecurity).toBeUndefined();
+});
