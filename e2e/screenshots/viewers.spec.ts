@@ -36,8 +36,11 @@ test('Report Viewer', async ({ openApp }) => {
   await page.reload();
   await captureWhenShown(page, 'Could not download the report', 'report-viewer-failed');
 
+  await goOffline(page);
+  await captureWhenShown(page, 'This report is not on your phone yet', 'report-viewer-offline');
+
   await page.unroute(REPORT_URL);
-  await pressButton(page, 'Retry');
+  await page.context().setOffline(false);
   await captureReport(page, 'report-viewer');
 
   await pressButton(page, 'Save to device');
@@ -67,12 +70,12 @@ test('photo viewer', async ({ openApp }) => {
   await pressButton(page, 'Next photo');
   await captureWhenShown(page, '2 of 2', 'photo-viewer');
 
-  await pressButton(page, 'Save to device');
-  await captureWhenShown(page, 'Saved DPF', 'photo-viewer-saved');
-
   await page.mouse.dblclick(260, 380, { delay: 50 });
   await expect(page.getByRole('button', { name: 'Previous photo' })).toBeDisabled();
   await saveScreenshot(page, 'app/photo-viewer-zoomed');
+
+  await pressButton(page, 'Save to device');
+  await captureWhenShown(page, 'Saved DPF', 'photo-viewer-saved');
 
   await page.route('**/*', (route) =>
     route.request().resourceType() === 'image' ? route.abort() : route.continue(),

@@ -1,6 +1,6 @@
 import type { JobImage } from '@sootline/api-client';
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,7 @@ interface PhotoGridProps {
 }
 
 /** Thumbnails in three columns. Each opens the photo viewer. */
-export function PhotoGrid({ jobId, images }: PhotoGridProps): ReactNode {
+export function PhotoGrid({ jobId, images }: PhotoGridProps): ReactElement {
   const { t } = useTranslation('job');
   const router = useRouter();
 

@@ -17,17 +17,13 @@ import { ScanErrorNotice } from './scan-error-notice';
 import { useCameraPermission } from './use-camera-permission';
 
 interface PhotoScanSheetProps {
-  isOpen?: boolean;
+  isOpen: boolean;
   onSelect: (serial: string) => void;
   onClose: () => void;
 }
 
 /** Reads a photo of a serial plate and lets the user pick the serial. */
-export function PhotoScanSheet({
-  isOpen = true,
-  onSelect,
-  onClose,
-}: PhotoScanSheetProps): ReactElement {
+export function PhotoScanSheet({ isOpen, onSelect, onClose }: PhotoScanSheetProps): ReactElement {
   const { t } = useTranslation('scan');
 
   return (

@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import type { IconName } from './icon-symbols';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-font-scale';
 
 const TEXT_BUTTON_STYLE: ViewStyle = { minHeight: sizes.touchTarget, paddingHorizontal: 0 };
 
@@ -22,7 +23,9 @@ export type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
+  /** Left out at a large text size, where the label needs the width. */
   icon?: IconName;
+  labelAlign?: 'center' | 'left';
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -36,11 +39,13 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  labelAlign = 'center',
   isBusy = false,
   isDisabled = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const color = isDisabled ? 'textSecondary' : VARIANTS[variant].color;
   const isFilled = variant === 'primary' || variant === 'danger';
 
@@ -53,14 +58,15 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
+        isLargeText && styles.largeTextButton,
         VARIANTS[variant].style,
         isDisabled && isFilled && styles.disabled,
         style,
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon name={icon} size={20} color={color} />}
-      <Text variant="button" color={color} align="center">
+      {!isBusy && !isLargeText && icon && <Icon name={icon} size={20} color={color} />}
+      <Text variant="button" color={color} align={labelAlign}>
         {label}
       </Text>
     </Touchable>
@@ -75,5 +81,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
   },
+  largeTextButton: { paddingHorizontal: spacing.md },
   disabled: { backgroundColor: colors.disabled },
 });

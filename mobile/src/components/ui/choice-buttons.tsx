@@ -57,7 +57,7 @@ export function ChoiceButtons<Value extends string>({
               ]}
             >
               {option.icon && <Icon name={option.icon} size={20} color={color} />}
-              <Text variant="button" color={color}>
+              <Text variant="button" color={color} align="center">
                 {option.label}
               </Text>
             </Touchable>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     ...componentStyles.outlined,
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
   },
 });

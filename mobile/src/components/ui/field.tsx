@@ -76,7 +76,7 @@ const inputTextStyle: TextStyle = {
   outlineWidth: 0,
 };
 
-/** Return `inputTextStyle` with a font that has the script of `value` and `placeholder`. */
+/** Return an input's text style, with a font that has the script of `value` and `placeholder`. */
 export function getInputTextStyle(value = '', placeholder = ''): TextStyle {
   return { ...inputTextStyle, fontFamily: getTextStyle('body', value + placeholder).fontFamily };
 }

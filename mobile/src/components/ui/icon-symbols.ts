@@ -46,7 +46,6 @@ export const iconSymbols = {
   odometer: { ios: 'speedometer', material: 'speed' },
   offRoad: { ios: 'exclamationmark.octagon', material: 'car_crash' },
   offline: { ios: 'icloud.slash', material: 'cloud_off' },
-  owner: { ios: 'star', material: 'star' },
   pdf: { ios: 'doc.richtext', material: 'picture_as_pdf' },
   people: { ios: 'person.2', material: 'group' },
   profile: { ios: 'person', material: 'person' },

@@ -8,7 +8,7 @@ export { EmptyState, FailedState } from './empty-state';
 export { FieldError, getInputFrameStyle, getInputTextStyle } from './field';
 export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './floating-button';
 export { FormSelectField, FormTextField } from './form-fields';
-export { FirstLineIcon, Icon } from './icon';
+export { Icon } from './icon';
 export { IconButton } from './icon-button';
 export type { IconName } from './icon-symbols';
 export { Column, Divider, Row } from './layout';

@@ -46,7 +46,7 @@ export function Notice({ tone = 'info', icon, title, message, action }: NoticePr
         <Text variant="detail" role={tone === 'danger' ? 'alert' : undefined}>
           {message}
         </Text>
-        {action && <Button {...action} variant="text" style={styles.action} />}
+        {action && <Button {...action} variant="text" labelAlign="left" style={styles.action} />}
       </View>
     </View>
   );

@@ -13,9 +13,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { colors, spacing } from '@/theme';
+import { colors, MAX_FONT_SCALE, spacing } from '@/theme';
 
 import { motion, MOTION_DURATION_MS } from './motion';
+import { MaxFontScaleContext } from './use-font-scale';
 import { useModalPresence } from './use-modal-presence';
 
 const EXIT_DISTANCE = spacing.xxl;
@@ -50,7 +51,10 @@ export function Overlay(props: OverlayProps): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <OverlayContent {...props} onExit={dismissModal} />
+      {/* A sheet that a footer renders does not inherit the footer's limit. */}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <OverlayContent {...props} onExit={dismissModal} />
+      </MaxFontScaleContext>
     </Modal>
   );
 }

@@ -7,6 +7,7 @@ import { componentStyles, MAX_FIXED_FONT_SCALE, spacing } from '@/theme';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';
+import { MaxFontScaleContext } from './use-font-scale';
 
 export type ScreenHeaderProps = {
   title?: string;
@@ -26,32 +27,24 @@ export function ScreenHeader({
   const { t } = useTranslation();
 
   return (
-    <Row gap="md" style={styles.header}>
-      {onBack && <IconButton icon="back" label={t('actions.back')} onPress={onBack} />}
-      <Row justify="space-between" wrap style={styles.content}>
-        <View style={styles.titles}>
-          <Text
-            variant={hasLargeTitle ? 'display' : 'heading'}
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-          >
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-            >
-              {subtitle}
+    <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+      <Row gap="md" style={styles.header}>
+        {onBack && <IconButton icon="back" label={t('actions.back')} onPress={onBack} />}
+        <Row justify="space-between" wrap style={styles.content}>
+          <View style={styles.titles}>
+            <Text variant={hasLargeTitle ? 'display' : 'heading'} role="heading" numberOfLines={2}>
+              {title}
             </Text>
-          )}
-        </View>
-        {headerAccessory}
+            {subtitle !== undefined && (
+              <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {headerAccessory}
+        </Row>
       </Row>
-    </Row>
+    </MaxFontScaleContext>
   );
 }
 

@@ -8,13 +8,14 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '@/hooks/use-is-online';
-import { colors, componentStyles, spacing } from '@/theme';
+import { colors, componentStyles, MAX_FIXED_FONT_SCALE, spacing } from '@/theme';
 
 import { OfflineBanner } from './offline-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ScrollIntoViewContext } from './scroll-into-view';
 import { Text } from './text';
 import { useToastClearance } from './toast';
+import { MaxFontScaleContext } from './use-font-scale';
 import { useRefreshControl } from './use-refresh-control';
 
 /** The space kept beside an input that is scrolled into view, for its label or error. */
@@ -116,12 +117,14 @@ export function Screen({
               style={styles.footerContent}
               onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
             >
-              {footerHint !== undefined && (
-                <Text variant="caption" color="textSecondary" align="center">
-                  {footerHint}
-                </Text>
-              )}
-              {footer}
+              <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+                {footerHint !== undefined && (
+                  <Text variant="caption" color="textSecondary" align="center">
+                    {footerHint}
+                  </Text>
+                )}
+                {footer}
+              </MaxFontScaleContext>
             </View>
           </View>
         </KeyboardStickyView>

@@ -27,7 +27,6 @@ export type SelectFieldProps<Value extends string> = {
   onChange: (value: Value) => void;
   placeholder?: string;
   error?: string;
-  hint?: string;
   isDisabled?: boolean;
   /** `focus` scrolls the field into view. */
   ref?: Ref<{ focus: () => void }>;
@@ -40,7 +39,6 @@ export function SelectField<Value extends string>({
   onChange,
   placeholder,
   error,
-  hint,
   isDisabled = false,
   ref,
 }: SelectFieldProps<Value>): ReactElement {
@@ -76,7 +74,7 @@ export function SelectField<Value extends string>({
   }
 
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} error={error}>
       <Touchable
         ref={triggerRef}
         role="combobox"

@@ -7,6 +7,8 @@ import { ListRow } from './list-row';
 
 // React Native uses `thumbColor` in both positions; react-native-web has a second prop for "on".
 const THUMB_COLORS = { thumbColor: colors.surface, activeThumbColor: colors.surface };
+const TRACK_COLORS = { false: colors.inputBorder, true: colors.primary };
+const DISABLED_TRACK_COLORS = { false: colors.disabled, true: colors.controlBorder };
 
 type SwitchFieldProps = {
   label: string;
@@ -34,7 +36,7 @@ export function SwitchField({
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
-          trackColor={{ false: colors.inputBorder, true: colors.primary }}
+          trackColor={isDisabled ? DISABLED_TRACK_COLORS : TRACK_COLORS}
           {...THUMB_COLORS}
         />
       }

@@ -1,7 +1,9 @@
-import { Children, type ReactElement } from 'react';
+import { Children, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, getTextStyle, MAX_FONT_SCALE, type ColorName, type TextVariant } from '@/theme';
+import { colors, getTextStyle, type ColorName, type TextVariant } from '@/theme';
+
+import { MaxFontScaleContext } from './use-font-scale';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -19,16 +21,17 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
+  const maxFontScale = use(MaxFontScaleContext);
   const text = Children.toArray(textProps.children)
     .filter((child) => typeof child === 'string')
     .join('');
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         getTextStyle(variant, text),
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

@@ -2,6 +2,7 @@ import type { JobDetail, JobImage } from '@sootline/api-client';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FILE_ACTION_ICONS } from '@/components/file-buttons';
 import { PAGER_CONTROLS_HEIGHT } from '@/components/photo-viewer/photo-pager';
 import { PhotoViewer } from '@/components/photo-viewer/photo-viewer';
 import { IconButton, useGoBack, useToastClearance } from '@/components/ui';
@@ -9,8 +10,6 @@ import { useFileActions } from '@/hooks/use-file-actions';
 import { joinDetails } from '@/lib/format';
 import { getImagesOfKind } from '@/lib/job-images';
 import { useServices } from '@/services/services-context';
-
-const ACTION_ICONS = { save: 'download', share: 'share' } as const;
 
 interface JobPhotoViewerProps {
   job: JobDetail;
@@ -58,7 +57,7 @@ export function JobPhotoViewer({ job, initialImage }: JobPhotoViewerProps): Reac
           key={action}
           variant="plain"
           color="onInverse"
-          icon={ACTION_ICONS[action]}
+          icon={FILE_ACTION_ICONS[action]}
           label={t(`job:file.${action}`)}
           isBusy={pendingAction === action}
           isDisabled={pendingAction !== null}

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobLoader } from '@/components/job-loader';
@@ -8,7 +8,7 @@ import { useLoadedCommentImages } from '@/hooks/comment-queries';
 
 import { JobPhotoViewer } from './job-photo-viewer';
 
-export function PhotoViewerScreen(): ReactNode {
+export function PhotoViewerScreen(): ReactElement {
   const { t } = useTranslation('photo-viewer');
   const { jobId, imageId } = useLocalSearchParams<{ jobId: string; imageId: string }>();
   const commentImages = useLoadedCommentImages(jobId);

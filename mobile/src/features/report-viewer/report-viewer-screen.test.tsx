@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildJobDetail, createInMemoryApi } from '@/dev/in-memory-api';
 import { pressButton } from '@/dev/testing/interactions';
@@ -43,6 +43,20 @@ it('downloads the report on Retry after a failure', async () => {
 
   removeStub();
   pressButton('Retry');
+
+  expect(await screen.findByLabelText(/^Report for DPF-/)).toBeVisible();
+});
+
+it('downloads the report when the connection returns', async () => {
+  const api = createInMemoryApi();
+  const removeStub = api.stubError('GET /jobs/:id/report', 500, 'error');
+  const { services } = await renderJob('oem', buildDeliveredJob(), { path: '/report', api });
+  await screen.findByText('Could not download the report');
+  act(() => services.network.setOnline(false));
+  await screen.findByText('This report is not on your phone yet');
+
+  removeStub();
+  act(() => services.network.setOnline(true));
 
   expect(await screen.findByLabelText(/^Report for DPF-/)).toBeVisible();
 });

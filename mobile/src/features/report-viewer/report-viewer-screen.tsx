@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JobLoader } from '@/components/job-loader';
@@ -7,7 +7,7 @@ import { EmptyState, Screen, useGoBack } from '@/components/ui';
 
 import { ReportViewer } from './report-viewer';
 
-export function ReportViewerScreen(): ReactNode {
+export function ReportViewerScreen(): ReactElement {
   const { t } = useTranslation('report-viewer');
   const { revision } = useLocalSearchParams<{ revision?: string }>();
   const goBack = useGoBack();

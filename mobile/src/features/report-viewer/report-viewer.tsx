@@ -1,23 +1,14 @@
 import type { JobDetail, JobReport } from '@sootline/api-client';
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Column,
-  EmptyState,
-  FailedState,
-  Notice,
-  Screen,
-  Text,
-  useGoBack,
-} from '@/components/ui';
-import { useFileActions } from '@/hooks/use-file-actions';
+import { FileButtons } from '@/components/file-buttons';
+import { QueryPlaceholder } from '@/components/query-placeholder';
+import { Column, EmptyState, Notice, Screen, Text, useGoBack } from '@/components/ui';
 import { useReportDownload } from '@/hooks/use-report-download';
 import { joinDetails } from '@/lib/format';
-import type { CachedFile } from '@/services/documents';
 import { useServices } from '@/services/services-context';
 import { colors, componentStyles } from '@/theme';
 
@@ -26,7 +17,7 @@ interface ReportViewerProps {
   report: JobReport;
 }
 
-export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
+export function ReportViewer({ job, report }: ReportViewerProps): ReactElement {
   const { t } = useTranslation(['report-viewer', 'job']);
   const { PdfView } = useServices();
   const goBack = useGoBack();
@@ -35,7 +26,7 @@ export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
     queryKey: ['report-file', report.id],
     queryFn: useReportDownload(job.id, report),
     // A revision never changes, but the system may delete its file once this screen has closed.
-    staleTime: 'static',
+    staleTime: Infinity,
     gcTime: 0,
     meta: { isPersisted: false },
   });
@@ -49,7 +40,7 @@ export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
       subtitle={joinDetails(job.ticket_number, t('job:revision', { number: report.revision }))}
       onBack={goBack}
       isScrollable={hasFailed}
-      footer={file && <FileButtons file={file} />}
+      footer={file && <FileButtons file={file} mainAction="save" />}
     >
       <Column style={!hasFailed && styles.content}>
         {(isSuperseded || report.is_outdated) && (
@@ -62,10 +53,10 @@ export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
           </Column>
         )}
         {download.isError && (
-          <FailedState
-            title={t('downloadFailed')}
-            error={download.error}
-            onRetry={download.refetch}
+          <QueryPlaceholder
+            query={download}
+            failureTitle={t('downloadFailed')}
+            offlineTitle={t('notSaved')}
           />
         )}
         {isUnreadable && (
@@ -80,31 +71,6 @@ export function ReportViewer({ job, report }: ReportViewerProps): ReactNode {
         )}
       </Column>
     </Screen>
-  );
-}
-
-function FileButtons({ file }: { file: CachedFile }) {
-  const { t } = useTranslation('job');
-  const { runAction, pendingAction } = useFileActions(async () => file);
-
-  return (
-    <>
-      <Button
-        label={t('file.save')}
-        icon="download"
-        isBusy={pendingAction === 'save'}
-        isDisabled={pendingAction === 'share'}
-        onPress={() => runAction('save')}
-      />
-      <Button
-        label={t('file.share')}
-        icon="share"
-        variant="secondary"
-        isBusy={pendingAction === 'share'}
-        isDisabled={pendingAction === 'save'}
-        onPress={() => runAction('share')}
-      />
-    </>
   );
 }
 

@@ -3,6 +3,7 @@ export const reportViewer = {
   document: 'Report for {{ticketNumber}}',
   downloading: 'Downloading the report',
   downloadFailed: 'Could not download the report',
+  notSaved: 'This report is not on your phone yet',
   outdated: 'The QC results changed after this report was made.',
   superseded: 'This is an earlier revision. A newer report replaces it.',
   missingTitle: 'No report yet',

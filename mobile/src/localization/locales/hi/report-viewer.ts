@@ -3,6 +3,7 @@ export const reportViewer = {
   document: '{{ticketNumber}} की रिपोर्ट',
   downloading: 'रिपोर्ट डाउनलोड हो रही है',
   downloadFailed: 'रिपोर्ट डाउनलोड नहीं हुई',
+  notSaved: 'यह रिपोर्ट अभी आपके फ़ोन में नहीं है',
   outdated: 'यह रिपोर्ट बनने के बाद QC के नतीजे बदले हैं।',
   superseded: 'यह पुराना वर्ज़न है। इसकी जगह नई रिपोर्ट आ चुकी है।',
   missingTitle: 'अभी कोई रिपोर्ट नहीं',
