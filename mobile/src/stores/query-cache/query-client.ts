@@ -2,6 +2,9 @@ import { ApiError } from '@sootline/api-client';
 import { QueryClient } from '@tanstack/react-query';
 
 const MAX_RETRY_COUNT = 1;
+// Short, because variables hold passwords. At 0, a pending mutation whose screen has closed
+// reschedules its collection in a busy loop.
+const MUTATION_GC_TIME_MS = 1_000;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -15,7 +18,7 @@ export function createQueryClient(): QueryClient {
         retry: (failureCount, error) =>
           failureCount < MAX_RETRY_COUNT && error instanceof ApiError && error.isTransient,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
   });
 }
