@@ -28,11 +28,14 @@ it('is read-only for a colleague of the owner', async () => {
   expect(screen.queryByRole('button', { name: /Invite|Remove|Make|Withdraw/ })).toBeNull();
 });
 
-it('allows no invitation while the organisation awaits approval', async () => {
-  await openColleagues(buildMe({ organisation: buildOrganisation({ status: 'Pending' }) }));
+it.each(['Invite a colleague', 'Send the invitation to kiran@example.com again'])(
+  'disables "%s" while the organisation awaits approval',
+  async (name) => {
+    await openColleagues(buildMe({ organisation: buildOrganisation({ status: 'Pending' }) }));
 
-  expect(screen.getByRole('button', { name: 'Invite a colleague' })).toBeDisabled();
-});
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
+  },
+);
 
 it('sends an expired invitation again', async () => {
   const api = await openColleagues();

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Divider, showToast, Text } from '@/components/ui';
+import { useCurrentOrganisation } from '@/hooks/use-current-user';
 import { formatDate } from '@/lib/format';
 import { getErrorMessage } from '@/localization';
 
@@ -19,6 +20,7 @@ function InvitationActions({
 }): ReactElement {
   const { t } = useTranslation('colleagues', { keyPrefix: 'invitations' });
   const invite = useInvite();
+  const { status } = useCurrentOrganisation();
 
   return (
     <>
@@ -27,6 +29,7 @@ function InvitationActions({
         accessibilityLabel={t('resendLabel', { name: email })}
         variant="text"
         isBusy={invite.isPending}
+        isDisabled={status !== 'Approved'}
         onPress={() =>
           invite.mutate(email, { onError: (error) => showToast(getErrorMessage(error), 'error') })
         }

@@ -30,7 +30,7 @@ export function MemberRow({
       {!isLargeText && <Avatar name={name} size="small" />}
       <View style={styles.content}>
         <View accessible style={styles.details}>
-          <Row justify="space-between" wrap>
+          <Row justify="space-between" wrap={isLargeText}>
             <Text variant="label">{title}</Text>
             {badge}
           </Row>

@@ -14,7 +14,7 @@ export function ProfileIdentity({ user }: { user: Me }): ReactElement {
     <Row gap="md">
       {!isLargeText && <Avatar name={user.name} size="large" />}
       <View style={styles.name}>
-        <Text variant="title">{user.name}</Text>
+        <Text variant={isLargeText ? 'heading' : 'title'}>{user.name}</Text>
         <Text variant="caption" color="textSecondary">
           {user.is_owner ? t('profile:owner') : t(`role.${user.role}`)}
         </Text>

@@ -49,11 +49,14 @@ it("creates the file reference that React Native's FormData takes", async () => 
   expect(part).toEqual({ uri: 'file:///a.jpg', name: 'a.jpg', type: 'image/jpeg' });
 });
 
-it('deletes a directory with its files, and accepts one that is already gone', async () => {
+it('deletes a directory with its files', async () => {
   const { path } = await saveSampleFile();
 
   await deviceLocalFiles.deleteDirectory('accounts/1');
-  await deviceLocalFiles.deleteDirectory('accounts/1');
 
   expect(deviceLocalFiles.hasFile(path)).toBe(false);
+});
+
+it('ignores the deletion of an absent directory', async () => {
+  await expect(deviceLocalFiles.deleteDirectory('absent')).resolves.toBeUndefined();
 });

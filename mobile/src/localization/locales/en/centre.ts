@@ -1,6 +1,6 @@
 export const centre = {
   link: 'Intake and figures',
-  linkDetail: 'Pause new jobs, see turnaround and pass rate',
+  linkDetail: 'Pause new jobs, see results',
   intake: {
     title: 'Intake',
     label: 'Accept new jobs',

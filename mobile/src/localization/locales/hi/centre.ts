@@ -1,6 +1,6 @@
 export const centre = {
   link: 'नए जॉब और आँकड़े',
-  linkDetail: 'नए जॉब रोकें, औसत समय और पास रेट देखें',
+  linkDetail: 'नए जॉब रोकें, नतीजे देखें',
   intake: {
     title: 'नए जॉब',
     label: 'नए जॉब लें',
