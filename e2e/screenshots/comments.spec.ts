@@ -12,6 +12,7 @@ import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
+import { captureLoadingState, captureWhenShown } from './capture';
 import { denyCamera } from './deny-camera';
 
 const COMMENTS_URL = /\/api\/jobs\/.*\/comments/;
@@ -33,8 +34,7 @@ async function addComment(author: Account, jobId: string, text: string, names: F
 test('a conversation that arrives live, then offline', async ({ openApp }) => {
   const { oem, technician, job } = await createJobScenario('Processing');
   const page = await openApp({ account: oem, path: `/jobs/${job.id}/comments` });
-  await expect(page.getByText('No comments yet')).toBeVisible();
-  await saveScreenshot(page, 'app/comments-empty');
+  await captureWhenShown(page, 'No comments yet', 'comments-empty');
 
   await addComment(oem, job.id, 'The truck is needed on Friday. Can both filters be back by then?');
   await addComment(technician, job.id, 'One has heavy ash, so it needs the kiln overnight.', [
@@ -43,12 +43,13 @@ test('a conversation that arrives live, then offline', async ({ openApp }) => {
   ]);
   await addComment(technician, job.id, 'We will send both on Thursday evening.');
   await addComment(await getDemoAccount('admin'), job.id, 'The return pickup is booked.');
-  await expect(page.getByText('The return pickup is booked.')).toBeVisible();
-  await saveScreenshot(page, 'app/comments');
+  await captureWhenShown(page, 'The return pickup is booked.', 'comments');
 
   await goOffline(page);
   await addPhotos(page, ['filter-after.jpg']);
-  await fillFields(page, { Comment: 'Thank you. Please use gate 2.' });
+  await fillFields(page, {
+    Comment: 'Thank you. Please use gate 2, and call the site office before you arrive.',
+  });
   await expect(page.getByRole('button', { name: 'Send' })).toBeEnabled();
   await saveScreenshot(page, 'app/comments-composing');
   await pressButton(page, 'View or remove photo 1');
@@ -82,7 +83,7 @@ test('unsent and refused', async ({ openApp }) => {
   await saveScreenshot(page, 'app/comments-refused');
 });
 
-test('loading and failed', async ({ openApp }) => {
+test('loading, failed and offline', async ({ openApp }) => {
   const { oem, job } = await createJobScenario('Submitted');
   const page = await openApp({
     account: oem,
@@ -90,13 +91,37 @@ test('loading and failed', async ({ openApp }) => {
     prepare: (page) => stallRequests(page, COMMENTS_URL),
   });
   await expect(page.getByRole('button', { name: 'Send' })).toBeVisible();
-  await saveScreenshot(page, 'app/comments-loading');
+  await captureLoadingState(page, 'comments-loading');
 
   await failRequests(page, COMMENTS_URL);
   await page.reload();
-  await expect(page.getByText('Could not load the comments')).toBeVisible();
-  await saveScreenshot(page, 'app/comments-failed');
+  await captureWhenShown(page, 'Could not load the comments', 'comments-failed');
 
+  await goOffline(page);
+  await captureWhenShown(page, 'is not on your phone', 'comments-offline-unopened');
+});
+
+test('unread, read, and then not refreshed', async ({ openApp }) => {
+  const { oem, technician, job } = await createJobScenario('Delivered');
+  const page = await openApp({ account: oem, path: `/jobs/${job.id}` });
+  await addComment(technician, job.id, 'Fit new gaskets with both filters.');
+  await addComment(technician, job.id, 'Then run a forced regeneration.');
+  await captureWhenShown(page, '2 new', 'job-detail-unread-comments');
+
+  await pressButton(page, 'Comments, 2 unread');
+  await expect(page.getByText('Then run a forced regeneration.')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: 'Comments, 2', exact: true })).toBeVisible();
+  await saveScreenshot(page, 'app/job-detail-read-comments');
+
+  await failRequests(page, COMMENTS_URL);
+  await pressButton(page, 'Comments, 2');
+  await captureWhenShown(page, 'New comments may be missing', 'comments-refresh-failed');
+});
+
+test('camera denied', async ({ openApp }) => {
+  const { oem, job } = await createJobScenario('Submitted');
+  const page = await openApp({ account: oem, path: `/jobs/${job.id}/comments` });
   await denyCamera(page);
   await saveScreenshot(page, 'app/comments-camera-denied');
 });

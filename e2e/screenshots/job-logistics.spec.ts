@@ -7,6 +7,7 @@ import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
+import { captureWhenShown } from './capture';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -70,6 +71,18 @@ test('an incoming job offline', async ({ openApp }) => {
   await goOffline(page);
   await expect(page.getByRole('button', { name: 'Accept' })).toBeDisabled();
   await saveScreenshot(page, 'app/staff-job-detail-offline');
+});
+
+test('a first promised date, and a stage without shipment details', async ({ openApp }) => {
+  const { technician, job } = await createJobScenario('Logistics');
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}` });
+  await pressButton(page, /^Promise a date/);
+  await pressButton(page, 'Save Date');
+  await captureWhenShown(page, 'Choose a date.', 'staff-promised-date-errors');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Advance to Processing');
+  await saveScreenshot(page, 'app/staff-advance-note');
 });
 
 test('cancelling a job', async ({ openApp }) => {

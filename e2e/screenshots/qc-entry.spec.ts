@@ -6,11 +6,13 @@ import {
   getDemoAccount,
   moveJobToStatus,
 } from '@sootline/test-support';
+import { randomUUID } from 'node:crypto';
 
 import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { goOffline } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
+import { captureWhenShown } from './capture';
 import { denyCamera } from './deny-camera';
 
 const serials = ['A0014907492-21B', '5295609-0417'];
@@ -28,6 +30,7 @@ async function fillPassingValues(page: Page) {
 }
 
 test('errors and a conflict', async ({ openApp }) => {
+  test.slow();
   const { technician, job } = await createJobScenario('Processing', { serials });
   const filter = job.filters[0]!;
   const page = await openApp({ account: technician, path: `/jobs/${job.id}` });
@@ -36,7 +39,6 @@ test('errors and a conflict', async ({ openApp }) => {
   await fillFields(page, { 'Back-pressure before': '18.4', 'Weight before': '14.6.2' });
   await page.getByRole('radio', { name: 'Fail' }).click();
   await pressButton(page, 'Save QC');
-  await denyCamera(page);
   await saveScreenshot(page, 'app/qc-entry-errors', { height: 1400 });
 
   await fillFields(page, { 'Weight before': '14.62' });
@@ -44,6 +46,9 @@ test('errors and a conflict', async ({ openApp }) => {
   await page.getByText('Cracked').click();
   await page.getByRole('switch', { name: 'Not cleaned' }).click();
   await saveScreenshot(page, 'app/qc-entry-not-cleaned', { height: 1400 });
+
+  await denyCamera(page);
+  await saveScreenshot(page, 'app/qc-entry-camera-denied', { height: 1400 });
 
   await goOffline(page);
   await pressButton(page, 'Save QC');
@@ -106,10 +111,16 @@ test('a second round in inches of water', async ({ openApp }) => {
   await saveScreenshot(page, 'app/qc-entry-second-round', { height: 1400 });
 });
 
+test('a filter that is not in the job', async ({ openApp }) => {
+  const { technician, job } = await createJobScenario('Processing', { serials });
+  const path = `/jobs/${job.id}/filters/${randomUUID()}`;
+  const page = await openApp({ account: technician, path });
+  await captureWhenShown(page, 'This filter is not in the job', 'qc-entry-unknown-filter');
+});
+
 test('locked', async ({ openApp }) => {
   const { technician, job } = await createJobScenario('Delivery', { serials });
   const path = `/jobs/${job.id}/filters/${job.filters[0]!.id}`;
   const page = await openApp({ account: technician, path });
-  await expect(page.getByText('Read only')).toBeVisible();
-  await saveScreenshot(page, 'app/qc-entry-locked');
+  await captureWhenShown(page, 'Read only', 'qc-entry-locked');
 });

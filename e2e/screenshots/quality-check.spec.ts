@@ -4,6 +4,7 @@ import { completeFilterQc, createJobScenario, readFixture } from '@sootline/test
 import { addPhotos, pickFiles, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { saveScreenshot } from '../support/screenshots';
+import { captureWhenShown } from './capture';
 
 const serials = ['A0014907492-21B', '5295609-0417'];
 
@@ -12,8 +13,7 @@ test('from a blocked checklist to Delivery', async ({ openApp }) => {
   const { technician, job } = scenario;
   await completeFilterQc(scenario, job.filters[0]!);
   const page = await openApp({ account: technician, path: `/jobs/${job.id}` });
-  await expect(page.getByText('1 of 3 done')).toBeVisible();
-  await saveScreenshot(page, 'app/checklist-blocked');
+  await captureWhenShown(page, '1 of 3 done', 'checklist-blocked');
 
   await pressButton(page, /5295609-0417/);
   await saveScreenshot(page, 'app/qc-entry-empty');
@@ -27,15 +27,13 @@ test('from a blocked checklist to Delivery', async ({ openApp }) => {
   await saveScreenshot(page, 'app/qc-entry-filled');
 
   await pressButton(page, 'Save QC');
-  await expect(page.getByText('2 of 3 done')).toBeVisible();
-  await saveScreenshot(page, 'app/checklist-needs-report');
+  await captureWhenShown(page, '2 of 3 done', 'checklist-needs-report');
   await pickFiles(page, /Upload the PDF/, ['filter-after.jpg']);
   await expect(page.getByText(/not a readable PDF/)).toBeVisible();
   await saveScreenshot(page, 'app/checklist-invalid-report');
 
   await pressButton(page, 'Create report');
-  await expect(page.getByText('3 of 3 done')).toBeVisible();
-  await saveScreenshot(page, 'app/checklist-complete');
+  await captureWhenShown(page, '3 of 3 done', 'checklist-complete');
   await pressButton(page, 'Advance to Delivery');
   await saveScreenshot(page, 'app/staff-advance');
 });
@@ -53,8 +51,7 @@ test('outdated report and rework', async ({ openApp }) => {
   await pressButton(page, 'Save QC');
   await saveScreenshot(page, 'app/qc-entry-increase');
   await pressButton(page, 'Save these values');
-  await expect(page.getByText('The report is out of date.')).toBeVisible();
-  await saveScreenshot(page, 'app/checklist-outdated-report');
+  await captureWhenShown(page, 'The report is out of date.', 'checklist-outdated-report');
 
   await pressButton(page, 'Create a new report');
   await pressButton(page, /^Earlier reports/);
@@ -67,5 +64,6 @@ test('outdated report and rework', async ({ openApp }) => {
   await saveScreenshot(page, 'app/staff-rework');
   await pressButton(page, 'Start Rework');
   await expect(page.getByText(/Round 2/)).toBeVisible();
-  await saveScreenshot(page, 'app/checklist-second-round');
+  await page.reload();
+  await captureWhenShown(page, 'Round 2', 'checklist-second-round');
 });

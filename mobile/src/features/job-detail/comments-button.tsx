@@ -29,11 +29,7 @@ export function CommentsButton({ job }: { job: JobDetail }): ReactNode {
       {count > 0 && (
         <View aria-hidden style={styles.badgeArea}>
           <View style={[styles.badge, hasUnread && styles.unreadBadge]}>
-            <Text
-              variant="badge"
-              color={hasUnread ? 'onPrimary' : 'text'}
-              maxFontSizeMultiplier={1.3}
-            >
+            <Text variant="badge" color={hasUnread ? 'onPrimary' : 'text'} allowFontScaling={false}>
               {hasUnread ? t('unreadBadge', { unreadCount: countText }) : countText}
             </Text>
           </View>

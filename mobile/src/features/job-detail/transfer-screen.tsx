@@ -48,7 +48,13 @@ function TransferForm({ job }: { job: JobDetail }) {
 
   function renderCentres() {
     if (!otherCentres)
-      return <QueryPlaceholder query={centresQuery} failureTitle={t('transfer.loadFailed')} />;
+      return (
+        <QueryPlaceholder
+          query={centresQuery}
+          offlineTitle={t('transfer.notCached')}
+          failureTitle={t('transfer.loadFailed')}
+        />
+      );
     if (otherCentres.length === 0) {
       return (
         <EmptyState

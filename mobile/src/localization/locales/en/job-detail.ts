@@ -192,6 +192,7 @@ export const jobDetail = {
     centreRequired: 'Select the centre that should take this job.',
     unavailable: 'This job can no longer be transferred.',
     loadFailed: 'Centres did not load',
+    notCached: 'The list of centres is not on your phone',
     emptyTitle: 'No other centre is taking jobs',
     emptyMessage: 'Go back to accept this job, or reject it so that the customer can choose again.',
     sheetTitle: 'Transfer to {{centreName}}',
