@@ -1,7 +1,7 @@
 import type { PostProcessorModule } from 'i18next';
 
-const ENGLISH_UNITS = 'km|kg|g|kPa|KB|MB|min|minutes?|hr|hours?|days?|months?|filters?|photos?';
-const HINDI_UNITS = 'किमी|किलो|ग्राम|मिनट|घंटा|घंटे|दिन|महीने|फ़िल्टर|फ़ोटो';
+const ENGLISH_UNITS = 'km|kg|g|kPa|KB|MB|min|minutes?|hr|hours?|days?|filters?|photos?';
+const HINDI_UNITS = 'किमी|किलो|ग्राम|मिनट|घंटा|घंटे|दिन|फ़िल्टर|फ़ोटो';
 // `\b` matches only beside a Latin letter or a digit, so the Hindi units go without it.
 const SPACE_BEFORE_UNIT = new RegExp(`(\\d) (?=(?:${ENGLISH_UNITS})\\b|${HINDI_UNITS})`, 'g');
 

@@ -4,12 +4,15 @@ import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 
 import { Column, Row, Text } from '@/components/ui';
 import { formatNumber } from '@/lib/format';
 import { colors, spacing } from '@/theme';
 
 const BAR_COLORS = { before: 'textSecondary', after: 'primary' } as const;
+const BAR_WIDTH = 30;
+const BAR_RADIUS = 5;
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_HEIGHT = 76;
 
@@ -23,7 +26,9 @@ function Bar({ phase, kpa, maxKpa }: { phase: Phase; kpa: number; maxKpa: number
       <Text variant="caption" color="textSecondary">
         {formatNumber(kpa, 1)}
       </Text>
-      <View style={[styles.bar, { height, backgroundColor: colors[BAR_COLORS[phase]] }]} />
+      <Svg width={BAR_WIDTH} height={height}>
+        <Rect width={BAR_WIDTH} height={height} rx={BAR_RADIUS} fill={colors[BAR_COLORS[phase]]} />
+      </Svg>
     </View>
   );
 }
@@ -104,10 +109,9 @@ export function BackPressureChart({ cleanings }: { cleanings: FilterCleaning[] }
 }
 
 const styles = StyleSheet.create({
-  cleanings: { flexGrow: 1, justifyContent: 'space-around', gap: spacing.md },
+  cleanings: { flexGrow: 1, justifyContent: 'space-around', gap: spacing.xl },
   cleaning: { alignItems: 'center', justifyContent: 'flex-end' },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   barColumn: { alignItems: 'center' },
-  bar: { width: 30, borderRadius: 5 },
   swatch: { width: 10, height: 10, borderRadius: 2 },
 });

@@ -44,7 +44,7 @@ it('offers no file without rows', async () => {
 
 it('suggests CSV when Excel cannot hold the rows', async () => {
   const { api } = await openExport(2_000_000);
-  api.stubError(EXPORT_ROUTE, 422, 'unexpected_response');
+  api.stubError(EXPORT_ROUTE, 422, 'too_many_rows');
 
   pressButton('Export');
 

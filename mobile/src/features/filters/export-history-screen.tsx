@@ -1,8 +1,8 @@
-import { hasErrorStatus } from '@sootline/api-client';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FileButtons } from '@/components/file-buttons';
 import { PeriodTabs } from '@/components/period-tabs';
 import {
   Button,
@@ -15,18 +15,13 @@ import {
   useGoBack,
 } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { getErrorCodeMessage, getErrorMessage } from '@/localization';
+import { getErrorMessage } from '@/localization';
 
-import { ExportedFileButtons, ExportedFileCard, ExportProgressCard } from './export-status';
+import { ExportedFileCard, ExportProgressCard } from './export-status';
 import { useHistoryExport } from './use-history-export';
 import type { ExportOptions } from './use-history-export';
 
 const FORMATS = ['xlsx', 'csv'] as const;
-
-/** The response is read as bytes, so its error has a status but no code. */
-function getExportErrorMessage(error: Error): string {
-  return hasErrorStatus(error, 422) ? getErrorCodeMessage('too_many_rows') : getErrorMessage(error);
-}
 
 export function ExportHistoryScreen(): ReactElement {
   const { t } = useTranslation(['filters', 'common']);
@@ -42,7 +37,7 @@ export function ExportHistoryScreen(): ReactElement {
   }
 
   function renderFooter() {
-    if (hasRows) return <ExportedFileButtons file={result.file} />;
+    if (hasRows) return <FileButtons file={result.file} mainAction="share" />;
     if (isRunning) {
       return (
         <Button label={t('common:actions.cancel')} variant="secondary" onPress={resetExport} />
@@ -50,7 +45,7 @@ export function ExportHistoryScreen(): ReactElement {
     }
     return (
       <>
-        {error && isOnline && <Notice tone="danger" message={getExportErrorMessage(error)} />}
+        {error && isOnline && <Notice tone="danger" message={getErrorMessage(error)} />}
         {result && <Notice tone="warning" message={t('export.noRows')} />}
         <Button
           label={t('export.action')}

@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BarRow } from '@/components/bar-row';
-import { Button, Card, ListRow } from '@/components/ui';
-import { useFileActions } from '@/hooks/use-file-actions';
+import { Card, ListRow } from '@/components/ui';
 import { formatFileSize, formatNumber, joinDetails } from '@/lib/format';
-import type { CachedFile } from '@/services/documents';
 
 import type { ExportedHistory } from './use-history-export';
 
@@ -53,30 +51,5 @@ export function ExportedFileCard({ file, rowCount, byteCount }: ExportedHistory)
         )}
       />
     </Card>
-  );
-}
-
-export function ExportedFileButtons({ file }: { file: CachedFile }): ReactElement {
-  const { t } = useTranslation('job', { keyPrefix: 'file' });
-  const { runAction, pendingAction } = useFileActions(async () => file);
-
-  return (
-    <>
-      <Button
-        label={t('share')}
-        icon="share"
-        isBusy={pendingAction === 'share'}
-        isDisabled={pendingAction === 'save'}
-        onPress={() => runAction('share')}
-      />
-      <Button
-        label={t('save')}
-        icon="download"
-        variant="secondary"
-        isBusy={pendingAction === 'save'}
-        isDisabled={pendingAction === 'share'}
-        onPress={() => runAction('save')}
-      />
-    </>
   );
 }

@@ -33,7 +33,6 @@ export function FilterHistoryScreen(): ReactElement {
         canSendAgain && (
           <Button
             label={t('sendForCleaning')}
-            icon="repeat"
             onPress={() => router.push({ pathname: '/jobs/new', params: { jobId: lastJobId } })}
           />
         )

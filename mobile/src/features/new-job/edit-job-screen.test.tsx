@@ -24,6 +24,17 @@ test('shows why the job was rejected', async () => {
   expect(screen.getByText('The photo is blurred.')).toBeOnTheScreen();
 });
 
+test('offers no form for a job that can no longer be edited', async () => {
+  const api = createInMemoryApi();
+  const job = buildJobDetail({ status: 'Approved', can_edit: false });
+  api.jobs.push(job);
+
+  await renderApp({ api, credentials: api.addUser(), url: `/jobs/${job.id}/edit` });
+
+  expect(await screen.findByText(/can no longer be changed/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(NOTES_LABEL)).toBeNull();
+});
+
 test('needs a connection to save', async () => {
   const { services } = await openEditor();
 

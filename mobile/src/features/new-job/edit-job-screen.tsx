@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardChangesDialog } from '@/components/discard-changes-dialog';
 import { JobLoader } from '@/components/job-loader';
-import { Notice } from '@/components/ui';
+import { EmptyState, Notice, Screen, useGoBack } from '@/components/ui';
 import { useGoBackWhen } from '@/hooks/use-go-back-when';
 import { useIsOnline } from '@/hooks/use-is-online';
 
@@ -19,10 +19,8 @@ function EditNotices({ job, editor }: { job: JobDetail; editor: JobEditor }): Re
 
   if (!job.can_edit) {
     const status = t(`common:status.${job.status}`);
-    return editor.hasChanges ? (
+    return (
       <Notice tone="danger" title={t('edit.notSaved')} message={t('edit.tooLate', { status })} />
-    ) : (
-      <Notice message={t('edit.locked', { status })} />
     );
   }
   return (
@@ -42,6 +40,22 @@ function EditNotices({ job, editor }: { job: JobDetail; editor: JobEditor }): Re
   );
 }
 
+function LockedJobScreen({ job }: { job: JobDetail }): ReactElement {
+  const { t } = useTranslation(['new-job', 'common']);
+  const goBack = useGoBack();
+
+  return (
+    <Screen title={t('edit.title')} subtitle={job.ticket_number} onBack={goBack}>
+      <EmptyState
+        icon="lock"
+        title={t('edit.lockedTitle')}
+        message={t('edit.locked', { status: t(`common:status.${job.status}`) })}
+        action={{ label: t('edit.backToJob'), variant: 'secondary', onPress: goBack }}
+      />
+    </Screen>
+  );
+}
+
 function EditJobForm({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation('new-job');
   const isOnline = useIsOnline();
@@ -58,6 +72,7 @@ function EditJobForm({ job }: { job: JobDetail }): ReactElement {
     return t(job.status === 'Rejected' ? 'edit.resubmit' : 'edit.save');
   }
 
+  if (!job.can_edit && !editor.hasChanges) return <LockedJobScreen job={job} />;
   return (
     <>
       <JobFormScreen

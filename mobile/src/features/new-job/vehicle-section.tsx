@@ -5,7 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { Button, Card, FormTextField, Icon, Column, Row, SwitchField, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  FormTextField,
+  Icon,
+  Row,
+  SwitchField,
+  Text,
+  useFontScale,
+  useIsLargeText,
+} from '@/components/ui';
 import { formatNumber, joinDetails } from '@/lib/format';
 import { spacing } from '@/theme';
 
@@ -13,6 +24,9 @@ import { useCurrentVehicle } from './current-vehicle-context';
 import { parseVehicle, VEHICLE_FIELDS } from './job-form';
 import type { JobForm } from './job-form';
 import { VehicleSuggestions } from './vehicle-suggestions';
+
+/** Two fields share a row while each has this width, at the default text size. */
+const MIN_FIELD_WIDTH = 130;
 
 interface VehicleSectionProps {
   form: JobForm;
@@ -23,14 +37,15 @@ function VehicleSummary(props: { form: JobForm; onEdit: () => void }): ReactElem
   const { form, onEdit } = props;
   const { t } = useTranslation(['new-job', 'common']);
   const vehicle = useWatch({ control: form.control, compute: parseVehicle });
+  const isLargeText = useIsLargeText();
   if (!vehicle) return null;
   const { odometerKm, engineHours } = vehicle;
 
   return (
     <Card>
-      <Row gap="md">
-        <Icon name="checkCircle" size={24} color="primary" />
-        <Column gap="xs" style={styles.summary}>
+      <Row gap="md" style={isLargeText && styles.stackedSummary}>
+        {!isLargeText && <Icon name="checkCircle" size={24} color="primary" />}
+        <Column gap="xs" style={!isLargeText && styles.summaryText}>
           <Text variant="heading">{vehicle.vehicleRegistration}</Text>
           <Text variant="caption" color="textSecondary">
             {joinDetails(
@@ -63,6 +78,11 @@ function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): Rea
     name: 'hasNoOdometer',
   });
   const hasNoOdometer = noOdometerField.value;
+  const halfFieldStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_FIELD_WIDTH * useFontScale(),
+  };
 
   function getReadingHint(lastReading?: number | null): string | undefined {
     return lastReading ? t('vehicle.lastReading', { value: formatNumber(lastReading) }) : undefined;
@@ -103,7 +123,7 @@ function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): Rea
           label={t('vehicle.make')}
           autoCapitalize="words"
           autoCorrect={false}
-          style={styles.halfField}
+          style={halfFieldStyle}
         />
         <FormTextField
           form={form}
@@ -112,7 +132,7 @@ function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): Rea
           label={t('vehicle.model')}
           autoCapitalize="words"
           autoCorrect={false}
-          style={styles.halfField}
+          style={halfFieldStyle}
         />
       </Row>
       <Row wrap gap="md" style={styles.fieldRow}>
@@ -122,7 +142,7 @@ function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): Rea
           nextField={hasNoOdometer ? 'engineHours' : 'odometerKm'}
           label={t('vehicle.year')}
           inputMode="numeric"
-          style={styles.halfField}
+          style={halfFieldStyle}
         />
         {!hasNoOdometer && (
           <FormTextField
@@ -133,7 +153,7 @@ function VehicleFields(props: VehicleSectionProps & { onDone: () => void }): Rea
             suffix={t('vehicle.odometerUnit')}
             hint={getReadingHint(currentVehicle?.odometer_km)}
             inputMode="numeric"
-            style={styles.halfField}
+            style={halfFieldStyle}
           />
         )}
       </Row>
@@ -177,9 +197,9 @@ export function VehicleSection({ form, hasSuggestions }: VehicleSectionProps): R
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1 },
+  summaryText: { flex: 1 },
+  stackedSummary: { flexDirection: 'column', alignItems: 'flex-start' },
   // The touch target reaches into the card's padding and gap.
   doneButton: { marginVertical: -spacing.md },
   fieldRow: { alignItems: 'flex-start', rowGap: spacing.md },
-  halfField: { flexGrow: 1, flexBasis: 130 },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Column, Icon, Row, Text, Touchable, useIsLargeText } from '@/components/ui';
 import { formatRelativeTime, joinDetails } from '@/lib/format';
 import { colors, componentStyles, radii, spacing, tones } from '@/theme';
 
@@ -18,14 +18,17 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
   const { t } = useTranslation('updates');
   const { icon, tone, title, message, quote } = getNotificationContent(notification);
   const { foreground, background } = tones[tone];
+  const isLargeText = useIsLargeText();
   const isUnread = notification.read_at === null;
   const time = formatRelativeTime(notification.created_at);
 
   return (
     <Touchable onPress={onPress} style={styles.card}>
-      <View style={[styles.icon, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} color={foreground} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.icon, { backgroundColor: colors[background] }]}>
+          <Icon name={icon} color={foreground} />
+        </View>
+      )}
       <Column gap="xs" style={styles.content}>
         <Row justify="space-between">
           <Text variant={isUnread ? 'heading' : 'label'}>{title}</Text>

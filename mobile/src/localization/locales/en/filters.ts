@@ -54,7 +54,7 @@ export const filters = {
     cleanings_one: 'cleaning',
     cleanings_other: 'cleanings',
     averageInterval: 'average interval',
-    lastReduction: 'back-pressure, last time',
+    lastReduction: 'pressure, last time',
     sendForCleaning: 'Send for cleaning',
     cleaningsTitle: 'Cleanings',
     vehiclesTitle: 'Vehicles',

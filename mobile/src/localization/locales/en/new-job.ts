@@ -23,6 +23,8 @@ export const newJob = {
     notSaved: 'Your changes were not saved',
     tooLate:
       'This job became “{{status}}” while you were editing, with its earlier details. Your changes are still below, to pass on in a comment or use in a new job.',
+    lockedTitle: 'Too late to edit',
+    backToJob: 'Back to the job',
     locked: 'This job is “{{status}}”, so its details can no longer be changed.',
     otherEditTitle: 'This job has newer details',
     otherEditMessage: 'It was edited after this form was filled in. Saving replaces that edit.',

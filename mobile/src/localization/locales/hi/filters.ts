@@ -53,7 +53,7 @@ export const filters = {
     cleanings_one: 'कुल सफ़ाई',
     cleanings_other: 'कुल सफ़ाई',
     averageInterval: 'औसत अंतराल',
-    lastReduction: 'बैक-प्रेशर, पिछली बार',
+    lastReduction: 'प्रेशर, पिछली बार',
     sendForCleaning: 'सफ़ाई के लिए भेजें',
     cleaningsTitle: 'अब तक की सफ़ाई',
     vehiclesTitle: 'गाड़ियाँ',
