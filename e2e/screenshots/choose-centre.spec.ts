@@ -4,6 +4,7 @@ import { getDemoAccount } from '@sootline/test-support';
 import { expect, test, type OpenAppOptions } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
+import { captureWhenShown } from './capture';
 
 const CENTRE_LIST_URL = /\/api\/centres/;
 const PICKUP_URL = /pickup-defaults$/;
@@ -21,8 +22,7 @@ test('Choose Centre', async ({ openApp }) => {
   await saveScreenshot(page, 'app/choose-centre');
 
   await page.getByLabel('Sending from').fill('Atlantis');
-  await expect(page.getByText('We do not know this town')).toBeVisible();
-  await saveScreenshot(page, 'app/choose-centre-unknown-city');
+  await captureWhenShown(page, 'We do not know this town', 'choose-centre-unknown-city');
 
   await page.getByLabel('Sending from').fill('Pun');
   await expect(chakanCentre).toContainText('km');
@@ -53,15 +53,13 @@ test('Choose Centre without centres', async ({ openApp }) => {
     ...(await getAppOptions()),
     prepare: (newPage) => failRequests(newPage, CENTRE_LIST_URL),
   });
-  await expect(page.getByText('Centres did not load')).toBeVisible();
-  await saveScreenshot(page, 'app/choose-centre-failed');
+  await captureWhenShown(page, 'Centres did not load', 'choose-centre-failed');
 
   await page.route(CENTRE_LIST_URL, (route) =>
     route.fulfill({ json: { results: [], next: null } }),
   );
   await page.getByRole('button', { name: 'Retry' }).click();
-  await expect(page.getByText('No centre is taking jobs')).toBeVisible();
-  await saveScreenshot(page, 'app/choose-centre-empty');
+  await captureWhenShown(page, 'No centre is taking jobs', 'choose-centre-empty');
 
   await failRequests(page, PICKUP_URL);
   await page.reload();
@@ -78,10 +76,28 @@ test('Choose Centre without centres', async ({ openApp }) => {
   await page.reload();
   await expect(page.getByLabel('Sending from')).toBeVisible();
   await saveScreenshot(page, 'app/choose-centre-loading');
+
+  await goOffline(page);
+  await captureWhenShown(page, 'not on your phone', 'choose-centre-offline-not-loaded');
+});
+
+test('Choose Centre with long text', async ({ openApp }) => {
+  const name = 'Shri Venkateshwara Emission Control and Diesel Filter Works';
+  const page = await openApp({
+    ...(await getAppOptions()),
+    prepare: (newPage) =>
+      newPage.route(CENTRE_LIST_URL, async (route) => {
+        const response = await route.fetch();
+        const list = await response.json();
+        Object.assign(list.results[0], { name, distance_km: 1840 });
+        await route.fulfill({ response, json: list });
+      }),
+  });
+  await page.getByText(name).click();
+  await captureWhenShown(page, `Send to ${name}`, 'choose-centre-long-text');
 });
 
 test('Choose Centre for a job that has a centre', async ({ openApp }) => {
   const page = await openApp(await getAppOptions('Processing'));
-  await expect(page.getByText('No centre to choose')).toBeVisible();
-  await saveScreenshot(page, 'app/choose-centre-unavailable');
+  await captureWhenShown(page, 'No centre to choose', 'choose-centre-unavailable');
 });

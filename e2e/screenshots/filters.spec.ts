@@ -8,9 +8,10 @@ import {
 } from '@sootline/test-support';
 
 import { fillFields, pressButton } from '../support/app';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
 import { captureLoadingState, captureWhenShown } from './capture';
+import { LONG_VEHICLE } from './long-vehicle';
 
 const REPEAT_SERIAL = 'A0014907492-21B';
 const FILTERS_URL = /\/api\/filters/;
@@ -24,12 +25,27 @@ test("an OEM's filters", async ({ openApp }) => {
 
   await page.getByPlaceholder('Serial or vehicle').fill(REPEAT_SERIAL);
   await pressButton(page, new RegExp(REPEAT_SERIAL));
-  await captureWhenShown(page, 'Next cleaning due', 'filter-history', 950);
+  await captureWhenShown(page, 'Next cleaning due', 'filter-history', 1100);
 
   await pressButton(page, 'Back');
   await pressButton(page, 'Clear search');
   await goOffline(page);
   await captureWhenShown(page, 'Last synced', 'filters-offline');
+
+  await page.getByPlaceholder('Serial or vehicle').fill('ka51');
+  await captureWhenShown(page, 'were searched', 'filters-offline-search');
+
+  await pressButton(page, 'Export history');
+  await captureWhenShown(page, 'Connect to the internet to export', 'export-offline');
+});
+
+test('a filter with long text', async ({ openApp }) => {
+  const { oem } = await createJobScenario('Closed', { submission: LONG_VEHICLE });
+  const page = await openApp({ account: oem, path: '/filters' });
+  await captureWhenShown(page, 'Last on', 'filters-long-text');
+
+  await pressButton(page, /Last on/);
+  await captureWhenShown(page, 'Back-pressure, kPa', 'filter-history-long-text', 1000);
 });
 
 test('filters that are due soon', async ({ openApp }) => {
@@ -78,6 +94,8 @@ test('filters without an estimate', async ({ openApp }) => {
 
   await fillFields(page, { 'Engine hours': '' });
   await pressButton(page, 'Save');
+  await expect(page.getByText('Cleaning interval saved')).toBeVisible();
+  await expect(page.getByText('Cleaning interval saved')).toBeHidden();
   await captureWhenShown(page, 'company’s interval', 'filter-history-company-interval');
 });
 
@@ -87,7 +105,7 @@ test('Filters without data', async ({ openApp }) => {
 
   await failRequests(page, FILTERS_URL);
   await page.getByRole('tab', { name: 'Due soon' }).click();
-  await captureWhenShown(page, 'Could not load', 'filters-load-failed');
+  await captureWhenShown(page, 'Filters did not load', 'filters-load-failed');
 
   await page.unrouteAll();
   await pressButton(page, 'Retry');

@@ -13,14 +13,10 @@ import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
-import { captureLoadingState } from './capture';
+import { captureLoadingState, captureWhenShown } from './capture';
+import { LONG_VEHICLE } from './long-vehicle';
 
 const JOB_LIST_URL = /\/api\/jobs\?/;
-const LONG_VEHICLE = {
-  vehicle_registration: 'EXCAVATOR-EX1200V-CHASSIS-0000417-PIT-7B',
-  make: 'Tata Hitachi Construction Machinery',
-  model: 'EX 1200V Backhoe, heavy-duty mining specification',
-};
 
 async function waitForCards(page: Page) {
   await expect(page.getByText(/^DPF-\d{4}-/).first()).toBeVisible();
@@ -57,8 +53,7 @@ test('Jobs', async ({ openApp }) => {
   await saveScreenshot(page, 'app/jobs-search');
 
   await page.getByRole('searchbox').fill('ZZ 99');
-  await expect(page.getByText('No matching jobs')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-no-match');
+  await captureWhenShown(page, 'No matching jobs', 'jobs-no-match');
 });
 
 test('Jobs with long text', async ({ openApp }) => {
@@ -92,8 +87,7 @@ test('Jobs with long text', async ({ openApp }) => {
 
 test('Jobs on first use', async ({ openApp }) => {
   const page = await openApp({ account: await createApprovedOem() });
-  await expect(page.getByText('No jobs yet')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-empty');
+  await captureWhenShown(page, 'No jobs yet', 'jobs-empty');
 });
 
 test('Jobs while loading and after failures', async ({ openApp }) => {
@@ -102,12 +96,10 @@ test('Jobs while loading and after failures', async ({ openApp }) => {
 
   await failRequests(page, JOB_LIST_URL);
   await selectTab(page, /Closed/);
-  await expect(page.getByText('Jobs did not load')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-failed');
+  await captureWhenShown(page, 'Jobs did not load', 'jobs-failed');
 
   await selectTab(page, /Active/);
-  await expect(page.getByText('This list may be out of date')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-refresh-failed');
+  await captureWhenShown(page, 'This list may be out of date', 'jobs-refresh-failed');
 
   await stallRequests(page, JOB_LIST_URL);
   await selectTab(page, /All/);
@@ -118,26 +110,22 @@ test('Jobs offline', async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('oem') });
   await waitForCards(page);
   await goOffline(page);
-  await expect(page.getByText('You are offline')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-offline');
+  await captureWhenShown(page, 'You are offline', 'jobs-offline');
 
   await selectTab(page, /Closed/);
-  await expect(page.getByText('This list is not on your phone yet')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-offline-not-loaded');
+  await captureWhenShown(page, 'This is not on your phone', 'jobs-offline-not-loaded');
 
   await page.getByRole('searchbox').fill('ka51');
   await expect(page.getByText(/were searched/)).toBeVisible();
   await saveScreenshot(page, 'app/jobs-offline-search');
 
   await page.getByRole('searchbox').fill('ZZ 99');
-  await expect(page.getByText('No matching jobs')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-offline-no-match');
+  await captureWhenShown(page, 'No matching jobs', 'jobs-offline-no-match');
 });
 
 test('Jobs with an empty Active tab', async ({ openApp }) => {
   const page = await openApp({ account: (await createJobScenario('Cancelled')).oem });
-  await expect(page.getByText('No active jobs')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-active-empty');
+  await captureWhenShown(page, 'No active jobs', 'jobs-active-empty');
 });
 
 test('Jobs with a failed next page, and an empty Closed tab', async ({ openApp }) => {
@@ -150,12 +138,14 @@ test('Jobs with a failed next page, and an empty Closed tab', async ({ openApp }
       await failRequests(page, /cursor=second-page/);
     },
   });
-  await expect(page.getByText('More jobs did not load')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-next-page-failed');
+  await captureWhenShown(page, 'More jobs did not load', 'jobs-next-page-failed');
 
   await selectTab(page, /Closed/);
-  await expect(page.getByText('No closed jobs')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-closed-empty');
+  await captureWhenShown(page, 'No closed jobs', 'jobs-closed-empty');
+
+  await goOffline(page);
+  await selectTab(page, /Active/);
+  await captureWhenShown(page, 'More will load', 'jobs-next-page-offline');
 });
 
 test('Existing Jobs', async ({ openApp }) => {
@@ -208,14 +198,12 @@ test('Queue', async ({ openApp }) => {
 test('Queue without a match, after a failure, while loading and offline', async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('technician') });
   await page.getByRole('searchbox').fill('ZZ 99');
-  await expect(page.getByText('No matching jobs')).toBeVisible();
-  await saveScreenshot(page, 'app/queue-no-match');
+  await captureWhenShown(page, 'No matching jobs', 'queue-no-match');
   await pressButton(page, 'Clear the search');
 
   await failRequests(page, JOB_LIST_URL);
   await selectTab(page, /Done/);
-  await expect(page.getByText('Jobs did not load')).toBeVisible();
-  await saveScreenshot(page, 'app/queue-failed');
+  await captureWhenShown(page, 'Jobs did not load', 'queue-failed');
 
   await stallRequests(page, JOB_LIST_URL);
   await selectTab(page, /In progress/);
@@ -230,6 +218,5 @@ test('Queue without a match, after a failure, while loading and offline', async 
 test('Queue on first use', async ({ openApp }) => {
   const { technician } = await createStaffedCentre({ is_accepting_jobs: false });
   const page = await openApp({ account: technician });
-  await expect(page.getByText('No incoming jobs')).toBeVisible();
-  await saveScreenshot(page, 'app/queue-empty');
+  await captureWhenShown(page, 'No incoming jobs', 'queue-empty');
 });

@@ -6,6 +6,7 @@ import { addPhotos, fillFields, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { goOffline, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
+import { captureWhenShown } from './capture';
 
 const PHOTO_NAMES: FixtureName[] = ['filter-before.jpg', 'filter-before-2.jpg', 'filter-after.jpg'];
 const UPLOAD_URL = '**/api/jobs/*/images';
@@ -40,8 +41,7 @@ test('New Job, empty and with errors', async ({ openApp }) => {
   await saveScreenshot(page, 'app/new-job-empty');
 
   await pressButton(page, 'Submit');
-  await expect(page.getByText('Add at least one photo.')).toBeVisible();
-  await saveScreenshot(page, 'app/new-job-errors', { height: 1500 });
+  await captureWhenShown(page, 'Add at least one photo.', 'new-job-errors', 1500);
 
   await page.evaluate(() => localStorage.setItem('deniedPhotoSource', 'camera'));
   await pressButton(page, 'Add a photo');
@@ -72,8 +72,7 @@ test('New Job, filled in', async ({ openApp }) => {
   await pressButton(page, 'Keep draft');
 
   await pressButton(page, 'Back');
-  await expect(page.getByText('Continue this draft')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-draft');
+  await captureWhenShown(page, 'Continue this draft', 'jobs-draft');
 });
 
 test('New Job, without an odometer', async ({ openApp }) => {
@@ -91,6 +90,7 @@ test('a queued job, from offline to sent', async ({ openApp }) => {
   await pressButton(page, 'New Job');
   await fillJob(page);
   await goOffline(page);
+  await captureWhenShown(page, 'You are offline', 'new-job-offline');
   await submitJob(page);
   await saveScreenshot(page, 'app/jobs-queued-offline');
 
@@ -123,10 +123,8 @@ test('a refused job', async ({ openApp }) => {
   );
   await fillJob(page);
   await submitJob(page);
-  await expect(page.getByText('This job was not accepted')).toBeVisible();
-  await saveScreenshot(page, 'app/jobs-queued-refused');
+  await captureWhenShown(page, 'This job could not be sent', 'jobs-queued-refused');
 
   await pressButton(page, 'Edit job MH 12 RT 2204');
-  await expect(page.getByText('3 of 10')).toBeVisible();
-  await saveScreenshot(page, 'app/new-job-refused');
+  await captureWhenShown(page, '3 of 10', 'new-job-refused');
 });
