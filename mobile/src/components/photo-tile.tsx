@@ -23,8 +23,17 @@ export interface PhotoTileProps {
 
 export function PhotoTile(props: PhotoTileProps): ReactElement {
   const { uri, imageId = uri, label, badge, cornerIcon, hasError = false, onPress } = props;
-  const content = (
-    <>
+
+  // One element for both roles, so that the image stays mounted when `onPress` comes and goes.
+  return (
+    <Touchable
+      role={onPress ? 'button' : 'img'}
+      aria-label={label}
+      aria-valuetext={badge}
+      focusable={Boolean(onPress)}
+      onPress={onPress}
+      style={[photoTileStyle, !onPress && styles.inert]}
+    >
       <RemoteImage imageId={imageId} url={uri} style={styles.image} />
       {cornerIcon && (
         <View style={styles.corner}>
@@ -38,22 +47,12 @@ export function PhotoTile(props: PhotoTileProps): ReactElement {
           </Text>
         </View>
       )}
-    </>
-  );
-  const frameProps = { 'aria-label': label, 'aria-valuetext': badge, style: photoTileStyle };
-
-  return onPress ? (
-    <Touchable {...frameProps} onPress={onPress}>
-      {content}
     </Touchable>
-  ) : (
-    <View {...frameProps} accessible role="img">
-      {content}
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
   image: { flex: 1, borderRadius: radii.md },
   corner: {
     position: 'absolute',

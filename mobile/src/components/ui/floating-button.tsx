@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radii, shadows, sizes, spacing } from '@/theme';
+import { MAX_FIXED_FONT_SCALE, radii, shadows, sizes, spacing } from '@/theme';
 
 import { Button, type ButtonProps } from './button';
 import { useToastClearance } from './toast';
+import { MaxFontScaleContext } from './use-font-scale';
 
 /** The bottom padding that lets a list scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = sizes.control + 2 * spacing.lg;
@@ -13,7 +14,11 @@ export function FloatingButton(
   props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>,
 ): ReactElement {
   useToastClearance(sizes.control + spacing.lg);
-  return <Button {...props} style={styles.button} />;
+  return (
+    <MaxFontScaleContext value={MAX_FIXED_FONT_SCALE}>
+      <Button {...props} style={styles.button} />
+    </MaxFontScaleContext>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -21,6 +26,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: sizes.gutter,
     bottom: spacing.lg,
+    paddingHorizontal: spacing.xl,
     borderRadius: radii.lg,
     boxShadow: shadows.floating,
   },

@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import '@/localization';
 
@@ -47,6 +47,9 @@ test('keeps the text when the sheet is closed and reopened', async () => {
   const onSubmit = await submitText('Bench is down');
 
   screen.rerender(<ReasonSheet {...props} isOpen={false} onSubmit={onSubmit} />);
+  await waitFor(() =>
+    expect(screen.queryByText('Reason', { includeHiddenElements: true })).toBeNull(),
+  );
   screen.rerender(<ReasonSheet {...props} onSubmit={onSubmit} />);
 
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Bench is down');

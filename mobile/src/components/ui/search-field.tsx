@@ -8,6 +8,7 @@ import { colors, componentStyles, MAX_FIXED_FONT_SCALE, sizes, spacing } from '@
 import { getInputTextStyle } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { useIsLargeText } from './use-font-scale';
 
 type SearchFieldProps = {
   value: string;
@@ -26,10 +27,11 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={[styles.frame, isFocused && styles.focusedFrame]}>
-      <Icon name="search" size={20} color="textSecondary" />
+      {!isLargeText && <Icon name="search" size={20} color="textSecondary" />}
       <TextInput
         role="searchbox"
         aria-label={placeholder}

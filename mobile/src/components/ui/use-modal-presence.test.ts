@@ -22,6 +22,16 @@ test('a closed modal stays presented for its exit animation', () => {
   expect(result.current.first.isPresented).toBe(true);
 });
 
+test('a reopened modal ignores the end of its earlier exit', () => {
+  const { result, rerender } = renderModals();
+  rerender('none');
+  rerender('first');
+
+  act(() => result.current.first.dismissModal());
+
+  expect(result.current.first.isPresented).toBe(true);
+});
+
 test('a modal waits while another is exiting', () => {
   const { result, rerender } = renderModals();
 

@@ -33,5 +33,10 @@ export function useModalPresence(isOpen: boolean): ModalPresence {
     return exitingModalCount.subscribe(presentUnlessBlocked);
   }, [isOpen]);
 
-  return { isPresented, dismissModal: () => setIsPresented(false) };
+  function dismissModal() {
+    // The modal can reopen before the animation's end has reached the JavaScript thread.
+    if (!isOpen) setIsPresented(false);
+  }
+
+  return { isPresented, dismissModal };
 }
