@@ -18,7 +18,7 @@ from sootline.notifications.push.http import REQUEST_TIMEOUT_SECONDS, raise_for_
 
 OAUTH_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
 # The app creates a notification channel with this id.
-ANDROID_CHANNEL_ID = "updates"
+UPDATES_CHANNEL_ID = "updates"
 
 
 class FcmBackend:
@@ -56,7 +56,7 @@ def _build_payload(token: str, message: PushMessage) -> dict[str, Any]:
         "android": {
             "priority": "HIGH",
             "ttl": f"{PUSH_LIFETIME.total_seconds():.0f}s",
-            "notification": {"channel_id": ANDROID_CHANNEL_ID, "tag": message.collapse_id},
+            "notification": {"channel_id": UPDATES_CHANNEL_ID, "tag": message.collapse_id},
         },
     }
 
