@@ -1,6 +1,8 @@
+/* global __dirname */
 const { availableParallelism } = require('node:os');
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
+const SETUP_FILE = '<rootDir>/dev/testing/setup.ts';
 
 // The app's code is tested as it ships, through React Compiler, which also saves a fifth of the time.
 const COMPILER_OVERRIDE = {
@@ -20,13 +22,14 @@ function createProject(displayName, platform, options) {
     transform: { [SOURCE_PATTERN]: ['<rootDir>/dev/testing/transformer.js', babelOptions] },
     // The builds that the preset would select for React Native cannot connect from Node.
     moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
+    setupFilesAfterEnv: [SETUP_FILE],
     ...options,
   };
 }
 
 const acceptanceOptions = {
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: [SETUP_FILE, '<rootDir>/dev/testing/setup-acceptance.ts'],
   globalSetup: '<rootDir>/dev/testing/start-server.ts',
   globalTeardown: '<rootDir>/dev/testing/stop-server.ts',
 };

@@ -54,5 +54,5 @@ test("a result card opens the filter's history", async () => {
 
   await findAndPressButton('Filter history');
 
-  expect(await screen.findByText(new RegExp(`^${centre.name} · 310 g`))).toBeVisible();
+  expect(await screen.findByText(new RegExp(`^${centre.name}\\s310 g`))).toBeVisible();
 });

@@ -4,6 +4,7 @@ import {
   createEmployee,
   registerOrganisation,
   setFirstPassword,
+  updateCentre,
 } from '@sootline/api-client';
 import type {
   Centre,
@@ -79,6 +80,8 @@ export async function createEmployeeAccount(
   return loadAccount({ email, password }, await setFirstPassword(createAnonymousClient(), body));
 }
 
+const createdCentreIds: string[] = [];
+
 export async function createStaffedCentre(
   overrides?: Partial<CentreInputRequest>,
 ): Promise<StaffedCentre> {
@@ -92,8 +95,17 @@ export async function createStaffedCentre(
     longitude: 73.675,
     ...overrides,
   });
+  createdCentreIds.push(centre.id);
   return {
     centre,
     technician: await createEmployeeAccount({ role: 'technician', centre_id: centre.id }),
   };
+}
+
+/** Stop the intake of the centres that `createStaffedCentre` has made, which hides them from OEMs. */
+export async function pauseCreatedCentres(): Promise<void> {
+  for (const centreId of createdCentreIds.splice(0)) {
+    const admin = await getDemoAccount('admin');
+    await updateCentre(admin.client, centreId, { is_accepting_jobs: false });
+  }
 }
