@@ -1,9 +1,9 @@
-import { Group, Stack, Text, Title } from '@mantine/core';
+import { Stack, Text, Title } from '@mantine/core';
 import { hasOdometer, type JobDetail, type JobFilter } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
 import { TextLink } from '@/components/ui/details';
-import { Figure } from '@/components/ui/figure';
+import { Figure, FigureRow } from '@/components/ui/figure';
 import { Notice } from '@/components/ui/notice';
 import { formatNumber } from '@/lib/format';
 import { buildSearchPath } from '@/lib/paths';
@@ -12,11 +12,11 @@ export function VehicleFigures({ job }: { job: JobDetail }): ReactNode {
   const { odometer_km: odometerKm, engine_hours: engineHours } = job;
 
   return (
-    <Group grow gap="xs" align="stretch" wrap="nowrap">
+    <FigureRow>
       <Figure value={String(job.year)} label={`${job.make} ${job.model}`} />
       {hasOdometer(job) && <Figure value={formatNumber(odometerKm)} label="km" />}
       {engineHours !== null && <Figure value={formatNumber(engineHours)} label="engine hours" />}
-    </Group>
+    </FigureRow>
   );
 }
 

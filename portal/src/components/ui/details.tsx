@@ -30,7 +30,11 @@ export function TextLink({ to, children }: { to: string; children: ReactNode }):
 }
 
 export function PhoneLink({ phone }: { phone: string }): ReactNode {
-  return <TextLink to={`tel:${phone}`}>{formatPhone(phone)}</TextLink>;
+  return (
+    <span style={{ whiteSpace: 'nowrap' }}>
+      <TextLink to={`tel:${phone}`}>{formatPhone(phone)}</TextLink>
+    </span>
+  );
 }
 
 export function EmailLink({ email }: { email: string }): ReactNode {

@@ -18,7 +18,7 @@ export function Page({ title, subtitle, parent, actions, children }: PageProps):
     <Stack gap="section">
       <title>{`${title} · Sootline`}</title>
       <Group justify="space-between" gap="sm">
-        <div style={{ minWidth: 0, overflowWrap: 'anywhere' }}>
+        <div style={{ flex: '1 1 160px', minWidth: 0, overflowWrap: 'anywhere' }}>
           {parent && <BackLink {...parent} />}
           <Title order={1}>{title}</Title>
           <Text component="div" c="dimmed">

@@ -4,6 +4,7 @@ import type { AnalyticsQuery, CentreFigures, VehicleModelFigures } from '@sootli
 import type { ReactNode } from 'react';
 
 import { Caption } from '@/components/ui/caption';
+import { CaptionedText } from '@/components/ui/captioned-text';
 import { DataTable } from '@/components/ui/data-table';
 import { EmptyText } from '@/components/ui/empty-text';
 import { SectionCard } from '@/components/ui/section-card';
@@ -18,7 +19,7 @@ import { Bar } from './bars';
 const CENTRE_PAGE_SIZE = 10;
 
 const CENTRE_COLUMNS: Column<CentreFigures>[] = [
-  { header: 'Centre', renderCell: ({ name }) => <RowName>{name}</RowName> },
+  { header: 'Centre', renderCell: ({ name }) => <CaptionedText>{name}</CaptionedText> },
   { header: 'Jobs', renderCell: (centre) => formatNumber(centre.job_count) },
   { header: 'Turnaround', renderCell: (centre) => formatDays(centre.turnaround_days) },
   {
@@ -49,7 +50,10 @@ const CENTRE_COLUMNS: Column<CentreFigures>[] = [
 ];
 
 const MODEL_COLUMNS: Column<VehicleModelFigures & { id: string }>[] = [
-  { header: 'Vehicle', renderCell: ({ make, model }) => <RowName>{`${make} ${model}`}</RowName> },
+  {
+    header: 'Vehicle',
+    renderCell: ({ make, model }) => <CaptionedText>{`${make} ${model}`}</CaptionedText>,
+  },
   { header: 'Jobs', renderCell: (row) => formatNumber(row.delivered_job_count) },
   { header: 'Filters', renderCell: (row) => formatNumber(row.filter_count) },
   { header: 'Pass rate', renderCell: (row) => formatPercent(row.pass_rate_percent) },
@@ -97,13 +101,5 @@ export function VehicleModelTable({ models }: { models: VehicleModelFigures[] })
         <EmptyText>No job was delivered in this period.</EmptyText>
       )}
     </SectionCard>
-  );
-}
-
-function RowName({ children }: { children: string }) {
-  return (
-    <Text size="sm" fw={600} style={{ overflowWrap: 'anywhere' }}>
-      {children}
-    </Text>
   );
 }

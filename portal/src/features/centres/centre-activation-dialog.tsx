@@ -1,10 +1,10 @@
-import { SimpleGrid, Skeleton, Stack, Text } from '@mantine/core';
+import { Skeleton, Stack, Text } from '@mantine/core';
 import { previewCentreDeactivation, updateCentre, type Centre } from '@sootline/api-client';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { ActivationDialog } from '@/components/activation-dialog';
-import { Figure } from '@/components/ui/figure';
+import { Figure, FigureRow } from '@/components/ui/figure';
 import { QueryContent } from '@/components/ui/query-content';
 import { formatNumber } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
@@ -36,7 +36,7 @@ export function CentreActivationDialog({
         skeleton={<Skeleton h={83} radius="md" />}
       >
         {(counts) => (
-          <SimpleGrid cols={3} spacing="xs">
+          <FigureRow>
             <Figure
               value={formatNumber(counts.returned_job_count)}
               label="not yet accepted: back to the customer"
@@ -49,7 +49,7 @@ export function CentreActivationDialog({
               value={formatNumber(counts.active_staff_count)}
               label="staff, who can still sign in"
             />
-          </SimpleGrid>
+          </FigureRow>
         )}
       </QueryContent>
     </Stack>

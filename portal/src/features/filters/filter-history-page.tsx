@@ -59,6 +59,7 @@ const COLUMNS: Column<FilterCleaning & { id: string }>[] = [
   },
   {
     header: 'Back-pressure',
+    width: '30%',
     renderCell: (cleaning) => (
       <CaptionedText caption={formatOutcome(cleaning)}>
         {formatChange(cleaning.back_pressure_before_kpa, cleaning.back_pressure_after_kpa, 'kPa')}

@@ -7,7 +7,7 @@ import { OpenJobWarning } from '@/components/job-intake';
 import { Caption } from '@/components/ui/caption';
 import { TextLink } from '@/components/ui/details';
 import { EmptyText } from '@/components/ui/empty-text';
-import { Figure } from '@/components/ui/figure';
+import { Figure, FigureRow } from '@/components/ui/figure';
 import { Notice } from '@/components/ui/notice';
 import { PhotoGallery } from '@/components/ui/photo-gallery';
 import { SectionCard } from '@/components/ui/section-card';
@@ -64,8 +64,23 @@ function OverallFigures({ filter }: { filter: JobFilter }) {
   if ([...pressures, ...weights].every((value) => value === null)) {
     return <EmptyText>No measurements have been recorded.</EmptyText>;
   }
+  const hasAfterValues = filter.back_pressure_after_kpa !== null || filter.weight_after_kg !== null;
+  if (filter.is_not_cleaned || !hasAfterValues) {
+    return (
+      <FigureRow>
+        <Figure
+          value={formatMeasurement(filter.initial_back_pressure_kpa, 'kPa')}
+          label="back-pressure on arrival"
+        />
+        <Figure
+          value={formatMeasurement(filter.initial_weight_kg, 'kg')}
+          label="weight on arrival"
+        />
+      </FigureRow>
+    );
+  }
   return (
-    <SimpleGrid cols={2} spacing="xs">
+    <FigureRow>
       <Figure
         value={formatPercent(filter.back_pressure_reduction_percent)}
         label={`less back-pressure · ${formatChange(...pressures, 'kPa')}`}
@@ -74,7 +89,7 @@ function OverallFigures({ filter }: { filter: JobFilter }) {
         value={formatMeasurement(filter.mass_removed_grams, 'g')}
         label={`removed · ${formatChange(...weights, 'kg')}`}
       />
-    </SimpleGrid>
+    </FigureRow>
   );
 }
 
