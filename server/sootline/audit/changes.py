@@ -4,10 +4,9 @@ from datetime import UTC, datetime
 from typing import TypedDict
 
 from auditlog.models import LogEntry
-from django.utils import timezone
-from django.utils.formats import date_format
 
 from sootline.audit.tracking import FIELD_LABELS, PASSWORD_FIELD
+from sootline.core.dates import format_time
 from sootline.core.roles import Role
 
 ROLE_LABELS: dict[str, str] = {
@@ -49,6 +48,5 @@ def format_value(field: str, value: object) -> str | None:
         return ROLE_LABELS[str(value)]
     if field in DATETIME_FIELDS:
         # django-auditlog stores a datetime as UTC without an offset.
-        instant = datetime.fromisoformat(str(value)).replace(tzinfo=UTC)
-        return date_format(timezone.localtime(instant), "j M Y, g:i a").replace(".", "")
+        return format_time(datetime.fromisoformat(str(value)).replace(tzinfo=UTC))
     return str(value)

@@ -5,6 +5,7 @@ from pathlib import Path
 
 from fpdf import Align
 
+from sootline.core.dates import format_time
 from sootline.jobs.models import Job
 from sootline.reports.pdf import wording
 from sootline.reports.pdf.document import (
@@ -56,9 +57,7 @@ def write_heading(pdf: Document, certificate: Certificate, reference: str) -> No
     pdf.set_style(HEADING._replace(size=14))
     pdf.cell(h=LOGO_SIZE, text="Sootline")
     pdf.write_text(reference, STRONG, align=Align.R)
-    pdf.write_text(
-        f"Issued {wording.format_time(certificate.issued_at)} IST", DETAIL, align=Align.R
-    )
+    pdf.write_text(f"Issued {format_time(certificate.issued_at)} IST", DETAIL, align=Align.R)
     pdf.ln(5)
     pdf.write_text(TITLE_TEXT, TITLE)
     pdf.ln(3)
@@ -72,7 +71,7 @@ def list_vehicle_details(job: Job) -> list[str]:
         details.append(f"Odometer {wording.format_whole_number(job.odometer_km)} km")
     if job.engine_hours is not None:
         details.append(f"Engine hours {wording.format_whole_number(job.engine_hours)}")
-    return [*details, f"Submitted {wording.format_time(job.created_at)}"]
+    return [*details, f"Submitted {format_time(job.created_at)}"]
 
 
 def write_parties(pdf: Document, certificate: Certificate) -> None:

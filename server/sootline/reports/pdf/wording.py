@@ -1,12 +1,11 @@
 """Values as the report prints them."""
 
 import re
-from datetime import datetime
 from decimal import Decimal
 
 import phonenumbers
-from django.utils import dateformat, timezone
 
+from sootline.core.dates import format_time
 from sootline.jobs.models import QcRound
 from sootline.jobs.reduction import Reduction
 
@@ -20,10 +19,6 @@ GROUP_END = re.compile(r"(\d)(?=(\d\d)*\d{3}$)")
 def format_whole_number(number: int) -> str:
     """Group the digits the Indian way: 1,84,200."""
     return GROUP_END.sub(r"\1,", str(number)).replace("-", MINUS_SIGN)
-
-
-def format_time(time: datetime) -> str:
-    return dateformat.format(timezone.localtime(time), "j M Y, g:i a").replace(".", "")
 
 
 def format_pressure(kpa: Decimal | None) -> str:
@@ -54,8 +49,9 @@ def format_after_values(qc_round: QcRound) -> tuple[str, str]:
     """The after values of a filter that was not cleaned are copies, and are not printed."""
     if qc_round.is_not_cleaned:
         return NO_VALUE, NO_VALUE
-    return format_pressure(qc_round.back_pressure_after_kpa), format_weight(
-        qc_round.weight_after_kg
+    return (
+        format_pressure(qc_round.back_pressure_after_kpa),
+        format_weight(qc_round.weight_after_kg),
     )
 
 
