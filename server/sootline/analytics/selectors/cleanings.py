@@ -57,11 +57,15 @@ CLEANING_COLUMNS = (
 )
 
 
-def iterate_cleanings(round_condition: Q, *, result_condition: Q) -> Iterator[Cleaning]:
-    """Yield the cleanings made of the QcRounds that match, by serial and then oldest first."""
+def iterate_cleanings(filter_condition: Q, *, result_condition: Q) -> Iterator[Cleaning]:
+    """Yield the cleanings of the filters that match, by serial and then oldest first.
+
+    Both conditions are on QcRound. `filter_condition` must keep all of a filter's rounds or none,
+    and `result_condition` must match every released round.
+    """
     rows = (
         select_rounds(result_condition)
-        .filter(round_condition, filter__job__first_delivered_at__isnull=False)
+        .filter(filter_condition, filter__job__first_delivered_at__isnull=False)
         .values_list(*CLEANING_COLUMNS, *RoundValues._fields)
         .order_by("filter__serial", "filter__job__created_at", "filter_id", "number")
     )

@@ -51,7 +51,7 @@ def select_rounds(result_condition: Q) -> QuerySet[QcRound]:
 
 
 def combine_rounds(rounds: Sequence[RoundValues]) -> FilterResult | None:
-    """Return the result of one filter's `rounds`, oldest first, or None if it has none yet."""
+    """Return the result of all of a filter's `rounds`, oldest first, or None before its first."""
     for qc_round in reversed(rounds):
         if qc_round.is_result:
             return FilterResult(qc_round, compute_reduction(rounds[: qc_round.number]))

@@ -59,6 +59,15 @@ def test_two_simultaneous_advances_move_one_stage(create_job, technician):
     assert (statuses, job.status) == ([200, 409], "Logistics")
 
 
+def test_two_simultaneous_reworks_start_one_round(qc_job, job_filter, technician):
+    rework = partial(post_action, job=qc_job, action="rework", reason="Ash")
+
+    statuses = send_concurrently(technician, [rework] * 2)
+
+    job_filter.refresh_from_db()
+    assert (statuses, job_filter.round_count, job_filter.rounds.count()) == ([200, 409], 2, 2)
+
+
 def test_one_of_two_simultaneous_qc_writes_gets_409(job_filter, technician):
     writes = [
         partial(patch_filter, job_filter=job_filter, version=1, weight_before_kg=weight)

@@ -113,6 +113,22 @@ class TestDispute:
 
         assert list_round_numbers(response.json()) == [1, 1]
 
+    def test_starts_rounds_for_the_latest_dispute_only(
+        self, disputed_job, admin_client, oem_client, technician_client
+    ):
+        post_action(admin_client, disputed_job, "decline-dispute", reason="In limits")
+        filter_ids = [list_filters(disputed_job)[1].id]
+        post_action(oem_client, disputed_job, "dispute", reason="Smoke", filter_ids=filter_ids)
+
+        advance_job(technician_client, disputed_job, "Processing")
+
+        assert list_round_numbers(get_detail(technician_client, disputed_job)) == [1, 2]
+
+    def test_makes_only_its_filter_pending(self, disputed_job, technician_client):
+        advance_job(technician_client, disputed_job, "Processing")
+
+        assert get_detail(technician_client, disputed_job)["pending_qc_count"] == 1
+
     def test_leaves_the_other_filter_locked(self, disputed_job, technician_client):
         advance_job(technician_client, disputed_job, "Processing")
 
