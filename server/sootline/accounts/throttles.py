@@ -9,7 +9,6 @@ from datetime import timedelta
 from functools import cached_property
 from typing import Any
 
-from django.db import Error as DatabaseError
 from django.db import connection, transaction
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
@@ -25,6 +24,7 @@ from sootline.accounts.errors import (
     InvalidCredentialsError,
 )
 from sootline.accounts.models import ThrottleEntry, UserManager
+from sootline.core.exception_handler import DATABASE_ERRORS
 
 
 class AddressThrottle(SimpleRateThrottle):
@@ -76,7 +76,7 @@ class AddressThrottle(SimpleRateThrottle):
             is_counted = not isinstance(error, Throttled)
         if self.entry and not is_counted:
             # If the database has failed, the entry stays and the response is still sent.
-            with suppress(DatabaseError):
+            with suppress(*DATABASE_ERRORS):
                 self.entry.delete()
 
 
