@@ -42,7 +42,6 @@ test('a skeleton and a dialog are still when the admin prefers reduced motion', 
   await getButton(page, 'Export').click();
 
   await expect(page.getByRole('dialog')).toHaveCSS('animation-name', 'none');
-  expect(
-    await page.getByRole('main').evaluate((main) => main.getAnimations({ subtree: true }).length),
-  ).toBe(0);
+  const countAnimations = (main: Element) => main.getAnimations({ subtree: true }).length;
+  await expect.poll(() => page.getByRole('main').evaluate(countAnimations)).toBe(0);
 });

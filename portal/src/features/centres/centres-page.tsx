@@ -94,7 +94,7 @@ export default function CentresPage(): ReactNode {
         emptyState={{
           icon: 'warehouse',
           title: 'No centres yet',
-          description: 'Customers can send jobs once there is a centre to choose.',
+          description: 'Add your first centre, so that customers can send jobs to it.',
         }}
       />
       <Suspense>

@@ -1,4 +1,3 @@
-import { Group } from '@mantine/core';
 import { isCleaningOverdue, listFilters, type FilterSummary } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -61,16 +60,15 @@ const COLUMNS: Column<FilterSummary & { id: string }>[] = [
   {
     header: 'Condition',
     width: 112,
-    renderCell: (filter) => (
-      <Group gap={4}>
+    // Only a filter that passed has a due date.
+    renderCell: (filter) =>
+      filter.next_cleaning?.is_due_soon ? (
+        <Chip tone="warning">
+          {isCleaningOverdue(filter.next_cleaning) ? 'Overdue' : 'Due soon'}
+        </Chip>
+      ) : (
         <VerdictChip verdict={filter} />
-        {filter.next_cleaning?.is_due_soon && (
-          <Chip tone="warning">
-            {isCleaningOverdue(filter.next_cleaning) ? 'Overdue' : 'Due soon'}
-          </Chip>
-        )}
-      </Group>
-    ),
+      ),
   },
 ];
 
