@@ -1,65 +1,97 @@
-import type { Page } from '@playwright/test';
+/**
+ * Jest replaces Reanimated, so only a browser runs the animations. No test depends on the frame
+ * rate: an entrance is a CSS animation, which raises an event, and an exit follows the fake clock.
+ */
+import type { Locator, Page } from '@playwright/test';
 import { createApprovedOem } from '@sootline/test-support';
 
 import { pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 
-/** Run `action`, and return whether a part of the dialog was translucent in any frame of it. */
-async function detectFade(page: Page, action: () => Promise<void>): Promise<boolean> {
-  const recording = await page.evaluateHandle(() => {
-    const state = { hasFaded: false };
-    function sampleFrame() {
-      // Buttons are left out, because a pressed one is translucent.
-      for (const element of document.querySelectorAll('[role=dialog] div')) {
-        const opacity = Number(getComputedStyle(element).opacity);
-        if (opacity > 0 && opacity < 1) state.hasFaded = true;
-      }
-      requestAnimationFrame(sampleFrame);
-    }
-    sampleFrame();
+const HALF_EXIT_DURATION_MS = 90;
+
+let page: Page;
+
+function openNewJobBeforeEach(reducedMotion: 'no-preference' | 'reduce'): void {
+  test.beforeEach(async ({ openApp }) => {
+    page = await openApp({
+      account: await createApprovedOem(),
+      path: '/jobs/new',
+      reducedMotion,
+      prepare: (newPage) => newPage.clock.install(),
+    });
+  });
+}
+
+function getSheetTitle(): Locator {
+  return page.getByRole('dialog').getByText('Add a photo');
+}
+
+/** Open the sheet, and return the number of CSS animations that started in it. */
+async function openSheet(): Promise<number> {
+  const counter = await page.evaluateHandle(() => {
+    const state = { animationCount: 0 };
+    document.addEventListener('animationstart', ({ target }) => {
+      if ((target as Element).closest('[aria-modal]')) state.animationCount += 1;
+    });
     return state;
   });
-  await action();
-  return recording.evaluate((state) => state.hasFaded);
-}
-
-async function openSheet(page: Page): Promise<void> {
   await pressButton(page, 'Add a photo');
-  // A trial click waits until the button has stopped moving.
-  await page.getByRole('button', { name: 'Close' }).click({ trial: true });
-  await page.waitForFunction(() => document.getAnimations().length === 0);
+  // Reanimated hides an entering element until its animation has started.
+  await expect(getSheetTitle()).toBeVisible();
+  return counter.evaluate((state) => state.animationCount);
 }
 
-async function closeSheet(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Close' }).click();
-  await expect(page.getByText('Choose from gallery')).not.toBeAttached();
+async function closeSheetAndAdvanceClock(durationMs: number): Promise<void> {
+  // `pauseAt` needs a time that the page has not reached yet.
+  await page.clock.pauseAt(Date.now() + test.info().timeout);
+  await pressButton(page, 'Close');
+  await page.clock.runFor(durationMs);
 }
 
-// Jest replaces Reanimated, so only a browser runs the animations.
-for (const [reducedMotion, isFadeExpected] of [
-  ['no-preference', true],
-  ['reduce', false],
-] as const) {
-  test.describe(`with reducedMotion ${reducedMotion}, a sheet`, () => {
-    const verb = isFadeExpected ? 'fades' : 'does not fade';
-    let page: Page;
+function getSheetOpacity(): Promise<number> {
+  const exitingLayer = page.locator('[aria-modal] [aria-hidden=true]').first();
+  return exitingLayer.evaluate((element) => Number(getComputedStyle(element).opacity));
+}
 
-    test.beforeEach(async ({ openApp }) => {
-      page = await openApp({
-        account: await createApprovedOem(),
-        path: '/jobs/new',
-        reducedMotion,
-      });
-    });
+test.describe('a sheet', () => {
+  openNewJobBeforeEach('no-preference');
 
-    test(`${verb} in`, async () => {
-      expect(await detectFade(page, () => openSheet(page))).toBe(isFadeExpected);
-    });
-
-    test(`${verb} out`, async () => {
-      await openSheet(page);
-
-      expect(await detectFade(page, () => closeSheet(page))).toBe(isFadeExpected);
-    });
+  test('animates in', async () => {
+    expect(await openSheet()).toBeGreaterThan(0);
   });
-}
+
+  test('is translucent halfway through its exit', async () => {
+    await openSheet();
+
+    await closeSheetAndAdvanceClock(HALF_EXIT_DURATION_MS);
+
+    const opacity = await getSheetOpacity();
+    expect(opacity).toBeGreaterThan(0);
+    expect(opacity).toBeLessThan(1);
+  });
+
+  test('is removed after its exit', async () => {
+    await openSheet();
+
+    await closeSheetAndAdvanceClock(3 * HALF_EXIT_DURATION_MS);
+
+    await expect(getSheetTitle()).not.toBeAttached();
+  });
+});
+
+test.describe('with reduced motion, a sheet', () => {
+  openNewJobBeforeEach('reduce');
+
+  test('does not animate in', async () => {
+    expect(await openSheet()).toBe(0);
+  });
+
+  test('is removed without an exit', async () => {
+    await openSheet();
+
+    await closeSheetAndAdvanceClock(HALF_EXIT_DURATION_MS);
+
+    await expect(getSheetTitle()).not.toBeAttached();
+  });
+});
