@@ -80,6 +80,23 @@ describe('selectPhotos', () => {
   });
 });
 
+describe('selectPhotos on iOS', () => {
+  const PICKER_TRANSITION_MS = 500;
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it.each(['camera', 'gallery'] as const)('is pending while the %s slides away', async (source) => {
+    setPermissions(true);
+    const onResolve = jest.fn();
+
+    void devicePhotos.selectPhotos(source, 1).then(onResolve);
+    await jest.advanceTimersByTimeAsync(PICKER_TRANSITION_MS);
+
+    expect(onResolve).not.toHaveBeenCalled();
+  });
+});
+
 describe('takePendingPhotoUris', () => {
   it.each([
     ['a result', PICKER_RESULT, ['file:///a.heic']],
