@@ -202,6 +202,23 @@ describe('a queued comment', () => {
     expect(await screen.findByText('Imran Shaikh')).toBeVisible();
   });
 
+  it('leaves a way to retry a list that never loaded', async () => {
+    const api = createInMemoryApi();
+    api.stubError(LIST_ROUTE, 500, 'error');
+    api.stubError(CREATE_ROUTE, 400, 'invalid');
+    await renderJob('oem', buildCentreJob({ status: 'Processing' }), { path: '/comments', api });
+    await screen.findByText('Could not load the comments');
+    await screen.findByLabelText('Comment');
+    sendText('When can we collect?');
+    await screen.findByText(/^Not sent\./);
+    const retryButton = await screen.findByRole('button', { name: 'Load again' });
+    api.stubResponse(LIST_ROUTE, () => ({ results: [buildComment()], next: null }));
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByText('The filters are packed.')).toBeVisible();
+  });
+
   it('cannot be retried once the job is unavailable', async () => {
     const { api, services, job } = await openComments();
     api.stubError(CREATE_ROUTE, 404, 'not_found');

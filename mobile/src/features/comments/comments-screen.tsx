@@ -9,6 +9,7 @@ import { EmptyState, Notice, Screen, useGoBack } from '@/components/ui';
 import { useComments } from '@/hooks/comment-queries';
 import { useJob } from '@/hooks/job-queries';
 import { useMarkCommentsRead } from '@/hooks/notification-queries';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { getJobSubtitle } from '@/lib/job-text';
 import { useQueuedComments } from '@/stores/submission-queue-context';
 import { componentStyles } from '@/theme';
@@ -21,6 +22,7 @@ export function CommentsScreen(): ReactNode {
   const { t } = useTranslation('comments');
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const goBack = useGoBack();
+  const isOnline = useIsOnline();
   const { data: job, refetch: refetchJob } = useJob(jobId);
   const query = useComments(jobId);
   const isJobUnavailable = job === null;
@@ -56,7 +58,10 @@ export function CommentsScreen(): ReactNode {
   function renderNotice() {
     if (isJobUnavailable) return <Notice tone="warning" message={t('jobUnavailable')} />;
     // The list then holds only queued comments.
-    if (query.isLoadingError) return <Notice tone="warning" message={t('loadFailed')} />;
+    if (query.isLoadingError) {
+      const action = isOnline ? { label: t('reload'), onPress: refetchAll } : undefined;
+      return <Notice tone="warning" message={t('loadFailed')} action={action} />;
+    }
     return query.isFetchNextPageError ? (
       <RefetchWarning
         query={query}

@@ -1,6 +1,7 @@
 export const comments = {
   title: 'Comments',
   loadFailed: 'Could not load the comments',
+  reload: 'Load again',
   notCached: 'This conversation is not on your phone',
   refreshFailed: 'New comments may be missing',
   earlierFailed: 'Could not load earlier comments',

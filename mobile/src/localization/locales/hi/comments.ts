@@ -1,6 +1,7 @@
 export const comments = {
   title: 'कमेंट',
   loadFailed: 'कमेंट लोड नहीं हुए',
+  reload: 'फिर लोड करें',
   notCached: 'यह बातचीत आपके फ़ोन में नहीं है',
   refreshFailed: 'हो सकता है नए कमेंट न दिख रहे हों',
   earlierFailed: 'पुराने कमेंट लोड नहीं हुए',
