@@ -66,5 +66,5 @@ export function getTextStyle(variant: TextVariant, text: string): TextStyle {
 
 export const MAX_FONT_SCALE = 2;
 
-/** For headers, footers, tabs and search fields, which do not scroll and would crowd out the content. */
+/** For headers, footers, tabs and search fields, which are fixed and would crowd out content. */
 export const MAX_FIXED_FONT_SCALE = 1.4;

@@ -160,7 +160,7 @@ function ResultTiles({ filter }: { filter: JobFilter }) {
 const styles = StyleSheet.create({
   photo: { flex: 1 },
   image: { width: '100%', aspectRatio: 7 / 6, borderRadius: radii.md },
-  wideImage: { aspectRatio: 16 / 9 },
+  wideImage: { aspectRatio: 3 / 2 },
   photoLabel: {
     position: 'absolute',
     left: spacing.sm,

@@ -47,7 +47,7 @@ function TransferForm({ job }: { job: JobDetail }) {
   }
 
   function renderCentres() {
-    if (!otherCentres)
+    if (!otherCentres) {
       return (
         <QueryPlaceholder
           query={centresQuery}
@@ -55,6 +55,7 @@ function TransferForm({ job }: { job: JobDetail }) {
           failureTitle={t('transfer.loadFailed')}
         />
       );
+    }
     if (otherCentres.length === 0) {
       return (
         <EmptyState

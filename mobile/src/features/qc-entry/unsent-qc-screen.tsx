@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { DetailRow } from '@/components/detail-row';
 import { Card, Notice, Screen, useGoBack } from '@/components/ui';
 import type { PendingQc } from '@/hooks/use-pending-qc';
-import { joinDetails } from '@/lib/format';
+import { getJobSubtitle } from '@/lib/job-text';
 import { useServices } from '@/services/services-context';
 import { listKeptPhotos } from '@/stores/drafts/qc-drafts';
 import { colors, radii } from '@/theme';
@@ -38,7 +38,10 @@ export function UnsentQcScreen({ pendingQc, reasonCode }: UnsentQcScreenProps): 
   return (
     <Screen
       title={draft.baseFilter.serial}
-      subtitle={joinDetails(draft.vehicleRegistration, draft.ticketNumber)}
+      subtitle={getJobSubtitle({
+        vehicle_registration: draft.vehicleRegistration,
+        ticket_number: draft.ticketNumber,
+      })}
       onBack={goBack}
     >
       {renderNotice()}
