@@ -66,7 +66,6 @@ export function ExportHistoryScreen(): ReactElement {
       <Card>
         <Text color="textSecondary">{t('export.message')}</Text>
         <Column gap="sm">
-          {' '}
           <Text variant="label">{t('export.period')}</Text>
           <PeriodTabs value={options.period} onChange={(period) => changeOptions({ period })} />
         </Column>
