@@ -9,7 +9,7 @@ import { DATE_LOCALES } from './date-locales';
 import { FALLBACK_LANGUAGE, type Language } from './languages';
 import { en } from './locales/en';
 import { hi } from './locales/hi';
-import { noBreakUnits } from './no-break-units';
+import { bindUnits } from './no-break-units';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,19 +20,15 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n
-  .use(initReactI18next)
-  .use(noBreakUnits)
-  .init({
-    lng: FALLBACK_LANGUAGE,
-    fallbackLng: FALLBACK_LANGUAGE,
-    resources: { en, hi },
-    defaultNS: 'common',
-    initAsync: false,
-    postProcess: noBreakUnits.name,
-    // React Native's Text renders no markup, so escaping would show "&amp;" for "&".
-    interpolation: { escapeValue: false },
-  });
+void i18n.use(initReactI18next).init({
+  lng: FALLBACK_LANGUAGE,
+  fallbackLng: FALLBACK_LANGUAGE,
+  resources: { en: bindUnits(en), hi: bindUnits(hi) },
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native's Text renders no markup, so escaping would show "&amp;" for "&".
+  interpolation: { escapeValue: false },
+});
 
 /** Switch i18next and date-fns. This is synchronous, because every catalogue is bundled. */
 export function applyLanguage(language: Language): void {
