@@ -48,7 +48,9 @@ function LiveScanner({ onScan }: Pick<LiveScanSheetProps, 'onScan'>): ReactEleme
     else setHasSeenOtherBarcode(true);
   }
 
-  if (hasCameraFailed) return <ScanErrorNotice error="camera_unavailable" />;
+  if (hasCameraFailed) {
+    return <ScanErrorNotice error="camera_unavailable" onRetry={() => setHasCameraFailed(false)} />;
+  }
   if (isCameraGranted === false) return <ScanErrorNotice error="camera_denied" />;
   return (
     <>

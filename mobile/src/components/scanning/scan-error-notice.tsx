@@ -8,7 +8,13 @@ import { useServices } from '@/services/services-context';
 export type ScanError =
   `${PhotoSource}_denied` | `${PhotoSource}_unavailable` | 'unreadable' | 'no_serial';
 
-export function ScanErrorNotice({ error }: { error: ScanError }): ReactElement {
+interface ScanErrorNoticeProps {
+  error: ScanError;
+  /** For a sheet that has no other button that tries again. */
+  onRetry?: () => void;
+}
+
+export function ScanErrorNotice({ error, onRetry }: ScanErrorNoticeProps): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const { linking } = useServices();
 
@@ -20,7 +26,7 @@ export function ScanErrorNotice({ error }: { error: ScanError }): ReactElement {
       action={
         error.endsWith('_denied')
           ? { label: t('common:actions.openSettings'), onPress: linking.openSettings }
-          : undefined
+          : onRetry && { label: t('common:actions.retry'), onPress: onRetry }
       }
     />
   );

@@ -114,6 +114,14 @@ describe('scanning live', () => {
     expect(screen.getByText('The camera did not open')).toBeOnTheScreen();
   });
 
+  it('restarts a failed camera on Retry', async () => {
+    fireEvent(await openCamera(), 'error');
+
+    await findAndPressButton('Retry');
+
+    expect(screen.getByTestId('barcode-camera')).toBeOnTheScreen();
+  });
+
   it('links to the settings when the permission is denied', async () => {
     const { services } = await openApp('/');
     services.photos.deniedSources = ['camera'];
