@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { setFirstPassword } from '@sootline/api-client';
 import type { LoginRequest } from '@sootline/api-client';
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +18,8 @@ import { useCredentialExchange } from './use-credential-exchange';
 const firstPasswordSchema = z.object({ password: newPasswordSchema });
 
 interface FirstPasswordSheetProps {
-  /** The e-mail address, and the temporary password that the admin issued. */
-  credentials: LoginRequest;
+  /** The e-mail address, and the temporary password that the admin issued. Null closes the sheet. */
+  credentials: LoginRequest | null;
   onClose: () => void;
 }
 
@@ -33,8 +34,14 @@ export function FirstPasswordSheet({
     defaultValues: { password: '' },
   });
   const submit = useFormSubmit(form, savePassword, { new_password: 'password' });
+  const isOpen = credentials !== null;
+
+  useEffect(() => {
+    if (isOpen) form.reset();
+  }, [isOpen, form]);
 
   async function savePassword({ password }: { password: string }): Promise<void> {
+    if (!credentials) return;
     const { email, password: temporary_password } = credentials;
     await exchangeCredentials({ email, password }, (client) =>
       setFirstPassword(client, { email, temporary_password, new_password: password }),
@@ -44,7 +51,7 @@ export function FirstPasswordSheet({
 
   return (
     <Sheet
-      isOpen
+      isOpen={isOpen}
       onClose={onClose}
       title={t('firstPassword.title')}
       description={t('firstPassword.description')}

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { buildMe, buildOrganisation, buildStaffMe, createInMemoryApi } from '@/dev/in-memory-api';
 import { signOutFromProfile, submitSignIn } from '@/dev/testing/account-actions';
-import { fillFields, pressButton } from '@/dev/testing/interactions';
+import { fillFields, findAndPressButton, pressButton } from '@/dev/testing/interactions';
 import { renderApp } from '@/dev/testing/render-app';
 
 async function signInAs(user) {
@@ -144,6 +144,15 @@ describe('with a temporary password', () => {
     await submitNewPassword(api, 'password123');
 
     expect(await screen.findByHintText(/too easy to guess/)).toHaveDisplayValue('password123');
+  });
+
+  it('clears the new password when the sheet opens again', async () => {
+    await submitNewPassword(createInMemoryApi(), 'short');
+    pressButton('Close');
+
+    await findAndPressButton('Sign in');
+
+    expect(await screen.findByLabelText('New password')).toHaveDisplayValue('');
   });
 });
 

@@ -34,7 +34,8 @@ export function SignInScreen(): ReactElement {
   const [removedCredentials, setRemovedCredentials] = useState<LoginRequest | null>(null);
   const form = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: expiredEmail ?? '', password: '' },
+    // Not `defaultValues`: deleting an account can expire its session first, then clears the address.
+    values: { email: expiredEmail ?? '', password: '' },
   });
   const submit = useFormSubmit(form, async (credentials) => {
     setRemovedCredentials(null);
@@ -108,12 +109,10 @@ export function SignInScreen(): ReactElement {
         onPress={() => router.push('/register')}
       />
       <Button label={t('signIn.invitation')} variant="text" onPress={() => router.push('/join')} />
-      {temporaryCredentials && (
-        <FirstPasswordSheet
-          credentials={temporaryCredentials}
-          onClose={() => setTemporaryCredentials(null)}
-        />
-      )}
+      <FirstPasswordSheet
+        credentials={temporaryCredentials}
+        onClose={() => setTemporaryCredentials(null)}
+      />
     </Screen>
   );
 }

@@ -50,9 +50,9 @@ export function JobFormScreen(props: JobFormScreenProps): ReactElement {
   const isImportingPhotos = useIsImportingPhotos();
   const { haptics } = useServices();
   const vehicle = useCurrentVehicle();
-  const [unconfirmedReading, setUnconfirmedReading] = useState<
-    LowReading & { payload: JobPayload }
-  >();
+  // The reading stays set after its dialog closes, which shows it during the exit animation.
+  const [lowReading, setLowReading] = useState<LowReading & { payload: JobPayload }>();
+  const [isConfirmingReading, setIsConfirmingReading] = useState(false);
   // With `compute`, a keystroke renders this component only when the result changes.
   const duplicateOfIndexes = useWatch({
     control: form.control,
@@ -67,18 +67,19 @@ export function JobFormScreen(props: JobFormScreenProps): ReactElement {
   }
 
   function submitUnlessReadingIsLow(payload: JobPayload): void {
-    const lowReading = vehicle && findLowReading(payload, form.getValues('hasNoOdometer'), vehicle);
-    if (lowReading) setUnconfirmedReading({ ...lowReading, payload });
-    else onSubmit(payload);
+    const reading = vehicle && findLowReading(payload, form.getValues('hasNoOdometer'), vehicle);
+    if (!reading) return onSubmit(payload);
+    setLowReading({ ...reading, payload });
+    setIsConfirmingReading(true);
   }
 
   function confirmReading(payload: JobPayload): void {
-    setUnconfirmedReading(undefined);
+    setIsConfirmingReading(false);
     onSubmit(payload);
   }
 
   function correctReading({ field }: LowReading): void {
-    setUnconfirmedReading(undefined);
+    setIsConfirmingReading(false);
     form.setError(field, { message: t('lowReading.fieldError') }, { shouldFocus: true });
     scrollRef.current?.scrollTo({ y: 0 });
   }
@@ -117,18 +118,18 @@ export function JobFormScreen(props: JobFormScreenProps): ReactElement {
         failedPhotoIds={props.failedPhotoIds}
       />
       <NotesSection form={form} />
-      {unconfirmedReading && (
+      {lowReading && (
         <ConfirmDialog
-          isOpen
+          isOpen={isConfirmingReading}
           title={t('lowReading.title')}
-          message={t(`lowReading.${unconfirmedReading.field}`, {
-            value: formatNumber(unconfirmedReading.value),
-            lastValue: formatNumber(unconfirmedReading.lastValue),
+          message={t(`lowReading.${lowReading.field}`, {
+            value: formatNumber(lowReading.value),
+            lastValue: formatNumber(lowReading.lastValue),
           })}
           confirmLabel={t('lowReading.confirm')}
           cancelLabel={t('lowReading.correct')}
-          onConfirm={() => confirmReading(unconfirmedReading.payload)}
-          onCancel={() => correctReading(unconfirmedReading)}
+          onConfirm={() => confirmReading(lowReading.payload)}
+          onCancel={() => correctReading(lowReading)}
         />
       )}
     </Screen>

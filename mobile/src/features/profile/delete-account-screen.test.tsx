@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMe, buildOrganisation, createInMemoryApi } from '@/dev/in-memory-api';
 import { HttpError } from '@/dev/in-memory-api/http';
@@ -78,14 +78,30 @@ it.each([
   expect(services.localFiles.listSavedPaths()).toEqual([path]);
 });
 
-it('completes when the server deleted the account but its response was lost', async () => {
-  const { api } = await openDeletion();
-  api.stubResponse('POST /me/delete', () => {
-    api.usersByToken.clear();
-    throw new HttpError(504, 'error');
+describe('when the server deleted the account but its response was lost', () => {
+  async function deleteWithLostResponse() {
+    const { api, services } = await openDeletion();
+    api.stubResponse('POST /me/delete', () => {
+      api.usersByToken.clear();
+      throw new HttpError(504, 'error');
+    });
+    // On a phone the erasure is slow enough for the expired session to open Sign-in first.
+    jest.spyOn(services.localFiles, 'deleteDirectory').mockImplementation(async () => {
+      await screen.findByText('You have been signed out');
+    });
+    await confirmDeletion();
+  }
+
+  it('completes', async () => {
+    await deleteWithLostResponse();
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
   });
 
-  await confirmDeletion();
+  it('leaves no address on Sign-in, although the session expired first', async () => {
+    await deleteWithLostResponse();
 
-  expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+    await screen.findByText('Your account has been deleted');
+    await waitFor(() => expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(''));
+  });
 });
