@@ -30,6 +30,25 @@ test('Scan serial from a photo', async ({ openApp }) => {
   await captureWhenShown(page, 'Camera access is off', 'scan-camera-denied');
 });
 
+test('Scan serial without a usable photo', async ({ openApp }) => {
+  const page = await openApp({ account: await createApprovedOem(), path: '/jobs/new' });
+  await pressButton(page, 'Scan serial of filter 1');
+  await pickFiles(page, 'Choose from gallery', ['report.pdf']);
+  await captureWhenShown(page, 'The photo could not be read', 'scan-unreadable');
+
+  await page.evaluate(() => localStorage.setItem('unavailablePhotoSource', 'camera'));
+  await pressButton(page, 'Take photo');
+  await captureWhenShown(page, 'The camera did not open', 'scan-camera-unavailable');
+
+  await page.evaluate(() => localStorage.setItem('unavailablePhotoSource', 'gallery'));
+  await pressButton(page, 'Choose from gallery');
+  await captureWhenShown(page, 'The gallery did not open', 'scan-gallery-unavailable');
+
+  await page.evaluate(() => localStorage.setItem('deniedPhotoSource', 'gallery'));
+  await pressButton(page, 'Choose from gallery');
+  await captureWhenShown(page, 'Photo access is off', 'scan-gallery-denied');
+});
+
 test('a live scan from a search field', async ({ openApp }) => {
   const page = await openApp({ account: await getDemoAccount('technician') });
   await pressButton(page, 'Scan a barcode');
@@ -39,4 +58,11 @@ test('a live scan from a search field', async ({ openApp }) => {
   await page.evaluate(() => localStorage.setItem('deniedPhotoSource', 'camera'));
   await pressButton(page, 'Scan a barcode');
   await captureWhenShown(page, 'Camera access is off', 'scan-live-denied');
+});
+
+test('a live scan with a camera that does not open', async ({ openApp }) => {
+  const page = await openApp({ account: await getDemoAccount('technician') });
+  await page.evaluate(() => localStorage.setItem('unavailablePhotoSource', 'camera'));
+  await pressButton(page, 'Scan a barcode');
+  await captureWhenShown(page, 'The camera did not open', 'scan-live-unavailable');
 });

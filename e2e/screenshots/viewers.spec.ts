@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { generateReport } from '@sootline/api-client';
+import { generateReport, getJob } from '@sootline/api-client';
 import {
   completeFilterQc,
   createApprovedOem,
@@ -55,6 +55,28 @@ test('Report Viewer with an earlier revision', async ({ openApp }) => {
   await moveJobToStatus(scenario, 'Delivery');
   const page = await openApp({ account: technician, path: `/jobs/${job.id}/report?revision=1` });
   await captureReport(page, 'report-viewer-earlier');
+});
+
+test('Report Viewer with an outdated report', async ({ openApp }) => {
+  const scenario = await createJobScenario('QualityCheck');
+  const { technician, job } = scenario;
+  for (const filter of job.filters) await completeFilterQc(scenario, filter);
+  await generateReport(technician.client, job.id);
+  const { filters } = await getJob(technician.client, job.id);
+  await completeFilterQc(scenario, filters[0]!, { weight_after_kg: '14.500' });
+  const page = await openApp({ account: technician, path: `/jobs/${job.id}/report` });
+  await expect(page.getByText('The QC results changed')).toBeVisible();
+  await captureReport(page, 'report-viewer-outdated');
+});
+
+test('Report Viewer with an unreadable file', async ({ openApp }) => {
+  const { oem, job } = await createJobScenario('Delivered');
+  const page = await openApp({
+    account: oem,
+    path: `/jobs/${job.id}/report`,
+    prepare: (page) => page.route(REPORT_URL, (route) => route.fulfill({ body: 'Not a PDF' })),
+  });
+  await captureWhenShown(page, 'Could not show this PDF', 'report-viewer-unreadable');
 });
 
 test('Report Viewer before there is a report', async ({ openApp }) => {

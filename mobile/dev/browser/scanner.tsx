@@ -2,13 +2,17 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { BarcodeCameraProps, ScannerService } from '@/services/scanner';
 
-import { DENIED_SOURCE_KEY } from './photos';
+import { DENIED_SOURCE_KEY, UNAVAILABLE_SOURCE_KEY } from './photos';
 
 /** Set this localStorage key to the lines that every scanned photo is to contain. */
 const SCANNED_TEXT_KEY = 'scannedText';
 
 /** Shows no picture. Pasting text while it is open stands in for a barcode in view. */
-function BarcodeCamera({ onScan }: BarcodeCameraProps): null {
+function BarcodeCamera({ onScan, onError }: BarcodeCameraProps): null {
+  useEffect(() => {
+    if (localStorage.getItem(UNAVAILABLE_SOURCE_KEY) === 'camera') onError();
+  }, [onError]);
+
   const scanPastedText = useEffectEvent((event: ClipboardEvent) =>
     onScan(event.clipboardData?.getData('text') ?? ''),
   );
