@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryPlaceholder, RefetchWarning } from '@/components/query-placeholder';
-import { SkeletonCards, Text, useRefreshControl } from '@/components/ui';
+import { SkeletonTextCards, Text, useRefreshControl } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { componentStyles, spacing } from '@/theme';
 
@@ -16,6 +16,8 @@ interface PagedListProps<Row> {
   offlineSearch?: { rows: Row[]; caption: string };
   getKey: (row: Row) => string;
   renderRow: (row: Row) => ReactElement;
+  /** Loading placeholders in the shape of the rows. */
+  SkeletonRows?: ComponentType<{ count?: number }>;
   onRefresh: () => Promise<unknown>;
   failureTitles: { load: string; refresh: string; nextPage: string };
   emptyState: ReactElement | null;
@@ -30,6 +32,7 @@ export function PagedList<Row>({
   offlineSearch,
   getKey,
   renderRow,
+  SkeletonRows = SkeletonTextCards,
   onRefresh,
   failureTitles,
   emptyState,
@@ -48,7 +51,7 @@ export function PagedList<Row>({
     return (
       <QueryPlaceholder
         query={query}
-        skeleton={<SkeletonCards />}
+        skeleton={<SkeletonRows />}
         failureTitle={failureTitles.load}
         onRetry={onRefresh}
       />
@@ -75,7 +78,7 @@ export function PagedList<Row>({
     if (query.isFetchNextPageError) {
       return renderFailure(failureTitles.nextPage, query.fetchNextPage);
     }
-    return <SkeletonCards count={1} />;
+    return <SkeletonRows count={1} />;
   }
 
   function loadNextPage() {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { JobCard, type JobCardText } from '@/components/job-card';
 import { PagedList } from '@/components/paged-list';
 import { PendingWriteCards } from '@/components/pending-write-cards';
-import { EmptyState } from '@/components/ui';
+import { EmptyState, SkeletonCards } from '@/components/ui';
 
 import type { JobListState } from './use-job-list-state';
 
@@ -54,6 +54,7 @@ export function JobList(props: JobListProps): ReactElement {
       renderRow={(job) => (
         <JobCard job={job} {...getCardText(job)} onPress={() => router.push(`/jobs/${job.id}`)} />
       )}
+      SkeletonRows={SkeletonCards}
       onRefresh={state.refreshLists}
       failureTitles={{
         load: t('loadFailed'),
