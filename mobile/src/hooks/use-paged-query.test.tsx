@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildJobSummary, createInMemoryApi } from '@/dev/in-memory-api';
 import { renderApp } from '@/dev/testing/render-app';
+import { buildNotification } from '@/dev/testing/sample-notifications';
 
 function advanceTime(milliseconds = 100) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -81,4 +82,21 @@ describe('a list of two pages', () => {
 
     expect(countNewRequests()).toBe(2);
   });
+});
+
+// Jobs also refetches on every focus, so it cannot show that the hook does.
+it('shows a change to two hidden pages of Updates on their return', async () => {
+  const api = createInMemoryApi();
+  const firstPage = { results: [buildNotification()], next: '1' };
+  const lastPage = { results: [buildNotification({}, { reason: 'Oldest' })], next: null };
+  api.stubResponse('GET /notifications', ({ query }) => (query.cursor ? lastPage : firstPage));
+  const { services } = await renderApp({ api, credentials: api.addUser(), url: '/updates' });
+  await screen.findByText('Oldest');
+  await openTab('Profile');
+  firstPage.results = [buildNotification({}, { reason: 'Newest' }), ...firstPage.results];
+  act(() => services.socketServer.sendEvent({ type: 'notifications.changed' }));
+
+  await openTab('Updates');
+
+  expect(await screen.findByText('Newest')).toBeOnTheScreen();
 });

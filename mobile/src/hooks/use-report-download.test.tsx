@@ -71,6 +71,15 @@ it('deletes the report at sign-out', async () => {
   await waitFor(() => expect(services.documents.contentByUri.size).toBe(0));
 });
 
+it('deletes the report when the session expires', async () => {
+  const { api, job, services } = await openReport();
+  api.usersByToken.clear();
+
+  act(() => services.socketServer.sendEvent({ type: 'job.changed', job_id: job.id }));
+
+  await waitFor(() => expect(services.documents.contentByUri.size).toBe(0));
+});
+
 it('deletes the report when a staff member is moved to another centre', async () => {
   const { api, services } = await openReport('staff');
   const centre = buildCentre({ id: createSampleId() });
