@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import { clearQueryTimeoutsAfterAll } from './query-timers';
@@ -9,6 +10,10 @@ configure({ asyncUtilTimeout: 10_000 });
 // React captures a stack for each element that it creates, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 clearQueryTimeoutsAfterAll();
+
+// React Native's mock has a font scale of 2, which would select the large-text layouts.
+const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 2, fontScale: 1 };
+Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
