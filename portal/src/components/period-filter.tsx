@@ -1,9 +1,10 @@
-import { Button, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { Button, SimpleGrid, Stack, TextInput, type TextInputProps } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useState, type ReactNode } from 'react';
 
 import { Dialog } from '@/components/ui/dialog';
 import { FilterSelect } from '@/components/ui/filter-select';
+import { formatDate } from '@/lib/format';
 import {
   createCustomPeriod,
   formatPeriod,
@@ -75,17 +76,25 @@ function DatesDialog({ period, onApply, onClose }: DatesDialogProps) {
       <form noValidate onSubmit={handleSubmit}>
         <Stack gap="lg">
           <SimpleGrid cols={2} spacing="sm">
-            <TextInput
-              label="First day"
-              type="date"
-              data-autofocus
-              {...form.getInputProps('date_from')}
-            />
-            <TextInput label="Last day" type="date" {...form.getInputProps('date_to')} />
+            <DateField label="First day" data-autofocus {...form.getInputProps('date_from')} />
+            <DateField label="Last day" {...form.getInputProps('date_to')} />
           </SimpleGrid>
           <Button type="submit">Apply</Button>
         </Stack>
       </form>
     </Dialog>
+  );
+}
+
+/** The browser's language sets the order of day and month, so the description names the month. */
+function DateField(props: TextInputProps) {
+  const date = String(props.value);
+  return (
+    <TextInput
+      type="date"
+      description={isSupportedDate(date) ? formatDate(date) : 'No date yet'}
+      inputWrapperOrder={['label', 'input', 'description', 'error']}
+      {...props}
+    />
   );
 }
