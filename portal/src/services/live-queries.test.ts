@@ -9,10 +9,10 @@ function fetchRows() {
   return new Promise((resolve) => setTimeout(resolve, REQUEST_DURATION_MS, 'rows'));
 }
 
-function observeQuery(queryRoot: string, fetchData = fetchRows) {
+function observeQuery(queryKey: string[], fetchData = fetchRows) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
   const queryFn = vi.fn(fetchData);
-  new QueryObserver(queryClient, { queryKey: [queryRoot], queryFn }).subscribe(vi.fn());
+  new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(vi.fn());
   return { queryFn, refresh: createLiveRefresher(queryClient) };
 }
 
@@ -20,7 +20,7 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 it('refetches a query whose first request was in flight during the change', async () => {
-  const { queryFn, refresh } = observeQuery('jobs');
+  const { queryFn, refresh } = observeQuery(['jobs']);
 
   void refresh();
   await vi.advanceTimersByTimeAsync(5000);
@@ -29,7 +29,7 @@ it('refetches a query whose first request was in flight during the change', asyn
 });
 
 it('merges a burst of events into one further refetch', async () => {
-  const { queryFn, refresh } = observeQuery('jobs');
+  const { queryFn, refresh } = observeQuery(['jobs']);
   await vi.advanceTimersByTimeAsync(REQUEST_DURATION_MS);
   queryFn.mockClear();
 
@@ -40,7 +40,7 @@ it('merges a burst of events into one further refetch', async () => {
 });
 
 it('does not recompute analytics', async () => {
-  const { queryFn, refresh } = observeQuery('analytics');
+  const { queryFn, refresh } = observeQuery(['analytics']);
 
   void refresh();
   await vi.advanceTimersByTimeAsync(5000);
@@ -49,11 +49,23 @@ it('does not recompute analytics', async () => {
 });
 
 it('does not refetch a query that failed to load', async () => {
-  const { queryFn, refresh } = observeQuery('jobs', () => Promise.reject(new Error('Not found')));
+  const { queryFn, refresh } = observeQuery(['jobs'], () => Promise.reject(new Error('Not found')));
   await vi.advanceTimersByTimeAsync(REQUEST_DURATION_MS);
 
   void refresh();
   await vi.advanceTimersByTimeAsync(5000);
 
   expect(queryFn).toHaveBeenCalledOnce();
+});
+
+it("refetches the menu's counts after they failed to load", async () => {
+  const { queryFn, refresh } = observeQuery(['jobs', 'counts'], () =>
+    Promise.reject(new Error('Offline')),
+  );
+  await vi.advanceTimersByTimeAsync(REQUEST_DURATION_MS);
+
+  void refresh();
+  await vi.advanceTimersByTimeAsync(5000);
+
+  expect(queryFn).toHaveBeenCalledTimes(2);
 });

@@ -5,9 +5,10 @@ const MIN_REFRESH_INTERVAL_MS = 1_000;
 
 function isLiveQuery({ queryKey, state }: Query): boolean {
   // A refetch clears the error of a query without data, so each event would replace its failed or
-  // not-found state with the skeleton.
+  // not-found state with the skeleton. The menu's counts have no such state, and no Retry button.
+  const isCountsQuery = queryKey[1] === 'counts';
   const hasFailedToLoad = state.status === 'error' && state.data === undefined;
-  return LIVE_QUERY_ROOTS.includes(queryKey[0]) && !hasFailedToLoad;
+  return LIVE_QUERY_ROOTS.includes(queryKey[0]) && (isCountsQuery || !hasFailedToLoad);
 }
 
 /**
