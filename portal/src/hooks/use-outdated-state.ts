@@ -1,11 +1,14 @@
 import { notifyManager, useQueryClient, type Query, type QueryState } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 
-/** Matches the queries on screen that show earlier data because their last request failed. */
-export const OUTDATED_QUERIES = {
-  type: 'active',
-  predicate: ({ state }: Query) => state.status === 'error' && state.data !== undefined,
-} as const;
+function hasRefreshFailed({ state }: Query): boolean {
+  // NextPageButton reports a failed next page, which leaves the loaded rows current.
+  const isNextPageRequest = Boolean(state.fetchMeta?.fetchMore);
+  return state.status === 'error' && state.data !== undefined && !isNextPageRequest;
+}
+
+/** Matches the queries on screen that show earlier data because their last refresh failed. */
+export const OUTDATED_QUERIES = { type: 'active', predicate: hasRefreshFailed } as const;
 
 /** Return the state of the least recently loaded outdated query, if there is one. */
 export function useOutdatedState(): QueryState | undefined {

@@ -6,6 +6,7 @@ import { usePagedRows } from '@/hooks/use-paged-rows';
 import { createApiError, renderWithProviders } from '@/testing/render';
 
 import { DataTable } from './data-table';
+import { OutdatedNotice } from './outdated-notice';
 
 const FIRST_PAGE = { results: [{ id: 'Chakan' }], next: 'cursor-2' };
 const SECOND_PAGE = { results: [{ id: 'Hosur' }], next: null };
@@ -81,6 +82,24 @@ it('keeps its rows when a later request fails', async () => {
   await screen.findByText('Could not load more. Try again.');
 
   expect(screen.getByText('Chakan')).toBeDefined();
+});
+
+it('does not mark the page as outdated when only the next page fails', async () => {
+  const fetchPage = vi
+    .fn()
+    .mockResolvedValueOnce(FIRST_PAGE)
+    .mockRejectedValue(createApiError(400, 'invalid'));
+  renderWithProviders(
+    <>
+      <OutdatedNotice />
+      <CentreTable fetchPage={fetchPage} />
+    </>,
+  );
+
+  await userEvent.click(await screen.findByText('Show more'));
+  await screen.findByText('Could not load more. Try again.');
+
+  expect(screen.queryByText(/may be out of date/)).toBeNull();
 });
 
 it('selects a row from the keyboard', async () => {
