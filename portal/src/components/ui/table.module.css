@@ -38,8 +38,10 @@
   box-shadow: inset 0 -2px var(--color-accent);
 }
 
+/* Makes the row the containing block of .rowControl::after. Safari ignores `position: relative`
+   on a row (WebKit bug 240961), and the last row's control would cover the whole table. */
 .table tbody tr {
-  position: relative;
+  transform: scale(1);
 }
 
 .table tr:has(.rowControl):hover {
