@@ -62,3 +62,7 @@ export const CLEANING_METHOD_LABELS: Record<CleaningMethod, string> = {
 export function formatActor(name: string, role: Role): string {
   return `${name}, ${ROLE_LABELS[role].toLowerCase()}`;
 }
+
+export function formatAccountStatus(status: string): string {
+  return status === 'Pending' ? 'Waiting' : status;
+}

@@ -13,7 +13,7 @@ type Headlines = Pick<Analytics, 'job_count' | 'current_month_job_count' | 'tota
 export function HeadlineFigures({ analytics }: { analytics: Headlines }): ReactNode {
   const { totals, current_month_job_count: monthJobCount } = analytics;
   const hasDeliveries = totals.delivered_job_count > 0;
-  const passCaption = `${formatNumber(totals.passed_count)} of ${formatCount(totals.filter_count, 'filter')} · ${formatPercent(totals.first_round_pass_rate_percent)} first time`;
+  const passCaption = `${formatNumber(totals.passed_count)} of ${formatCount(totals.filter_count, 'filter')}\n${formatPercent(totals.first_round_pass_rate_percent)} first time`;
 
   return (
     <SimpleGrid cols={{ base: 2, md: 4 }} spacing="section">
@@ -55,7 +55,7 @@ function Headline({ label, value, caption }: Record<'label' | 'value' | 'caption
         <Text fz={28} lh="38px" fw={700} lts="-0.02em">
           {value}
         </Text>
-        <Caption style={{ textWrap: 'balance' }}>{caption}</Caption>
+        <Caption style={{ whiteSpace: 'pre-line' }}>{caption}</Caption>
       </div>
     </Card>
   );

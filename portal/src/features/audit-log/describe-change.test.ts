@@ -17,3 +17,9 @@ it('groups the digits of a phone number', () => {
 
   expect(describeChange(change, 'update')).toBe('empty → +91 98765 43210');
 });
+
+it("names an account's status as the Accounts page does", () => {
+  const change = { field: 'status', field_label: 'Status', before: 'Pending', after: 'Approved' };
+
+  expect(describeChange(change, 'update')).toBe('Waiting → Approved');
+});
