@@ -40,6 +40,17 @@ test('portal analytics without results', async ({ page, openPortal }) => {
   await saveWholePage(page, 'analytics-no-deliveries');
 });
 
+test('portal analytics before the first job', async ({ page, openPortal }) => {
+  // The demo database has no job before 2016.
+  await page.route(/\/api\/analytics(\?|$)/, (route) =>
+    route.continue({ url: new URL('?date_to=2015-12-31', route.request().url()).href }),
+  );
+  await openPortal('/analytics');
+  await page.getByRole('link', { name: 'Show all time and all centres' }).click();
+  await expect(page.getByText('No jobs yet')).toBeVisible();
+  await saveWholePage(page, 'analytics-no-jobs');
+});
+
 test('portal Excel export', async ({ page, openPortal }) => {
   await stallWorkbookHalfway(page);
   await openPortal('/analytics');

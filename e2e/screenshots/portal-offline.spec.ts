@@ -38,3 +38,8 @@ test('portal job offline', FAILED_REQUEST, async ({ page, openPortal }) => {
   await openPortal(`/jobs/${(await findDemoJob({ status: ['Processing'] })).id}`);
   await saveOfflineScreenshot(page, 'job');
 });
+
+test('portal filter history offline', FAILED_REQUEST, async ({ page, openPortal }) => {
+  await openPortal('/filters/A0014907492-21B');
+  await saveOfflineScreenshot(page, 'filter-history');
+});
