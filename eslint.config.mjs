@@ -102,6 +102,20 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['mobile/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'A string outside `Text` is an error on a phone, though the preview shows it.',
+        },
+      ],
+    },
+  },
   createClientConfig('mobile'),
   createClientConfig('portal'),
 );
