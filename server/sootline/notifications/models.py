@@ -65,6 +65,11 @@ class Notification(BaseModel):
                 name="notification_unread",
             ),
             models.Index(
+                fields=["recipient", "job_id"],
+                condition=models.Q(read_at__isnull=True),
+                name="notification_unread_by_job",
+            ),
+            models.Index(
                 fields=["push_due_at"],
                 condition=models.Q(push_due_at__isnull=False),
                 name="notification_push_due",

@@ -166,6 +166,11 @@ class Migration(migrations.Migration):
                         name="notification_unread",
                     ),
                     models.Index(
+                        condition=models.Q(("read_at__isnull", True)),
+                        fields=["recipient", "job_id"],
+                        name="notification_unread_by_job",
+                    ),
+                    models.Index(
                         condition=models.Q(("push_due_at__isnull", False)),
                         fields=["push_due_at"],
                         name="notification_push_due",
