@@ -68,8 +68,11 @@ def _get_backoff(notification: Notification) -> timedelta:
 
 def _is_deliverable(notification: Notification) -> bool:
     recipient = notification.recipient
+    # An open job screen marks the row read sooner than a worker claims it, so `read_at` cancels
+    # only a retry. Otherwise that race would decide whether any of the user's devices is pushed.
+    is_first_attempt = notification.push_attempt_count == 1
     return (
-        notification.read_at is None
+        (is_first_attempt or notification.read_at is None)
         and notification.created_at > timezone.now() - PUSH_LIFETIME
         and is_push_enabled(notification, get_preferences(user=recipient))
         and get_visible_notifications(actor=recipient).filter(id=notification.id).exists()

@@ -118,12 +118,22 @@ def test_push_is_dropped_after_a_day(notification, fcm, send_after):
     assert Notification.objects.get().push_due_at is None
 
 
-def test_read_notification_is_not_pushed(notification, oem_client, fcm):
+def test_notification_read_before_its_first_attempt_is_pushed(notification, oem_client, fcm):
     oem_client.post("/api/notifications/read-all")
 
     send_due_pushes()
 
-    assert fcm.requests == []
+    assert len(fcm.requests) == 1
+
+
+def test_read_notification_is_not_retried(notification, oem_client, fcm, send_after):
+    fcm.responses = [build_fcm_error(503, "UNAVAILABLE")]
+    send_due_pushes()
+    oem_client.post("/api/notifications/read-all")
+
+    send_after(seconds=61)
+
+    assert len(fcm.requests) == 1
 
 
 def test_expired_session_gets_no_push(notification, oem_user, fcm):
