@@ -16,8 +16,6 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database = env.db_url_config(database_url, engine="sootline.core.postgresql")
     options = database.setdefault("OPTIONS", {})
     options.setdefault("connect_timeout", 5)
-    # PostgreSQL would spend 10 ms compiling a 1 ms query whose cost it overestimates.
-    options.setdefault("options", "-c jit=off")
     # The pool replaces persistent connections, so CONN_MAX_AGE stays 0.
     options["pool"] = {
         "min_size": 1,

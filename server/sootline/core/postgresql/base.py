@@ -4,12 +4,11 @@ from typing import Any
 
 import psycopg
 from django.db.backends.postgresql import base
-from psycopg_pool import ConnectionPool
 
 
 class DatabaseWrapper(base.DatabaseWrapper):
     def get_new_connection(self, conn_params: dict[str, Any]) -> psycopg.Connection:
-        """Check the pooled connection, and replace all idle ones if it is dead.
+        """Replace all idle connections if the first statement on a pooled one fails.
 
         CONN_HEALTH_CHECKS discards dead connections one at a time, and sleeps 1, 2, 4... seconds
         between them, so a request would time out on a pool that holds more than a few.
@@ -18,9 +17,20 @@ class DatabaseWrapper(base.DatabaseWrapper):
         if not self.pool:
             return connection
         try:
-            ConnectionPool.check_connection(connection)
+            disable_jit(connection)
         except psycopg.OperationalError:
             self.pool.putconn(connection)
             self.pool.drain()
             connection = super().get_new_connection(conn_params)
+            disable_jit(connection)
         return connection
+
+
+def disable_jit(connection: psycopg.Connection) -> None:
+    """PostgreSQL would spend 10 ms compiling a 1 ms query whose cost it overestimates.
+
+    This is a statement because PgBouncer refuses the startup parameter `options`.
+    """
+    # A rollback would undo SET. Django applies its own autocommit setting afterwards.
+    connection.autocommit = True
+    connection.execute("SET jit = off", prepare=False)
