@@ -9,7 +9,7 @@ from datetime import timedelta
 from functools import cached_property
 from typing import Any
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 from rest_framework.exceptions import Throttled
@@ -25,6 +25,7 @@ from sootline.accounts.errors import (
 )
 from sootline.accounts.models import ThrottleEntry, UserManager
 from sootline.core.exception_handler import DATABASE_ERRORS
+from sootline.core.locks import acquire_advisory_lock
 
 
 class AddressThrottle(SimpleRateThrottle):
@@ -55,7 +56,7 @@ class AddressThrottle(SimpleRateThrottle):
 
     @transaction.atomic
     def create_entry_within_limit(self, key: str) -> bool:
-        lock_throttle_key(key)
+        acquire_advisory_lock(key)
         now = timezone.now()
         entries = ThrottleEntry.objects.filter(key=key, expires_at__gt=now).order_by("-expires_at")
         if blocking_entry := entries[self.num_requests - 1 :].first():
@@ -78,12 +79,6 @@ class AddressThrottle(SimpleRateThrottle):
             # If the database has failed, the entry stays and the response is still sent.
             with suppress(*DATABASE_ERRORS):
                 self.entry.delete()
-
-
-def lock_throttle_key(key: str) -> None:
-    """Hold an advisory lock until the transaction ends, since `key` may have no row to lock."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])
 
 
 class AccountThrottle(AddressThrottle):

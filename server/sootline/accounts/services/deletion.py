@@ -89,5 +89,7 @@ def delete_personal_records(user: User) -> None:
     PasswordResetCode.objects.filter(user=user).delete()
     OutgoingEmail.objects.filter(recipient=user.email).delete()
     Invitation.objects.filter(email=user.email).delete()
-    for image in JobImage.objects.filter(uploaded_by=user, job__isnull=True):
+    held_images = JobImage.objects.filter(uploaded_by=user, job__isnull=True)
+    # The lock waits for a request that is attaching an image, which then no longer matches.
+    for image in held_images.select_for_update():
         delete_image(image)

@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+import pytest
 from django.apps import apps
 from rest_framework.test import APIClient
 
@@ -15,8 +16,10 @@ from sootline.accounts.tests.clients import (
 from sootline.accounts.tests.factories import NEW_PASSWORD, PASSWORD, build_registration
 from sootline.core.models import apply_changes
 from sootline.core.tests.assertions import assert_error
-from sootline.jobs.models import JobStatus
-from sootline.jobs.tests.factories import create_job
+from sootline.core.tests.concurrency import run_before_commit
+from sootline.jobs.models import Job, JobStatus
+from sootline.jobs.services.submission import submit_job
+from sootline.jobs.tests.factories import build_submission, create_job
 
 
 def post_deletion(user, password=PASSWORD):
@@ -76,6 +79,17 @@ def test_audit_log_keeps_the_entries_under_the_anonymous_name(admin_client, coll
         ("update", "Deleted user"),
         ("create", "Deleted user"),
     ]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_job_submitted_during_the_deletion_keeps_its_images(colleague):
+    submission = build_submission(colleague, image_count=2)
+
+    response = run_before_commit(
+        lambda: submit_job(submission=submission, actor=colleague), lambda: post_deletion(colleague)
+    )
+
+    assert (response.status_code, Job.objects.get().images.count()) == (204, 2)
 
 
 def test_sessions_are_revoked(oem_client, oem_user):

@@ -4,7 +4,10 @@ from math import ceil
 from statistics import median
 from uuid import UUID
 
+from django.db import transaction
+
 from sootline.analytics.models import JobFigures
+from sootline.core.locks import acquire_advisory_lock
 from sootline.jobs.models import CentrePerformance
 
 MIN_JOB_COUNT = 5
@@ -12,8 +15,12 @@ MIN_JOB_COUNT = 5
 MAX_JOB_COUNT = 50
 
 
+@transaction.atomic(savepoint=False)
 def store_centre_performance(*, centre_id: UUID) -> None:
     """Store nothing until the centre has delivered MIN_JOB_COUNT jobs."""
+    # Without a lock, two workers would each miss the other's job. The centre's row cannot serve:
+    # requests lock it before a job's, and the caller already holds a job's.
+    acquire_advisory_lock(f"centre-performance:{centre_id}")
     figures = JobFigures.objects.filter(centre_id=centre_id).order_by("-first_delivered_at")
     rows = figures.values_list("turnaround_days", "passed_count", "filter_count")[:MAX_JOB_COUNT]
     if len(rows) < MIN_JOB_COUNT:
