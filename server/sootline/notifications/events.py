@@ -19,6 +19,9 @@ PUBLISH_TIMEOUT_SECONDS = 0.5
 
 Event = dict[str, str]
 
+# The event loop holds only weak references to its tasks.
+_running_tasks: set[asyncio.Task[None]] = set()
+
 
 def get_group_names(user: User) -> set[str]:
     """Return the channel layer groups whose events `user` may receive."""
@@ -71,12 +74,23 @@ def _build_notification_events(user_ids: Iterable[UUID]) -> dict[str, Event]:
 
 def _publish_on_commit(events_by_group: dict[str, Event]) -> None:
     # A failure is logged and not raised: the write has committed, and clients refetch on reconnect.
-    transaction.on_commit(lambda: async_to_sync(_send_events)(events_by_group), robust=True)
+    transaction.on_commit(lambda: async_to_sync(_publish_events)(events_by_group), robust=True)
+
+
+async def _publish_events(events_by_group: dict[str, Event]) -> None:
+    """Stop waiting after PUBLISH_TIMEOUT_SECONDS, but let the server's event loop finish sending.
+
+    A socket outlives a short stall, so its client would not refetch after a cancelled event.
+    """
+    task = asyncio.create_task(_send_events(events_by_group))
+    _running_tasks.add(task)
+    task.add_done_callback(_running_tasks.discard)
+    await asyncio.wait_for(asyncio.shield(task), PUBLISH_TIMEOUT_SECONDS)
 
 
 async def _send_events(events_by_group: dict[str, Event]) -> None:
     channel_layer = get_channel_layer()
-    async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS), asyncio.TaskGroup() as tasks:
+    async with asyncio.TaskGroup() as tasks:
         for group_name, event in events_by_group.items():
             message = {"type": "forward.event", "group_name": group_name, "event": event}
             tasks.create_task(channel_layer.group_send(group_name, message))

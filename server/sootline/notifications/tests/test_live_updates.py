@@ -3,22 +3,24 @@
 To show that an event was not sent, a test causes a later one and checks that it arrives first.
 """
 
-from datetime import timedelta
+import asyncio
 from socket import create_server
-from threading import Thread
+from threading import Event, Thread
 
 import pytest
 import uvicorn
+from channels.layers import InMemoryChannelLayer
 from rest_framework_simplejwt.tokens import AccessToken
 
 from dev.processes import HOST
 from sootline.accounts.tests.factories import OemUserFactory
 from sootline.accounts.tokens import create_session
 from sootline.jobs.models import JobStatus
-from sootline.notifications import consumers
+from sootline.notifications import consumers, events
 from sootline.notifications.consumers import UNAUTHORIZED_CLOSE_CODE
 from sootline.notifications.tests.factories import create_account_notification
 from sootline.notifications.tests.live_client import (
+    TIMEOUT_SECONDS,
     LiveClient,
     receive_close_code,
     receive_event,
@@ -141,6 +143,26 @@ def test_reading_notifications_reaches_the_users_other_devices(live_client, oem_
     assert receive_event(socket) == {"type": "notifications.changed"}
 
 
+def test_event_is_delivered_after_its_request_has_stopped_waiting(
+    live_client, create_job, accept_job, oem_user, monkeypatch
+):
+    job = create_job(JobStatus.CENTRE_SELECTED)
+    socket = live_client.subscribe_user(oem_user)
+    response_received, group_send = Event(), InMemoryChannelLayer.group_send
+
+    async def send_after_response(*arguments):
+        await asyncio.to_thread(response_received.wait, TIMEOUT_SECONDS)
+        await group_send(*arguments)
+
+    monkeypatch.setattr(InMemoryChannelLayer, "group_send", send_after_response)
+    monkeypatch.setattr(events, "PUBLISH_TIMEOUT_SECONDS", 0)
+
+    accept_job(job)
+    response_received.set()
+
+    assert receive_job_id(socket) == str(job.id)
+
+
 def test_ping_is_answered(live_client, oem_user):
     socket = live_client.subscribe_user(oem_user)
 
@@ -167,11 +189,12 @@ def test_sign_out_closes_that_sessions_socket(live_client, oem_user):
     assert receive_close_code(socket) == UNAUTHORIZED_CLOSE_CODE
 
 
-def test_token_expiry_closes_the_socket(live_client, oem_user, monkeypatch):
-    live_client.subscribe_user(oem_user)  # Waits for the server, before the short lifetime starts.
-    monkeypatch.setattr(AccessToken, "lifetime", timedelta(seconds=3))
+def test_token_expiry_closes_the_socket(live_client, oem_user, time_machine):
+    access_token = create_session(oem_user)["access"]
+    # The token is valid however late it arrives. The socket's deadline uses the monotonic clock.
+    time_machine.move_to(AccessToken(access_token)["exp"] - 1, tick=False)
 
-    socket = live_client.subscribe_user(oem_user)
+    socket = live_client.subscribe_user(oem_user, access_token)
 
     assert receive_close_code(socket) == UNAUTHORIZED_CLOSE_CODE
 
