@@ -24,6 +24,12 @@ def isolate_settings(settings, tmp_path):
 
 
 @pytest.fixture
+def start_clock_at_noon(time_machine):
+    """Keeps midnight in India from passing between two readings of today's date."""
+    time_machine.move_to("2026-06-15T12:00+05:30")
+
+
+@pytest.fixture
 def refusing_socket():
     """Holds a loopback port without listening, so that every connection to it is refused."""
     with socket.socket() as bound_socket:

@@ -9,6 +9,8 @@ from sootline.jobs.models import CentrePerformance
 from sootline.jobs.tests.api import advance_job, get_detail, patch_filter, post_action, post_report
 from sootline.jobs.tests.factories import complete_qc, get_future_date, update_job
 
+pytestmark = pytest.mark.usefixtures("start_clock_at_noon")
+
 
 @pytest.fixture
 def deliver_jobs(create_job, technician_client):

@@ -15,6 +15,8 @@ from sootline.jobs.tests.api import (
 from sootline.jobs.tests.factories import get_future_date, update_job
 from sootline.notifications.models import Notification
 
+pytestmark = pytest.mark.usefixtures("start_clock_at_noon")
+
 
 @pytest.fixture
 def promised_job(create_job):

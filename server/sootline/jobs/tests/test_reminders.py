@@ -11,6 +11,8 @@ from sootline.jobs.tests.api import advance_job, post_action, put_promised_date
 from sootline.jobs.tests.factories import get_future_date, update_job
 from sootline.notifications.models import Notification
 
+pytestmark = pytest.mark.usefixtures("start_clock_at_noon")
+
 
 def send_reminders_after(*, hours):
     with time_machine.travel(timezone.now() + timedelta(hours=hours)):
