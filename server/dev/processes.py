@@ -23,17 +23,21 @@ Environment = dict[str, str]
 Process = subprocess.Popen[bytes]
 
 
-_assigned_ports: set[int] = set()
+_port_reservations: list[socket.socket] = []
 
 
 def find_free_port() -> int:
-    """Return a port that no earlier call returned, since that caller may not have bound it yet."""
-    while True:
-        with socket.create_server((HOST, 0)) as listener:
-            port = int(listener.getsockname()[1])
-        if port not in _assigned_ports:
-            _assigned_ports.add(port)
-            return port
+    """Return a port that stays reserved until this process exits.
+
+    A bound socket keeps the kernel from assigning the port to another process while its service
+    starts or restarts. The socket never listens, so a service that sets SO_REUSEADDR can.
+    """
+    reservation = socket.socket()
+    reservation.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, 1)
+    # BSD lets two sockets share a port only if their addresses differ, and services bind HOST.
+    reservation.bind(("", 0))
+    _port_reservations.append(reservation)
+    return int(reservation.getsockname()[1])
 
 
 def wait_until(condition: Callable[[], object], *, timeout_seconds: float) -> None:

@@ -43,8 +43,8 @@ def user(settings):
 
 
 @pytest.fixture
-def redis_port(refusing_socket):
-    return refusing_socket.getsockname()[1]
+def redis_port():
+    return find_free_port()
 
 
 @pytest.fixture
@@ -88,12 +88,11 @@ def test_sign_in_is_throttled_without_redis(api, user):
 
 
 def test_code_requested_without_redis_is_mailed_when_it_returns(
-    api, user, environment, refusing_socket, redis_port, smtp_server
+    api, user, environment, redis_port, smtp_server
 ):
     messages = smtp_server.handler.messages
     api.post("/auth/request-password-reset", json={"email": user.email}).raise_for_status()
 
-    refusing_socket.close()
     with run_redis_server(redis_port), run_celery_worker(environment), run_celery_beat(environment):
         wait_until(lambda: messages, timeout_seconds=START_TIMEOUT_SECONDS)
 
