@@ -16,6 +16,15 @@ REPORT_VIOLATIONS = """
 addEventListener('securitypolicyviolation', (event) =>
   console.error('Policy violation:', event.violatedDirective, event.sourceFile));
 """
+# Playwright reports a socket only once it exists, so a listener could miss its first message.
+REPORT_SOCKET_MESSAGES = """
+window.WebSocket = class extends WebSocket {
+  constructor(...parameters) {
+    super(...parameters);
+    this.addEventListener('message', (event) => console.info(event.data));
+  }
+};
+"""
 
 
 @pytest.fixture(scope="module")
@@ -90,10 +99,10 @@ def test_dialog_opens_without_a_violation(page, errors):
 
 
 def test_socket_connects_through_the_proxy(page):
-    with page.expect_websocket() as socket_info:
-        page.goto("/", wait_until="commit")
+    page.add_init_script(REPORT_SOCKET_MESSAGES)
 
-    socket_info.value.wait_for_event("framereceived", lambda frame: "connection.ready" in frame)
+    with page.expect_console_message(lambda message: "connection.ready" in message.text):
+        page.goto("/")
 
 
 def test_policy_blocks_an_inline_script(page):
