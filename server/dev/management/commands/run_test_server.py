@@ -56,10 +56,15 @@ class Command(BaseCommand):
         config.load()
         # Loading configures the logging again, so this must follow it.
         access_logger.disabled = True
+        server = uvicorn.Server(config)
+        # uvicorn imports modules before it installs these handlers, and an import can swallow the
+        # SystemExit of `exit_on_signal`.
+        for stop_signal in STOP_SIGNALS:
+            signal.signal(stop_signal, server.handle_exit)
         # Connections wait in the listener's backlog until the event loop starts.
         self.stdout.write(f"Test server ready at http://{HOST}:{listener.getsockname()[1]}")
         self.stdout.flush()
-        uvicorn.Server(config).run(sockets=[listener])
+        server.run(sockets=[listener])
 
 
 def create_listener(port: int) -> socket.socket:
@@ -70,7 +75,7 @@ def create_listener(port: int) -> socket.socket:
 
 
 def exit_on_signal(signal_number: int, frame: FrameType | None) -> None:
-    """Unwind the stack so that cleanup runs. uvicorn raises the signal again after its shutdown."""
+    """Unwind the stack so that cleanup runs."""
     for stop_signal in STOP_SIGNALS:
         signal.signal(stop_signal, signal.SIG_IGN)
     raise SystemExit
