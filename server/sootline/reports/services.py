@@ -6,7 +6,7 @@ from django.db import transaction
 from sootline.accounts.models import User
 from sootline.jobs.errors import MissingRequirementsError
 from sootline.jobs.models import Report, ReportSource
-from sootline.jobs.selectors.quality_check import get_missing_requirements
+from sootline.jobs.selectors.records import JobRecords
 from sootline.jobs.services.access import lock_job_for_staff, require_qc_status
 from sootline.jobs.services.reports import get_next_revision, store_report
 from sootline.reports.pdf.certificate import render_certificate
@@ -21,8 +21,9 @@ def generate_report(*, job_id: UUID, actor: User) -> Report:
     """
     job = lock_job_for_staff(job_id=job_id, actor=actor)
     require_qc_status(job=job)
-    if requirements := [row for row in get_missing_requirements(job=job) if row["filter_id"]]:
-        raise MissingRequirementsError(requirements)
+    requirements = JobRecords(job).list_missing_requirements()
+    if filter_requirements := [row for row in requirements if row["filter_id"]]:
+        raise MissingRequirementsError(filter_requirements)
     certificate = get_certificate(job=job, revision=get_next_revision(job=job), issuer=actor)
     file = ContentFile(render_certificate(certificate))
     return store_report(job=job, file=file, source=ReportSource.GENERATED, actor=actor)

@@ -53,7 +53,7 @@ class TimedJob:
         with time_machine.travel(self.time, tick=False):
             self.job = transition_job(
                 job_id=self.job.id, actor=actor or self.staff_user, action=action, **arguments
-            )
+            ).job
         # The test's transaction never commits, so the task is not enqueued.
         store_stale_figures()
 

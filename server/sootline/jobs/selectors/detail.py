@@ -10,17 +10,12 @@ from sootline.core.roles import Role
 from sootline.jobs.change_rules import CONTENT_RULE, PROMISED_DATE_RULE, VEHICLE_OFF_ROAD_RULE
 from sootline.jobs.image_urls import ImageUrlBuilder
 from sootline.jobs.models import QC_STATUSES, Job, JobAction
-from sootline.jobs.requirements import find_missing_requirements
-from sootline.jobs.selectors.files import (
-    describe_image,
-    describe_report,
-    list_job_images,
-    list_visible_reports,
-)
-from sootline.jobs.selectors.filters import can_edit_qc, describe_filters, list_rounds
+from sootline.jobs.selectors.files import describe_image, describe_report
+from sootline.jobs.selectors.filters import can_edit_qc, describe_filters
 from sootline.jobs.selectors.lists import SUMMARY_COLUMNS, describe_job_rows
 from sootline.jobs.selectors.parties import describe_parties
 from sootline.jobs.selectors.promised_dates import suggest_promised_date
+from sootline.jobs.selectors.records import JobRecords
 from sootline.jobs.selectors.scope import get_visible_jobs, is_job_visible, is_result_visible
 from sootline.jobs.selectors.timeline import describe_timeline
 from sootline.jobs.transition_table import get_transitions
@@ -32,7 +27,10 @@ def get_job_for_detail(*, job_id: UUID, actor: User) -> Job:
     return get_object_or_404(jobs, id=job_id)
 
 
-def describe_job(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict[str, Any]:
+def describe_job(
+    *, records: JobRecords, actor: User, image_urls: ImageUrlBuilder
+) -> dict[str, Any]:
+    job = records.job
     summary_row = {column: getattr(job, column) for column in SUMMARY_COLUMNS}
     summary_row["centre_name"] = job.centre and job.centre.name
     [summary] = describe_job_rows(rows=[summary_row], actor=actor, image_urls=image_urls)
@@ -46,26 +44,18 @@ def describe_job(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict[
         "comment_count": job.comment_count,
         "suggested_promised_date": suggest_promised_date(job=job, actor=actor),
         **describe_parties(job),
-        **describe_work(job=job, actor=actor, image_urls=image_urls),
+        **describe_work(records=records, actor=actor, image_urls=image_urls),
         **describe_timeline(job=job, actor=actor),
         **describe_actions(job=job, actor=actor),
     }
 
 
-def describe_work(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict[str, Any]:
-    rounds = list_rounds(job=job)
-    images = list_job_images(job=job)
-    reports = list_visible_reports(job=job, actor=actor) if job.accepted_at else []
-    latest_report = reports[-1] if reports else None
-
-    missing_requirements = []
-    if actor.role != Role.OEM and job.status in QC_STATUSES:
-        missing_requirements = find_missing_requirements(
-            open_rounds=[qc_round for qc_round in rounds if not qc_round.finished_at],
-            round_ids_with_images={image.qc_round_id for image in images},
-            latest_report=latest_report,
-        )
-
+def describe_work(
+    *, records: JobRecords, actor: User, image_urls: ImageUrlBuilder
+) -> dict[str, Any]:
+    job, rounds = records.job, records.rounds
+    reports = [row for row in records.reports if is_result_visible(result=row, actor=actor)]
+    has_requirements = actor.role != Role.OEM and job.status in QC_STATUSES
     # Images without a round come first.
     visible_rounds = [None, *(row for row in rounds if is_result_visible(result=row, actor=actor))]
     return {
@@ -73,12 +63,12 @@ def describe_work(*, job: Job, actor: User, image_urls: ImageUrlBuilder) -> dict
         "images": [
             describe_image(image=image, qc_round=qc_round, image_urls=image_urls)
             for qc_round in visible_rounds
-            for image in images
+            for image in records.images
             if image.qc_round_id == (qc_round and qc_round.id)
         ],
-        "report": latest_report and describe_report(latest_report),
+        "report": describe_report(reports[-1]) if reports else None,
         "earlier_reports": [describe_report(report) for report in reports[:-1]],
-        "missing_requirements": missing_requirements,
+        "missing_requirements": records.list_missing_requirements() if has_requirements else [],
     }
 
 

@@ -1,3 +1,4 @@
+from operator import attrgetter
 from typing import Any
 
 from django.db.models.fields.files import FieldFile
@@ -18,10 +19,10 @@ def get_signed_image_file(*, token: str) -> FieldFile:
 
 def list_job_images(*, job: Job) -> list[JobImage]:
     """Return the job's images but those of its comments, with the intake images first."""
-    images = JobImage.objects.filter(job_id=job.id, comment__isnull=True).order_by(
-        "position", "created_at"
+    images = JobImage.objects.filter(job_id=job.id, comment__isnull=True)
+    return sorted(
+        images, key=lambda image: (image.kind != ImageKind.INTAKE, image.position, image.created_at)
     )
-    return sorted(images, key=lambda image: image.kind != ImageKind.INTAKE)
 
 
 def describe_image(
@@ -41,16 +42,15 @@ def describe_image(
     }
 
 
-def list_visible_reports(*, job: Job, actor: User) -> list[Report]:
-    """Return the revisions that `actor` may see, oldest first."""
-    reports = job.reports.order_by("revision")
-    return [report for report in reports if is_result_visible(result=report, actor=actor)]
+def list_reports(*, job: Job) -> list[Report]:
+    """Return every revision, oldest first. A job has none before it is accepted."""
+    return sorted(job.reports.all(), key=attrgetter("revision")) if job.accepted_at else []
 
 
 def get_visible_report(*, job: Job, actor: User, revision: int | None = None) -> Report:
     """Return `revision`, or else the latest revision that `actor` may see."""
-    for report in reversed(list_visible_reports(job=job, actor=actor)):
-        if revision in (None, report.revision):
+    for report in reversed(list_reports(job=job)):
+        if revision in (None, report.revision) and is_result_visible(result=report, actor=actor):
             return report
     raise NotFoundError(f"Job {job.ticket_number} has no such report.")
 

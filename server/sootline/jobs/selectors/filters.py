@@ -1,5 +1,6 @@
 from collections import defaultdict
 from decimal import Decimal
+from operator import attrgetter
 from typing import Any
 
 from django.db.models import F
@@ -18,15 +19,12 @@ from sootline.jobs.reduction import compute_reduction
 from sootline.jobs.selectors.scope import is_result_visible
 from sootline.jobs.selectors.serials import describe_serial_usage, get_serial_usages
 
+ROUNDS = QcRound.objects.select_related("filter").annotate(checked_by_name=F("checked_by__name"))
+
 
 def list_rounds(*, job: Job) -> list[QcRound]:
     """Return all rounds with their filters and `checked_by_name`, by filter and then by number."""
-    return list(
-        QcRound.objects.filter(filter__job_id=job.id)
-        .select_related("filter")
-        .annotate(checked_by_name=F("checked_by__name"))
-        .order_by("filter__position", "number")
-    )
+    return sorted(ROUNDS.filter(filter__job_id=job.id), key=attrgetter("filter.position", "number"))
 
 
 def can_edit_qc(*, job: Job, actor: User) -> bool:

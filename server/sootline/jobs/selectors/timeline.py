@@ -9,12 +9,26 @@ from sootline.jobs.change_rules import SHIPMENT_RULE
 from sootline.jobs.models import Job, JobAction, PromisedDateChange, StageEvent, Transfer
 from sootline.jobs.shipments import get_shipment_fields
 
+EVENT_ROWS: QuerySet[Any] = StageEvent.objects.order_by("sequence").values(
+    "id",
+    "action",
+    "from_status",
+    "to_status",
+    "note",
+    "filter_ids",
+    "shipment",
+    "shipment_corrected_at",
+    "occurred_at",
+    actor_name=F("actor__name"),
+    actor_role=F("actor__role"),
+)
+
 
 def describe_timeline(*, job: Job, actor: User) -> dict[str, Any]:
     can_edit_shipments = SHIPMENT_RULE.is_allowed(role=actor.role, status=job.status)
     events = [
         describe_event(row=row, can_edit_shipments=can_edit_shipments)
-        for row in list_event_rows(job)
+        for row in EVENT_ROWS.filter(job_id=job.id)
     ]
     has_transfers = any(event["action"] == JobAction.TRANSFER for event in events)
     date_changes = list_date_change_rows(job) if job.has_promised_date_changes else ()
@@ -32,23 +46,6 @@ def describe_event(*, row: dict[str, Any], can_edit_shipments: bool) -> dict[str
         "shipment": row["shipment"] and row["shipment"] | {"corrected_at": corrected_at},
         "can_edit_shipment": can_edit_shipments and bool(shipment_fields),
     }
-
-
-def list_event_rows(job: Job) -> QuerySet[Any]:
-    events = StageEvent.objects.filter(job_id=job.id).order_by("sequence")
-    return events.values(
-        "id",
-        "action",
-        "from_status",
-        "to_status",
-        "note",
-        "filter_ids",
-        "shipment",
-        "shipment_corrected_at",
-        "occurred_at",
-        actor_name=F("actor__name"),
-        actor_role=F("actor__role"),
-    )
 
 
 def list_transfer_rows(job: Job) -> QuerySet[Any]:

@@ -2,14 +2,15 @@
 
 from collections.abc import Collection
 from datetime import datetime
+from operator import attrgetter
 
 from django.db.models import F
 
+from sootline.core.models import apply_changes
 from sootline.jobs.errors import MissingRequirementsError
 from sootline.jobs.models import Filter, Job, QcRound
-from sootline.jobs.requirements import find_missing_requirements
-from sootline.jobs.selectors.filters import list_rounds
 from sootline.jobs.selectors.quality_check import count_pending_filters
+from sootline.jobs.selectors.records import JobRecords
 from sootline.jobs.services.reports import mark_report_outdated
 
 
@@ -29,25 +30,23 @@ def start_rounds(*, job: Job, filters: Collection[Filter], now: datetime) -> Non
     job.pending_qc_count = count_pending_filters(job=job) if has_other_filters else len(filters)
 
 
-def release_rounds(*, job: Job, now: datetime) -> list[str]:
+def release_rounds(*, records: JobRecords, now: datetime) -> list[str]:
     """Finish the open rounds and show them, with the report, to the OEM.
 
     Return the serials whose latest round is a failure. Raise MissingRequirementsError unless
     every open round is complete and the report is current.
     """
-    rounds = list_rounds(job=job)
-    open_rounds = [qc_round for qc_round in rounds if not qc_round.finished_at]
-    # A later row replaces an earlier one, which leaves each round's oldest image.
-    first_image_ids = dict(job.images.order_by("-created_at").values_list("qc_round_id", "id"))
-    if requirements := find_missing_requirements(
-        open_rounds=open_rounds,
-        round_ids_with_images=first_image_ids,
-        latest_report=job.reports.order_by("revision").last(),
-    ):
+    if requirements := records.list_missing_requirements():
         raise MissingRequirementsError(requirements)
-    job.cover_image_id = first_image_ids[open_rounds[0].id]
+    open_rounds = records.list_open_rounds()
+    cover_images = [image for image in records.images if image.qc_round_id == open_rounds[0].id]
+    records.job.cover_image_id = min(cover_images, key=attrgetter("created_at")).id
+
     open_round_ids = [qc_round.id for qc_round in open_rounds]
     QcRound.objects.filter(id__in=open_round_ids).update(finished_at=now, released_at=now)
-    job.reports.filter(is_outdated=False).update(released_at=now)
-    latest_verdicts = {qc_round.filter.serial: qc_round.qc_pass for qc_round in rounds}
+    for qc_round in open_rounds:
+        qc_round.finished_at = qc_round.released_at = now
+    apply_changes(records.reports[-1], {"released_at": now})
+
+    latest_verdicts = {qc_round.filter.serial: qc_round.qc_pass for qc_round in records.rounds}
     return sorted(serial for serial, qc_pass in latest_verdicts.items() if not qc_pass)

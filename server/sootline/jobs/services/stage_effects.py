@@ -8,6 +8,7 @@ from sootline.accounts.models import User
 from sootline.analytics.services.stale_figures import mark_figures_stale
 from sootline.centres.models import Centre
 from sootline.jobs.models import Filter, Job, JobAction, JobStatus, StageEvent, Transfer
+from sootline.jobs.selectors.records import JobRecords
 from sootline.jobs.services.rounds import release_rounds, start_rounds
 from sootline.jobs.transition_table import Transition
 from sootline.notifications.services import notify_job_transition
@@ -15,14 +16,14 @@ from sootline.notifications.services import notify_job_transition
 
 def apply_transition(
     *,
-    job: Job,
+    records: JobRecords,
     actor: User,
     transition: Transition,
     note: str = "",
     centre: Centre | None = None,
     filters: Collection[Filter] = (),
 ) -> StageEvent:
-    now = timezone.now()
+    job, now = records.job, timezone.now()
     former_centre = job.centre
     job.event_count += 1
     event = StageEvent.objects.create(
@@ -52,7 +53,7 @@ def apply_transition(
             # The promise was about the delivery that has taken place.
             job.promised_date, job.is_overdue_reminder_sent = None, False
         case _, JobStatus.DELIVERY:
-            failed_serials = release_rounds(job=job, now=now)
+            failed_serials = release_rounds(records=records, now=now)
         case _, JobStatus.DELIVERED:
             job.first_delivered_at = job.first_delivered_at or now
             job.is_vehicle_off_road = False

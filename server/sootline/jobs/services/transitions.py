@@ -12,6 +12,7 @@ from sootline.core.errors import ForbiddenError, InvalidFieldError
 from sootline.jobs.errors import CentreUnavailableError, InvalidTransitionError
 from sootline.jobs.models import Filter, ImageKind, Job, JobAction, JobStatus
 from sootline.jobs.selectors.parties import Pickup, get_pickup_defaults
+from sootline.jobs.selectors.records import JobRecords
 from sootline.jobs.selectors.scope import lock_visible_job
 from sootline.jobs.services.access import get_approved_organisation, require_version
 from sootline.jobs.services.attachments import attach_images, lock_images
@@ -42,8 +43,8 @@ def transition_job(
     pickup: Pickup | None = None,
     promised_date: date | None = None,
     shipment: ShipmentValues | None = None,
-) -> Job:
-    """Apply `action` as the transition table allows.
+) -> JobRecords:
+    """Apply `action` as the transition table allows, and return the job with its records.
 
     `from_status`, `to_status` and `version`, if given, must match. `note` holds the reason of an
     action that needs one, `centre_id` the target of a selection or a transfer, `filter_ids` the
@@ -70,8 +71,14 @@ def transition_job(
     has_filters = action in (JobAction.REWORK, JobAction.DISPUTE)
     filters = resolve_filters(job=job, filter_ids=filter_ids) if has_filters else []
 
+    records = JobRecords(job)
     event = apply_transition(
-        job=job, actor=actor, transition=transition, note=note, centre=centre, filters=filters
+        records=records,
+        actor=actor,
+        transition=transition,
+        note=note,
+        centre=centre,
+        filters=filters,
     )
     if image_ids:
         images = lock_images(
@@ -80,7 +87,7 @@ def transition_job(
         attach_images(job=job, images=images, event=event)
     if shipment:
         write_shipment(job=job, event=event, values=shipment, actor=actor)
-    return job
+    return records
 
 
 @transaction.atomic
@@ -88,7 +95,7 @@ def return_unaccepted_jobs(*, centre: Centre, actor: User) -> None:
     """Return a deactivated centre's incoming jobs to Approved. The caller locks the centre."""
     jobs = Job.objects.filter(centre=centre, status=CENTRE_DEACTIVATION.from_status)
     for job in jobs.select_for_update(no_key=True):
-        apply_transition(job=job, actor=actor, transition=CENTRE_DEACTIVATION)
+        apply_transition(records=JobRecords(job), actor=actor, transition=CENTRE_DEACTIVATION)
 
 
 def lock_centre(centre_id: UUID) -> Centre | None:

@@ -108,7 +108,7 @@ def move_job(job, status, actors):
         if action in (JobAction.REJECT, JobAction.CANCEL, JobAction.DISPUTE)
         else "",
         centre_id=actors["staff"].centre_id if action == JobAction.SELECT_CENTRE else None,
-    )
+    ).job
 
 
 def update_job(job, **fields):

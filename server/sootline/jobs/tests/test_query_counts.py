@@ -3,7 +3,7 @@
 import pytest
 
 from sootline.jobs.tests.api import get_detail, post_action
-from sootline.jobs.tests.factories import get_future_date, list_filters, update_job
+from sootline.jobs.tests.factories import complete_qc, get_future_date, list_filters, update_job
 
 MAX_PAGE_BYTES = 20_000
 
@@ -43,6 +43,17 @@ def test_advance_takes_a_fixed_number_of_queries(
 
     with django_assert_num_queries(12):
         post_action(technician_client, job, "advance", to_status="Logistics")
+
+
+@pytest.mark.parametrize("filter_count", [1, 10])
+def test_delivery_adds_only_its_two_updates_to_an_advance(
+    filter_count, create_job, technician, technician_client, django_assert_num_queries
+):
+    job = create_job("QualityCheck", serials=build_serials(filter_count))
+    complete_qc(job, technician)
+
+    with django_assert_num_queries(14):
+        post_action(technician_client, job, "advance", to_status="Delivery")
 
 
 @pytest.mark.parametrize(("filter_count", "query_count"), [(1, 17), (10, 18)])

@@ -23,7 +23,7 @@ from sootline.jobs.serializers.approvals import ApprovalResultSerializer, BulkAp
 from sootline.jobs.serializers.detail import JobDetailSerializer
 from sootline.jobs.services.approvals import approve_jobs
 from sootline.jobs.services.transitions import transition_job
-from sootline.jobs.views.responses import build_job_response
+from sootline.jobs.views.responses import build_job_detail
 
 ACTION_SERIALIZERS: dict[JobAction, type[JobActionSerializer]] = {
     JobAction.APPROVE: JobActionSerializer,
@@ -51,10 +51,10 @@ class JobActionView(APIView):
     @extend_schema(responses=JobDetailSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         arguments = validate_input(self.serializer_class, request.data)
-        job = transition_job(
+        records = transition_job(
             job_id=job_id, actor=get_actor(request), action=self.job_action, **arguments
         )
-        return build_job_response(request, job)
+        return Response(build_job_detail(request, records))
 
 
 class BulkApprovalView(APIView):

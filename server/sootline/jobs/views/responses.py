@@ -9,6 +9,7 @@ from sootline.accounts.authentication import get_actor
 from sootline.jobs.image_urls import ImageUrlBuilder
 from sootline.jobs.models import Job
 from sootline.jobs.selectors.detail import describe_job
+from sootline.jobs.selectors.records import JobRecords
 
 
 class FileContentNegotiation(DefaultContentNegotiation):
@@ -28,7 +29,11 @@ def get_creation_status(*, is_created: bool) -> int:
     return status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
 
 
-def build_job_response(request: Request, job: Job, *, is_created: bool = False) -> Response:
+def build_job_detail(request: Request, records: JobRecords) -> dict[str, Any]:
     image_urls = create_image_url_builder(request)
-    detail = describe_job(job=job, actor=get_actor(request), image_urls=image_urls)
+    return describe_job(records=records, actor=get_actor(request), image_urls=image_urls)
+
+
+def build_job_response(request: Request, job: Job, *, is_created: bool = False) -> Response:
+    detail = build_job_detail(request, JobRecords(job))
     return Response(detail, get_creation_status(is_created=is_created))
