@@ -7,9 +7,9 @@ from sootline.analytics.estimates import get_due_soon_cutoff
 from sootline.analytics.grouping import group_items
 from sootline.analytics.selectors.cleanings import Cleaning, iterate_cleanings
 from sootline.analytics.selectors.filter_list import (
+    SUMMARY_ROWS,
+    build_summary_scope_condition,
     describe_summary,
-    get_visible_summaries,
-    select_summary_rows,
 )
 from sootline.analytics.selectors.rounds import get_result_condition
 from sootline.core.errors import NotFoundError
@@ -28,7 +28,7 @@ def get_filter_history(*, serial: str, actor: User) -> dict[str, Any]:
             organisation_id=cleaning.organisation_id, centre_id=cleaning.centre_id, actor=actor
         )
     ]
-    rows = select_summary_rows(get_visible_summaries(actor=actor).filter(serial=serial))
+    rows = SUMMARY_ROWS.filter(build_summary_scope_condition(actor=actor), serial=serial)
     summaries = {row["organisation_id"]: row for row in rows}
     groups = group_items(cleanings, lambda cleaning: cleaning.organisation_id)
     # The worker stores a first summary shortly after the delivery.

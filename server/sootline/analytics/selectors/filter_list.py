@@ -1,7 +1,7 @@
 from datetime import date
 from typing import Any
 
-from django.db.models import Exists, F, OuterRef, QuerySet, Subquery
+from django.db.models import Exists, F, OuterRef, Q, QuerySet, Subquery
 from django.db.models.lookups import Exact
 
 from sootline.accounts.models import User
@@ -34,37 +34,35 @@ HAS_NO_UNDELIVERED_JOB = ~Exists(
         Exact(UNDELIVERED_JOB_ORGANISATION, OuterRef("organisation_id")), serial=OuterRef("serial")
     )
 )
+SUMMARY_ROWS: QuerySet[Any] = FilterSummary.objects.values(
+    *RESPONSE_COLUMNS,
+    *ESTIMATE_COLUMNS,
+    interval_km=F("organisation__cleaning_interval__interval_km"),
+    interval_hours=F("organisation__cleaning_interval__interval_hours"),
+)
+ROWS_BY_SERIAL = SUMMARY_ROWS.order_by("serial", "id")
+ROWS_BY_DUE_DATE = SUMMARY_ROWS.filter(HAS_NO_UNDELIVERED_JOB).order_by("due_date", "id")
 
 
-def get_visible_summaries(*, actor: User) -> QuerySet[FilterSummary]:
+def build_summary_scope_condition(*, actor: User) -> Q:
     if actor.role == Role.ADMIN:
-        return FilterSummary.objects.filter(centre=None)
+        return Q(centre=None)
     if actor.role == Role.OEM:
-        return FilterSummary.objects.filter(centre=None, organisation=actor.organisation)
-    return FilterSummary.objects.filter(centre=actor.centre)
+        return Q(centre=None, organisation=actor.organisation)
+    return Q(centre=actor.centre)
 
 
 def list_summary_rows(*, actor: User, search: str, is_due_soon: bool) -> QuerySet[Any]:
-    summaries = get_visible_summaries(actor=actor)
+    condition = build_summary_scope_condition(actor=actor)
     if search:
-        summaries = summaries.filter(build_search_condition(build_search_key(search)))
+        condition &= build_search_condition(build_search_key(search))
     if is_due_soon:
-        summaries = summaries.filter(HAS_NO_UNDELIVERED_JOB, due_date__lte=get_due_soon_cutoff())
-    return select_summary_rows(summaries.order_by("due_date" if is_due_soon else "serial", "id"))
-
-
-def select_summary_rows(summaries: QuerySet[FilterSummary]) -> QuerySet[Any]:
-    rows: QuerySet[Any] = summaries.values(
-        *RESPONSE_COLUMNS,
-        *ESTIMATE_COLUMNS,
-        interval_km=F("organisation__cleaning_interval__interval_km"),
-        interval_hours=F("organisation__cleaning_interval__interval_hours"),
-    )
-    return rows
+        return ROWS_BY_DUE_DATE.filter(condition, due_date__lte=get_due_soon_cutoff())
+    return ROWS_BY_SERIAL.filter(condition)
 
 
 def describe_summary(row: dict[str, Any], due_soon_cutoff: date) -> dict[str, Any]:
-    """Convert a row of `select_summary_rows` to a FilterSummary response."""
+    """Convert a row of SUMMARY_ROWS to a FilterSummary response."""
     return {
         **{column: row[column] for column in RESPONSE_COLUMNS},
         "next_cleaning": describe_next_cleaning(row, due_soon_cutoff),

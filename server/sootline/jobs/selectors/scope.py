@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from sootline.accounts.models import User
@@ -10,16 +10,20 @@ from sootline.core.roles import STAFF_ROLES, Role
 from sootline.jobs.models import Job, QcRound, Report
 
 
-def get_visible_jobs(*, actor: User) -> QuerySet[Job]:
+def build_scope_condition(*, actor: User) -> Q:
     if actor.role == Role.ADMIN:
-        return Job.objects.all()
+        return Q()
     if actor.role == Role.OEM:
-        return Job.objects.filter(organisation=actor.organisation)
-    return Job.objects.filter(centre=actor.centre)
+        return Q(organisation=actor.organisation)
+    return Q(centre=actor.centre)
+
+
+def get_visible_jobs(*, actor: User) -> QuerySet[Job]:
+    return Job.objects.filter(build_scope_condition(actor=actor))
 
 
 def is_in_scope(*, organisation_id: UUID, centre_id: UUID | None, actor: User) -> bool:
-    """The rule of `get_visible_jobs`, for the columns of a job that is already loaded."""
+    """The rule of `build_scope_condition`, for the columns of a job that is already loaded."""
     if actor.role == Role.ADMIN:
         return True
     if actor.role == Role.OEM:

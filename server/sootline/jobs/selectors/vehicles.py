@@ -8,7 +8,7 @@ from django.db.models import Exists, F, OuterRef, Q, QuerySet
 from sootline.accounts.models import User
 from sootline.jobs.models import ABANDONED_STATUSES, VEHICLE_FIELDS, Filter, Job
 from sootline.jobs.search import build_search_condition, build_search_key
-from sootline.jobs.selectors.scope import get_visible_jobs
+from sootline.jobs.selectors.scope import build_scope_condition
 
 TRIGRAM_LENGTH = 3
 
@@ -21,19 +21,19 @@ HAS_NO_NEWER_JOB = ~Exists(
         created_at__gt=OuterRef("created_at"),
     )
 )
+# The index `job_vehicle_list` must include each of these columns.
+VEHICLE_ROWS: QuerySet[Job, Any] = (
+    Job.objects.filter(IS_NOT_ABANDONED, HAS_NO_NEWER_JOB)
+    .values(*VEHICLE_FIELDS, last_job_id=F("id"), last_submitted_at=F("created_at"))
+    .order_by("-last_submitted_at")
+)
+FILTER_ROWS = Filter.objects.order_by("position").values_list("job_id", "serial", "type")
 
 
 def list_vehicle_rows(*, actor: User, search: str = "") -> QuerySet[Job, Any]:
     """Return one row for each vehicle whose registration matches `search`, newest first."""
-    latest_jobs = get_visible_jobs(actor=actor).filter(IS_NOT_ABANDONED, HAS_NO_NEWER_JOB)
-    if search:
-        latest_jobs = latest_jobs.filter(build_registration_condition(build_search_key(search)))
-    vehicles = latest_jobs.annotate(last_job_id=F("id"), last_submitted_at=F("created_at"))
-    # The index `job_vehicle_list` must include each of these columns.
-    rows: QuerySet[Job, Any] = vehicles.order_by("-last_submitted_at").values(
-        *VEHICLE_FIELDS, "last_job_id", "last_submitted_at"
-    )
-    return rows
+    rows = VEHICLE_ROWS.filter(build_scope_condition(actor=actor))
+    return rows.filter(build_registration_condition(build_search_key(search))) if search else rows
 
 
 def build_registration_condition(key: str) -> Q:
@@ -49,7 +49,6 @@ def describe_vehicles(rows: list[dict[str, Any]]) -> list[dict[str, Any]]:
     vehicles: dict[UUID, dict[str, Any]] = {
         row["last_job_id"]: row | {"filters": []} for row in rows
     }
-    filters = Filter.objects.filter(job_id__in=vehicles).order_by("position")
-    for job_id, serial, filter_type in filters.values_list("job_id", "serial", "type"):
+    for job_id, serial, filter_type in FILTER_ROWS.filter(job_id__in=vehicles):
         vehicles[job_id]["filters"].append({"serial": serial, "type": filter_type})
     return list(vehicles.values())
