@@ -36,6 +36,9 @@ class HistorySheet:
 
     def append_row(self, row: Row) -> None:
         self.row_index += 1
+        # Rows can be added after the view has counted them, and XlsxWriter would silently drop any.
+        if self.row_index > MAX_XLSX_ROWS:
+            raise ValueError(f"row_index is {self.row_index}; a sheet holds {MAX_XLSX_ROWS} rows.")
         for index, value in enumerate(row):
             if value is not None:
                 self.cell_writers[index](self.row_index, index, value)
@@ -55,7 +58,8 @@ def encode_xlsx(batches: Iterable[list[Row]]) -> Iterator[bytes]:
     """Write the workbook to disk, then yield it. Meanwhile, each batch yields an empty chunk."""
     with TemporaryDirectory(prefix="sootline-export-") as directory:
         path = Path(directory) / "history.xlsx"
-        workbook = Workbook(path, {"constant_memory": True, "tmpdir": directory})
+        # A full sheet of long names exceeds 2 GB of XML. A smaller file remains a plain ZIP.
+        workbook = Workbook(path, {"constant_memory": True, "tmpdir": directory, "use_zip64": True})
         sheet = HistorySheet(workbook)
         for rows in batches:
             for row in rows:

@@ -1,3 +1,4 @@
+import zipfile
 from codecs import BOM_UTF8
 from datetime import datetime
 from io import BytesIO
@@ -7,6 +8,7 @@ from openpyxl import load_workbook
 from openpyxl.utils.escape import unescape
 
 from sootline.accounts.tests.factories import OemUserFactory
+from sootline.analytics.exports import xlsx_file
 from sootline.analytics.selectors import history_rows
 from sootline.analytics.tests.api import download_history, read_csv
 from sootline.analytics.tests.scenarios import NOT_CLEANED, build_values
@@ -169,6 +171,20 @@ def test_xlsx_is_refused_beyond_a_worksheets_rows(submit_job, admin_client, monk
     submit_job("2026-06-01", serials=["AB-1001", "AB-1002"])
 
     assert_error(admin_client.get("/api/exports/history.xlsx"), 422, "too_many_rows")
+
+
+def test_xlsx_fails_instead_of_dropping_a_row_added_after_the_count(monkeypatch):
+    monkeypatch.setattr(xlsx_file, "MAX_XLSX_ROWS", 1)
+
+    with pytest.raises(ValueError, match="row_index is 2"):
+        list(xlsx_file.encode_xlsx([[("DPF-2026-000001",), ("DPF-2026-000002",)]]))
+
+
+def test_xlsx_may_exceed_the_size_limit_of_a_plain_zip(submit_job, admin_client, monkeypatch):
+    monkeypatch.setattr(zipfile, "ZIP64_LIMIT", 1000)
+    submit_job("2026-06-01", serials=["AB-1001"])
+
+    assert read_xlsx(admin_client)[0]["Serial"].value == "AB-1001"
 
 
 def get_written_row_count(client, export_id):
