@@ -2388,13 +2388,6 @@ paths:
   /api/notifications/comment-counts:
     get:
       operationId: getCommentNotificationCounts
-      parameters:
-      - in: query
-        name: job_id
-        schema:
-          type: string
-          format: uuid
-        required: true
       tags:
       - notifications
       security:
@@ -2404,7 +2397,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/NotificationCounts'
+                $ref: '#/components/schemas/CommentNotificationCounts'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -3259,11 +3252,15 @@ components:
           type: integer
           nullable: true
           description: Null except for admins and the centre's manager.
+        has_active_staff:
+          type: boolean
+          nullable: true
+          description: Null except for admins.
         distance_km:
           type: number
           format: double
           nullable: true
-          description: Straight line from city_id.
+          description: Straight line from city_id or, without it, the user's centre.
         usual_turnaround_days:
           type: integer
           nullable: true
@@ -3286,6 +3283,7 @@ components:
       - is_accepting_jobs
       - capacity_status
       - open_job_count
+      - has_active_staff
       - distance_km
       - usual_turnaround_days
       - pass_rate_percent
@@ -3538,6 +3536,16 @@ components:
           maxItems: 4
       required:
       - id
+    CommentNotificationCounts:
+      type: object
+      properties:
+        unread_by_job_id:
+          type: object
+          additionalProperties:
+            type: integer
+          description: Counts the newest 500. A job without any is omitted.
+      required:
+      - unread_by_job_id
     CreatedEmployee:
       type: object
       properties:

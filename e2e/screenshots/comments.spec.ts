@@ -119,6 +119,23 @@ test('unread, read, and then not refreshed', async ({ openApp }) => {
   await captureWhenShown(page, 'New comments may be missing', 'comments-refresh-failed');
 });
 
+test('unread on the cards of Jobs and the Queue', async ({ openApp }) => {
+  const { oem, technician, job } = await createJobScenario('CentreSelected');
+  await addComment(technician, job.id, 'Can the filters be collected tomorrow?');
+  await addComment(technician, job.id, 'Our van is near you at 11.');
+  await addComment(oem, job.id, 'Yes. Please use gate 2.');
+
+  const jobsPage = await openApp({ account: oem });
+  await captureWhenShown(jobsPage, '2 new comments', 'jobs-unread-comments');
+
+  const queuePage = await openApp({ account: technician });
+  await captureWhenShown(queuePage, '1 new comment', 'queue-unread-comments');
+
+  await jobsPage.evaluate(() => localStorage.setItem('language', 'hi'));
+  await jobsPage.reload();
+  await captureWhenShown(jobsPage, '2 नए कमेंट', 'hindi-jobs-unread-comments');
+});
+
 test('camera denied', async ({ openApp }) => {
   const { oem, job } = await createJobScenario('Submitted');
   const page = await openApp({ account: oem, path: `/jobs/${job.id}/comments` });

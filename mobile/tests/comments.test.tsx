@@ -1,13 +1,15 @@
-import { listComments, transferJob } from '@sootline/api-client';
+import { createComment, listComments, transferJob } from '@sootline/api-client';
 import { createJobScenario, createStaffedCentre } from '@sootline/test-support';
 import type { JobScenario } from '@sootline/test-support';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 import { createFakeServices } from '@/dev/testing/fake-services';
 import type { FakeServices } from '@/dev/testing/fake-services';
 import { fillFields, findAndPressButton, pressButton } from '@/dev/testing/interactions';
 import { createNetworkFaults } from '@/dev/testing/network-faults';
 import { renderApp } from '@/dev/testing/render-app';
+import { recordRequests } from '@/dev/testing/request-log';
 
 const TEXT = 'The core has a crack.';
 
@@ -57,9 +59,12 @@ test('a lost response makes one comment', async () => {
   faults.droppedResponses = ({ url }) => Boolean(url?.endsWith('/comments'));
   pressButton('Send');
   await screen.findByText('Not sent yet. Trying again soon.');
+  // The list's refetch fails too, and shows another Retry above the list.
+  const commentList = within(screen.getByTestId('comment-list'));
+  const retryButton = await commentList.findByRole('button', { name: 'Retry' });
 
   faults.droppedResponses = null;
-  pressButton('Retry');
+  fireEvent.press(retryButton);
 
   await expectCommentStoredOnce(services);
 });
@@ -81,4 +86,22 @@ test('a comment on a job that was transferred meanwhile stays readable', async (
   fireEvent.press(await screen.findByText('Comment not sent'));
   await screen.findByText(/no more comments can be sent/);
   expect(screen.getByText(TEXT)).toBeVisible();
+});
+
+test('a card in the Queue counts a comment until it is read', async () => {
+  const { oem, technician, job } = scenario;
+  await createComment(oem.client, job.id, { id: randomUUID(), text: TEXT });
+  const services = createFakeServices();
+  const { waitForRequests } = recordRequests(services);
+  await renderApp({ services, credentials: technician.credentials });
+  await findAndPressButton(/1 new comment/);
+  await findAndPressButton('Comments, 1 unread');
+  await waitForRequests('POST /notifications/read-comments');
+
+  pressButton('Back');
+  await screen.findByRole('button', { name: 'Comments, 1' });
+  pressButton('Back');
+
+  const card = await screen.findByRole('button', { name: new RegExp(job.ticket_number) });
+  expect(card).not.toHaveTextContent(/new comment/);
 });

@@ -56,6 +56,7 @@ export function buildCentre(overrides: Partial<Centre> = {}): Centre {
     capacity_status: 'has_space',
     distance_km: null,
     open_job_count: null,
+    has_active_staff: null,
     usual_turnaround_days: null,
     pass_rate_percent: null,
     gstin: '',

@@ -15,6 +15,7 @@ import {
   useFontScale,
   useIsLargeText,
 } from '@/components/ui';
+import { useCachedUnreadCommentCount } from '@/hooks/notification-queries';
 import { joinDetails } from '@/lib/format';
 import { colors, componentStyles, radii, spacing } from '@/theme';
 
@@ -86,6 +87,7 @@ interface JobCardProps extends JobCardText {
 export function JobCard(props: JobCardProps): ReactElement {
   const { job, description, time, timeInStage, nextAction, onPress } = props;
   const { t } = useTranslation('job-list');
+  const unreadCommentCount = useCachedUnreadCommentCount(job.id);
 
   return (
     <Touchable
@@ -110,8 +112,15 @@ export function JobCard(props: JobCardProps): ReactElement {
           {time}
         </Text>
       </Row>
-      {(job.is_overdue || timeInStage !== undefined) && (
+      {(unreadCommentCount > 0 || job.is_overdue || timeInStage !== undefined) && (
         <Row wrap>
+          {unreadCommentCount > 0 && (
+            <Chip
+              tone="danger"
+              icon="message"
+              label={t('card.unreadComments', { count: unreadCommentCount })}
+            />
+          )}
           {job.is_overdue && job.promised_date && (
             <Chip
               tone="danger"

@@ -7,8 +7,8 @@ import {
   markJobNotificationsRead,
   markNotificationRead,
 } from '@sootline/api-client';
-import type { ApiClient, Notification } from '@sootline/api-client';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { ApiClient, JobDetail, Notification } from '@sootline/api-client';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseMutationResult } from '@tanstack/react-query';
 import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect } from 'react';
@@ -54,25 +54,47 @@ export function useMarkAllRead(): UseMutationResult<void, Error, void> {
 }
 
 /** Mark the job's notifications as read while its screen is focused, new arrivals included. */
-export function useMarkJobNotificationsRead(jobId: string): void {
+export function useMarkJobNotificationsRead({ id: jobId, updated_at: updatedAt }: JobDetail): void {
   const isFocused = useIsFocused();
   const unreadCount = useUnreadCount();
   const { mutate: markRead } = useMarkRead(markJobNotificationsRead);
 
+  // `unreadCount` alone can stay the same: when an arrival follows a read, and at its limit.
   useEffect(() => {
     if (isFocused && unreadCount) markRead(jobId);
-  }, [isFocused, unreadCount, jobId, markRead]);
+  }, [isFocused, unreadCount, jobId, updatedAt, markRead]);
+}
+
+function buildCommentCountsQuery(client: ApiClient) {
+  return queryOptions({
+    queryKey: notificationKeys.commentCounts,
+    queryFn: () => getCommentNotificationCounts(client),
+  });
+}
+
+/** Keep the unread comment counts of all jobs current, without re-rendering the caller. */
+export function useSyncCommentCounts(): void {
+  useQuery({
+    ...buildCommentCountsQuery(useApiClient()),
+    refetchInterval: usePollInterval(),
+    notifyOnChangeProps: [],
+  });
+}
+
+/** Read what `useSyncCommentCounts` fetches, so that a list's rows send no requests of their own. */
+export function useCachedUnreadCommentCount(jobId: string): number {
+  const { data } = useQuery({
+    ...buildCommentCountsQuery(useApiClient()),
+    enabled: false,
+    select: (counts) => counts.unread_by_job_id[jobId] ?? 0,
+  });
+  return data ?? 0;
 }
 
 /** A comment is unread while the user's notification of it is. */
 export function useUnreadCommentCount(jobId: string): number {
-  const client = useApiClient();
-  const { data } = useQuery({
-    queryKey: notificationKeys.getCommentCounts(jobId),
-    queryFn: () => getCommentNotificationCounts(client, jobId),
-    refetchInterval: usePollInterval(),
-  });
-  return data?.unread ?? 0;
+  useSyncCommentCounts();
+  return useCachedUnreadCommentCount(jobId);
 }
 
 /** Mark the job's comments as read while the focused screen shows them, new arrivals included. */

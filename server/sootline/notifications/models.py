@@ -70,6 +70,11 @@ class Notification(BaseModel):
                 name="notification_unread_by_job",
             ),
             models.Index(
+                fields=["recipient", "-created_at"],
+                condition=models.Q(read_at__isnull=True, kind=NotificationKind.JOB_COMMENTED),
+                name="notification_unread_comment",
+            ),
+            models.Index(
                 fields=["push_due_at"],
                 condition=models.Q(push_due_at__isnull=False),
                 name="notification_push_due",

@@ -1,3 +1,4 @@
+from collections import Counter
 from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
@@ -18,6 +19,8 @@ from sootline.notifications.models import (
 
 # A badge shows "99+" from here on, so the cost of counting need not grow with the backlog.
 MAX_UNREAD_COUNT = 100
+# Over all jobs. It bounds the cost and the response for a user who never reads comments.
+MAX_UNREAD_COMMENT_COUNT = 500
 
 
 class Recipient(NamedTuple):
@@ -35,17 +38,20 @@ def get_visible_notifications(*, actor: User) -> QuerySet[Notification]:
     ).order_by("-created_at")
 
 
-def get_comment_notifications(*, job_id: UUID, actor: User) -> QuerySet[Notification]:
-    notifications = get_visible_notifications(actor=actor)
-    return notifications.filter(job_id=job_id, kind=NotificationKind.JOB_COMMENTED)
+def get_comment_notifications(*, actor: User) -> QuerySet[Notification]:
+    return get_visible_notifications(actor=actor).filter(kind=NotificationKind.JOB_COMMENTED)
 
 
 def count_unread_notifications(*, actor: User) -> int:
-    return _count_unread(get_visible_notifications(actor=actor))
+    unread = get_visible_notifications(actor=actor).filter(read_at__isnull=True)
+    return unread[:MAX_UNREAD_COUNT].count()
 
 
-def count_unread_comments(*, job_id: UUID, actor: User) -> int:
-    return _count_unread(get_comment_notifications(job_id=job_id, actor=actor))
+def count_unread_comments(*, actor: User) -> dict[str, int]:
+    """Return the counts by job id, of the newest MAX_UNREAD_COMMENT_COUNT unread comments."""
+    unread = get_comment_notifications(actor=actor).filter(read_at__isnull=True)
+    job_ids = unread.values_list("job_id", flat=True)[:MAX_UNREAD_COMMENT_COUNT]
+    return Counter(str(job_id) for job_id in job_ids)
 
 
 def get_preferences(*, user: User) -> NotificationPreferences:
@@ -79,10 +85,6 @@ def list_organisation_recipients(*, organisation_id: UUID) -> list[Recipient]:
 
 def list_recipients_by_id(*, user_ids: Iterable[UUID]) -> list[Recipient]:
     return _list_recipients(Q(id__in=user_ids))
-
-
-def _count_unread(notifications: QuerySet[Notification]) -> int:
-    return notifications.filter(read_at__isnull=True)[:MAX_UNREAD_COUNT].count()
 
 
 def _list_recipients(condition: Q) -> list[Recipient]:

@@ -9,7 +9,7 @@ from sootline.notifications.models import (
     NotificationPreferences,
     PushPlatform,
 )
-from sootline.notifications.selectors import MAX_UNREAD_COUNT
+from sootline.notifications.selectors import MAX_UNREAD_COMMENT_COUNT, MAX_UNREAD_COUNT
 
 
 class NotificationParametersSerializer(serializers.Serializer[Any]):
@@ -38,6 +38,13 @@ class NotificationSerializer(serializers.Serializer[Notification]):
 
 class NotificationCountsSerializer(serializers.Serializer[Any]):
     unread = serializers.IntegerField(help_text=f"At most {MAX_UNREAD_COUNT}.")
+
+
+class CommentNotificationCountsSerializer(serializers.Serializer[Any]):
+    unread_by_job_id = serializers.DictField(
+        child=serializers.IntegerField(),
+        help_text=f"Counts the newest {MAX_UNREAD_COMMENT_COUNT}. A job without any is omitted.",
+    )
 
 
 class JobNotificationsSerializer(serializers.Serializer[Any]):

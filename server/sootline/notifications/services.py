@@ -102,7 +102,7 @@ def mark_job_notifications_read(*, job_id: UUID, actor: User) -> None:
 
 
 def mark_comment_notifications_read(*, job_id: UUID, actor: User) -> None:
-    _mark_read(get_comment_notifications(job_id=job_id, actor=actor), actor)
+    _mark_read(get_comment_notifications(actor=actor).filter(job_id=job_id), actor)
 
 
 def update_preferences(*, actor: User, changes: dict[str, bool]) -> NotificationPreferences:

@@ -13,6 +13,7 @@ from sootline.core.viewsets import ApiViewSet
 from sootline.notifications import selectors, services
 from sootline.notifications.push.devices import register_device, unregister_device
 from sootline.notifications.serializers import (
+    CommentNotificationCountsSerializer,
     JobNotificationsSerializer,
     NotificationCountsSerializer,
     NotificationPreferencesSerializer,
@@ -35,15 +36,12 @@ class NotificationViewSet(ApiViewSet):
         return Response({"unread": selectors.count_unread_notifications(actor=get_actor(request))})
 
     @extend_schema(
-        operation_id="getCommentNotificationCounts",
-        parameters=[JobNotificationsSerializer],
-        responses=NotificationCountsSerializer,
+        operation_id="getCommentNotificationCounts", responses=CommentNotificationCountsSerializer
     )
     @action(detail=False, url_path="comment-counts")
     def get_comment_counts(self, request: Request) -> Response:
-        job_id = validate_input(JobNotificationsSerializer, request.query_params)["job_id"]
-        unread_count = selectors.count_unread_comments(job_id=job_id, actor=get_actor(request))
-        return Response({"unread": unread_count})
+        counts = selectors.count_unread_comments(actor=get_actor(request))
+        return Response({"unread_by_job_id": counts})
 
     @extend_schema(operation_id="markNotificationRead", request=None, responses={204: None})
     @action(detail=True, methods=["post"], url_path="read")

@@ -3,14 +3,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, tones, type Tone } from '@/theme';
 
+import { Icon } from './icon';
+import type { IconName } from './icon-symbols';
 import { Text } from './text';
 
-export function Chip({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactElement {
+interface ChipProps {
+  label: string;
+  tone?: Tone;
+  /** Replaces the dot. */
+  icon?: IconName;
+}
+
+export function Chip({ label, tone = 'neutral', icon }: ChipProps): ReactElement {
   const { foreground, background } = tones[tone];
 
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
-      <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />
+      {icon ? (
+        <Icon name={icon} size={16} color={foreground} />
+      ) : (
+        <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />
+      )}
       <Text variant="badge" color={foreground}>
         {label}
       </Text>

@@ -100,10 +100,11 @@ describe('unread comments', () => {
     const api = createInMemoryApi();
     api.stubResponse(LIST_ROUTE, () => ({ results: [buildComment()], next: null }));
     api.stubResponse(READ_ROUTE, () => null);
+    const job = buildCentreJob({ status: 'Processing', comment_count: 1 });
     api.stubResponse('GET /notifications/comment-counts', () => ({
-      unread: api.listRequests(READ_ROUTE).length === 0 ? 1 : 0,
+      unread_by_job_id: api.listRequests(READ_ROUTE).length === 0 ? { [job.id]: 1 } : {},
     }));
-    await renderJob('oem', buildCentreJob({ status: 'Processing', comment_count: 1 }), { api });
+    await renderJob('oem', job, { api });
     await screen.findByRole('button', { name: 'Comments, 1 unread' });
     return api;
   }

@@ -56,9 +56,12 @@ describe('in progress', () => {
 
   it('counts only the unread comments while there are some', async () => {
     const api = createInMemoryApi();
-    api.stubResponse('GET /notifications/comment-counts', () => ({ unread: 2 }));
+    const job = buildCentreJob({ status: 'Accepted', comment_count: 3 });
+    api.stubResponse('GET /notifications/comment-counts', () => ({
+      unread_by_job_id: { [job.id]: 2 },
+    }));
 
-    await renderJob('oem', buildCentreJob({ status: 'Accepted', comment_count: 3 }), { api });
+    await renderJob('oem', job, { api });
 
     expect(await screen.findByRole('button', { name: 'Comments, 2 unread' })).toBeVisible();
   });

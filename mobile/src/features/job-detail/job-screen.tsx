@@ -27,7 +27,7 @@ export function JobScreen({ job, query, children, ...footerProps }: JobScreenPro
   const queryClient = useQueryClient();
   const goBack = useGoBack();
   const refetchJob = () => refreshJob(queryClient, job.id);
-  useMarkJobNotificationsRead(job.id);
+  useMarkJobNotificationsRead(job);
 
   return (
     <Screen

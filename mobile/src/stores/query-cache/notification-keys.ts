@@ -2,5 +2,5 @@ export const notificationKeys = {
   all: ['notifications'],
   list: ['notifications', 'list'],
   counts: ['notifications', 'counts'],
-  getCommentCounts: (jobId: string): readonly unknown[] => ['notifications', 'comments', jobId],
+  commentCounts: ['notifications', 'comment-counts'],
 } as const;

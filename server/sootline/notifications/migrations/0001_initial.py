@@ -171,6 +171,11 @@ class Migration(migrations.Migration):
                         name="notification_unread_by_job",
                     ),
                     models.Index(
+                        condition=models.Q(("kind", "job_commented"), ("read_at__isnull", True)),
+                        fields=["recipient", "-created_at"],
+                        name="notification_unread_comment",
+                    ),
+                    models.Index(
                         condition=models.Q(("push_due_at__isnull", False)),
                         fields=["push_due_at"],
                         name="notification_push_due",

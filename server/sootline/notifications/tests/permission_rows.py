@@ -22,7 +22,7 @@ ROWS = [
     build_own_records_row("GET", "/api/notifications/counts", 200),
     build_own_records_row("POST", "/api/notifications/read-all", 204),
     build_own_records_row("POST", "/api/notifications/read-job", 204, ANY_JOB),
-    build_own_records_row("GET", "/api/notifications/comment-counts", 200, ANY_JOB),
+    build_own_records_row("GET", "/api/notifications/comment-counts", 200),
     build_own_records_row("POST", "/api/notifications/read-comments", 204, ANY_JOB),
     build_own_records_row("GET", "/api/notification-preferences", 200),
     build_own_records_row("PATCH", "/api/notification-preferences", 200, {}),

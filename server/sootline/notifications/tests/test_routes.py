@@ -15,8 +15,12 @@ def get_unread_count(client):
     return client.get("/api/notifications/counts").json()["unread"]
 
 
-def get_unread_comment_count(client, job):
-    return client.get("/api/notifications/comment-counts", {"job_id": job.id}).json()["unread"]
+def get_unread_comment_counts(client):
+    return client.get("/api/notifications/comment-counts").json()["unread_by_job_id"]
+
+
+def post_comment(client, job):
+    client.post(f"/api/jobs/{job.id}/comments", {"id": uuid4(), "text": "At 4"})
 
 
 @pytest.fixture
@@ -25,7 +29,7 @@ def create_commented_job(create_job, technician_client):
 
     def create_job_with_comment():
         job = create_job(JobStatus.ACCEPTED)
-        technician_client.post(f"/api/jobs/{job.id}/comments", {"id": uuid4(), "text": "At 4"})
+        post_comment(technician_client, job)
         return job
 
     return create_job_with_comment
@@ -140,10 +144,49 @@ def test_read_job_leaves_comments_unread(create_commented_job, oem_client):
     assert get_unread_count(oem_client) == 1
 
 
-def test_comment_count_has_only_that_jobs_comments(create_commented_job, oem_client):
-    job, _ = create_commented_job(), create_commented_job()
+def test_comments_are_counted_by_job(create_commented_job, oem_client, technician_client):
+    first, second = create_commented_job(), create_commented_job()
+    post_comment(technician_client, second)
 
-    assert get_unread_comment_count(oem_client, job) == 1
+    assert get_unread_comment_counts(oem_client) == {str(first.id): 1, str(second.id): 2}
+
+
+def test_own_comment_is_not_counted(create_commented_job, technician_client):
+    create_commented_job()
+
+    assert get_unread_comment_counts(technician_client) == {}
+
+
+def test_former_centre_no_longer_counts_the_comments_of_a_transferred_job(
+    create_job, oem_client, technician_client, other_centre
+):
+    job = create_job(JobStatus.CENTRE_SELECTED)
+    post_comment(oem_client, job)
+    assert get_unread_comment_counts(technician_client) == {str(job.id): 1}
+
+    body = {"centre_id": other_centre.id, "reason": "Kiln is full"}
+    technician_client.post(f"/api/jobs/{job.id}/transfer", body)
+
+    assert get_unread_comment_counts(technician_client) == {}
+
+
+def test_comment_counts_omit_the_oldest_past_the_limit(
+    create_commented_job, oem_client, monkeypatch
+):
+    monkeypatch.setattr("sootline.notifications.selectors.MAX_UNREAD_COMMENT_COUNT", 1)
+    _, newest = create_commented_job(), create_commented_job()
+
+    assert get_unread_comment_counts(oem_client) == {str(newest.id): 1}
+
+
+def test_comment_counts_take_two_queries_for_any_number_of_jobs(
+    create_commented_job, oem_client, django_assert_num_queries
+):
+    for _ in range(3):
+        create_commented_job()
+
+    with django_assert_num_queries(2):
+        get_unread_comment_counts(oem_client)
 
 
 def test_read_comments_clears_only_that_jobs_count(create_commented_job, oem_client):
@@ -151,7 +194,7 @@ def test_read_comments_clears_only_that_jobs_count(create_commented_job, oem_cli
 
     oem_client.post("/api/notifications/read-comments", {"job_id": jobs[0].id})
 
-    assert [get_unread_comment_count(oem_client, job) for job in jobs] == [0, 1]
+    assert get_unread_comment_counts(oem_client) == {str(jobs[1].id): 1}
 
 
 def test_read_comments_leaves_status_notifications_unread(create_commented_job, oem_client):

@@ -13,6 +13,8 @@ export const jobList = {
     overdue_one: '{{count}} day overdue',
     overdue_other: '{{count}} days overdue',
     offRoad: 'Vehicle off road',
+    unreadComments_one: '{{count}} new comment',
+    unreadComments_other: '{{count}} new comments',
   },
   offline: {
     search: 'Only jobs saved on this phone were searched.',

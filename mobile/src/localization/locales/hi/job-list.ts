@@ -13,6 +13,8 @@ export const jobList = {
     overdue_one: '{{count}} दिन की देरी',
     overdue_other: '{{count}} दिन की देरी',
     offRoad: 'गाड़ी खड़ी है',
+    unreadComments_one: '{{count}} नया कमेंट',
+    unreadComments_other: '{{count}} नए कमेंट',
   },
   offline: {
     search: 'सिर्फ़ इस फ़ोन में सेव जॉब में खोजा गया।',

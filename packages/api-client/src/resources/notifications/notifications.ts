@@ -1,5 +1,6 @@
 import type { ApiClient } from '../../client';
 import type {
+  CommentNotificationCounts,
   ListNotificationsData,
   NotificationCounts,
   NotificationPreferences,
@@ -39,11 +40,8 @@ export async function markJobNotificationsRead(client: ApiClient, jobId: string)
 
 export async function getCommentNotificationCounts(
   client: ApiClient,
-  jobId: string,
-): Promise<NotificationCounts> {
-  const { data } = await client.get<NotificationCounts>('/notifications/comment-counts', {
-    params: { job_id: jobId },
-  });
+): Promise<CommentNotificationCounts> {
+  const { data } = await client.get<CommentNotificationCounts>('/notifications/comment-counts');
   return data;
 }
 
