@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 
 import { useApiClient } from '@/stores/account-context';
 
-/** Lists the centres that take jobs. With `cityId`, they have distances and the nearest is first. */
+/** Lists the centres that take jobs, nearest first from `cityId` or else a staff user's centre. */
 export function useCentres(cityId?: City['id']): UseQueryResult<Centre[]> {
   const client = useApiClient();
   return useQuery({

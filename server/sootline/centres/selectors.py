@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
+from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet
 from haversine import haversine
@@ -18,6 +19,8 @@ class CentreListing:
     capacity_status: CapacityStatus
     # None unless the actor manages the centre, since it counts other organisations' jobs.
     open_job_count: int | None
+    # None unless the actor is an admin.
+    has_active_staff: bool | None
     distance_km: float | None
 
 
@@ -50,8 +53,11 @@ def filter_centres(
 def rank_centres(
     *, centres: QuerySet[Centre], actor: User, city_id: int | None
 ) -> list[CentreListing]:
-    """Return the nearest centre first; centres without a distance follow, by name."""
-    origin = get_city(city_id) if city_id else None
+    """Return the nearest centre first; centres without a distance follow, by name.
+
+    Distances are from `city_id` or, without it, from the centre of an actor who is staff.
+    """
+    origin = get_city(city_id) if city_id else actor.centre
     listings = build_listings(centres=centres.order_by("name", "id"), actor=actor, origin=origin)
     return sorted(listings, key=lambda listing: (listing.distance_km is None, listing.distance_km))
 
@@ -66,10 +72,12 @@ def preview_deactivation(*, centre: Centre) -> dict[str, int]:
 
 
 def build_listings(
-    *, centres: Iterable[Centre], actor: User, origin: City | None = None
+    *, centres: Iterable[Centre], actor: User, origin: City | Centre | None = None
 ) -> list[CentreListing]:
     open_jobs = Job.objects.filter(centre__isnull=False, status__in=OPEN_STATUSES)
     open_job_counts = dict(open_jobs.values_list("centre").annotate(job_count=Count("*")))
+    is_admin = actor.role == Role.ADMIN
+    staffed_centre_ids = get_staffed_centre_ids() if is_admin else set()
     listings = []
     for centre in centres:
         open_job_count = open_job_counts.get(centre.id, 0)
@@ -79,10 +87,16 @@ def build_listings(
                 centre=centre,
                 capacity_status=CapacityStatus.BUSY if is_busy else CapacityStatus.HAS_SPACE,
                 open_job_count=open_job_count if is_managed_by(centre, actor) else None,
+                has_active_staff=centre.id in staffed_centre_ids if is_admin else None,
                 distance_km=calculate_distance_km(origin, centre),
             )
         )
     return listings
+
+
+def get_staffed_centre_ids() -> set[UUID]:
+    active_staff = User.objects.filter(is_active=True, centre__isnull=False)
+    return set(active_staff.values_list("centre_id", flat=True).distinct())
 
 
 def is_managed_by(centre: Centre, actor: User) -> bool:
@@ -91,8 +105,8 @@ def is_managed_by(centre: Centre, actor: User) -> bool:
     )
 
 
-def calculate_distance_km(origin: City | None, centre: Centre) -> float | None:
-    if origin is None or centre.latitude is None or centre.longitude is None:
+def calculate_distance_km(origin: City | Centre | None, centre: Centre) -> float | None:
+    if origin is None or origin.latitude is None or centre.latitude is None:
         return None
     distance_km = haversine(
         (origin.latitude, origin.longitude), (centre.latitude, centre.longitude)

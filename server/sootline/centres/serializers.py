@@ -40,7 +40,12 @@ class CentreSerializer(serializers.Serializer[CentreListing]):
     open_job_count = serializers.IntegerField(
         allow_null=True, help_text="Null except for admins and the centre's manager."
     )
-    distance_km = serializers.FloatField(allow_null=True, help_text="Straight line from city_id.")
+    has_active_staff = serializers.BooleanField(
+        allow_null=True, help_text="Null except for admins."
+    )
+    distance_km = serializers.FloatField(
+        allow_null=True, help_text="Straight line from city_id or, without it, the user's centre."
+    )
     usual_turnaround_days = serializers.IntegerField(
         source="centre.performance.usual_turnaround_days",
         allow_null=True,

@@ -1,12 +1,12 @@
 import { transferJob, type Centre, type JobDetail } from '@sootline/api-client';
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CentreList } from '@/components/centre-list';
 import { JobLoader } from '@/components/job-loader';
 import { QueryPlaceholder } from '@/components/query-placeholder';
-import { Button, EmptyState, ReasonSheet, Screen, useGoBack } from '@/components/ui';
+import { Button, EmptyState, ReasonSheet, Screen, Text, useGoBack } from '@/components/ui';
 import { useCentres } from '@/hooks/use-centres';
 import { getJobSubtitle } from '@/lib/job-text';
 
@@ -21,6 +21,7 @@ export function TransferScreen(): ReactNode {
 function TransferForm({ job }: { job: JobDetail }) {
   const { t } = useTranslation('job-detail');
   const router = useRouter();
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const centresQuery = useCentres();
   const [selectedCentre, setSelectedCentre] = useState<Centre | null>(null);
@@ -39,7 +40,7 @@ function TransferForm({ job }: { job: JobDetail }) {
     const successMessage = t('transfer.done', { centreName: centre.name });
     if (await sendAction({ centre_id: centre.id, reason }, successMessage)) {
       // This centre has lost access to the job, so its detail screen is skipped.
-      router.dismissTo('/');
+      if (navigation.isFocused()) router.dismissTo('/');
     } else {
       // The selected centre may have stopped taking jobs.
       void centresQuery.refetch();
@@ -71,11 +72,18 @@ function TransferForm({ job }: { job: JobDetail }) {
       );
     }
     return (
-      <CentreList
-        centres={otherCentres}
-        selectedCentreId={selectedCentre?.id}
-        onSelect={setSelectedCentre}
-      />
+      <>
+        <CentreList
+          centres={otherCentres}
+          selectedCentreId={selectedCentre?.id}
+          onSelect={setSelectedCentre}
+        />
+        {otherCentres.some((centre) => centre.distance_km !== null) && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('transfer.distanceNote')}
+          </Text>
+        )}
+      </>
     );
   }
 

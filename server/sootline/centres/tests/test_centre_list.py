@@ -46,6 +46,23 @@ def test_nearest_centre_is_first_and_centres_without_coordinates_are_last(oem_cl
     assert names == ["Pune", "Hosur", "A", "B"]
 
 
+def test_staff_get_distances_from_their_own_centre(technician_client, centre):
+    CentreFactory(name="A", latitude=centre.latitude + 2, longitude=centre.longitude)
+    CentreFactory(name="B", latitude=centre.latitude + 1, longitude=centre.longitude)
+
+    distances = [(row["name"], row["distance_km"]) for row in list_centres(technician_client)]
+
+    assert distances == [(centre.name, 0), ("B", 111.2), ("A", 222.4)]
+
+
+def test_staff_of_a_centre_without_coordinates_get_no_distances(technician_client, centre):
+    centre.latitude = centre.longitude = None
+    centre.save()
+    CentreFactory()
+
+    assert [row["distance_km"] for row in list_centres(technician_client)] == [None, None]
+
+
 def test_unknown_city_lists_centres_without_a_distance(oem_client, centre):
     assert [row["distance_km"] for row in list_centres(oem_client, city_id=999_999)] == [None]
 
@@ -85,6 +102,31 @@ def test_list_query_count_is_constant(oem_client, row_count, django_assert_num_q
 
     with django_assert_num_queries(3):
         list_centres(oem_client)
+
+
+@pytest.mark.parametrize("row_count", [1, 10])
+def test_admins_list_query_count_is_constant(admin_client, row_count, django_assert_num_queries):
+    CentreFactory.create_batch(row_count)
+
+    with django_assert_num_queries(4):
+        list_centres(admin_client)
+
+
+@pytest.mark.parametrize("is_active", [True, False])
+def test_only_an_active_employee_staffs_a_centre(admin_client, centre, is_active):
+    TechnicianFactory(centre=centre, is_active=is_active)
+
+    assert list_centres(admin_client)[0]["has_active_staff"] is is_active
+
+
+def test_staff_of_another_centre_do_not_count(admin_client, technician):
+    CentreFactory(name="South Works")
+
+    assert list_centres(admin_client, search="South Works")[0]["has_active_staff"] is False
+
+
+def test_staffing_is_hidden_from_an_oem(oem_client, technician):
+    assert list_centres(oem_client)[0]["has_active_staff"] is None
 
 
 def test_admins_list_pages_newest_first(admin_client, centre, other_centre):

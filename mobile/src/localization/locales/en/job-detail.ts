@@ -191,6 +191,7 @@ export const jobDetail = {
     continue: 'Continue',
     centreRequired: 'Select the centre that should take this job.',
     unavailable: 'This job can no longer be transferred.',
+    distanceNote: 'Distances are in a straight line from your centre.',
     loadFailed: 'Centres did not load',
     notCached: 'The list of centres is not on your phone',
     emptyTitle: 'No other centre is taking jobs',

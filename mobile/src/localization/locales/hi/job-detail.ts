@@ -191,6 +191,7 @@ export const jobDetail = {
     continue: 'आगे बढ़ें',
     centreRequired: 'वह सेंटर चुनें जिसे यह जॉब देना है।',
     unavailable: 'यह जॉब अब ट्रांसफ़र नहीं हो सकता।',
+    distanceNote: 'दूरी आपके सेंटर से सीधी लाइन में नापी गई है।',
     loadFailed: 'सेंटर लोड नहीं हुए',
     notCached: 'सेंटर की लिस्ट आपके फ़ोन में नहीं है',
     emptyTitle: 'कोई दूसरा सेंटर जॉब नहीं ले रहा',
