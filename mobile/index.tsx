@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { AppRoot } from '@/app-root';
 import { getApiUrl } from '@/config/api-url';
+import { getSupportContact } from '@/config/support-contact';
 import { expoPushAdapter } from '@/notifications/expo-push-adapter';
 import { deviceDocuments } from '@/services/device/documents';
 import { deviceHaptics } from '@/services/device/haptics';
@@ -22,6 +23,7 @@ const apiUrl = getApiUrl();
 
 const services: Services = {
   apiUrl,
+  supportContact: getSupportContact(),
   // Expo's `fetch` rejects the `{ uri }` parts of a multipart upload.
   httpAdapter: getAdapter('xhr'),
   WebSocket,

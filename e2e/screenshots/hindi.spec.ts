@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { rejectOrganisation } from '@sootline/api-client';
 import {
   createApprovedOem,
   createColleague,
@@ -37,6 +38,16 @@ test('language picker, Sign-in and Register', async ({ openApp }) => {
 test('awaiting approval', async ({ openApp }) => {
   const page = await openApp({ account: await createPendingOem(), prepare: selectHindi });
   await captureWhenShown(page, 'जाँच जारी', 'hindi-awaiting-approval');
+});
+
+test('rejected company', async ({ openApp }) => {
+  const account = await createPendingOem();
+  const admin = await getDemoAccount('admin');
+  await rejectOrganisation(admin.client, account.organisation.id, {
+    reason: 'GSTIN रद्द हो चुका है।',
+  });
+  const page = await openApp({ account, prepare: selectHindi });
+  await captureWhenShown(page, 'सपोर्ट को कॉल करें', 'hindi-awaiting-approval-rejected');
 });
 
 test('OEM tabs', async ({ openApp }) => {
@@ -96,6 +107,8 @@ test('incoming job', async ({ openApp }) => {
   const path = `/jobs/${job.id}`;
   const page = await openApp({ account: technician, path, prepare: selectHindi });
   await captureWhenShown(page, 'टाइमलाइन', 'hindi-job-incoming');
+  await pressButton(page, 'ट्रांसफ़र करें');
+  await captureWhenShown(page, 'सीधी लाइन में', 'hindi-transfer');
 });
 
 test('checklist and QC Entry', async ({ openApp }) => {

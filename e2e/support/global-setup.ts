@@ -20,6 +20,8 @@ async function startAppPreview(apiUrl: string): Promise<RunningServer> {
     directory: 'mobile/dev',
     environment: {
       EXPO_PUBLIC_API_URL: apiUrl,
+      EXPO_PUBLIC_SUPPORT_PHONE: '+91 20 2612 3456',
+      EXPO_PUBLIC_SUPPORT_EMAIL: 'support@sootline.example',
       CI: '1',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',

@@ -8,6 +8,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { AppRoot } from '@/app-root';
 import { getApiUrl } from '@/config/api-url';
+import { getSupportContact } from '@/config/support-contact';
 import { getDeviceLanguageCodes } from '@/services/device/language';
 import type { Services } from '@/services/services';
 
@@ -27,6 +28,7 @@ push.isPermitted = localStorage.getItem('isPushDenied') === null;
 
 const services: Services = {
   apiUrl: getApiUrl(),
+  supportContact: getSupportContact(),
   httpAdapter: getAdapter('xhr'),
   WebSocket,
   push,

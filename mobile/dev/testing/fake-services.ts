@@ -28,6 +28,7 @@ export function createFakeServices(api?: { adapter: AxiosAdapter }) {
   const socketServer = createFakeSocketServer();
   const services = {
     apiUrl: api ? '' : process.env.TEST_SERVER_URL!,
+    supportContact: {},
     httpAdapter: network.wrapAdapter(api?.adapter ?? getAdapter('http')),
     WebSocket: api ? socketServer.WebSocket : createNodeSocketClass(network),
     push: createFakePush(Platform.OS === 'ios' ? 'ios' : 'android', randomUUID),

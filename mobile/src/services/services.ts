@@ -2,6 +2,7 @@ import type { LiveSocketConstructor } from '@sootline/api-client';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
+import type { SupportContact } from '@/config/support-contact';
 import type { PushAdapter } from '@/notifications/push-adapter';
 
 import type { DocumentService } from './documents';
@@ -19,6 +20,7 @@ import type { DeviceStorage } from './storage';
 export interface Services {
   /** The server's origin, without `/api`. */
   apiUrl: string;
+  supportContact: SupportContact;
   httpAdapter: AxiosAdapter;
   WebSocket: LiveSocketConstructor;
   push: PushAdapter;

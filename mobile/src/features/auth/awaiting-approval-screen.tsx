@@ -24,6 +24,7 @@ import { getErrorMessage } from '@/localization';
 import { useUnsentJobCount } from '@/stores/submission-queue-context';
 
 import { ApprovalSteps } from './approval-steps';
+import { SupportCard } from './support-card';
 
 export function AwaitingApprovalScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -83,6 +84,7 @@ export function AwaitingApprovalScreen(): ReactElement {
             title={t('approval.reason')}
             message={organisation.reject_reason ?? ''}
           />
+          <SupportCard />
         </>
       ) : (
         <>

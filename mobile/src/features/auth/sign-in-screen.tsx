@@ -21,6 +21,10 @@ import { spacing } from '@/theme';
 
 import { FirstPasswordSheet } from './first-password-sheet';
 import { RemovedAccountNotice } from './removed-account-notice';
+import { SupportCard } from './support-card';
+
+/** The refusals that only an administrator can lift. */
+const SUPPORT_ERROR_CODES = ['account_deactivated', 'temporary_password_expired'] as const;
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
@@ -32,6 +36,7 @@ export function SignInScreen(): ReactElement {
   const expiredEmail = useSession((state) => state.expiredEmail);
   const [temporaryCredentials, setTemporaryCredentials] = useState<LoginRequest | null>(null);
   const [removedCredentials, setRemovedCredentials] = useState<LoginRequest | null>(null);
+  const [isSupportOffered, setIsSupportOffered] = useState(false);
   const form = useForm({
     resolver: zodResolver(signInSchema),
     // Not `defaultValues`: deleting an account can expire its session first, then clears the address.
@@ -39,7 +44,9 @@ export function SignInScreen(): ReactElement {
   });
   const submit = useFormSubmit(form, async (credentials) => {
     setRemovedCredentials(null);
+    setIsSupportOffered(false);
     await signIn(credentials).catch((error: unknown) => {
+      setIsSupportOffered(SUPPORT_ERROR_CODES.some((code) => hasErrorCode(error, code)));
       if (hasErrorCode(error, 'password_change_required')) setTemporaryCredentials(credentials);
       else if (hasErrorCode(error, 'account_removed')) setRemovedCredentials(credentials);
       else throw error;
@@ -102,6 +109,7 @@ export function SignInScreen(): ReactElement {
           }
         />
         <SubmitButton label={t('signIn.action')} submit={submit} />
+        {isSupportOffered && <SupportCard />}
       </Column>
       <Button
         label={t('register.title')}

@@ -70,6 +70,11 @@ export const auth = {
     description:
       'Ask its account owner for a new invitation, or delete your account to free your e-mail address.',
   },
+  support: {
+    call: 'Call support',
+    email: 'E-mail support',
+    openFailed: 'No app on this device can open {{contact}}.',
+  },
   firstPassword: {
     title: 'Choose your password',
     description: 'The password you were given works only once. Choose one that only you know.',
