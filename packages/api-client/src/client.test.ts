@@ -32,7 +32,7 @@ function createExpiredSessionClient(handleRefresh) {
         : createRefusal(config, 401, 'token_not_valid');
     },
   });
-  return { client, onExpired };
+  return { client, tokens, onExpired };
 }
 
 describe('with an expired access token', () => {
@@ -71,6 +71,18 @@ describe('with an expired access token', () => {
     await expect(client.get('/jobs')).rejects.toMatchObject({ code: 'timeout' });
 
     expect(onExpired).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['succeeds', (config) => createResponse(config, 200, { access: 'revoked' })],
+    ['is refused', (config) => createRefusal(config, 401, 'token_not_valid')],
+  ])('uses tokens that were replaced during a refresh that then %s', async (_, respond) => {
+    const { client, tokens } = createExpiredSessionClient((config) => {
+      Object.assign(tokens, { access: 'renewed', refresh: 'new-refresh-token' });
+      return respond(config);
+    });
+
+    await expect(client.get('/jobs')).resolves.toMatchObject({ status: 200 });
   });
 
   it('does not refresh again when the repeated request gets 401', async () => {

@@ -49,11 +49,14 @@ function addAuthentication(client: ApiClient, plainClient: ApiClient, session: A
   let pendingRefresh: Promise<void> | null = null;
 
   async function refreshAccessToken(): Promise<void> {
+    const body = { refresh: session.getTokens().refresh };
+    // A password change replaces both tokens, and the outcome for the earlier ones is then void.
+    const areTokensReplaced = (): boolean => session.getTokens().refresh !== body.refresh;
     try {
-      const body = { refresh: session.getTokens().refresh };
       const { data } = await plainClient.post<Pick<SessionTokens, 'access'>>('/auth/refresh', body);
-      session.setAccessToken(data.access);
+      if (!areTokensReplaced()) session.setAccessToken(data.access);
     } catch (error) {
+      if (areTokensReplaced()) return;
       if (hasErrorStatus(error, 401)) session.onExpired();
       throw error;
     } finally {
