@@ -34,5 +34,7 @@ export function useStoreUser(): (user: Me) => Promise<void> {
   return async (user) => {
     await queryClient.cancelQueries({ queryKey: USER_QUERY_KEY });
     updateUser(user);
+    // `user` may itself be older than a change whose event has already arrived.
+    void queryClient.invalidateQueries({ queryKey: USER_QUERY_KEY });
   };
 }

@@ -24,7 +24,7 @@ export function JobOptionsCard({ job }: { job: JobDetail }): ReactNode {
 function OffRoadSwitch({ job }: { job: JobDetail }) {
   const { t } = useTranslation('job-detail');
   const offlineReason = useOfflineReason();
-  const { sendAction, isBusy, errorMessage } = useJobChange(job.id, setVehicleOffRoad);
+  const { sendAction, pendingBody, isBusy, errorMessage } = useJobChange(job.id, setVehicleOffRoad);
 
   return (
     <>
@@ -32,7 +32,7 @@ function OffRoadSwitch({ job }: { job: JobDetail }) {
         label={t('offRoad.title')}
         description={offlineReason ?? t('offRoad.description')}
         // The switch shows the requested value while the request is pending.
-        value={isBusy ? !job.is_vehicle_off_road : job.is_vehicle_off_road}
+        value={(pendingBody ?? job).is_vehicle_off_road}
         isDisabled={isBusy || offlineReason !== undefined}
         onChange={(isOffRoad) =>
           sendAction(

@@ -10,7 +10,9 @@ async function openRaiseIssue() {
   const job = buildDeliveredJob();
   const app = await renderJob('oem', job);
   const { api } = app;
-  api.stubResponse(DISPUTE_ROUTE, () => ({ ...job, status: 'Disputed', allowed_actions: [] }));
+  api.stubResponse(DISPUTE_ROUTE, () =>
+    Object.assign(job, { status: 'Disputed', allowed_actions: [] }),
+  );
   fireEvent.press(await screen.findByRole('button', { name: 'Raise Issue' }));
   await screen.findByLabelText('What is wrong?');
   return { ...app, job };

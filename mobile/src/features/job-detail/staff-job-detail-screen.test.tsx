@@ -229,7 +229,7 @@ describe('quality check', () => {
   it('sends only the selected filters back for rework', async () => {
     const filters = [buildJobFilter(), buildJobFilter()];
     const { api, job } = await openJob({ ...qualityCheck, filters });
-    api.stubResponse('POST /jobs/:id/rework', () => ({ ...job, status: 'Processing' }));
+    api.stubResponse('POST /jobs/:id/rework', () => Object.assign(job, { status: 'Processing' }));
     pressButton(/Send back for rework/);
     fireEvent.press(screen.getAllByRole('checkbox')[1]!);
     fillFields({ Reason: 'Still restricted.' });

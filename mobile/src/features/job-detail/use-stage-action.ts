@@ -12,12 +12,14 @@ export interface JobWriteState {
 }
 
 interface JobWrite<Body> extends JobWriteState {
+  /** The body of the request in flight. */
+  pendingBody: Body | undefined;
   /** Resolve to true when the server applied the action. Never rejects. */
   sendAction: (body: Body, successMessage: string) => Promise<boolean>;
 }
 
 function addFeedback<Body>(mutation: UseMutationResult<JobDetail, Error, Body>): JobWrite<Body> {
-  const { mutateAsync, isPending, isSuccess, error } = mutation;
+  const { mutateAsync, isPending, isSuccess, error, variables } = mutation;
 
   async function sendAction(body: Body, successMessage: string): Promise<boolean> {
     try {
@@ -38,6 +40,7 @@ function addFeedback<Body>(mutation: UseMutationResult<JobDetail, Error, Body>):
 
   return {
     sendAction,
+    pendingBody: isPending ? variables : undefined,
     isBusy: isPending,
     isDone: isSuccess,
     errorMessage: error ? getErrorMessage(error) : undefined,

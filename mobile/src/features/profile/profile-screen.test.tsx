@@ -68,7 +68,7 @@ describe('contact details', () => {
 
   it('shows the saved name in Profile', async () => {
     const { api, user } = await openContactForm();
-    api.stubResponse('PATCH /me', ({ body }) => ({ ...user, ...body }));
+    api.stubResponse('PATCH /me', ({ body }) => Object.assign(user, body));
 
     fillFields({ 'Your name': ' Asha Rao ' });
     pressButton('Save');

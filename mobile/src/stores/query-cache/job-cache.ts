@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { jobKeys } from './job-keys';
 
-/** Replace the cached job with the result of a write, and refetch the lists. Null evicts it. */
+/** Cache the result of a write, then refetch it and the lists. Null evicts it. */
 export async function storeJob(
   queryClient: QueryClient,
   jobId: string,
@@ -13,5 +13,7 @@ export async function storeJob(
   // A fetch that started before the write would overwrite its result. `exact` spares the comments.
   await queryClient.cancelQueries({ queryKey, exact: true });
   queryClient.setQueryData(queryKey, job);
+  // The response may itself be older than a change whose event has already arrived.
+  void queryClient.invalidateQueries({ queryKey, exact: true });
   void queryClient.invalidateQueries({ queryKey: jobKeys.lists });
 }

@@ -1,0 +1,6 @@
+/** Return a promise with its `resolve`, for a test that decides when a response arrives. */
+export function createDeferred<Value = void>() {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
