@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { QueryPlaceholder, RefetchWarning } from '@/components/query-placeholder';
 import { SkeletonTextCards, Text, useRefreshControl } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useNextPageLoader } from '@/hooks/use-next-page-loader';
 import { componentStyles, spacing } from '@/theme';
 
 interface PagedListProps<Row> {
@@ -42,6 +43,7 @@ export function PagedList<Row>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
+  const loadNextPage = useNextPageLoader(query, { isEnabled: isOnline });
   const rows = offlineSearch?.rows ?? query.data;
   const [hasShownRows, setHasShownRows] = useState(false);
   if (rows?.length && !hasShownRows) setHasShownRows(true);
@@ -79,12 +81,6 @@ export function PagedList<Row>({
       return renderFailure(failureTitles.nextPage, query.fetchNextPage);
     }
     return <SkeletonRows count={1} />;
-  }
-
-  function loadNextPage() {
-    if (isOnline && query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
   }
 
   return (

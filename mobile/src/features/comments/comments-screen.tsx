@@ -10,6 +10,7 @@ import { useComments } from '@/hooks/comment-queries';
 import { useJob } from '@/hooks/job-queries';
 import { useMarkCommentsRead } from '@/hooks/notification-queries';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useNextPageLoader } from '@/hooks/use-next-page-loader';
 import { getJobSubtitle } from '@/lib/job-text';
 import { useQueuedComments } from '@/stores/submission-queue-context';
 import { componentStyles } from '@/theme';
@@ -25,6 +26,7 @@ export function CommentsScreen(): ReactNode {
   const isOnline = useIsOnline();
   const { data: job, refetch: refetchJob } = useJob(jobId);
   const query = useComments(jobId);
+  const loadEarlierComments = useNextPageLoader(query);
   const isJobUnavailable = job === null;
   const comments = isJobUnavailable ? [] : (query.data ?? []);
   // After a lost response, the server lists a comment that is still queued.
@@ -71,12 +73,6 @@ export function CommentsScreen(): ReactNode {
     ) : (
       <RefetchWarning query={query} failureTitle={t('refreshFailed')} onRetry={refetchAll} />
     );
-  }
-
-  function loadEarlierComments() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
   }
 
   return (
