@@ -18,6 +18,7 @@ import {
 } from '@/components/ui';
 import { useJobAction } from '@/hooks/job-queries';
 import { useCentres } from '@/hooks/use-centres';
+import { useGoBackWhen } from '@/hooks/use-go-back-when';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { joinDetails } from '@/lib/format';
 import { getErrorMessage } from '@/localization';
@@ -45,6 +46,7 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
   const [selectedCentreId, setSelectedCentreId] = useState<string>();
   const selectedCentre = centres.data?.find((centre) => centre.id === selectedCentreId);
   const isSending = selection.isPending || selection.isSuccess;
+  useGoBackWhen(selection.isSuccess);
   const headerProps = {
     title: t('title'),
     subtitle: joinDetails(job.ticket_number, t('common:filterCount', { count: job.filter_count })),
@@ -70,10 +72,7 @@ function CentreForm({ job }: { job: JobDetail }): ReactElement {
         },
       },
       {
-        onSuccess: () => {
-          showToast(t('sent', { centre: centre.name }));
-          goBack();
-        },
+        onSuccess: () => showToast(t('sent', { centre: centre.name })),
         // The centre may have stopped taking jobs since the list was loaded.
         onError: () => void centres.refetch(),
       },

@@ -4,7 +4,7 @@ import {
   type JobDetail,
   type JobStatus,
 } from '@sootline/api-client';
-import { Redirect, useIsFocused } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -50,9 +50,8 @@ function AdvanceForm({ job, stage, kind }: AdvanceFormProps) {
   );
   const requirement = useAdvanceRequirement(job);
   const stageName = t(`common:status.${stage}`);
-  const isFocused = useIsFocused();
   // A colleague's change ends the form too.
-  useGoBackWhen(isFocused && job.next_status !== stage);
+  useGoBackWhen(job.next_status !== stage);
 
   async function sendAdvance(values: ShipmentFormValues) {
     const successMessage = t('advance.done', { stage: stageName });
