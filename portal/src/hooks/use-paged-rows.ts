@@ -1,4 +1,12 @@
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { waitForPendingRequests } from '@/services/pending-requests';
 
 interface CursorPage<Row> {
   results: Row[];
@@ -23,6 +31,8 @@ export function usePagedRows<Row>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<CursorPage<Row>>,
 ): PagedRows<Row> {
+  const queryClient = useQueryClient();
+  const [isNextPageQueued, setIsNextPageQueued] = useState(false);
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
@@ -31,15 +41,24 @@ export function usePagedRows<Row>(
     placeholderData: keepPreviousData,
   });
   const rows = query.data?.pages.flatMap((page) => page.results);
+
+  // A next-page request cancels a refetch in flight, which would leave the loaded rows outdated.
+  async function fetchNextPage() {
+    setIsNextPageQueued(true);
+    await waitForPendingRequests(queryClient, { queryKey, exact: true });
+    setIsNextPageQueued(false);
+    await query.fetchNextPage();
+  }
+
   return {
     // The previous query's lack of rows must not show as this query's empty state.
     rows: query.isPlaceholderData && rows?.length === 0 ? undefined : rows,
     error: query.error,
     isStale: query.isPlaceholderData,
     hasNextPage: query.hasNextPage,
-    isFetchingNextPage: query.isFetchingNextPage,
+    isFetchingNextPage: isNextPageQueued || query.isFetchingNextPage,
     hasNextPageFailed: query.isFetchNextPageError,
-    fetchNextPage: () => query.fetchNextPage(),
+    fetchNextPage,
     retry: () => query.refetch(),
   };
 }

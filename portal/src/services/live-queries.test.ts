@@ -1,4 +1,4 @@
-import { QueryClient, QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryClient, QueryObserver } from '@tanstack/react-query';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { createLiveRefresher } from './live-queries';
@@ -13,7 +13,7 @@ function observeQuery(queryKey: string[], fetchData = fetchRows) {
   const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
   const queryFn = vi.fn(fetchData);
   new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(vi.fn());
-  return { queryFn, refresh: createLiveRefresher(queryClient) };
+  return { queryClient, queryFn, refresh: createLiveRefresher(queryClient) };
 }
 
 beforeEach(() => vi.useFakeTimers());
@@ -37,6 +37,26 @@ it('merges a burst of events into one further refetch', async () => {
   await vi.advanceTimersByTimeAsync(5000);
 
   expect(queryFn).toHaveBeenCalledTimes(2);
+});
+
+it('does not drop a next page that is requested while it waits for another query', async () => {
+  const { queryClient, refresh } = observeQuery(['me']);
+  const list = new InfiniteQueryObserver(queryClient, {
+    queryKey: ['jobs'],
+    queryFn: fetchRows,
+    initialPageParam: 1,
+    getNextPageParam: () => 2,
+    initialData: { pages: ['rows'], pageParams: [1] },
+    refetchOnMount: false,
+  });
+  list.subscribe(vi.fn());
+  void refresh();
+  await vi.advanceTimersByTimeAsync(REQUEST_DURATION_MS / 2);
+
+  void list.fetchNextPage();
+  await vi.advanceTimersByTimeAsync(5000);
+
+  expect(list.getCurrentResult().data?.pages).toHaveLength(2);
 });
 
 it('does not recompute analytics', async () => {

@@ -1,5 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
+import { waitForPendingRequests } from './pending-requests';
+
 const LIVE_QUERY_ROOTS: unknown[] = ['me', 'jobs', 'organisations', 'centres', 'filters'];
 const MIN_REFRESH_INTERVAL_MS = 1_000;
 
@@ -26,10 +28,7 @@ export function createLiveRefresher(queryClient: QueryClient): () => Promise<voi
     while (isRequested) {
       isRequested = false;
       // A request in flight may predate the change, and cancelling it could drop a next page.
-      await queryClient.refetchQueries(
-        { predicate: isLiveQuery, fetchStatus: 'fetching' },
-        { cancelRefetch: false },
-      );
+      await waitForPendingRequests(queryClient, { predicate: isLiveQuery });
       await queryClient.invalidateQueries({ predicate: isLiveQuery });
       await new Promise((resolve) => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS));
     }
