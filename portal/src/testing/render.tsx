@@ -1,9 +1,10 @@
 import { MantineProvider } from '@mantine/core';
-import { Notifications } from '@mantine/notifications';
+import { Notifications, notifications } from '@mantine/notifications';
 import { ApiError } from '@sootline/api-client';
 import { render } from '@testing-library/react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { MemoryRouter } from 'react-router';
+import { onTestFinished } from 'vitest';
 
 import { ApiProvider } from '@/stores/api-context';
 import { theme } from '@/theme/theme';
@@ -20,6 +21,8 @@ function Providers({ children }: PropsWithChildren) {
 }
 
 export function renderWithProviders(element: ReactElement) {
+  // The toasts' store outlives the component tree.
+  onTestFinished(() => notifications.clean());
   return render(element, { wrapper: Providers });
 }
 
