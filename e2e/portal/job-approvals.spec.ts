@@ -61,6 +61,22 @@ test('a job that another admin decides leaves the list', async ({ page, job }) =
 });
 
 test(
+  'a typed reason survives the decision of another admin',
+  FAILED_REQUEST,
+  async ({ page, job }) => {
+    await getButton(page, 'Reject').click();
+    await page.getByLabel('Reason').fill('The serial is not visible.');
+    await approveJob((await getDemoAccount('admin')).client, job.id, { from_status: 'Submitted' });
+    await expect(getRow(page, job.ticket_number)).toBeHidden();
+
+    await getButton(page, 'Reject job').click();
+
+    await expect(page.getByRole('alert')).toHaveText('This job has changed since you opened it.');
+    await expect(page.getByLabel('Reason')).toHaveValue('The serial is not visible.');
+  },
+);
+
+test(
   'an edit that the admin has not seen is not approved',
   FAILED_REQUEST,
   async ({ page, openPortal }) => {

@@ -19,17 +19,20 @@ interface DecisionButtonsProps {
   reasonHint: string;
   /** The panel must show the reason when this is true. */
   isApprovalBlocked?: boolean;
+  /** Removes the buttons. An open dialog stays, with its typed reason. */
+  isDecided?: boolean;
   approve: () => Promise<unknown>;
   reject: (reason: string) => Promise<unknown>;
 }
 
 export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
-  const { subject, version, changeMessage, isApprovalBlocked, approve } = props;
+  const { subject, version, changeMessage, isApprovalBlocked, isDecided, approve } = props;
   const { rejectLabel, reasonHint, reject } = props;
   const [reviewedVersion, setReviewedVersion] = useState(version);
   const hasChanged = version !== reviewedVersion;
   const queryClient = useQueryClient();
-  const [isRejecting, setIsRejecting] = useState(false);
+  // `send` is the `reject` of the version seen on opening the dialog, so a later edit gets 409.
+  const [rejection, setRejection] = useState<{ send: typeof reject }>();
   const approval = useMutation({
     mutationFn: approve,
     onSuccess: () => showSuccessToast(`${subject} approved`),
@@ -39,7 +42,7 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
     },
   });
 
-  return (
+  const buttons = (
     <Stack gap="sm">
       {hasChanged && (
         <Notice
@@ -57,7 +60,7 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
           variant="default"
           aria-keyshortcuts="R"
           disabled={approval.isPending}
-          onClick={() => setIsRejecting(true)}
+          onClick={() => setRejection({ send: reject })}
         >
           Reject
         </Button>
@@ -70,16 +73,22 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
           Approve
         </Button>
       </Group>
-      {isRejecting && (
+    </Stack>
+  );
+
+  return (
+    <>
+      {!isDecided && buttons}
+      {rejection && (
         <ReasonDialog
           title={`Reject ${subject}?`}
           submitLabel={rejectLabel}
           hint={reasonHint}
           successMessage={`${subject} rejected`}
-          send={reject}
-          onClose={() => setIsRejecting(false)}
+          send={rejection.send}
+          onClose={() => setRejection(undefined)}
         />
       )}
-    </Stack>
+    </>
   );
 }

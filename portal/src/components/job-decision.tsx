@@ -8,7 +8,6 @@ export function JobDecision({ job }: { job: JobDetail }): ReactNode {
   const client = useApiClient();
   const body = { from_status: job.status, version: job.version };
 
-  if (!job.allowed_actions.includes('approve')) return null;
   return (
     <DecisionButtons
       subject={job.ticket_number}
@@ -16,6 +15,7 @@ export function JobDecision({ job }: { job: JobDetail }): ReactNode {
       changeMessage="The customer has just edited this job"
       rejectLabel="Reject job"
       reasonHint="The customer reads this in the app, so say what to correct."
+      isDecided={!job.allowed_actions.includes('approve')}
       approve={() => approveJob(client, job.id, body)}
       reject={(reason) => rejectJob(client, job.id, { ...body, reason })}
     />

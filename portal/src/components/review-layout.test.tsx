@@ -8,12 +8,19 @@ import { renderWithProviders } from '@/testing/render';
 import { DecisionButtons } from './decision-buttons';
 import { ReviewLayout } from './review-layout';
 
-function Review({ approve }: { approve: () => Promise<unknown> }) {
+const ROWS = [{ id: 'DPF-2027-000144' }, { id: 'DPF-2027-000145' }];
+
+interface ReviewProps {
+  rows?: typeof ROWS;
+  approve?: () => Promise<unknown>;
+}
+
+function Review({ rows = ROWS, approve = vi.fn() }: ReviewProps) {
   return (
     <ReviewLayout
       panelLabel="Review job"
       hasDecisions
-      selection={useReviewSelection([{ id: 'DPF-2027-000144' }])}
+      selection={useReviewSelection(rows)}
       renderPanel={({ id }) => (
         <DecisionButtons
           subject={id}
@@ -57,4 +64,24 @@ it('does not approve on an A that is typed in a reason', async () => {
   await userEvent.type(screen.getByLabelText('Reason'), 'a');
 
   expect(approve).not.toHaveBeenCalled();
+});
+
+it("keeps a row's dialog open when the row leaves the list", async () => {
+  const { rerender } = renderWithProviders(<Review />);
+  await userEvent.click(screen.getByText('Reject'));
+
+  rerender(<Review rows={ROWS.slice(1)} />);
+
+  expect(screen.getByText('Reject DPF-2027-000144?')).toBeDefined();
+});
+
+it('reviews the next row once the dialog of a removed row closes', async () => {
+  const { rerender } = renderWithProviders(<Review />);
+  await userEvent.click(screen.getByText('Reject'));
+  rerender(<Review rows={ROWS.slice(1)} />);
+
+  await userEvent.click(screen.getByText('Cancel'));
+  await userEvent.click(screen.getByText('Reject'));
+
+  expect(screen.getByText('Reject DPF-2027-000145?')).toBeDefined();
 });

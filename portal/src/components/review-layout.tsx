@@ -1,8 +1,9 @@
 import { Box, Drawer, Group, Kbd } from '@mantine/core';
-import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 
 import { Caption } from '@/components/ui/caption';
 import { Card } from '@/components/ui/card';
+import { DialogListenerContext } from '@/components/ui/dialog-context';
 import type { ReviewSelection } from '@/hooks/use-review-selection';
 
 const PANEL_WIDTH = 428;
@@ -27,12 +28,17 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
   const { selectedRow, hasSidePanel, moveSelection, clearSelection } = selection;
   const listRef = useRef<HTMLDivElement>(null);
   const panelRef = useRef<HTMLDivElement>(null);
-  const selectedId = selectedRow?.id;
-  const previousId = useRef(selectedId);
+  const [hasOpenDialog, setHasOpenDialog] = useState(false);
+  // An open dialog keeps its row in the panel. Otherwise a live update would discard the typed
+  // text, and the next keystrokes would act as shortcuts on the following row.
+  const [panelRow, setPanelRow] = useState(selectedRow);
+  if (panelRow !== selectedRow && !hasOpenDialog) setPanelRow(selectedRow);
+  const panelRowId = panelRow?.id;
+  const previousId = useRef(panelRowId);
 
   useEffect(() => {
-    const hasMoved = previousId.current !== undefined && previousId.current !== selectedId;
-    previousId.current = selectedId;
+    const hasMoved = previousId.current !== undefined && previousId.current !== panelRowId;
+    previousId.current = panelRowId;
     if (!hasMoved) return;
     const rowButton = listRef.current?.querySelector<HTMLElement>('[aria-current] button');
     // A decision removes the focused button, and focus falls to the body.
@@ -41,7 +47,7 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
       (hasSidePanel ? rowButton : panelRef.current)?.focus();
     }
     rowButton?.scrollIntoView({ block: 'nearest' });
-  }, [selectedId, hasSidePanel]);
+  }, [panelRowId, hasSidePanel]);
 
   function handleShortcut(event: KeyboardEvent) {
     if (isFromNestedDialog(event) || event.ctrlKey || event.metaKey || event.altKey) return;
@@ -57,7 +63,7 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
     event.preventDefault();
   }
 
-  const panel = selectedRow && (
+  const panel = panelRow && (
     <div
       ref={panelRef}
       tabIndex={-1}
@@ -65,8 +71,10 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
       style={{ outline: 'none' }}
       onKeyDown={handleShortcut}
     >
-      <div key={selectedRow.id} className="fade-in">
-        {renderPanel(selectedRow)}
+      <div key={panelRow.id} className="fade-in">
+        <DialogListenerContext value={setHasOpenDialog}>
+          {renderPanel(panelRow)}
+        </DialogListenerContext>
       </div>
     </div>
   );
@@ -98,7 +106,7 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
       )}
       {!hasSidePanel && (
         <Drawer
-          opened={selectedRow !== undefined}
+          opened={panelRow !== undefined}
           onClose={clearSelection}
           // Mantine's own Escape listener would also fire for a dialog opened from the panel.
           closeOnEscape={false}
