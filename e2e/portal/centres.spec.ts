@@ -1,5 +1,10 @@
-import { getJob, listCentres, updateCentre } from '@sootline/api-client';
-import { createJobScenario, createStaffedCentre, getDemoAccount } from '@sootline/test-support';
+import { getJob, listCentres, updateCentre, updateEmployee } from '@sootline/api-client';
+import {
+  createJobScenario,
+  createStaffedCentre,
+  createUniqueEmail,
+  getDemoAccount,
+} from '@sootline/test-support';
 import { randomUUID } from 'node:crypto';
 
 import { failRequests } from '../support/network';
@@ -32,7 +37,11 @@ test('an edit changes only the edited field', async ({ page, openSearch }) => {
   await getButton(page, 'Save changes').click();
 
   await expect(getRow(page, centre.name)).toContainText('0 of 35');
-  expect(await findCentre(centre.name)).toEqual({ ...centre, capacity: 35 });
+  expect(await findCentre(centre.name)).toEqual({
+    ...centre,
+    has_active_staff: true,
+    capacity: 35,
+  });
 });
 
 test('a failed save keeps the typed values', FAILED_REQUEST, async ({ page, openSearch }) => {
@@ -110,6 +119,26 @@ test('a deactivated centre can be reactivated', async ({ page, openSearch }) => 
 
   await getButton(row, `Reactivate ${centre.name}`).click();
   await getButton(page, 'Reactivate').click();
+
+  await expect(row).toContainText('Has space');
+});
+
+test('a centre without active staff is flagged until it gets some', async ({
+  page,
+  openSearch,
+}) => {
+  const { centre, technician } = await createStaffedCentre();
+  const admin = await getDemoAccount('admin');
+  await updateEmployee(admin.client, technician.user.id, { is_active: false });
+  const row = await openSearch('/centres', centre.name);
+  await expect(row).toContainText('No staff');
+
+  await row.getByRole('link', { name: 'Add staff' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Asha Jadhav');
+  await page.getByLabel('E-mail', { exact: true }).fill(createUniqueEmail());
+  await getButton(page.getByRole('dialog'), 'Add employee').click();
+  await getButton(page, 'Done').click();
+  await page.goBack();
 
   await expect(row).toContainText('Has space');
 });

@@ -1,8 +1,12 @@
+import { approveJob, updateEmployee } from '@sootline/api-client';
 import {
   createApprovedOem,
   createColleague,
   createPendingOem,
+  createStaffedCentre,
   createUniqueEmail,
+  getDemoAccount,
+  pauseCreatedCentres,
 } from '@sootline/test-support';
 
 import {
@@ -15,6 +19,7 @@ import {
   waitUntilLoaded,
 } from '../portal/fixtures';
 import { changeOdometer, createWaitingJobs } from '../portal/scenarios';
+import { saveBothWidths } from '../portal/screenshots';
 import { TABLET_VIEWPORT } from '../portal/viewports';
 import { failRequests, stallRequests } from '../support/network';
 import { saveScreenshot } from '../support/screenshots';
@@ -38,6 +43,20 @@ test('portal job review', async ({ page, openPortal }) => {
 
   await getButton(page, 'Cancel').click();
   await saveScreenshot(page, 'portal/job-reject-discard-768');
+});
+
+test('portal rejection of a decided job', FAILED_REQUEST, async ({ page, openPortal }) => {
+  const { jobs, path } = await createWaitingJobs(2);
+  await openPortal(path);
+  await getButton(page, 'Reject').click();
+  await page.getByLabel('Reason').fill('The photos do not show the second serial.');
+  const admin = await getDemoAccount('admin');
+  await approveJob(admin.client, jobs[0].id, { from_status: 'Submitted' });
+  await expect(getRow(page, jobs[0].ticket_number)).toBeHidden();
+
+  await getButton(page, 'Reject job').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await saveScreenshot(page, 'portal/job-reject-decided');
 });
 
 test('portal job review that fails to load', FAILED_REQUEST, async ({ page, openPortal }) => {
@@ -79,6 +98,19 @@ test('portal account whose people fail to load', FAILED_REQUEST, async ({ page, 
   await (await openSearch('/accounts', 'Aravalli')).click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await saveScreenshot(page, 'portal/account-people-failed-768');
+});
+
+test('portal centre without staff', async ({ page, openPortal }) => {
+  const { technician } = await createStaffedCentre({ name: 'Talegaon Filter Works' });
+  const admin = await getDemoAccount('admin');
+  await updateEmployee(admin.client, technician.user.id, { is_active: false });
+  await openPortal('/centres');
+  await saveBothWidths(page, 'centres-no-staff');
+
+  await getRow(page, 'Talegaon Filter Works').getByRole('link', { name: 'Add staff' }).click();
+  await expect(page.getByRole('dialog', { name: 'Add employee' })).toBeVisible();
+  await saveScreenshot(page, 'portal/employee-add-for-centre');
+  await pauseCreatedCentres();
 });
 
 test('portal centre dialogs', async ({ page, openPortal }) => {

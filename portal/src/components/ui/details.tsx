@@ -1,7 +1,7 @@
 import { Anchor, DataList } from '@mantine/core';
 import { formatPhone } from '@sootline/api-client';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
+import { Link, type LinkProps } from 'react-router';
 
 /** Labelled values. An item without a value is left out. */
 export function Details({ items }: { items: Record<string, ReactNode> }): ReactNode {
@@ -21,12 +21,8 @@ export function Details({ items }: { items: Record<string, ReactNode> }): ReactN
   );
 }
 
-export function TextLink({ to, children }: { to: string; children: ReactNode }): ReactNode {
-  return (
-    <Anchor component={Link} to={to} inherit underline="always">
-      {children}
-    </Anchor>
-  );
+export function TextLink(props: Pick<LinkProps, 'to' | 'state' | 'children'>): ReactNode {
+  return <Anchor component={Link} {...props} inherit underline="always" />;
 }
 
 export function PhoneLink({ phone }: { phone: string }): ReactNode {

@@ -4,7 +4,6 @@ import { lazy, Suspense, useState, type ReactNode } from 'react';
 
 import { RecordActions } from '@/components/record-actions';
 import { CaptionedText } from '@/components/ui/captioned-text';
-import { Chip } from '@/components/ui/chip';
 import { DataTable } from '@/components/ui/data-table';
 import { TextLink } from '@/components/ui/details';
 import { Icon } from '@/components/ui/icon';
@@ -18,6 +17,7 @@ import { formatNumber } from '@/lib/format';
 import { useApiClient } from '@/stores/api-context';
 
 import { CentreActivationDialog } from './centre-activation-dialog';
+import { CentreStatus } from './centre-status';
 
 const CentreDialog = lazy(() => import('./centre-dialog'));
 
@@ -47,7 +47,7 @@ const COLUMNS: Column<Centre>[] = [
       </TextLink>
     ),
   },
-  { header: 'Status', width: '16%', renderCell: (centre) => <CentreStatusChip centre={centre} /> },
+  { header: 'Status', width: '22%', renderCell: (centre) => <CentreStatus centre={centre} /> },
 ];
 
 export default function CentresPage(): ReactNode {
@@ -106,11 +106,4 @@ export default function CentresPage(): ReactNode {
       )}
     </Page>
   );
-}
-
-function CentreStatusChip({ centre }: { centre: Centre }) {
-  if (!centre.is_active) return <Chip tone="neutral">Deactivated</Chip>;
-  if (!centre.is_accepting_jobs) return <Chip tone="progress">Not accepting</Chip>;
-  if (centre.capacity_status === 'busy') return <Chip tone="warning">Busy</Chip>;
-  return <Chip tone="success">Has space</Chip>;
 }

@@ -1,6 +1,6 @@
 import { Select, TextInput } from '@mantine/core';
 import { createEmployee, formatPhone, listCentres, updateEmployee } from '@sootline/api-client';
-import type { CentreSummary, CreatedEmployee, Employee, EmployeeRole } from '@sootline/api-client';
+import type { CreatedEmployee, Employee, EmployeeRole } from '@sootline/api-client';
 import type { ReactNode } from 'react';
 
 import { FormDialog } from '@/components/ui/form-dialog';
@@ -10,6 +10,7 @@ import { showSuccessToast } from '@/components/ui/toast';
 import { useApiForm } from '@/hooks/use-api-form';
 import { pickChangedFields } from '@/lib/changed-fields';
 import { EMPLOYEE_ROLES, ROLE_LABELS } from '@/lib/labels';
+import type { CentreChoice } from '@/lib/paths';
 import { useApiClient } from '@/stores/api-context';
 
 import { employeeSchema } from './employee-schema';
@@ -25,23 +26,27 @@ const ROLE_DESCRIPTIONS: Record<EmployeeRole, string> = {
 interface EmployeeDialogProps {
   /** Omit to add an employee. */
   employee?: Employee;
+  /** The preselected centre of a new employee. */
+  defaultCentre?: CentreChoice;
   onCreated?: (employee: CreatedEmployee) => void;
   onClose: () => void;
 }
 
 export default function EmployeeDialog({
   employee,
+  defaultCentre,
   onCreated,
   onClose,
 }: EmployeeDialogProps): ReactNode {
   const client = useApiClient();
+  const initialCentre = employee?.centre ?? defaultCentre ?? null;
   const { form, submission } = useApiForm({
     initialValues: {
       name: employee?.name ?? '',
       email: employee?.email ?? '',
       phone: formatPhone(employee?.phone ?? ''),
       role: employee?.role ?? 'technician',
-      centre_id: employee?.centre_id ?? null,
+      centre_id: initialCentre?.id ?? null,
     },
     schema: employeeSchema,
     send: (body): Promise<Employee | CreatedEmployee> =>
@@ -80,7 +85,7 @@ export default function EmployeeDialog({
         rightSection={<Icon name="keyboardArrowDown" />}
         {...form.getInputProps('role')}
       />
-      <RemoteSelect<CentreSummary>
+      <RemoteSelect<CentreChoice>
         label="Centre"
         placeholder="Search for a centre"
         // Hidden rather than unmounted, so that the choice survives a change of role and back.
@@ -93,7 +98,7 @@ export default function EmployeeDialog({
         getEmptyMessage={(term) =>
           term ? 'No active centre matches.' : 'Add a centre first, under Centres.'
         }
-        defaultItem={employee?.centre ?? null}
+        defaultItem={initialCentre}
         onSelect={(centre) => form.setFieldValue('centre_id', centre.id)}
       />
     </FormDialog>

@@ -8,6 +8,7 @@ import {
 } from '@sootline/api-client';
 import { isPast } from 'date-fns';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useLocation } from 'react-router';
 import { z } from 'zod';
 
 import { ActivationDialog } from '@/components/activation-dialog';
@@ -30,6 +31,7 @@ import { useSearch } from '@/hooks/use-search';
 import { useUrlFilters } from '@/hooks/use-url-filters';
 import { NO_VALUE } from '@/lib/format';
 import { EMPLOYEE_ROLES, ROLE_LABELS } from '@/lib/labels';
+import type { AddEmployeeState } from '@/lib/paths';
 import { useApiClient } from '@/stores/api-context';
 
 import { TemporaryPasswordDialog } from './temporary-password-dialog';
@@ -77,6 +79,7 @@ export default function EmployeesPage(): ReactNode {
   const client = useApiClient();
   const search = useSearch();
   const addDialog = useAddDialog();
+  const linkState: AddEmployeeState | null = useLocation().state;
   const [dialog, setDialog] = useState<OpenDialog>();
   const closeDialog = () => setDialog(undefined);
   const showPassword = (employee: CreatedEmployee) => setDialog({ type: 'password', employee });
@@ -151,7 +154,13 @@ export default function EmployeesPage(): ReactNode {
         }}
       />
       <Suspense>
-        {addDialog.isOpen && <EmployeeDialog onCreated={showPassword} onClose={addDialog.close} />}
+        {addDialog.isOpen && (
+          <EmployeeDialog
+            defaultCentre={linkState?.centre}
+            onCreated={showPassword}
+            onClose={addDialog.close}
+          />
+        )}
         {dialog?.type === 'edit' && (
           <EmployeeDialog employee={dialog.employee} onClose={closeDialog} />
         )}
