@@ -47,12 +47,13 @@ test('the code of a withdrawn invitation no longer works', async () => {
   pressButton('Invite a colleague');
   fillFields({ 'Their e-mail': email });
   pressButton('Send invitation');
+  await screen.findByText(`Invitation sent to ${email}`);
+  const body = { email, code: await readMailedCode(email) };
 
   await findAndPressButton(/^Withdraw the invitation/);
   pressButton('Withdraw invitation');
 
   await screen.findByText('Invitation withdrawn');
-  const body = { email, code: await readMailedCode(email) };
   await expect(previewInvitation(createAnonymousClient(), body)).rejects.toMatchObject({
     code: 'invalid_code',
   });
