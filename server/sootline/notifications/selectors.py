@@ -38,10 +38,6 @@ def get_visible_notifications(*, actor: User) -> QuerySet[Notification]:
     ).order_by("-created_at")
 
 
-def get_comment_notifications(*, actor: User) -> QuerySet[Notification]:
-    return get_visible_notifications(actor=actor).filter(kind=NotificationKind.JOB_COMMENTED)
-
-
 def count_unread_notifications(*, actor: User) -> int:
     unread = get_visible_notifications(actor=actor).filter(read_at__isnull=True)
     return unread[:MAX_UNREAD_COUNT].count()
@@ -49,9 +45,13 @@ def count_unread_notifications(*, actor: User) -> int:
 
 def count_unread_comments(*, actor: User) -> dict[str, int]:
     """Return the counts by job id, of the newest MAX_UNREAD_COMMENT_COUNT unread comments."""
-    unread = get_comment_notifications(actor=actor).filter(read_at__isnull=True)
-    job_ids = unread.values_list("job_id", flat=True)[:MAX_UNREAD_COMMENT_COUNT]
-    return Counter(str(job_id) for job_id in job_ids)
+    unread = Notification.objects.filter(
+        recipient=actor, kind=NotificationKind.JOB_COMMENTED, read_at__isnull=True
+    )
+    # The limit precedes the scope check, which PostgreSQL would otherwise run on every unread row.
+    newest_ids = unread.order_by("-created_at").values("id")[:MAX_UNREAD_COMMENT_COUNT]
+    newest = get_visible_notifications(actor=actor).filter(id__in=newest_ids)
+    return Counter(str(job_id) for job_id in newest.values_list("job_id", flat=True))
 
 
 def get_preferences(*, user: User) -> NotificationPreferences:

@@ -18,7 +18,6 @@ from sootline.notifications.kinds import KINDS_WITH_REASON, get_event_kind
 from sootline.notifications.models import Notification, NotificationKind, NotificationPreferences
 from sootline.notifications.selectors import (
     Recipient,
-    get_comment_notifications,
     get_visible_notifications,
     list_job_recipients,
     list_organisation_recipients,
@@ -102,7 +101,8 @@ def mark_job_notifications_read(*, job_id: UUID, actor: User) -> None:
 
 
 def mark_comment_notifications_read(*, job_id: UUID, actor: User) -> None:
-    _mark_read(get_comment_notifications(actor=actor).filter(job_id=job_id), actor)
+    notifications = get_visible_notifications(actor=actor).filter(job_id=job_id)
+    _mark_read(notifications.filter(kind=NotificationKind.JOB_COMMENTED), actor)
 
 
 def update_preferences(*, actor: User, changes: dict[str, bool]) -> NotificationPreferences:
