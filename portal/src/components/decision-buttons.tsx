@@ -1,8 +1,9 @@
 import { Button, Group, Stack } from '@mantine/core';
 import { hasErrorStatus } from '@sootline/api-client';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 
+import { DecisionListenerContext } from '@/components/decision-context';
 import { Notice } from '@/components/ui/notice';
 import { ReasonDialog } from '@/components/ui/reason-dialog';
 import { showErrorToast, showSuccessToast } from '@/components/ui/toast';
@@ -31,10 +32,12 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
   const [reviewedVersion, setReviewedVersion] = useState(version);
   const hasChanged = version !== reviewedVersion;
   const queryClient = useQueryClient();
+  const onDecision = use(DecisionListenerContext);
   // `send` is the `reject` of the version seen on opening the dialog, so a later edit gets 409.
   const [rejection, setRejection] = useState<{ send: typeof reject }>();
   const approval = useMutation({
     mutationFn: approve,
+    onMutate: () => onDecision?.(),
     onSuccess: () => showSuccessToast(`${subject} approved`),
     onError: async (error) => {
       showErrorToast(`${subject} was not approved`, getErrorMessage(error));
@@ -85,7 +88,10 @@ export function DecisionButtons(props: DecisionButtonsProps): ReactNode {
           submitLabel={rejectLabel}
           hint={reasonHint}
           successMessage={`${subject} rejected`}
-          send={rejection.send}
+          send={(reason) => {
+            onDecision?.();
+            return rejection.send(reason);
+          }}
           onClose={() => setRejection(undefined)}
         />
       )}

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react';
 import userEvent from '@testing-library/user-event';
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { useReviewSelection } from '@/hooks/use-review-selection';
 import { renderWithProviders } from '@/testing/render';
@@ -84,4 +84,58 @@ it('reviews the next row once the dialog of a removed row closes', async () => {
   await userEvent.click(screen.getByText('Reject'));
 
   expect(screen.getByText('Reject DPF-2027-000145?')).toBeDefined();
+});
+
+describe('when the selected row leaves the list', () => {
+  /** Call `decide` on the first row, remove that row, and return the second row's `approve`. */
+  async function removeFirstRow(decide?: () => Promise<void>) {
+    const { rerender } = renderWithProviders(<Review />);
+    await decide?.();
+    const approve = vi.fn();
+    rerender(<Review rows={ROWS.slice(1)} approve={approve} />);
+    return approve;
+  }
+
+  function pressApproveKey() {
+    return userEvent.type(screen.getByText('Row'), 'a');
+  }
+
+  it("refuses the first A after another admin's decision", async () => {
+    const approve = await removeFirstRow();
+
+    await pressApproveKey();
+
+    expect(screen.getByText('The selection has changed')).toBeDefined();
+    expect(approve).not.toHaveBeenCalled();
+  });
+
+  it("approves on the second A after another admin's decision", async () => {
+    const approve = await removeFirstRow();
+
+    await pressApproveKey();
+    await pressApproveKey();
+
+    expect(approve).toHaveBeenCalledOnce();
+  });
+
+  it("approves on the first A after this admin's approval", async () => {
+    const approve = await removeFirstRow(pressApproveKey);
+
+    await pressApproveKey();
+
+    expect(approve).toHaveBeenCalledOnce();
+  });
+
+  it("approves on the first A after this admin's rejection", async () => {
+    const approve = await removeFirstRow(async () => {
+      await userEvent.click(screen.getByText('Reject'));
+      await userEvent.type(screen.getByLabelText('Reason'), 'Blurred');
+      await userEvent.click(screen.getByText('Reject job'));
+      await screen.findByText('DPF-2027-000144 rejected');
+    });
+
+    await pressApproveKey();
+
+    expect(approve).toHaveBeenCalledOnce();
+  });
 });

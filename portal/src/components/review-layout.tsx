@@ -1,9 +1,11 @@
 import { Box, Drawer, Group, Kbd } from '@mantine/core';
 import { useEffect, useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 
+import { DecisionListenerContext } from '@/components/decision-context';
 import { Caption } from '@/components/ui/caption';
 import { Card } from '@/components/ui/card';
 import { DialogListenerContext } from '@/components/ui/dialog-context';
+import { showErrorToast } from '@/components/ui/toast';
 import type { ReviewSelection } from '@/hooks/use-review-selection';
 
 const PANEL_WIDTH = 428;
@@ -26,6 +28,7 @@ interface ReviewLayoutProps<Row> {
 export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProps<Row>): ReactNode {
   const { panelLabel, selection, renderPanel, hasDecisions, children } = props;
   const { selectedRow, hasSidePanel, moveSelection, clearSelection } = selection;
+  const { isSelectionUnexpected, selectRow, expectRemoval } = selection;
   const listRef = useRef<HTMLDivElement>(null);
   const panelRef = useRef<HTMLDivElement>(null);
   const [hasOpenDialog, setHasOpenDialog] = useState(false);
@@ -49,6 +52,16 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
     rowButton?.scrollIntoView({ block: 'nearest' });
   }, [panelRowId, hasSidePanel]);
 
+  function pressButton(button: HTMLElement) {
+    // The key may have been meant for the row that has just left the list.
+    if (selectedRow && isSelectionUnexpected) {
+      showErrorToast('The selection has changed', 'Check this row, then press the key again.');
+      selectRow(selectedRow.id);
+    } else {
+      button.click();
+    }
+  }
+
   function handleShortcut(event: KeyboardEvent) {
     if (isFromNestedDialog(event) || event.ctrlKey || event.metaKey || event.altKey) return;
     const key = event.key.toUpperCase();
@@ -58,7 +71,7 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
     if (key === 'J') moveSelection(1);
     else if (key === 'K') moveSelection(-1);
     // A held key must not decide one item after another.
-    else if (button && !event.repeat) button.click();
+    else if (button && !event.repeat) pressButton(button);
     else return;
     event.preventDefault();
   }
@@ -73,7 +86,9 @@ export function ReviewLayout<Row extends { id: string }>(props: ReviewLayoutProp
     >
       <div key={panelRow.id} className="fade-in">
         <DialogListenerContext value={setHasOpenDialog}>
-          {renderPanel(panelRow)}
+          <DecisionListenerContext value={() => expectRemoval(panelRow.id)}>
+            {renderPanel(panelRow)}
+          </DecisionListenerContext>
         </DialogListenerContext>
       </div>
     </div>

@@ -7,10 +7,14 @@ export interface ReviewSelection<Row> {
   selectedRow: Row | undefined;
   /** True when the panel fits beside the list; otherwise it opens as a drawer. */
   hasSidePanel: boolean;
+  /** True when `selectedRow` replaced a row that left the list without this user's decision. */
+  isSelectionUnexpected: boolean;
   selectRow: (rowId: string) => void;
   /** Select the row `offset` rows away, if there is one. */
   moveSelection: (offset: number) => void;
   clearSelection: () => void;
+  /** Record that this user has sent a decision on `rowId`. */
+  expectRemoval: (rowId: string) => void;
 }
 
 /**
@@ -22,6 +26,8 @@ export function useReviewSelection<Row extends { id: string }>(
 ): ReviewSelection<Row> {
   const hasSidePanel = useMediaQuery(SIDE_PANEL_QUERY, false, { getInitialValueInEffect: false });
   const [storedIds, setStoredIds] = useState<{ selected?: string; next?: string }>({});
+  const [decidedId, setDecidedId] = useState<string>();
+  const [isSelectionUnexpected, setIsSelectionUnexpected] = useState(false);
   const findRow = (rowId?: string) => rows.find((row) => row.id === rowId);
   const selectedRow =
     findRow(storedIds.selected) ?? findRow(storedIds.next) ?? (hasSidePanel ? rows[0] : undefined);
@@ -32,16 +38,25 @@ export function useReviewSelection<Row extends { id: string }>(
   const nextId = getAdjacentRow(1)?.id;
   if (selectedRow?.id !== storedIds.selected || nextId !== storedIds.next) {
     setStoredIds({ selected: selectedRow?.id, next: nextId });
+    const isReplaced = storedIds.selected !== undefined && selectedRow?.id !== storedIds.selected;
+    if (isReplaced) setIsSelectionUnexpected(storedIds.selected !== decidedId);
+  }
+
+  function selectRow(rowId: string) {
+    setStoredIds({ selected: rowId });
+    setIsSelectionUnexpected(false);
   }
 
   return {
     selectedRow,
     hasSidePanel,
-    selectRow: (rowId) => setStoredIds({ selected: rowId }),
+    isSelectionUnexpected,
+    selectRow,
     moveSelection: (offset) => {
       const row = getAdjacentRow(offset);
-      if (row) setStoredIds({ selected: row.id });
+      if (row) selectRow(row.id);
     },
     clearSelection: () => setStoredIds({}),
+    expectRemoval: setDecidedId,
   };
 }
