@@ -4,6 +4,7 @@ from itertools import product
 
 import pytest
 from django.db import transaction
+from django.utils import timezone
 
 from sootline.jobs.models import JobStatus
 from sootline.jobs.tests.api import get_detail, post_action
@@ -73,6 +74,34 @@ def test_job_reaches_only_the_statuses_of_the_table(
             transitions.add((response.json()["status"], party, action))
 
     assert transitions == EXPECTED_TRANSITIONS[status]
+
+
+def list_transitions_that_keep_access():
+    """Omit a centre's transfer and rejection, after which its staff get 404."""
+    return sorted(
+        (status, to_status, party, action)
+        for status, rows in EXPECTED_TRANSITIONS.items()
+        for to_status, party, action in rows
+        if (party, action) not in {("staff", "transfer"), ("staff", "reject")}
+    )
+
+
+@pytest.mark.parametrize(
+    ("status", "to_status", "party", "action"), list_transitions_that_keep_access()
+)
+def test_response_equals_the_stored_job(
+    status, to_status, party, action, create_job, clients, technician, other_centre, time_machine
+):
+    job = create_job(status)
+    if status == "QualityCheck":
+        complete_qc(job, technician)
+    # A signed image URL contains the current time.
+    time_machine.move_to(timezone.now(), tick=False)
+    body = {"reason": "A reason", "centre_id": other_centre.id, "to_status": to_status}
+
+    response = post_action(clients[party], job, action.replace("_", "-"), **body)
+
+    assert response.json() == get_detail(clients[party], job)
 
 
 @pytest.mark.parametrize("status", JobStatus.values)
