@@ -1,9 +1,8 @@
-from uuid import uuid4
-
 import pytest
 
 from sootline.core.tests.assertions import assert_error
 from sootline.jobs.models import JobStatus
+from sootline.jobs.tests.api import post_comment
 from sootline.notifications.tests.factories import create_account_notification
 
 
@@ -17,10 +16,6 @@ def get_unread_count(client):
 
 def get_unread_comment_counts(client):
     return client.get("/api/notifications/comment-counts").json()["unread_by_job_id"]
-
-
-def post_comment(client, job):
-    client.post(f"/api/jobs/{job.id}/comments", {"id": uuid4(), "text": "At 4"})
 
 
 @pytest.fixture
