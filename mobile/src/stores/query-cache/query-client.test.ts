@@ -33,7 +33,7 @@ describe('an invalidation during a fetch', () => {
       response.resolve('stale');
       await jest.advanceTimersByTimeAsync(0);
     }
-    return { queryClient, observer, unsubscribe, sendResponse };
+    return { queryClient, queryFn, observer, unsubscribe, sendResponse };
   }
 
   it('repeats a first fetch', async () => {
@@ -43,6 +43,17 @@ describe('an invalidation during a fetch', () => {
     await sendResponse();
 
     expect(queryClient.getQueryData(queryKey)).toBe('current');
+  });
+
+  it('repeats a first fetch once for several invalidations', async () => {
+    const { queryClient, queryFn, sendResponse } = startFetch();
+
+    void queryClient.invalidateQueries();
+    void queryClient.invalidateQueries();
+    void queryClient.invalidateQueries();
+    await sendResponse();
+
+    expect(queryFn).toHaveBeenCalledTimes(2);
   });
 
   it('repeats a refetch whose screen was closed at the time and has opened again', async () => {

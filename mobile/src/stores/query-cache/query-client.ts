@@ -12,6 +12,9 @@ const MUTATION_GC_TIME_MS = 1_000;
  * fetch would end with a response from before the change, so this client repeats it afterwards.
  */
 class RefetchingQueryClient extends QueryClient {
+  /** Several invalidations during one fetch share one repetition. */
+  private readonly queriesToRepeat = new Set<Query>();
+
   override invalidateQueries(
     filters?: InvalidateQueryFilters,
     options?: InvalidateOptions,
@@ -26,11 +29,16 @@ class RefetchingQueryClient extends QueryClient {
   }
 
   private invalidateAfterFetch(query: Query): void {
+    if (this.queriesToRepeat.has(query)) return;
+    this.queriesToRepeat.add(query);
     // `fetch` joins the fetch in flight. A failure leaves no stale result to replace.
-    query.fetch().then(
-      () => this.invalidateQueries({ queryKey: query.queryKey, exact: true }),
-      () => undefined,
-    );
+    query
+      .fetch()
+      .finally(() => this.queriesToRepeat.delete(query))
+      .then(
+        () => this.invalidateQueries({ queryKey: query.queryKey, exact: true }),
+        () => undefined,
+      );
   }
 }
 
