@@ -43,7 +43,7 @@ export function PagedList<Row>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
-  const loadNextPage = useNextPageLoader(query, { isEnabled: isOnline });
+  const loadNextPage = useNextPageLoader(query, { getKey, isEnabled: isOnline });
   const rows = offlineSearch?.rows ?? query.data;
   const [hasShownRows, setHasShownRows] = useState(false);
   if (rows?.length && !hasShownRows) setHasShownRows(true);

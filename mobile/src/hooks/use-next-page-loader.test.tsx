@@ -7,6 +7,9 @@ import { useNextPageLoader } from './use-next-page-loader';
 
 const RESPONSE_DELAY_MS = 100;
 
+/** Like a signed URL, a row keeps its identity when its query string changes. */
+const getKey = (row: string) => row.replace(/\?.*/, '');
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -33,7 +36,7 @@ async function renderList() {
         getNextPageParam: (_, pages) => (pages.length < serverRows.length ? pages.length : null),
         select: ({ pages }) => pages,
       });
-      return { rows: query.data, loadNextPage: useNextPageLoader(query, { isEnabled }) };
+      return { rows: query.data, loadNextPage: useNextPageLoader(query, { getKey, isEnabled }) };
     },
     {
       initialProps: { isEnabled: true },
@@ -68,6 +71,17 @@ it('keeps the result of a refetch that is in flight', async () => {
   await completeRequests();
 
   expect(getRows()?.[0]).toBe('changed');
+});
+
+it('loads the page after a refetch that changes the content of the rows', async () => {
+  const { serverRows, getRows, reachEnd, startRefetch } = await renderList();
+  serverRows[0] = 'first?signature=renewed';
+  startRefetch();
+
+  reachEnd();
+  await completeRequests();
+
+  expect(getRows()).toEqual(['first?signature=renewed', 'second']);
 });
 
 it('requests the page again after a refetch has cancelled it', async () => {

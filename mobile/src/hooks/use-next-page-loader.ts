@@ -1,6 +1,11 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+interface NextPageOptions<Row> {
+  getKey: (row: Row) => string;
+  isEnabled?: boolean;
+}
+
 /**
  * Return a list's `onEndReached` handler, which loads the page that follows the current rows.
  *
@@ -9,11 +14,14 @@ import { useEffect, useState } from 'react';
  */
 export function useNextPageLoader<Row>(
   query: UseInfiniteQueryResult<Row[]>,
-  { isEnabled = true } = {},
+  { getKey, isEnabled = true }: NextPageOptions<Row>,
 ): () => void {
   const { data: rows, hasNextPage, fetchNextPage } = query;
-  const [rowsAtEnd, setRowsAtEnd] = useState<Row[]>();
-  const isRequested = isEnabled && hasNextPage && rowsAtEnd === rows;
+  const lastRow = rows?.at(-1);
+  // A key outlasts a refetch that renews signed URLs, after which FlatList reports no new end.
+  const lastKey = lastRow === undefined ? null : getKey(lastRow);
+  const [reachedKey, setReachedKey] = useState<string | null>();
+  const isRequested = isEnabled && hasNextPage && reachedKey === lastKey;
   const shouldFetch = isRequested && !query.isFetching && !query.isFetchNextPageError;
 
   useEffect(() => {
@@ -21,6 +29,6 @@ export function useNextPageLoader<Row>(
   }, [shouldFetch, rows, fetchNextPage]);
 
   return () => {
-    if (hasNextPage) setRowsAtEnd(rows);
+    if (hasNextPage) setReachedKey(lastKey);
   };
 }

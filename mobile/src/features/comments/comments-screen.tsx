@@ -26,7 +26,7 @@ export function CommentsScreen(): ReactNode {
   const isOnline = useIsOnline();
   const { data: job, refetch: refetchJob } = useJob(jobId);
   const query = useComments(jobId);
-  const loadEarlierComments = useNextPageLoader(query);
+  const loadEarlierComments = useNextPageLoader(query, { getKey: (comment) => comment.id });
   const isJobUnavailable = job === null;
   const comments = isJobUnavailable ? [] : (query.data ?? []);
   // After a lost response, the server lists a comment that is still queued.
