@@ -116,7 +116,7 @@ export function JobCard(props: JobCardProps): ReactElement {
         <Row wrap>
           {unreadCommentCount > 0 && (
             <Chip
-              tone="danger"
+              tone="contact"
               icon="message"
               label={t('card.unreadComments', { count: unreadCommentCount })}
             />

@@ -20,6 +20,7 @@ const palette = {
   blue700: '#385D7B',
   red50: '#FFF0F1',
   red700: '#B52D3A',
+  teal50: '#E6F4F3',
   teal700: '#0F766E',
 } as const;
 
@@ -38,6 +39,7 @@ export const colors = {
   accent: palette.yellow500,
   accentSoft: palette.yellow100,
   contact: palette.teal700,
+  contactSoft: palette.teal50,
   disabled: palette.grey150,
   success: palette.green800,
   successSoft: palette.green50,
@@ -57,7 +59,7 @@ export const colors = {
 
 export type ColorName = keyof typeof colors;
 
-export type Tone = 'neutral' | 'success' | 'warning' | 'info' | 'danger';
+export type Tone = 'neutral' | 'success' | 'warning' | 'info' | 'danger' | 'contact';
 
 export const tones: Record<Tone, { foreground: ColorName; background: ColorName }> = {
   neutral: { foreground: 'textSecondary', background: 'background' },
@@ -65,4 +67,5 @@ export const tones: Record<Tone, { foreground: ColorName; background: ColorName 
   warning: { foreground: 'warning', background: 'warningSoft' },
   info: { foreground: 'info', background: 'infoSoft' },
   danger: { foreground: 'danger', background: 'dangerSoft' },
+  contact: { foreground: 'contact', background: 'contactSoft' },
 };

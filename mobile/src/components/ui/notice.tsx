@@ -15,6 +15,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
   success: 'checkCircle',
   warning: 'warning',
   danger: 'error',
+  contact: 'message',
 };
 
 type NoticeProps = {
