@@ -233,6 +233,8 @@ test('rejecting and transferring an incoming job', async ({ openApp }) => {
   await page.reload();
   await page.getByRole('radio').first().click();
   await saveScreenshot(page, 'app/staff-transfer');
+  await page.getByText('in a straight line').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'app/staff-transfer-end');
   await pressButton(page, 'Continue');
   await saveScreenshot(page, 'app/staff-transfer-reason');
 });
